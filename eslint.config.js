@@ -1,0 +1,91 @@
+import expo from "eslint-config-expo/flat.js";
+import globals from "globals";
+
+// Within a package, a folder imports only from its own line and the lines above it.
+const BACKEND_LAYERS = [
+  ["config", "errors", "utils"],
+  ["database"],
+  ["repositories"],
+  ["services"],
+  ["validation", "middlewares", "controllers", "routes", "tasks"],
+  ["localSignIn"],
+  ["commands"],
+];
+const MOBILE_LAYERS = [
+  ["config", "constants", "utils"],
+  ["device"],
+  ["api"],
+  ["database"],
+  ["photos", "search", "sync"],
+  ["contexts", "hooks"],
+  ["components"],
+  ["screens"],
+  ["navigation"],
+];
+
+const layerZones = (root, layers) =>
+  layers.slice(0, -1).map((folders, index) => ({
+    target: folders.map((folder) => `${root}/${folder}`),
+    from: layers
+      .slice(index + 1)
+      .flat()
+      .map((folder) => `${root}/${folder}`),
+  }));
+
+const forbidImports = (files, group, message) => ({
+  files,
+  ignores: ["domain/test/**"],
+  rules: { "no-restricted-imports": ["error", { patterns: [{ group, message }] }] },
+});
+
+const extensions = [".js", ".jsx", ".json"];
+
+export default [
+  { ignores: ["**/dist/", "**/.expo/", "**/node_modules/", "test-results/"] },
+  ...expo,
+  {
+    files: ["**/*.{js,jsx,mjs,cjs}"],
+    settings: {
+      "import/resolver": {
+        node: { extensions },
+        // This resolver is the one that reads jsconfig.json's alias and package exports.
+        typescript: {
+          project: `${import.meta.dirname}/frontend-mobile/jsconfig.json`,
+          extensions,
+        },
+      },
+      "import/ignore": ["node_modules"],
+    },
+    rules: {
+      eqeqeq: "error",
+      "no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
+      "prefer-const": "error",
+      "import/named": "error",
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-restricted-paths": [
+        "error",
+        {
+          basePath: import.meta.dirname,
+          zones: [
+            ...layerZones("backend/src", BACKEND_LAYERS),
+            ...layerZones("frontend-mobile", MOBILE_LAYERS),
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ["{backend,bench,bin,e2e,scripts}/**", "**/test/**", "**/*.config.js"],
+    languageOptions: { globals: globals.node },
+    rules: { "expo/no-dynamic-env-var": "off", "expo/no-env-var-destructuring": "off" },
+  },
+  // Playwright calls its fixture callback "use".
+  { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
+  { files: ["frontend-mobile/test/**"], languageOptions: { globals: globals.jest } },
+  forbidImports(["domain/**"], ["node:*", "react*", "expo*"], "domain/ runs everywhere."),
+  forbidImports(
+    ["frontend-mobile/{api,database,photos,search,sync}/**"],
+    ["react", "react-native"],
+    "This layer has no React.",
+  ),
+];
