@@ -1,0 +1,100 @@
+import { localDayOf } from "@ramen-log/domain/records/localTime";
+import { nameKey } from "@ramen-log/domain/text/fold";
+
+import { TOPICS } from "@/database/topics";
+
+const COLUMN_BY_FIELD = {
+  position: "position",
+  id: "id",
+  shopName: "shop_name",
+  soupType: "soup_type",
+  soupTags: "soup_tags",
+  stars: "stars",
+  memo: "memo",
+  isFavorite: "is_favorite",
+  eatenAt: "eaten_at",
+  eatenOffset: "eaten_offset",
+  lat: "lat",
+  lng: "lng",
+  placeId: "place_id",
+  photoKey: "photo_key",
+  filter: "filter",
+  syncState: "sync_state",
+  createdAt: "created_at",
+  updatedAt: "updated_at",
+  deletedAt: "deleted_at",
+  editedAt: "edited_at",
+};
+const FIELDS = Object.keys(COLUMN_BY_FIELD);
+const WRITTEN_COLUMNS = [...Object.values(COLUMN_BY_FIELD), "shop_key", "local_day"];
+
+// Positions are eaten_at in seconds, times this, plus a turn among the bowls of that second.
+const POSITIONS_PER_SECOND = 2 ** 18;
+
+export const BOWL_COLUMNS = FIELDS.map(
+  (field) => `bowls.${COLUMN_BY_FIELD[field]} AS ${field}`,
+).join(", ");
+
+export const bowlFromRow = (row) => ({
+  ...row,
+  soupTags: JSON.parse(row.soupTags),
+  isFavorite: row.isFavorite === 1,
+  editedAt: JSON.parse(row.editedAt),
+});
+
+// `db` is the journal or a transaction; `clauses` is all that follows "FROM bowls".
+export const selectBowls = async (db, clauses, params) =>
+  (await db.query(`SELECT ${BOWL_COLUMNS} FROM bowls ${clauses}`, params)).map(bowlFromRow);
+
+// Deleted bowls that still wait to be sent are included.
+export const selectBowlsById = (db, ids) =>
+  selectBowls(db, "WHERE id IN (SELECT value FROM json_each(?))", [JSON.stringify(ids)]);
+
+const firstPositionOf = (bowl) =>
+  Math.floor(Date.parse(bowl.eatenAt) / 1000) * POSITIONS_PER_SECOND;
+
+// A bowl keeps its position while its second stays the same, so an edit never reorders a list.
+const withPositions = async (tx, bowls, replaced) => {
+  const held = new Map(replaced.map(({ id, position }) => [id, position]));
+  const taken = await tx.query(
+    `SELECT value AS first, (SELECT max(position) FROM bowls
+       WHERE position BETWEEN value AND value + ${POSITIONS_PER_SECOND - 1}) AS last
+     FROM json_each(?)`,
+    [JSON.stringify([...new Set(bowls.map(firstPositionOf))])],
+  );
+  const lastTaken = new Map(taken.map(({ first, last }) => [first, last ?? first - 1]));
+  return bowls.map((bowl) => {
+    const first = firstPositionOf(bowl);
+    const position = held.get(bowl.id);
+    if (position >= first && position < first + POSITIONS_PER_SECOND) return { ...bowl, position };
+    lastTaken.set(first, lastTaken.get(first) + 1);
+    return { ...bowl, position: lastTaken.get(first) };
+  });
+};
+
+const INSERT_BOWLS = `INSERT OR REPLACE INTO bowls (${WRITTEN_COLUMNS.join(", ")})
+  SELECT ${WRITTEN_COLUMNS.map((_, index) => `value ->> ${index}`).join(", ")} FROM json_each(?)`;
+
+// The one way in which a bowl's content is written. Each bowl is a whole record with a syncState.
+export const writeBowls = async (tx, bowls) => {
+  const replaced = await tx.query(
+    "SELECT id, position FROM bowls WHERE id IN (SELECT value FROM json_each(?))",
+    [JSON.stringify(bowls.map(({ id }) => id))],
+  );
+  const placed = await withPositions(tx, bowls, replaced);
+  const rows = placed.map((bowl) => [
+    ...FIELDS.map((field) => bowl[field]),
+    nameKey(bowl.shopName),
+    localDayOf(bowl),
+  ]);
+  await tx.query(INSERT_BOWLS, [JSON.stringify(rows)]);
+  tx.announce(TOPICS.bowls);
+};
+
+// The one way in which bowls leave the journal for good.
+export const eraseBowls = async (tx, ids) => {
+  await tx.query("DELETE FROM bowls WHERE id IN (SELECT value FROM json_each(?))", [
+    JSON.stringify(ids),
+  ]);
+  tx.announce(TOPICS.bowls);
+};

@@ -1,0 +1,56 @@
+import { tidyContent } from "@ramen-log/domain/records/fields";
+import { findContentProblems } from "@ramen-log/domain/records/validation";
+import { createRecord, editRecord } from "@ramen-log/domain/records/versions";
+
+import { selectBowls, selectBowlsById, writeBowls } from "@/database/bowlRows";
+import { TOPICS } from "@/database/topics";
+import { AppError, InvalidBowlError } from "@/utils/errors";
+
+export const PAGE_SIZE = 50;
+
+const now = () => new Date().toISOString();
+
+const validContent = (input) => {
+  const content = tidyContent(input);
+  const problems = findContentProblems(content);
+  if (problems.length > 0) throw new InvalidBowlError(problems);
+  return content;
+};
+
+// Every change that the user makes to a bowl ends here.
+const writeLocalEdit = async (tx, bowl) => {
+  await writeBowls(tx, [{ ...bowl, syncState: "pending" }]);
+  tx.announce(TOPICS.localEdit);
+};
+
+export const findBowl = async (db, id) =>
+  (await selectBowls(db, "WHERE id = ? AND deleted_at IS NULL", [id]))[0] ?? null;
+
+// Newest first. `before` is the position of the last bowl of the page before.
+export const listBowls = (db, before = Number.MAX_SAFE_INTEGER, limit = PAGE_SIZE) =>
+  selectBowls(db, "WHERE position < ? AND deleted_at IS NULL ORDER BY position DESC LIMIT ?", [
+    before,
+    limit,
+  ]);
+
+export const addBowl = (tx, id, content) =>
+  writeLocalEdit(tx, createRecord(id, validContent(content), now()));
+
+export const changeBowl = async (tx, id, changes) => {
+  const bowl = await findBowl(tx, id);
+  if (!bowl) throw new AppError("bowl_gone");
+  const edited = editRecord(bowl, validContent({ ...bowl, ...changes }), now());
+  if (edited !== bowl) await writeLocalEdit(tx, edited);
+};
+
+// The bowl keeps its content and photo until the deletion has been sent.
+export const deleteBowl = async (tx, id) => {
+  const bowl = await findBowl(tx, id);
+  if (bowl) await writeLocalEdit(tx, { ...bowl, deletedAt: now() });
+};
+
+export const restoreBowl = async (tx, id) => {
+  const [bowl] = await selectBowlsById(tx, [id]);
+  if (!bowl) throw new AppError("bowl_gone");
+  await writeLocalEdit(tx, { ...bowl, deletedAt: null });
+};

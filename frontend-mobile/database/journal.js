@@ -1,0 +1,32 @@
+import { createConnection } from "@/database/connection";
+import { BOWLS_SCHEMA } from "@/database/migrations/001-bowls";
+import { DRAFTS_SCHEMA } from "@/database/migrations/002-drafts";
+import { SEARCH_SCHEMA } from "@/database/migrations/003-search";
+import { PHOTOS_SCHEMA } from "@/database/migrations/004-photos";
+import { SYNC_SCHEMA } from "@/database/migrations/005-sync";
+import { NewerDataError } from "@/utils/errors";
+
+// A journal's format version is the number of these that it has run. Only ever append.
+const MIGRATIONS = [BOWLS_SCHEMA, DRAFTS_SCHEMA, SEARCH_SCHEMA, PHOTOS_SCHEMA, SYNC_SCHEMA];
+
+const migrate = async (journal) => {
+  const [{ user_version: version }] = await journal.query("PRAGMA user_version");
+  if (version > MIGRATIONS.length) throw new NewerDataError("journal");
+  if (version === MIGRATIONS.length) return;
+  await journal.transaction(async (tx) => {
+    for (const statement of MIGRATIONS.slice(version).flat()) await tx.query(statement);
+    await tx.query(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
+};
+
+// `driver` is what device/sqlite opens: {query(sql, params), close()}.
+export const openJournal = async (driver) => {
+  const journal = createConnection(driver);
+  try {
+    await migrate(journal);
+  } catch (error) {
+    await journal.close();
+    throw error;
+  }
+  return journal;
+};

@@ -1,0 +1,60 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { test } from "node:test";
+
+import { addBowl, changeBowl, deleteBowl, listBowls, restoreBowl } from "@/database/bowls";
+
+import { openMemoryJournal } from "./memoryJournal.js";
+
+const log = async (journal, content) => {
+  const id = randomUUID();
+  await journal.transaction((tx) =>
+    addBowl(tx, id, { shopName: "凪", stars: 4, eatenAt: "2026-03-01T03:00:00.000Z", ...content }),
+  );
+  return id;
+};
+const shopsOf = async (journal, ...page) =>
+  (await listBowls(journal, ...page)).map((bowl) => bowl.shopName);
+
+test("a saved bowl reads back whole, trimmed and pending", async () => {
+  const journal = await openMemoryJournal();
+  const content = { memo: "煮干し🍜 <b>&", soupTags: ["家系"], lat: 35.689487, lng: 139.691706 };
+  await log(journal, { ...content, shopName: "　凪 ", isFavorite: true });
+  const [bowl] = await listBowls(journal);
+  const expected = { ...content, shopName: "凪", soupType: "other", isFavorite: true };
+  assert.deepEqual(bowl, { ...bowl, ...expected, syncState: "pending" });
+});
+
+test("bowls page newest first, and a new date moves a bowl", async () => {
+  const journal = await openMemoryJournal();
+  const first = await log(journal, { shopName: "a" });
+  await log(journal, { shopName: "b" });
+  await log(journal, { shopName: "old", eatenAt: "1965-01-01T00:00:00.000Z" });
+  await journal.transaction((tx) => changeBowl(tx, first, { memo: "edited" }));
+  assert.deepEqual(await shopsOf(journal), ["b", "a", "old"]);
+
+  await journal.transaction((tx) => changeBowl(tx, first, { eatenAt: "2026-04-01T00:00:00.000Z" }));
+  const [newest] = await listBowls(journal, undefined, 1);
+  assert.equal(newest.shopName, "a");
+  assert.deepEqual(await shopsOf(journal, newest.position), ["b", "old"]);
+});
+
+test("a deleted bowl leaves the list and can be restored", async () => {
+  const journal = await openMemoryJournal();
+  const id = await log(journal);
+  await journal.transaction((tx) => deleteBowl(tx, id));
+  assert.deepEqual(await shopsOf(journal), []);
+  await journal.transaction((tx) => restoreBowl(tx, id));
+  assert.deepEqual(await shopsOf(journal), ["凪"]);
+});
+
+test("an invalid bowl names its faults and stores nothing", async () => {
+  const journal = await openMemoryJournal();
+  await assert.rejects(log(journal, { shopName: " ", stars: null }), {
+    problems: [
+      { field: "shopName", code: "required" },
+      { field: "stars", code: "required" },
+    ],
+  });
+  assert.deepEqual(await shopsOf(journal), []);
+});

@@ -1,0 +1,16 @@
+import loadSqlite from "@sqlite.org/sqlite-wasm";
+
+import { openJournal } from "@/database/journal";
+
+const sqlite = await loadSqlite();
+
+// The same SQLite version as on the phones and in the browser.
+export const openMemoryDriver = () => {
+  const database = new sqlite.oo1.DB(":memory:");
+  return {
+    query: async (sql, params) => database.selectObjects(sql, params.length ? params : undefined),
+    close: async () => database.close(),
+  };
+};
+
+export const openMemoryJournal = () => openJournal(openMemoryDriver());
