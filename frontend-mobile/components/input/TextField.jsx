@@ -1,0 +1,37 @@
+import { useState } from "react";
+import { StyleSheet, TextInput as NativeInput, View } from "react-native";
+import { TextInput } from "react-native-paper";
+
+import { FieldError } from "@/components/input/FieldError";
+
+// The native input owns its text, because writing it back would break an IME's composition.
+const FreeInput = ({ initialText, ...props }) => {
+  const [defaultValue] = useState(initialText);
+  return <NativeInput defaultValue={defaultValue} {...props} />;
+};
+
+// To put a `value` in the field that the user did not type, change `revision` as well.
+export const TextField = ({ label, value, revision, error, style, ...props }) => (
+  <View style={style}>
+    <TextInput
+      mode="outlined"
+      label={label}
+      aria-label={label}
+      aria-invalid={Boolean(error)}
+      value={value}
+      error={Boolean(error)}
+      style={[styles.input, props.multiline ? styles.manyLines : styles.oneLine]}
+      render={({ value: _value, ...input }) => (
+        <FreeInput key={revision} {...input} initialText={value} />
+      )}
+      {...props}
+    />
+    <FieldError message={error} />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  input: { fontSize: 16 },
+  oneLine: { height: 48 },
+  manyLines: { minHeight: 110 },
+});

@@ -1,0 +1,32 @@
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
+
+import { useColors } from "@/hooks/colors/useColors";
+
+// What sheets and dialogs stand on: a scrim that closes them when tapped, as Back does.
+export const Overlay = ({ label, onClose, style, children }) => {
+  const colors = useColors();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.overlay, style]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        />
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1, alignItems: "center" },
+});

@@ -1,0 +1,21 @@
+import { StyleSheet, Text } from "react-native";
+
+import { useColors } from "@/hooks/colors/useColors";
+
+// `variant` names a style below; `tone` names a colour of the theme.
+export const AppText = ({ variant = "body", tone = "text", style, ...props }) => {
+  const colors = useColors();
+  return <Text style={[styles[variant], { color: colors[tone] }, style]} {...props} />;
+};
+
+const styles = StyleSheet.create({
+  display: { fontSize: 28, fontWeight: "700" },
+  title: { fontSize: 20, fontWeight: "700" },
+  heading: { fontSize: 18, fontWeight: "600" },
+  strong: { fontSize: 16, fontWeight: "600" },
+  body: { fontSize: 15 },
+  prose: { fontSize: 15, lineHeight: 23 },
+  small: { fontSize: 13 },
+  label: { fontSize: 12, fontWeight: "700" },
+  caption: { fontSize: 12 },
+});

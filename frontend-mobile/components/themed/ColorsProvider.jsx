@@ -1,0 +1,58 @@
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { useEffect, useMemo } from "react";
+import { Appearance, useColorScheme } from "react-native";
+import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from "react-native-paper";
+
+import { RADIUS } from "@/constants/sizes";
+import { ColorsContext } from "@/hooks/colors/useColors";
+import { usePrefsStore } from "@/hooks/store/usePrefsStore";
+import { colorsFor } from "@/utils/theme";
+
+const paperThemeFor = (colors, inverse) => {
+  const base = colors.isDark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...base,
+    roundness: RADIUS.input,
+    colors: {
+      ...base.colors,
+      primary: colors.accent,
+      background: colors.page,
+      surface: colors.card,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.muted,
+      outline: colors.outline,
+      error: colors.error,
+      inverseSurface: inverse.fill,
+      inverseOnSurface: inverse.text,
+      inversePrimary: inverse.accent,
+    },
+  };
+};
+
+export const ColorsProvider = ({ children }) => {
+  const theme = usePrefsStore((prefs) => prefs.theme);
+  const accent = usePrefsStore((prefs) => prefs.accent);
+  const systemScheme = useColorScheme();
+  const isDark = (theme === "system" ? systemScheme : theme) === "dark";
+  const colors = colorsFor(isDark ? "dark" : "light", accent);
+  const inverse = colorsFor(isDark ? "light" : "dark", accent);
+  const paperTheme = useMemo(() => paperThemeFor(colors, inverse), [colors, inverse]);
+
+  // The keyboard and the system's pickers follow the chosen theme too. Browsers have no such call.
+  useEffect(() => {
+    Appearance.setColorScheme?.(theme === "system" ? "unspecified" : theme);
+  }, [theme]);
+  useEffect(() => {
+    setBackgroundColorAsync(colors.page);
+  }, [colors]);
+
+  return (
+    <ColorsContext value={colors}>
+      <ThemeProvider theme={paperTheme}>
+        <StatusBar style={isDark ? "light" : "dark"} />
+        {children}
+      </ThemeProvider>
+    </ColorsContext>
+  );
+};

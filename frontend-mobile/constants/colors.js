@@ -1,0 +1,62 @@
+export const PALETTES = {
+  light: {
+    page: "#FFFFFF",
+    card: "#FFFFFF",
+    bar: "#FFFFFF",
+    fill: "#F3F4F5",
+    text: "#11181C",
+    muted: "#5F676D",
+    divider: "#DEE2E4",
+    outline: "#868D92",
+    error: "#BF2F18",
+    errorWash: "#FCECE9",
+    onError: "#FFFFFF",
+    star: "#A86A00",
+    highlight: "#FFE58A",
+    scrim: "rgba(0, 0, 0, 0.35)",
+    soups: {
+      shoyu: "#8A4B22",
+      shio: "#2B7A85",
+      miso: "#B0520A",
+      tonkotsu: "#85702E",
+      tsukemen: "#A2385B",
+      other: "#5F676D",
+    },
+  },
+  dark: {
+    page: "#121212",
+    card: "#1E1E1E",
+    bar: "#1F1F1F",
+    fill: "#29292B",
+    text: "#E6E6E6",
+    muted: "#A3A8AC",
+    divider: "#36383A",
+    outline: "#74797D",
+    error: "#FF8A78",
+    errorWash: "#3D201C",
+    onError: "#11181C",
+    star: "#F5BC3C",
+    highlight: "#66520F",
+    scrim: "rgba(0, 0, 0, 0.6)",
+    soups: {
+      shoyu: "#D69A6C",
+      shio: "#7CCBD6",
+      miso: "#F5A04E",
+      tonkotsu: "#E6D7A8",
+      tsukemen: "#F08FAE",
+      other: "#A3A8AC",
+    },
+  },
+};
+
+// Seeds only: utils/theme.js moves each until it is readable in the scheme at hand.
+export const ACCENTS = {
+  noren: "#1D8FC0",
+  chili: "#E2502B",
+  negi: "#3E9B4F",
+  naruto: "#DE4F8C",
+  ajitama: "#D98A0B",
+  shiso: "#8660D0",
+};
+
+export const DEFAULT_ACCENT = "noren";

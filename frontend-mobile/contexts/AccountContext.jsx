@@ -1,0 +1,3 @@
+export const AccountProvider = ({ children }) => children;
+export const useAccountState = () => ({ status: "signedOut" });
+export const useAccount = () => null;

@@ -1,0 +1,20 @@
+import { wallClockOf } from "@ramen-log/domain/records/localTime";
+import once from "lodash/once";
+
+import { languageTag } from "@/constants/i18n";
+
+// Takes a wall-clock time ("2026-04-01T00:30") and shows it as it is, in any time zone.
+export const wallClockFormatter = (options) => {
+  const format = once(() => new Intl.DateTimeFormat(languageTag, { ...options, timeZone: "UTC" }));
+  return (wallClock) => format().format(new Date(`${wallClock}Z`));
+};
+
+const DAY = { year: "numeric", month: "short", day: "numeric" };
+const formatDay = wallClockFormatter(DAY);
+const formatLongDay = wallClockFormatter({ ...DAY, weekday: "short" });
+const formatTime = wallClockFormatter({ hour: "numeric", minute: "2-digit" });
+
+export const eatenDayText = (bowl) => formatDay(wallClockOf(bowl));
+export const eatenTimeText = (bowl) => formatTime(wallClockOf(bowl));
+export const eatenMomentText = (bowl) =>
+  `${formatLongDay(wallClockOf(bowl))} ${eatenTimeText(bowl)}`;
