@@ -1,0 +1,127 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { test } from "node:test";
+
+import { SOUP_TYPES } from "@ramen-log/domain/records/fields";
+import fc from "fast-check";
+
+import { addBowl, deleteBowl } from "@/database/bowls";
+import { listBowlsOfDay, listYearsWithBowls, summariseMonth } from "@/database/calendar";
+import { addMonths, weeksOf } from "@/utils/months";
+
+import { openMemoryJournal } from "./memoryJournal.js";
+
+const journalWith = async (bowls) => {
+  const journal = await openMemoryJournal();
+  await journal.transaction(async (tx) => {
+    for (const { id = randomUUID(), ...content } of bowls) {
+      await addBowl(tx, id, { shopName: "凪", stars: 4, eatenOffset: 540, ...content });
+    }
+  });
+  return journal;
+};
+const inMarch = (day, soupType) => ({ eatenAt: `2026-03-${day}T03:00:00.000Z`, soupType });
+const totalsOf = (journal, months) =>
+  Promise.all(months.map(async (month) => (await summariseMonth(journal, month)).total));
+const movePhoneTo = (zone) => {
+  process.env.TZ = zone;
+};
+
+test("a month counts its bowls by day, and ranks three soups by count, then name", async () => {
+  const deleted = randomUUID();
+  const journal = await journalWith([
+    inMarch("01", "tonkotsu"),
+    inMarch("01", "shoyu"),
+    inMarch("15", "shio"),
+    inMarch("31", "miso"),
+    inMarch("31", "tonkotsu"),
+    { ...inMarch("20", "shoyu"), id: deleted },
+    { eatenAt: "2026-02-28T03:00:00.000Z" },
+    { eatenAt: "2026-04-01T03:00:00.000Z" },
+  ]);
+  await journal.transaction((tx) => deleteBowl(tx, deleted));
+
+  assert.deepEqual(await summariseMonth(journal, "2026-03"), {
+    month: "2026-03",
+    total: 5,
+    countByDay: { "2026-03-01": 2, "2026-03-15": 1, "2026-03-31": 2 },
+    topSoups: [
+      { soupType: "tonkotsu", count: 2 },
+      { soupType: "miso", count: 1 },
+      { soupType: "shio", count: 1 },
+    ],
+  });
+  assert.deepEqual(await listBowlsOfDay(journal, "2026-03-20"), []);
+});
+
+test("a bowl eaten on 1 April in Tokyo stays there when the phone moves to Los Angeles", async () => {
+  movePhoneTo("Asia/Tokyo");
+  const journal = await journalWith([{ eatenAt: "2026-03-31T15:30:00.000Z" }, inMarch("10")]);
+  assert.deepEqual(await totalsOf(journal, ["2026-03", "2026-04"]), [1, 1]);
+
+  movePhoneTo("America/Los_Angeles");
+  assert.deepEqual(await totalsOf(journal, ["2026-03", "2026-04"]), [1, 1]);
+  assert.equal((await listBowlsOfDay(journal, "2026-04-01")).length, 1);
+  assert.deepEqual(await listBowlsOfDay(journal, "2026-03-31"), []);
+});
+
+test("a bowl with no offset follows the phone, even across the date line", async () => {
+  movePhoneTo("Pacific/Kiritimati");
+  const journal = await journalWith([{ eatenAt: "2026-04-01T10:30:00.000Z", eatenOffset: null }]);
+  assert.deepEqual((await summariseMonth(journal, "2026-04")).countByDay, { "2026-04-02": 1 });
+
+  movePhoneTo("Pacific/Pago_Pago");
+  assert.deepEqual((await summariseMonth(journal, "2026-03")).countByDay, { "2026-03-31": 1 });
+  assert.deepEqual(await totalsOf(journal, ["2026-04"]), [0]);
+  assert.equal((await listBowlsOfDay(journal, "2026-03-31")).length, 1);
+});
+
+test("every bowl is counted once, on the day that lists it, whatever the zones", async () => {
+  const zone = fc.constantFrom("Asia/Tokyo", "America/Los_Angeles", "Pacific/Kiritimati", "UTC");
+  const bowl = fc.record({
+    eatenAt: fc
+      .integer({ min: Date.parse("2024-02-27"), max: Date.parse("2024-03-04") })
+      .map((time) => new Date(time).toISOString()),
+    eatenOffset: fc.option(fc.integer({ min: -720, max: 840 }), { freq: 2 }),
+    soupType: fc.constantFrom(...SOUP_TYPES),
+  });
+  const property = fc.asyncProperty(fc.array(bowl), zone, zone, async (bowls, then, now) => {
+    movePhoneTo(then);
+    const journal = await journalWith(bowls);
+    movePhoneTo(now);
+    let total = 0;
+    for (const month of ["2024-02", "2024-03"]) {
+      const summary = await summariseMonth(journal, month);
+      total += summary.total;
+      for (const [day, count] of Object.entries(summary.countByDay)) {
+        assert.equal((await listBowlsOfDay(journal, day)).length, count);
+      }
+    }
+    assert.equal(total, bowls.length);
+  });
+  await fc.assert(property, { seed: 6, numRuns: 40 });
+});
+
+test("the years with bowls come newest first, once each", async () => {
+  assert.deepEqual(await listYearsWithBowls(await journalWith([])), []);
+  const days = ["1996-01-01", "2026-03-01", "2026-12-31", "2025-12-31"];
+  const journal = await journalWith(days.map((day) => ({ eatenAt: `${day}T03:00:00.000Z` })));
+  assert.deepEqual(await listYearsWithBowls(journal), ["2026", "2025", "1996"]);
+});
+
+test("the grid holds each day of any month once, under its weekday", () => {
+  const property = fc.property(fc.nat(3599), fc.nat(6), (monthsSince1900, firstWeekday) => {
+    const weeks = weeksOf(addMonths("1900-01", monthsSince1900), firstWeekday);
+    const length = new Date(Date.UTC(1900, monthsSince1900 + 1, 0)).getUTCDate();
+    assert.deepEqual(
+      weeks.flat().flatMap((day) => (day ? Number(day.slice(8)) : [])),
+      Array.from({ length }, (_, index) => index + 1),
+    );
+    for (const week of weeks) {
+      assert.ok(week.length === 7 && week.some(Boolean));
+      const column = week.findIndex(Boolean);
+      assert.equal(new Date(week[column]).getUTCDay(), (firstWeekday + column) % 7);
+    }
+  });
+  fc.assert(property, { seed: 6 });
+});
