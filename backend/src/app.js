@@ -1,0 +1,20 @@
+import compression from "compression";
+import express from "express";
+import { answerFailure, refuseUnknownPath } from "./middlewares/failures.js";
+import { logRequest } from "./middlewares/logRequest.js";
+import { securityHeaders } from "./middlewares/securityHeaders.js";
+import { createApiRoutes } from "./routes/apiRoutes.js";
+import { createWebAppRoutes } from "./routes/webAppRoutes.js";
+
+// `context` is what services work with: {settings, db, photoDir, secret, openId}.
+export const createApp = (context, localSignInRoutes) => {
+  const { settings } = context;
+  const app = express().set("trust proxy", settings.trustedProxies).set("etag", false);
+  app.request.context = context;
+
+  if (settings.logsRequests) app.use(logRequest);
+  app.use(securityHeaders(settings), compression({ level: 1 }));
+  app.use(createApiRoutes(context));
+  if (localSignInRoutes) app.use(localSignInRoutes);
+  return app.use(createWebAppRoutes(settings), refuseUnknownPath, answerFailure);
+};

@@ -1,0 +1,23 @@
+import { endSession, prolongSession } from "../services/sessionService.js";
+import { beginSignIn, exchangeIdToken, returnFromProvider } from "../services/signInService.js";
+import { sendData } from "../utils/envelope.js";
+
+// res.redirect would repeat the address, ID token included, in the body.
+const sendTo = (res, address) => res.status(302).location(address).end();
+
+export const startSignIn = async (req, res) =>
+  sendTo(res, await beginSignIn(req.context, { ...req.input, origin: req.ownOrigin }));
+
+export const continueSignIn = async (req, res) =>
+  sendTo(res, await returnFromProvider(req.context, req.input));
+
+export const finishSignIn = async (req, res) =>
+  sendData(res, "Signed in.", await exchangeIdToken(req.context, req.input));
+
+export const renewSession = async (req, res) =>
+  sendData(res, "Session renewed.", { token: await prolongSession(req.context, req.session) });
+
+export const signOut = async (req, res) => {
+  await endSession(req.context, req.session);
+  sendData(res, "Signed out.");
+};

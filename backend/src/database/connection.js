@@ -1,0 +1,45 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, SqliteDialect } from "kysely";
+import { OperatorError } from "../errors/errors.js";
+import { logFailure } from "../utils/log.js";
+import { migrate } from "./migrate.js";
+
+const WAIT_MS = 10_000;
+
+const sqliteDialect = async (file) => {
+  const { default: Sqlite } = await import("better-sqlite3");
+  const database = new Sqlite(file, { timeout: WAIT_MS });
+  database.pragma("journal_mode = WAL");
+  database.pragma("synchronous = FULL");
+  database.pragma("foreign_keys = ON");
+  // Otherwise a deleted memo would stay readable in the file's free pages.
+  database.pragma("secure_delete = ON");
+  return new SqliteDialect({ database });
+};
+
+const postgresDialect = async (connectionString) => {
+  const { default: pg } = await import("pg");
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: WAIT_MS });
+  // With no listeners, a dropped connection would end the process. The pool opens a new one.
+  pool.on("error", () => {});
+  pool.on("connect", (client) =>
+    client.on("error", (error) => logFailure("A database connection", error)),
+  );
+  return new PostgresDialect({ pool });
+};
+
+// Gives a migrated Kysely: PostgreSQL when there is a `databaseUrl`, and SQLite otherwise.
+export const openDatabase = async ({ databaseUrl, sqliteFile }) => {
+  let db;
+  try {
+    const dialect = await (databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(sqliteFile));
+    db = new Kysely({ dialect, plugins: [new CamelCasePlugin()] });
+    await migrate(db);
+    return db;
+  } catch (error) {
+    await db?.destroy();
+    const name = databaseUrl ? "the database at DATABASE_URL" : sqliteFile;
+    throw new OperatorError(`Cannot open ${name}: ${error.message || error.code}`);
+  }
+};

@@ -1,0 +1,10 @@
+// A refusal whose message, code and field are safe to send to the caller.
+export class HttpError extends Error {
+  constructor(status, code, message, field) {
+    super(message);
+    Object.assign(this, { status, code, field });
+  }
+}
+
+// A mistake that whoever runs a command can fix. It is printed as one line, with no stack.
+export class OperatorError extends Error {}

@@ -1,0 +1,73 @@
+import { PAGE_TEXT } from "./pageText.js";
+
+const STYLE = `
+:root { color-scheme: light dark; --page: #fff; --text: #11181c; --muted: #5f676c;
+  --accent: #b93a20; --on-accent: #fff; --error: #b3261e; }
+@media (prefers-color-scheme: dark) { :root { --page: #121212; --text: #e6e6e6; --muted: #a5aaae;
+  --accent: #ff8f70; --on-accent: #11181c; --error: #ffb4ab; } }
+* { box-sizing: border-box; }
+body { margin: 0; background: var(--page); color: var(--text); font: 1rem/1.5 system-ui, sans-serif; }
+main { max-width: 26rem; margin: 0 auto; padding: 9vh 1.5rem 2rem; }
+h1 { margin: 0.25rem 0 0.5rem; font-size: 1.75rem; line-height: 1.25; }
+p { margin: 0; color: var(--muted); }
+.product { color: var(--accent); font-weight: 600; }
+label { display: block; margin: 1.5rem 0 0.375rem; font-weight: 600; }
+input, button, a { display: block; width: 100%; padding: 0.75rem; font: inherit; }
+input { border: 1px solid var(--muted); border-radius: 7px; background: none; color: inherit; }
+input + p { margin-top: 0.375rem; font-size: 0.875rem; }
+[aria-invalid] { border-color: var(--error); }
+[role="alert"] { color: var(--error); }
+button, a { border: 0; border-radius: 12px; font-weight: 600; text-align: center; cursor: pointer; }
+button { margin: 1.5rem 0 0.5rem; background: var(--accent); color: var(--on-accent); }
+a { color: var(--accent); text-decoration: none; }
+button:active, a:active { opacity: 0.7; }
+:focus-visible { outline: 2px solid var(--accent); outline-offset: 2px; }`;
+
+const escapeHtml = (text) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
+
+const renderPage = (req, renderMain) => {
+  const language = req.acceptsLanguages(...Object.keys(PAGE_TEXT)) || "en";
+  const text = PAGE_TEXT[language];
+  return `<!doctype html>
+<html lang="${language}">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${text.title} · Ramen Tasting Log</title>
+<style>${STYLE}</style>
+</head>
+<body><main><p class="product">Ramen Tasting Log</p>${renderMain(text)}</main></body>
+</html>`;
+};
+
+const renderField = ({ name, label, attributes, hint = "", error }) => `
+<label for="${name}">${label}</label>
+<input id="${name}" name="${name}" ${attributes} required aria-describedby="${name}-note"
+  ${error ? 'aria-invalid="true"' : ""}>
+<p id="${name}-note" ${error ? 'role="alert"' : ""}>${error ?? hint}</p>`;
+
+// `problems` gives a key of PAGE_TEXT for each field at fault.
+export const renderNamePage = (req, { name = "", problems = {} } = {}) =>
+  renderPage(req, (text) => {
+    const address = escapeHtml(req.baseUrl + req.path);
+    const nameField = renderField({
+      name: "name",
+      label: text.name,
+      attributes: `value="${escapeHtml(name)}" autocomplete="nickname" autocapitalize="none" autofocus`,
+      error: text[problems.name],
+    });
+    const codeField = renderField({
+      name: "pairingCode",
+      label: text.pairingCode,
+      attributes: 'inputmode="numeric" autocomplete="one-time-code"',
+      hint: text.pairingHint,
+      error: text[problems.pairingCode],
+    });
+    return `<h1>${text.title}</h1><p>${text.intro}</p>
+<form method="post" action="${address}">${nameField}${req.isLocal ? "" : codeField}
+<button type="submit">${text.submit}</button></form>
+<a href="${address}/cancel">${text.cancel}</a>`;
+  });
+
+export const renderExpiredPage = (req) =>
+  renderPage(req, (text) => `<h1>${text.expiredTitle}</h1><p>${text.expiredHint}</p>`);

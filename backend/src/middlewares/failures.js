@@ -1,0 +1,27 @@
+import { HttpError } from "../errors/errors.js";
+import { sendRefusal } from "../utils/envelope.js";
+import { logFailure } from "../utils/log.js";
+
+export const refuseUnknownPath = () => {
+  throw new HttpError(404, "not_found", "There is nothing at this address.");
+};
+
+// Other errors' own messages may quote the request, so none of them is passed on.
+const toRefusal = (error) => {
+  if (error instanceof HttpError) return error;
+  if (error.status === 413) {
+    return new HttpError(413, "too_large", `The body is larger than ${error.limit} bytes.`);
+  }
+  if (error.status >= 400 && error.status < 500) {
+    return new HttpError(error.status, "malformed", "The request could not be read.");
+  }
+  logFailure("A request", error);
+  return new HttpError(500, "server_error", "The server could not finish this request.");
+};
+
+export const answerFailure = (error, _req, res, _next) => {
+  const refusal = toRefusal(error);
+  if (res.headersSent) return res.destroy();
+  if (refusal.status === 401) res.set("WWW-Authenticate", "Bearer");
+  sendRefusal(res, refusal);
+};

@@ -1,0 +1,45 @@
+const OWN_FIELDS = ["id", "displayName", "avatarUrl", "friendCode", "createdAt"];
+
+export const findUser = (db, match) =>
+  db
+    .selectFrom("users")
+    .selectAll()
+    .where((eb) => eb.and(match))
+    .executeTakeFirst();
+
+export const updateProfile = (db, googleSub, profile) =>
+  db
+    .updateTable("users")
+    .set(profile)
+    .where("googleSub", "=", googleSub)
+    .returning(OWN_FIELDS)
+    .executeTakeFirst();
+
+// Gives nothing when the id, the Google account or the friend code is taken.
+export const insertUser = (db, user) =>
+  db
+    .insertInto("users")
+    .values(user)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning(OWN_FIELDS)
+    .executeTakeFirst();
+
+// This also locks the user's row, so one user's writes commit in the order of their numbers.
+export const raiseChangeCount = async (transaction, userId, by) => {
+  const user = await transaction
+    .updateTable("users")
+    .set((eb) => ({ changeCount: eb("changeCount", "+", by) }))
+    .where("id", "=", userId)
+    .returning("changeCount")
+    .executeTakeFirst();
+  return user?.changeCount;
+};
+
+// Sessions, records, photo rows and friendships go with it.
+export const deleteUserRow = (db, id) => db.deleteFrom("users").where("id", "=", id).execute();
+
+export const rememberDeletedUser = (db, id) =>
+  db.insertInto("deletedUsers").values({ id }).execute();
+
+export const wasUserDeleted = async (db, id) =>
+  Boolean(await db.selectFrom("deletedUsers").select("id").where("id", "=", id).executeTakeFirst());

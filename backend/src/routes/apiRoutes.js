@@ -1,0 +1,28 @@
+import { Router } from "express";
+import { refuseUnknownPath } from "../middlewares/failures.js";
+import { limitRequests } from "../middlewares/rateLimits.js";
+import { requireSession } from "../middlewares/requireSession.js";
+import { sendData } from "../utils/envelope.js";
+import { timestampNow } from "../utils/time.js";
+import { createAuthRoutes } from "./authRoutes.js";
+import { createPlaceRoutes } from "./placeRoutes.js";
+
+const forbidCaching = (_req, res, next) => {
+  res.set("Cache-Control", "no-store");
+  next();
+};
+
+export const createApiRoutes = (context) => {
+  const signedIn = [requireSession, limitRequests(context.settings.requestsPerMinute)];
+  const resources = {
+    "/health": Router().get("/", (_req, res) => sendData(res, "Ready.", { time: timestampNow() })),
+    "/auth": createAuthRoutes(signedIn),
+    "/places": [signedIn, createPlaceRoutes(context)],
+  };
+
+  const router = Router();
+  for (const [path, handlers] of Object.entries(resources)) {
+    router.use(path, forbidCaching, handlers, refuseUnknownPath);
+  }
+  return router;
+};

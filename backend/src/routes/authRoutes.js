@@ -1,0 +1,25 @@
+import { Router } from "express";
+import {
+  continueSignIn,
+  finishSignIn,
+  renewSession,
+  signOut,
+  startSignIn,
+} from "../controllers/authController.js";
+import { checkInput, jsonBody } from "../middlewares/checkInput.js";
+import { requireOwnOrigin } from "../middlewares/ownOrigin.js";
+import { limitFailedSignIns } from "../middlewares/rateLimits.js";
+import {
+  idTokenSchema,
+  providerReturnSchema,
+  signInStartSchema,
+} from "../validation/authValidation.js";
+
+export const createAuthRoutes = (signedIn) =>
+  Router()
+    .use("/google", limitFailedSignIns())
+    .get("/google/start", requireOwnOrigin, checkInput("query", signInStartSchema), startSignIn)
+    .get("/google/callback", checkInput("query", providerReturnSchema), continueSignIn)
+    .post("/google", jsonBody(idTokenSchema), finishSignIn)
+    .post("/renew", signedIn, renewSession)
+    .post("/sign-out", signedIn, signOut);

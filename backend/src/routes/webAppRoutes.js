@@ -1,0 +1,20 @@
+import path from "node:path";
+import express, { Router } from "express";
+import { HttpError } from "../errors/errors.js";
+
+// Expo puts a hash of the content in the name of every file in these folders.
+const HASHED_FOLDERS = ["/_expo/static", "/assets"];
+
+export const createWebAppRoutes = ({ appDir }) => {
+  const router = Router();
+  for (const folder of HASHED_FOLDERS) {
+    const options = { immutable: true, maxAge: "1y", redirect: false };
+    router.use(folder, express.static(path.join(appDir, folder), options));
+  }
+  return router.use(express.static(appDir, { redirect: false })).get(/^[^.]*$/, (_req, res, next) =>
+    res.sendFile("index.html", { root: appDir }, (error) => {
+      if (error?.code !== "ENOENT") return;
+      next(new HttpError(404, "not_built", "The app is not built yet. Run npm run build."));
+    }),
+  );
+};

@@ -1,0 +1,26 @@
+import { createApp } from "./app.js";
+import { checkSafeToServe } from "./config/settings.js";
+import { createLocalSignIn } from "./localSignIn/localSignIn.js";
+import { openStorage } from "./repositories/storage.js";
+import { createOpenIdClient } from "./services/openIdClient.js";
+import { listen } from "./utils/listener.js";
+
+export const startServer = async (settings) => {
+  checkSafeToServe(settings);
+  const storage = await openStorage(settings);
+  const { server, url, stop } = await listen(settings).catch(async (error) => {
+    await storage.db.destroy();
+    throw error;
+  });
+
+  const localSignIn = settings.google ? undefined : createLocalSignIn(url, settings);
+  const openId = createOpenIdClient(settings.google ?? localSignIn.client);
+  const context = { settings, ...storage, openId };
+  server.on("request", createApp(context, localSignIn?.routes));
+
+  const close = async () => {
+    await stop();
+    await storage.db.destroy();
+  };
+  return { url, close, context, pairingCode: localSignIn?.pairingCode };
+};

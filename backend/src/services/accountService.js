@@ -1,0 +1,42 @@
+import { randomInt } from "node:crypto";
+import { createFriendCode } from "@ramen-log/domain/friends/friendCode";
+import { LIMITS } from "@ramen-log/domain/records/fields";
+import { cutToLength, isStorableText } from "@ramen-log/domain/text/length";
+import { insertUser, updateProfile, wasUserDeleted } from "../repositories/userRepository.js";
+import { timestampNow } from "../utils/time.js";
+import { deriveBytes } from "../utils/tokens.js";
+
+const STAND_IN_NAME = "Ramen lover";
+
+const profileFrom = ({ name, picture }) => ({
+  displayName:
+    (isStorableText(name) && cutToLength(name.trim(), LIMITS.displayName).trim()) || STAND_IN_NAME,
+  avatarUrl: isStorableText(picture) && picture.startsWith("https://") ? picture : null,
+});
+
+// A phone files its journal under the user id. Deriving the id lets someone who joined after the
+// last backup get the same one, and so their bowls, after a restore.
+const deriveUserId = (secret, googleSub, attempt) =>
+  deriveBytes(secret, "user id", googleSub, attempt)
+    .toString("hex")
+    .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, "$1-$2-4$3-8$4-$5");
+
+export const findOrCreateAccount = async ({ db, secret }, claims) => {
+  const googleSub = claims.sub;
+  const profile = profileFrom(claims);
+  for (let attempt = 0; ; attempt += 1) {
+    const known = await updateProfile(db, googleSub, profile);
+    if (known) return known;
+
+    const id = deriveUserId(secret, googleSub, attempt);
+    if (await wasUserDeleted(db, id)) continue;
+    const created = await insertUser(db, {
+      id,
+      googleSub,
+      ...profile,
+      friendCode: createFriendCode(randomInt),
+      createdAt: timestampNow(),
+    });
+    if (created) return created;
+  }
+};

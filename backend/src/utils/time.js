@@ -1,0 +1,3 @@
+export const timestampIn = (milliseconds) => new Date(Date.now() + milliseconds).toISOString();
+
+export const timestampNow = () => timestampIn(0);
