@@ -1,9 +1,13 @@
 const { getDefaultConfig } = require("expo/metro-config");
 
+const appConfig = require("./app.config");
+
 // sqlite-wasm names two workers of its own that the app never starts and Metro cannot bundle.
 const UNUSED_SQLITE_WORKERS = /sqlite3-(opfs-async-proxy|worker1-bundler-friendly)/;
 
 const config = getDefaultConfig(__dirname);
+// The web build inlines the app's config, and Metro would not notice that it changed.
+config.cacheVersion = JSON.stringify([appConfig.version, appConfig.extra]);
 config.resolver.assetExts.push("wasm");
 config.resolver.resolveRequest = (context, moduleName, platform) =>
   UNUSED_SQLITE_WORKERS.test(moduleName)

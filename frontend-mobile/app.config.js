@@ -1,0 +1,86 @@
+const { version } = require("../package.json");
+
+const APP_ID = process.env.APP_ID || "app.ramentastinglog";
+const BUILD_NUMBER = process.env.BUILD_NUMBER || "1";
+const MAPS_KEYS = {
+  android: process.env.GOOGLE_MAPS_ANDROID_KEY,
+  ios: process.env.GOOGLE_MAPS_IOS_KEY,
+};
+
+const PERMISSION_TEXTS = {
+  en: {
+    NSCameraUsageDescription: "The camera photographs your bowls for your diary.",
+    NSLocationWhenInUseUsageDescription: "Your location marks the shop of each bowl on your map.",
+    NSPhotoLibraryUsageDescription: "Pick a photo of a bowl to add it to your diary.",
+    NSPhotoLibraryAddUsageDescription: "Save a bowl's photo to your library.",
+  },
+  ja: {
+    NSCameraUsageDescription: "記録するラーメンの撮影にカメラを使用します。",
+    NSLocationWhenInUseUsageDescription: "お店の場所を地図に残すために位置情報を使用します。",
+    NSPhotoLibraryUsageDescription: "記録に使うラーメンの写真を選ぶために使用します。",
+    NSPhotoLibraryAddUsageDescription: "ラーメンの写真をライブラリに保存するために使用します。",
+  },
+};
+
+// Libraries and Expo's template declare these, and the app uses none of them.
+const UNWANTED_ANDROID_PERMISSIONS = [
+  "READ_EXTERNAL_STORAGE",
+  "READ_MEDIA_VISUAL_USER_SELECTED",
+  "RECORD_AUDIO",
+  "SYSTEM_ALERT_WINDOW",
+];
+
+module.exports = {
+  name: "Ramen Tasting Log",
+  slug: "ramen-tasting-log",
+  version,
+  scheme: "ramenlog",
+  platforms: ["android", "ios", "web"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  locales: {
+    en: { ios: { CFBundleDisplayName: "Ramen Log", ...PERMISSION_TEXTS.en } },
+    ja: {
+      ios: { CFBundleDisplayName: "ラーメン記録", ...PERMISSION_TEXTS.ja },
+      android: { app_name: "ラーメン記録" },
+    },
+  },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
+    infoPlist: { ...PERMISSION_TEXTS.en },
+  },
+  android: {
+    package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
+    blockedPermissions: UNWANTED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
+  },
+  web: { output: "single" },
+  plugins: [
+    [
+      "expo-camera",
+      { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
+    ],
+    ["expo-image-picker", { microphonePermission: false }],
+    ["expo-localization", { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
+    [
+      "expo-location",
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ["expo-media-library", { granularPermissions: [] }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "react-native-maps",
+      { androidGoogleMapsApiKey: MAPS_KEYS.android, iosGoogleMapsApiKey: MAPS_KEYS.ios },
+    ],
+  ],
+  extra: {
+    hasGoogleMaps: { android: Boolean(MAPS_KEYS.android), ios: Boolean(MAPS_KEYS.ios) },
+    sentryDsn: process.env.SENTRY_DSN || undefined,
+    serverUrl: process.env.SERVER_URL || undefined,
+  },
+};

@@ -1,0 +1,52 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <style id="expo-reset">
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: Canvas;
+        -webkit-tap-highlight-color: transparent;
+      }
+      #root {
+        display: flex;
+      }
+      @media (min-width: 560px) {
+        html {
+          display: grid;
+          place-items: center;
+          overflow: hidden;
+          background: light-dark(#e9e6e1, #000);
+        }
+        body {
+          width: 430px;
+          height: min(100vh, 932px);
+          /* Makes the body the frame of fixed elements too, so modals stay inside it. */
+          contain: strict;
+          box-shadow: 0 0 0 1px light-dark(#0002, #fff2);
+        }
+      }
+      @media (min-width: 560px) and (min-height: 980px) {
+        body {
+          border-radius: 28px;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Ramen Tasting Log needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,3 @@
+import { buildWebApp } from "./lib/webBuild.js";
+
+buildWebApp();
