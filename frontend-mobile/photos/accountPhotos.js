@@ -1,0 +1,28 @@
+import { downloadPhotoApi } from "@/api/photos";
+import { fingerprintOf } from "@/device/fingerprint";
+import { newId } from "@/device/ids";
+import { openPicture, prepareImaging } from "@/device/imaging";
+import { openPhotoFolder } from "@/device/photoFolder";
+import { createPhotoKeeper } from "@/photos/photoKeeper";
+
+// Long enough for the first screen to be drawn before the folders are listed.
+const SWEEP_DELAY_MS = 1500;
+
+export const openAccountPhotos = ({ accountKey, journal, client }) => {
+  const openFolder = (name) => openPhotoFolder(accountKey, name);
+  const photos = createPhotoKeeper({
+    journal,
+    download: (key, kind) => downloadPhotoApi(client, key, kind),
+    device: { openFolder, openPicture, fingerprintOf, newId },
+  });
+
+  prepareImaging();
+  photos.resumeJobs();
+  const sweepTimer = setTimeout(photos.sweep, SWEEP_DELAY_MS);
+  const afterStopping = (end) => () => {
+    clearTimeout(sweepTimer);
+    return end();
+  };
+
+  return { ...photos, close: afterStopping(photos.close), erase: afterStopping(photos.erase) };
+};

@@ -1,0 +1,50 @@
+import { detachPhoto, findRecipe, listUnmadeKeys, markMade } from "@/database/photoRecipes";
+import { AppError, errorCodeOf } from "@/utils/errors";
+
+// Nothing is wrong with the photo itself, so its job waits for another try.
+const PASSING_TROUBLES = ["disk_full", "photo_tools_missing", "account_closed"];
+
+const isPassing = (error) => PASSING_TROUBLES.includes(errorCodeOf(error));
+
+// A job is a recipe in the journal whose photo is not made yet, so it outlives the app.
+export const createJobs = ({ journal, darkroom, cleanUp, onProblem }) => {
+  const running = new Map();
+
+  const makeOrGiveUp = async (recipe) => {
+    try {
+      await darkroom.make(recipe).catch(() => darkroom.make(recipe));
+    } catch (cause) {
+      if (isPassing(cause)) throw cause;
+      // A draft that was discarded meanwhile took its original with it, and nothing is lost.
+      if (!(await findRecipe(journal, recipe.key))) return;
+      await journal.transaction((tx) => detachPhoto(tx, recipe.key));
+      onProblem(new AppError("photo_lost", { cause }));
+      return;
+    }
+    await journal.transaction((tx) => markMade(tx, recipe.key));
+  };
+
+  const run = async (key) => {
+    const recipe = await findRecipe(journal, key);
+    if (!recipe || recipe.isMade) return;
+    await makeOrGiveUp(recipe);
+    await cleanUp.release([key]);
+  };
+
+  // Runs the key's job, if it has one. It fails only while the job has to wait.
+  const whenPrepared = (key) => {
+    if (!running.has(key)) {
+      const job = run(key).finally(() => running.delete(key));
+      running.set(key, job);
+    }
+    return running.get(key);
+  };
+
+  const start = (key) => whenPrepared(key).catch(onProblem);
+
+  return {
+    whenPrepared,
+    start,
+    resume: async () => Promise.all((await listUnmadeKeys(journal)).map(start)),
+  };
+};

@@ -1,0 +1,46 @@
+import { createStore } from "zustand/vanilla";
+
+import { openAccountFolders } from "@/photos/accountFolders";
+import { createCleanUp } from "@/photos/cleanUp";
+import { createDarkroom } from "@/photos/darkroom";
+import { createDownloads } from "@/photos/downloads";
+import { createDraftPhotos } from "@/photos/draftPhotos";
+import { createImports } from "@/photos/imports";
+import { createJobs } from "@/photos/jobs";
+import { photoFilesIn } from "@/photos/photoFiles";
+
+// All that one account does with photos, on whichever device services it is given.
+export const createPhotoKeeper = ({ journal, download, device }) => {
+  const { openFolder, openPicture, fingerprintOf, newId } = device;
+  const folders = openAccountFolders(openFolder);
+  const files = photoFilesIn(folders.own);
+
+  // What went wrong behind the screens, held until one of them has shown it.
+  const problems = createStore(() => ({ error: null }));
+  const onProblem = (error) => folders.isClosed() || problems.setState({ error });
+
+  const cleanUp = createCleanUp({ journal, folders, files, newId });
+  const darkroom = createDarkroom({ folders, files, cleanUp, openPicture });
+  const jobs = createJobs({ journal, darkroom, cleanUp, onProblem });
+  const draftPhotos = createDraftPhotos({ journal, folders, darkroom, jobs, cleanUp, newId });
+
+  return {
+    files,
+    problems,
+    keepShot: draftPhotos.keepShot,
+    adjust: draftPhotos.adjust,
+    removeFromDraft: draftPhotos.removeFromDraft,
+    openPreviews: darkroom.openPreviews,
+    ...createImports({ journal, draftPhotos, fingerprintOf }),
+    ...createDownloads({ folders, files, jobs, download }),
+    whenPrepared: jobs.whenPrepared,
+    release: cleanUp.release,
+    resumeJobs: () => jobs.resume().catch(onProblem),
+    sweep: () => cleanUp.sweep().catch(onProblem),
+    close: folders.close,
+    erase: async () => {
+      await folders.close();
+      await folders.erase();
+    },
+  };
+};
