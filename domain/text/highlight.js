@@ -1,0 +1,52 @@
+import { foldedOrigins, foldText } from "./fold.js";
+import { respell, splitAtTerms } from "./terms.js";
+
+const occurrences = (text, needles) =>
+  needles.flatMap((needle) => {
+    const ranges = [];
+    for (let at = text.indexOf(needle.text); at >= 0; at = text.indexOf(needle.text, at + 1)) {
+      ranges.push({ start: at, end: at + needle.text.length });
+    }
+    return ranges;
+  });
+
+// `origins` says, for each unit of a derived text, which stretch of its source it came from.
+const traceBack = (ranges, origins) =>
+  ranges.map(({ start, end }) => ({ start: origins[start].start, end: origins[end - 1].end }));
+
+const respelledOrigins = (folded, pieces) =>
+  pieces.flatMap((piece) => {
+    const { start, end, usual } = piece;
+    return usual && usual !== folded.slice(start, end)
+      ? Array(usual.length).fill(piece)
+      : Array.from({ length: end - start }, (_, at) => ({
+          start: start + at,
+          end: start + at + 1,
+        }));
+  });
+
+const respelledOccurrences = (folded, needles) => {
+  if (needles.length === 0) return [];
+  const pieces = splitAtTerms(folded);
+  const ranges = occurrences(respell(folded, pieces), needles);
+  return ranges.length > 0 ? traceBack(ranges, respelledOrigins(folded, pieces)) : [];
+};
+
+const merged = (ranges) => {
+  const joined = [];
+  for (const range of ranges.sort((a, b) => a.start - b.start)) {
+    const last = joined[joined.length - 1];
+    if (last && range.start <= last.end) last.end = Math.max(last.end, range.end);
+    else joined.push(range);
+  }
+  return joined;
+};
+
+// The stretches {start, end} of stored text that parseQuery's words match, in whole characters.
+export const findMatches = (text, words) => {
+  const folded = foldText(text);
+  const needles = words.flat();
+  const respelled = needles.filter(({ isRespelled }) => isRespelled);
+  const ranges = [...occurrences(folded, needles), ...respelledOccurrences(folded, respelled)];
+  return ranges.length > 0 ? merged(traceBack(ranges, foldedOrigins(text))) : [];
+};

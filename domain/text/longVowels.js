@@ -1,0 +1,38 @@
+const KANA_BY_LENGTHENER = [
+  ["あ", "あかがさざただなはばぱまやゃらわ"],
+  ["い", "いきぎしじちぢにひびぴみり"],
+  ["う", "うくぐすずつづぬふぶぷむゆゅる"],
+  ["いえ", "えけげせぜてでねへべぺめれ"],
+  ["うお", "おこごそぞとどのほぼぽもよょろ"],
+];
+const LENGTHENERS = new Map(
+  KANA_BY_LENGTHENER.flatMap(([vowels, row]) => [...row].map((kana) => [kana, [...vowels]])),
+);
+
+// Shorter words would turn into others (そう, ソース), and longer ones are quoted, not recalled.
+const SHORTEST_WORD = 3;
+const LONGEST_WORD = 10;
+const MOST_SPELLINGS = 9;
+
+const waysToWrite = (kana, before) => {
+  const vowels = LENGTHENERS.get(before);
+  if (!vowels) return [kana];
+  if (kana === "ー") return [kana, ...vowels];
+  return vowels.includes(kana) ? [kana, "ー"] : [kana];
+};
+
+// Every way to pick one entry from each list, joined, up to `limit`. First entries come first.
+export const combinations = (choices, limit) =>
+  choices.reduce(
+    (starts, ways) => ways.flatMap((way) => starts.map((start) => start + way)).slice(0, limit),
+    [""],
+  );
+
+// A folded word, then its spellings with ー for a long vowel or the reverse: すーぷ, すうぷ.
+export const longVowelSpellings = (word) =>
+  word.length < SHORTEST_WORD || word.length > LONGEST_WORD || !/[あいうえおー]/.test(word)
+    ? [word]
+    : combinations(
+        word.split("").map((kana, index) => waysToWrite(kana, word[index - 1])),
+        MOST_SPELLINGS,
+      );
