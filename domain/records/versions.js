@@ -1,4 +1,6 @@
-import { CONTENT_FIELDS, FIELD_GROUPS } from "./fields.js";
+import { CONTENT_FIELDS, FIELD_DEFAULTS, FIELD_GROUPS } from "./fields.js";
+
+const BEFORE_ANY_EDIT = new Date(0).toISOString();
 
 // Every stamp here is in toISOString() form, so stamps compare as text.
 const later = (a, b) => (a > b ? a : b);
@@ -35,6 +37,40 @@ export const editRecord = (record, content, now) => {
   }
   return edited;
 };
+
+// Moves a device's unsent stamps onto the server's clock. `madeAt` holds the device's own time
+// for each field edited, and `after` is the updatedAt of the version they changed, if any.
+export const correctStamps = (record, { madeAt, after }, { skewMs, serverNow }) => {
+  const least = after ? Date.parse(after) + 1 : -Infinity;
+  const corrected = (stamp) =>
+    new Date(Math.max(least, Math.min(Date.parse(stamp) + skewMs, serverNow))).toISOString();
+
+  const editedAt = { ...record.editedAt };
+  for (const field in madeAt) editedAt[field] = corrected(madeAt[field]);
+  return {
+    ...record,
+    createdAt: after ? record.createdAt : corrected(record.createdAt),
+    updatedAt: Object.values(editedAt).reduce(later),
+    editedAt,
+  };
+};
+
+// The record with no say about its photo: whichever photo another version names will win.
+export const withoutClaimOnPhoto = (record) => ({
+  ...record,
+  photoKey: null,
+  filter: FIELD_DEFAULTS.filter,
+  editedAt: { ...record.editedAt, photoKey: BEFORE_ANY_EDIT, filter: BEFORE_ANY_EDIT },
+});
+
+export const isSameVersion = (a, b) =>
+  a.createdAt === b.createdAt &&
+  a.updatedAt === b.updatedAt &&
+  CONTENT_FIELDS.every(
+    (field) =>
+      a.editedAt[field] === b.editedAt[field] &&
+      (a[field] === b[field] || JSON.stringify(a[field]) === JSON.stringify(b[field])),
+  );
 
 // All that is kept of a deleted record.
 export const deletionMarker = (id, deletedAt) => ({ id, updatedAt: deletedAt, deletedAt });

@@ -3,12 +3,13 @@ import { findContentProblems } from "@ramen-log/domain/records/validation";
 import { createRecord, editRecord } from "@ramen-log/domain/records/versions";
 
 import { selectBowls, selectBowlsById, writeBowls } from "@/database/bowlRows";
+import { noteLocalEdit } from "@/database/outbox";
 import { TOPICS } from "@/database/topics";
 import { AppError, InvalidBowlError } from "@/utils/errors";
 
 export const PAGE_SIZE = 50;
 
-const now = () => new Date().toISOString();
+const deviceTime = () => new Date().toISOString();
 
 const validContent = (input) => {
   const content = tidyContent(input);
@@ -18,8 +19,9 @@ const validContent = (input) => {
 };
 
 // Every change that the user makes to a bowl ends here.
-const writeLocalEdit = async (tx, bowl) => {
+const writeLocalEdit = async (tx, { before, bowl, now }) => {
   await writeBowls(tx, [{ ...bowl, syncState: "pending" }]);
+  await noteLocalEdit(tx, { before, bowl, now });
   tx.announce(TOPICS.localEdit);
 };
 
@@ -33,24 +35,24 @@ export const listBowls = (db, before = Number.MAX_SAFE_INTEGER, limit = PAGE_SIZ
     limit,
   ]);
 
-export const addBowl = (tx, id, content) =>
-  writeLocalEdit(tx, createRecord(id, validContent(content), now()));
+export const addBowl = (tx, id, content, now = deviceTime()) =>
+  writeLocalEdit(tx, { bowl: createRecord(id, validContent(content), now), now });
 
-export const changeBowl = async (tx, id, changes) => {
+export const changeBowl = async (tx, id, changes, now = deviceTime()) => {
   const bowl = await findBowl(tx, id);
   if (!bowl) throw new AppError("bowl_gone");
-  const edited = editRecord(bowl, validContent({ ...bowl, ...changes }), now());
-  if (edited !== bowl) await writeLocalEdit(tx, edited);
+  const edited = editRecord(bowl, validContent({ ...bowl, ...changes }), now);
+  if (edited !== bowl) await writeLocalEdit(tx, { before: bowl, bowl: edited, now });
 };
 
 // The bowl keeps its content and photo until the deletion has been sent.
 export const deleteBowl = async (tx, id) => {
   const bowl = await findBowl(tx, id);
-  if (bowl) await writeLocalEdit(tx, { ...bowl, deletedAt: now() });
+  if (bowl) await writeLocalEdit(tx, { before: bowl, bowl: { ...bowl, deletedAt: deviceTime() } });
 };
 
 export const restoreBowl = async (tx, id) => {
   const [bowl] = await selectBowlsById(tx, [id]);
   if (!bowl) throw new AppError("bowl_gone");
-  await writeLocalEdit(tx, { ...bowl, deletedAt: null });
+  await writeLocalEdit(tx, { before: bowl, bowl: { ...bowl, deletedAt: null } });
 };

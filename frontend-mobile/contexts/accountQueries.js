@@ -1,0 +1,40 @@
+import { QueryClient } from "@tanstack/react-query";
+import throttle from "lodash/throttle";
+
+import { TOPICS } from "@/database/topics";
+import { persistFriendsQueries } from "@/hooks/queries/friends/persistence";
+
+const REFRESH_DURING_SYNC_MS = 500;
+
+// Most queries read the journal, which works offline and says itself when it has changed.
+const DEFAULT_OPTIONS = {
+  queries: { networkMode: "always", retry: false, staleTime: Infinity },
+  mutations: { networkMode: "always" },
+};
+
+export const openAccountQueries = async (journal, sync) => {
+  const queryClient = new QueryClient({ defaultOptions: DEFAULT_OPTIONS });
+  const stopSaving = await persistFriendsQueries(queryClient, journal);
+
+  const refresh = (topic) => queryClient.invalidateQueries({ queryKey: [topic] });
+  const refreshBowls = throttle(() => refresh(TOPICS.bowls), REFRESH_DURING_SYNC_MS);
+
+  // A long sync commits many times a second. The user's own change still shows at once.
+  const stopListening = journal.subscribe((topic) => {
+    if (topic === TOPICS.bowls && sync.status.getState().isBusy) refreshBowls();
+    else refresh(topic);
+    if (topic === TOPICS.localEdit) refreshBowls.flush();
+  });
+  const stopFollowingSync = sync.status.subscribe(({ isBusy }) => isBusy || refreshBowls.flush());
+
+  return {
+    queryClient,
+    close: () => {
+      stopSaving();
+      stopListening();
+      stopFollowingSync();
+      refreshBowls.cancel();
+      queryClient.clear();
+    },
+  };
+};

@@ -1,0 +1,65 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+
+import { SERVER_URL } from "@/config/server";
+import { openAccountQueries } from "@/contexts/accountQueries";
+import { openJournal } from "@/database/journal";
+import { deleteSqlite, openSqlite } from "@/device/sqlite";
+import { saveToken } from "@/hooks/store/savedSession";
+import { openAccountPhotos } from "@/photos/accountPhotos";
+import { openSession } from "@/sync/session";
+import { createSyncEngine } from "@/sync/syncEngine";
+
+const DEVICE_CLOCK = {
+  now: () => Date.now(),
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs),
+  clearTimeout: (timer) => clearTimeout(timer),
+};
+
+const accountKeyOf = (user) => `${SERVER_URL.replace(/[^a-z0-9]+/gi, "-")}-${user.id}`;
+
+// Opens all that one account has on this device, without the network. Sync begins at start().
+export const openAccount = async ({ token, user }, { onWait, onUnauthorized }) => {
+  const key = accountKeyOf(user);
+  const journal = await openJournal(await openSqlite(key, onWait));
+  const session = openSession({
+    serverUrl: SERVER_URL,
+    token,
+    onRenewed: saveToken,
+    onUnauthorized,
+  });
+  const { client } = session;
+  const photos = await openAccountPhotos({ accountKey: key, journal, client });
+  const sync = createSyncEngine({
+    journal,
+    client,
+    photos,
+    clock: DEVICE_CLOCK,
+    isOnline: () => onlineManager.isOnline(),
+    onServerTime: session.renewIfDue,
+    onError: (error) => console.error(error),
+  });
+  const queries = await openAccountQueries(journal, sync);
+  let subscriptions = [];
+
+  return {
+    account: { key, user, client, journal, photos, sync },
+    queryClient: queries.queryClient,
+    getToken: session.getToken,
+    start: () => {
+      subscriptions = [onlineManager, focusManager].map((manager) =>
+        manager.subscribe((isBack) => isBack && sync.now()),
+      );
+      sync.now();
+    },
+    close: async ({ erases } = {}) => {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      const stopped = sync.stop();
+      session.hangUp();
+      await stopped;
+      queries.close();
+      await (erases ? photos.erase() : photos.close());
+      await journal.close();
+      if (erases) await deleteSqlite(key);
+    },
+  };
+};

@@ -1,0 +1,33 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import { SERVER_URL } from "@/config/server";
+import { forgetSecret, readSecret, saveSecret } from "@/device/secrets";
+
+// The profile is kept apart from the token because iOS's keychain outlives the app:
+// a fresh install finds no profile, and so starts signed out.
+const PROFILE = "profile";
+const TOKEN = "token";
+
+export const readSavedSession = async () => {
+  const [profileText, token] = await Promise.all([
+    AsyncStorage.getItem(PROFILE),
+    readSecret(TOKEN),
+  ]);
+  const profile = JSON.parse(profileText);
+  // A token is never shown to a server that did not issue it.
+  return token && profile && profile.serverUrl === SERVER_URL
+    ? { token, user: profile.user }
+    : null;
+};
+
+export const saveToken = (token) => saveSecret(TOKEN, token);
+
+// In this order, an interruption cannot pair one account's token with another's profile.
+export const saveSession = async ({ token, user }) => {
+  await AsyncStorage.removeItem(PROFILE);
+  await saveToken(token);
+  await AsyncStorage.setItem(PROFILE, JSON.stringify({ serverUrl: SERVER_URL, user }));
+};
+
+export const forgetSession = () =>
+  Promise.all([AsyncStorage.removeItem(PROFILE), forgetSecret(TOKEN)]);

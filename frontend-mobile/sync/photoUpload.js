@@ -1,0 +1,39 @@
+import { uploadPhotoApi } from "@/api/photos";
+import { notePhotoSent } from "@/database/outbox";
+
+export const hasWholePhoto = async ({ files }, key) =>
+  (await files.has(key, "photo")) && (await files.has(key, "thumbnail"));
+
+// No reply, a lost session and a rate limit would meet every other bowl too.
+const concernsThisPhotoOnly = ({ code, status }) =>
+  code !== "offline" && ![401, 429].includes(status);
+
+// Resolves to whether the server has taken the bowl's photo.
+export const uploadPhoto = async ({ journal, client, photos }, bowl) => {
+  try {
+    await uploadPhotoApi(client, bowl.photoKey, {
+      photo: await photos.files.formPart(bowl.photoKey, "photo"),
+      thumbnail: await photos.files.formPart(bowl.photoKey, "thumbnail"),
+    });
+  } catch (error) {
+    if (concernsThisPhotoOnly(error)) return false;
+    throw error;
+  }
+  await notePhotoSent(journal, bowl);
+  return true;
+};
+
+// Gives isPrepared(key), which never waits: when a photo is done, `onPrepared` is called.
+export const watchPreparation = (photos, onPrepared) => {
+  const doneByKey = new Map();
+  return (key) => {
+    if (!doneByKey.has(key)) {
+      doneByKey.set(key, false);
+      photos.whenPrepared(key).then(() => {
+        doneByKey.set(key, true);
+        onPrepared();
+      });
+    }
+    return doneByKey.get(key);
+  };
+};

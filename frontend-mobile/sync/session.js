@@ -1,0 +1,27 @@
+import { jwtDecode } from "jwt-decode";
+
+import { renewSessionApi } from "@/api/auth";
+import { createClient } from "@/api/client";
+
+// Of a session's 90 days. Whoever opens the app once in 83 days is never asked to sign in.
+const RENEW_WHEN_LEFT_MS = 83 * 24 * 60 * 60 * 1000;
+
+// One account's line to its server. After hangUp(), every call on `client` fails.
+export const openSession = ({ serverUrl, token: firstToken, onRenewed, onUnauthorized }) => {
+  const line = new AbortController();
+  let token = firstToken;
+  const getToken = () => token;
+  const client = createClient({ serverUrl, getToken, onUnauthorized, signal: line.signal });
+
+  return {
+    client,
+    getToken,
+    // Goes by the server's time, as the device's may be a year out.
+    renewIfDue: async (serverTime) => {
+      if (jwtDecode(token).exp * 1000 - serverTime > RENEW_WHEN_LEFT_MS) return;
+      ({ token } = await renewSessionApi(client));
+      await onRenewed(token);
+    },
+    hangUp: () => line.abort(),
+  };
+};
