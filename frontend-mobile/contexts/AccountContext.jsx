@@ -53,5 +53,5 @@ export const useAccountState = () => {
 // For signed-in screens: {key, user, client, journal, photos, sync}.
 export const useAccount = () => use(StateContext).opened.account;
 
-// {enter(session), signOut(), deleteAccount(), start()}; start() tries again after "failed".
+// {enter(session), signOut(), deleteAccount()}
 export const useAccountActions = () => use(ActionsContext);

@@ -6,11 +6,8 @@ import { persistFriendsQueries } from "@/hooks/queries/friends/persistence";
 
 const REFRESH_DURING_SYNC_MS = 500;
 
-// Most queries read the journal, which works offline and says itself when it has changed.
-const DEFAULT_OPTIONS = {
-  queries: { networkMode: "always", retry: false, staleTime: Infinity },
-  mutations: { networkMode: "always" },
-};
+// Nothing is queued for later: a change either goes to the journal or fails at once.
+const DEFAULT_OPTIONS = { mutations: { networkMode: "always" } };
 
 export const openAccountQueries = async (journal, sync) => {
   const queryClient = new QueryClient({ defaultOptions: DEFAULT_OPTIONS });

@@ -28,7 +28,7 @@ export const openAccount = async ({ token, user }, { onWait, onUnauthorized }) =
     onUnauthorized,
   });
   const { client } = session;
-  const photos = await openAccountPhotos({ accountKey: key, journal, client });
+  const photos = openAccountPhotos({ accountKey: key, journal, client });
   const sync = createSyncEngine({
     journal,
     client,

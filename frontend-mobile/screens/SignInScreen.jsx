@@ -1,3 +1,59 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import { GoogleButton } from "@/components/account/GoogleButton";
+import { Noren } from "@/components/account/Noren";
+import { BowlMark } from "@/components/common/BowlMark";
+import { AppText } from "@/components/themed/AppText";
+import { t } from "@/constants/i18n";
+import { RADIUS, SPACE } from "@/constants/sizes";
+import { useAccountState } from "@/contexts/AccountContext";
+import { useSignIn } from "@/hooks/account/useSignIn";
+import { useColors } from "@/hooks/colors/useColors";
+import { errorText } from "@/utils/errorText";
+
 export default function SignInScreen() {
-  return null;
+  const colors = useColors();
+  const { signIn, isBusy, error } = useSignIn();
+  const { error: sessionEnd } = useAccountState();
+  const problem = error ?? sessionEnd;
+  return (
+    <SafeAreaView style={[styles.page, { backgroundColor: colors.page }]}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Noren />
+        <View style={styles.welcome}>
+          <BowlMark size={120} />
+          <AppText role="heading" variant="display" style={styles.centred}>
+            {t("appName")}
+          </AppText>
+          <AppText variant="prose" tone="muted" style={styles.centred}>
+            {t("account.tagline")}
+          </AppText>
+        </View>
+        {problem && (
+          <View
+            testID="sign-in-problem"
+            role="alert"
+            style={[styles.problem, { backgroundColor: error ? colors.errorWash : colors.fill }]}
+          >
+            <AppText variant="small" tone={error ? "error" : "text"} style={styles.centred}>
+              {errorText(problem, "account")}
+            </AppText>
+          </View>
+        )}
+        <GoogleButton isBusy={isBusy} onPress={signIn} />
+        <AppText variant="caption" tone="muted" style={styles.centred}>
+          {t("account.privacy")}
+        </AppText>
+      </ScrollView>
+    </SafeAreaView>
+  );
 }
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  content: { flexGrow: 1, gap: SPACE.md, padding: SPACE.xl },
+  welcome: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: SPACE.md },
+  centred: { textAlign: "center" },
+  problem: { padding: SPACE.md, borderRadius: RADIUS.panel },
+});
