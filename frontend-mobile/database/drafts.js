@@ -1,7 +1,12 @@
-import { FIELD_DEFAULTS } from "@ramen-log/domain/records/fields";
+import { FIELD_DEFAULTS, FIELD_GROUPS } from "@ramen-log/domain/records/fields";
 import { eatenNow } from "@ramen-log/domain/records/localTime";
+import isEqual from "lodash/isEqual";
+import pick from "lodash/pick";
 
 import { TOPICS } from "@/database/topics";
+
+const EMPTY_CONTENT = { ...FIELD_DEFAULTS, shopName: "", stars: null, soupType: null };
+const ORIGINS_WITH_A_PHOTO = ["camera", "library"];
 
 const draftFromRow = ({ id, origin, content, base, created_at: createdAt }) => ({
   id,
@@ -11,17 +16,36 @@ const draftFromRow = ({ id, origin, content, base, created_at: createdAt }) => (
   createdAt,
 });
 
-export const findDraft = async (db, id) =>
-  (await db.query("SELECT * FROM drafts WHERE id = ?", [id])).map(draftFromRow)[0] ?? null;
+const selectDrafts = async (db, clauses, params) =>
+  (await db.query(`SELECT * FROM drafts ${clauses}`, params)).map(draftFromRow);
 
-// `origin` is "camera", "library", "blank" or "edit". `content` holds any of a record's fields.
-export const addDraft = async (tx, { id, origin, content, base = null }) => {
-  const whole = { ...FIELD_DEFAULTS, shopName: "", stars: null, soupType: null, ...eatenNow() };
-  await tx.query("INSERT INTO drafts VALUES (?, ?, ?, ?, ?)", [
+// The fields that differ from how the draft began, in whole groups.
+export const changesIn = ({ base, content }) =>
+  pick(
+    content,
+    FIELD_GROUPS.filter((group) => !isEqual(pick(base, group), pick(content, group))).flat(),
+  );
+
+// A draft that holds neither a new photo nor anything that the user entered is not worth keeping.
+export const isUntouched = (draft) =>
+  draft.base !== null && !draft.content.newTag && Object.keys(changesIn(draft)).length === 0;
+
+export const findDraft = async (db, id) =>
+  (await selectDrafts(db, "WHERE id = ?", [id]))[0] ?? null;
+
+export const listDrafts = async (db) =>
+  (await selectDrafts(db, "ORDER BY content ->> 'eatenAt' DESC, rowid DESC")).filter(
+    (draft) => !isUntouched(draft),
+  );
+
+// `origin` is "camera", "library", "blank", "again" or "edit". `content` holds any record fields.
+export const addDraft = async (tx, { id, origin, content }) => {
+  const whole = JSON.stringify({ ...EMPTY_CONTENT, ...eatenNow(), ...content });
+  await tx.query("INSERT OR REPLACE INTO drafts VALUES (?, ?, ?, ?, ?)", [
     id,
     origin,
-    JSON.stringify({ ...whole, ...content }),
-    base && JSON.stringify(base),
+    whole,
+    ORIGINS_WITH_A_PHOTO.includes(origin) ? null : whole,
     new Date().toISOString(),
   ]);
   tx.announce(TOPICS.drafts);
@@ -36,4 +60,14 @@ export const changeDraft = async (tx, id, changes) => {
     id,
   ]);
   tx.announce(TOPICS.drafts);
+};
+
+// Gives the photo keys that the draft named, for the caller to release.
+export const removeDraft = async (tx, id) => {
+  const removed = await tx.query("DELETE FROM drafts WHERE id = ? RETURNING *", [id]);
+  tx.announce(TOPICS.drafts);
+  return removed
+    .map(draftFromRow)
+    .flatMap(({ content, base }) => [content.photoKey, base?.photoKey])
+    .filter(Boolean);
 };

@@ -27,6 +27,6 @@ export const BOWLS_SCHEMA = [
   )`,
   "CREATE INDEX bowls_by_shop ON bowls (shop_key) WHERE deleted_at IS NULL",
   "CREATE INDEX bowls_by_day ON bowls (local_day, soup_type) WHERE deleted_at IS NULL",
-  "CREATE INDEX bowls_by_place ON bowls (lat, lng) WHERE deleted_at IS NULL AND lat IS NOT NULL",
+  "CREATE INDEX bowls_by_place ON bowls (lat, lng, shop_key) WHERE deleted_at IS NULL AND lat IS NOT NULL",
   "CREATE INDEX bowls_unsynced ON bowls (sync_state) WHERE sync_state <> 'synced'",
 ];

@@ -1,6 +1,6 @@
 export const DRAFTS_SCHEMA = [
   // A draft has the id of the bowl that it will become, or that it edits.
-  // For an edit, `base` is the content as it was, so that only real changes are saved.
+  // `base` is its content as it began, unless it began with a new photo.
   `CREATE TABLE drafts (
     id TEXT PRIMARY KEY,
     origin TEXT NOT NULL,

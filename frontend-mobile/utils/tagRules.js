@@ -1,0 +1,22 @@
+import { READY_MADE_TAGS } from "@ramen-log/domain/records/soupTags";
+import { nameKey } from "@ramen-log/domain/text/fold";
+import uniqBy from "lodash/uniqBy";
+
+const READY_MADE_BY_KEY = new Map(
+  READY_MADE_TAGS.flatMap((tag) => [tag.en, tag.ja].map((label) => [nameKey(label), tag.en])),
+);
+
+// The same for "Rich", "rich" and "こってり".
+export const tagIdentity = (tag) => READY_MADE_BY_KEY.get(nameKey(tag)) ?? nameKey(tag);
+
+export const distinctTags = (tags) => uniqBy(tags, tagIdentity);
+
+export const withTypedTag = (tags, typed) =>
+  typed.trim() ? distinctTags([...tags, typed.trim()]) : tags;
+
+// Tags that are on offer keep their place when tapped; the bowl's other tags come first.
+export const tagsOnOffer = ({ chosen, mostUsed, language }) => {
+  const offered = distinctTags([...mostUsed, ...READY_MADE_TAGS.map((tag) => tag[language])]);
+  const identities = new Set(offered.map(tagIdentity));
+  return [...distinctTags(chosen).filter((tag) => !identities.has(tagIdentity(tag))), ...offered];
+};
