@@ -12,6 +12,7 @@ export const PALETTES = {
     errorWash: "#FCECE9",
     onError: "#FFFFFF",
     star: "#A86A00",
+    starIcon: "#CC8400",
     highlight: "#FFE58A",
     scrim: "rgba(0, 0, 0, 0.35)",
     soups: {
@@ -36,6 +37,7 @@ export const PALETTES = {
     errorWash: "#3D201C",
     onError: "#11181C",
     star: "#F5BC3C",
+    starIcon: "#F5BC3C",
     highlight: "#66520F",
     scrim: "rgba(0, 0, 0, 0.6)",
     soups: {

@@ -22,11 +22,20 @@ export const knownPosition = (maxAge) =>
     Location.getLastKnownPositionAsync({ maxAge }),
   );
 
-// Prompts if the user has not been asked. Underground it may never settle.
-export const currentPosition = () =>
-  positionIf(Location.requestForegroundPermissionsAsync(), () =>
+const askOnce = async () => {
+  const permission = await Location.getForegroundPermissionsAsync();
+  return permission.status === "undetermined"
+    ? Location.requestForegroundPermissionsAsync()
+    : permission;
+};
+
+// Prompts if the user has never been asked, or again with `insist`. Underground it may never settle.
+export const currentPosition = ({ insist = false } = {}) =>
+  positionIf(insist ? Location.requestForegroundPermissionsAsync() : askOnce(), () =>
     Location.getCurrentPositionAsync({
       accuracy: Location.Accuracy.High,
       mayShowUserSettingsDialog: false,
+      // For browsers, where the library would otherwise accept a fix of any age.
+      maximumAge: 0,
     }),
   );

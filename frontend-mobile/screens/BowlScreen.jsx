@@ -1,3 +1,115 @@
-export default function BowlScreen() {
-  return null;
+import { useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { BowlFacts } from "@/components/bowl/BowlFacts";
+import { DeleteBowlDialog } from "@/components/bowl/DeleteBowlDialog";
+import { OtherVisits } from "@/components/bowl/OtherVisits";
+import { ActionButton } from "@/components/button/ActionButton";
+import { IconAction } from "@/components/button/IconAction";
+import { BlankSlate } from "@/components/common/BlankSlate";
+import { BottomBar } from "@/components/common/BottomBar";
+import { Page } from "@/components/common/Page";
+import { BowlPhoto } from "@/components/image/BowlPhoto";
+import { SyncBadge } from "@/components/sync/SyncBadge";
+import { Tappable } from "@/components/themed/Tappable";
+import { t } from "@/constants/i18n";
+import { PHOTO_RATIO, SPACE } from "@/constants/sizes";
+import { useBowlActions } from "@/hooks/bowl/useBowlActions";
+import { useSaveToLibrary } from "@/hooks/image/useSaveToLibrary";
+import { useBowlQuery } from "@/hooks/queries/bowls/useBowlQuery";
+import { useDraftsQuery } from "@/hooks/queries/drafts/useDraftsQuery";
+import { eatenDayText } from "@/utils/dateText";
+import { errorText } from "@/utils/errorText";
+
+export default function BowlScreen({ navigation, route }) {
+  const { id } = route.params;
+  const { data: bowl, error, isPending } = useBowlQuery(id);
+  const { data: isBeingEdited } = useDraftsQuery((drafts) =>
+    drafts.some((draft) => draft.id === id),
+  );
+  const { edit, logAgain, toggleFavourite } = useBowlActions();
+  const saveToLibrary = useSaveToLibrary();
+  const [isDeleting, setDeleting] = useState(false);
+
+  if (!bowl) {
+    const title = error ? errorText(error) : t("errors.bowl_gone");
+    return <Page>{!isPending && <BlankSlate title={title} />}</Page>;
+  }
+
+  const { photoKey } = bowl;
+  const search = (query) => navigation.popTo("Tabs", { screen: "Home", params: { query } });
+  const actions = (
+    <>
+      {photoKey && (
+        <IconAction
+          testID="save-to-library"
+          icon="tray-arrow-down"
+          label={t("bowl.saveToLibrary")}
+          onPress={() => saveToLibrary(photoKey)}
+        />
+      )}
+      <IconAction
+        testID="delete-bowl"
+        icon="trash-can-outline"
+        label={t("bowl.delete")}
+        onPress={() => setDeleting(true)}
+      />
+    </>
+  );
+
+  return (
+    <Page title={eatenDayText(bowl)} actions={actions}>
+      <ScrollView testID="bowl-detail">
+        {photoKey && (
+          <Tappable
+            testID="bowl-photo"
+            label={t("bowl.zoom")}
+            onPress={() => navigation.navigate("PhotoZoom", { photoKey })}
+          >
+            <BowlPhoto photoKey={photoKey} kind="photo" style={styles.photo} />
+          </Tappable>
+        )}
+        <View style={styles.body}>
+          <SyncBadge bowl={bowl} style={styles.badge} />
+          <BowlFacts
+            bowl={bowl}
+            onSearch={search}
+            onToggleFavourite={() => toggleFavourite(bowl)}
+          />
+          <OtherVisits
+            bowl={bowl}
+            onOpen={(visit) => navigation.push("Bowl", { id: visit.id })}
+            onSeeAll={() => search(bowl.shopName)}
+          />
+        </View>
+      </ScrollView>
+      <BottomBar>
+        <ActionButton
+          testID="edit-bowl"
+          kind="quiet"
+          icon="pencil-outline"
+          label={t(isBeingEdited ? "bowl.continueEdit" : "bowl.edit")}
+          onPress={() => edit(bowl)}
+          style={styles.action}
+        />
+        <ActionButton
+          testID="log-again"
+          icon="repeat"
+          label={t("bowl.logAgain")}
+          onPress={() => logAgain(bowl)}
+          style={styles.action}
+        />
+      </BottomBar>
+      {isDeleting && (
+        <DeleteBowlDialog id={id} shopName={bowl.shopName} onClose={() => setDeleting(false)} />
+      )}
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  photo: { width: "100%", aspectRatio: PHOTO_RATIO },
+  body: { padding: SPACE.lg, paddingTop: SPACE.sm },
+  badge: { alignSelf: "flex-start" },
+  action: { flex: 1 },
+});

@@ -1,1 +1,42 @@
-export const DraftShelf = () => null;
+import { useNavigation } from "@react-navigation/native";
+import { useCallback } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { DraftCard } from "@/components/drafts/DraftCard";
+import { AppText } from "@/components/themed/AppText";
+import { t } from "@/constants/i18n";
+import { SPACE } from "@/constants/sizes";
+import { useDraftsQuery } from "@/hooks/queries/drafts/useDraftsQuery";
+
+// Several drafts scroll sideways, so that a hundred of them never bury the diary.
+export const DraftShelf = () => {
+  const navigation = useNavigation();
+  const { data: drafts = [] } = useDraftsQuery();
+  const open = useCallback((draftId) => navigation.navigate("Editor", { draftId }), [navigation]);
+
+  if (drafts.length === 0) return null;
+  if (drafts.length === 1)
+    return <DraftCard draft={drafts[0]} onPress={open} style={styles.shelf} />;
+  return (
+    <View style={styles.shelf}>
+      <AppText testID="draft-count" variant="label" tone="muted" style={styles.count}>
+        {t("editor.draftCount", { count: drafts.length })}
+      </AppText>
+      <FlatList
+        horizontal
+        data={drafts}
+        windowSize={7}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.cards}
+        renderItem={({ item }) => <DraftCard draft={item} onPress={open} style={styles.card} />}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  shelf: { marginBottom: SPACE.md },
+  count: { paddingBottom: SPACE.xs },
+  cards: { gap: SPACE.sm },
+  card: { width: 284 },
+});

@@ -1,0 +1,42 @@
+import { useRef } from "react";
+
+import { SPACE } from "@/constants/sizes";
+
+// Keeps the form section in use on screen while the keyboard takes room or the section grows.
+export const useSectionScroll = () => {
+  const scrollRef = useRef(null);
+  const known = useRef({ offset: 0, height: 0, sections: {}, inUse: null });
+
+  const reveal = (name) => {
+    const { offset, height, sections } = known.current;
+    if (!sections[name] || !height) return;
+    const top = sections[name].y - SPACE.sm;
+    const bottom = sections[name].y + sections[name].height + SPACE.sm;
+    const y = Math.min(top, Math.max(offset, bottom - height));
+    if (y !== offset) scrollRef.current?.scrollTo({ y, animated: false });
+  };
+
+  const noteLayout = (name, layout) => {
+    known.current.sections[name] = layout;
+    if (known.current.inUse === name) reveal(name);
+  };
+
+  const noteUse = (name) => {
+    known.current.inUse = name;
+    reveal(name);
+  };
+
+  const scrollProps = {
+    ref: scrollRef,
+    scrollEventThrottle: 32,
+    onScroll: ({ nativeEvent }) => {
+      known.current.offset = nativeEvent.contentOffset.y;
+    },
+    onLayout: ({ nativeEvent }) => {
+      known.current.height = nativeEvent.layout.height;
+      reveal(known.current.inUse);
+    },
+  };
+
+  return { scrollProps, noteLayout, noteUse };
+};
