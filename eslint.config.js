@@ -61,6 +61,7 @@ export default [
       "no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
       "prefer-const": "error",
       "import/named": "error",
+      "import/no-unresolved": ["error", { ignore: ["^@/generated/"] }],
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": [
         "error",
@@ -81,7 +82,10 @@ export default [
   },
   // Playwright calls its fixture callback "use".
   { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
-  { files: ["frontend-mobile/test/**"], languageOptions: { globals: globals.jest } },
+  {
+    files: ["frontend-mobile/test/**"],
+    languageOptions: { globals: { ...globals.jest, host: "readonly" } },
+  },
   forbidImports(["domain/**"], ["node:*", "react*", "expo*"], "domain/ runs everywhere."),
   forbidImports(
     ["frontend-mobile/{api,database,photos,search,sync}/**"],

@@ -1,9 +1,14 @@
+const { execFileSync } = require("node:child_process");
+
 const { getDefaultConfig } = require("expo/metro-config");
 
 const appConfig = require("./app.config");
 
 // sqlite-wasm names two workers of its own that the app never starts and Metro cannot bundle.
 const UNUSED_SQLITE_WORKERS = /sqlite3-(opfs-async-proxy|worker1-bundler-friendly)/;
+
+// Here, every way of bundling the app gets the list of licences.
+execFileSync(process.execPath, [require.resolve("../scripts/licences.js")]);
 
 const config = getDefaultConfig(__dirname);
 // The web build inlines the app's config, and Metro would not notice that it changed.

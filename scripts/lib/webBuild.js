@@ -4,7 +4,7 @@ import path from "node:path";
 import { APP_DIR, EXPO_CLI, EXPO_ENV, fingerprint, isStamped, ROOT, run } from "./project.js";
 
 const STAMP_FILE = path.join(APP_DIR, "dist/.sources");
-const NOT_SOURCES = /^(\..*|android|dist|ios|licences\.txt|node_modules|test)$/;
+const NOT_SOURCES = /^(\..*|android|dist|generated|ios|node_modules|test)$/;
 
 const sourcesIn = (folder) =>
   readdirSync(folder, { withFileTypes: true })

@@ -1,0 +1,49 @@
+const SUPPORT = "<rootDir>/test/phone/support";
+const SOURCE_FILES = "\\.[jt]sx?$";
+
+// Packages that ship code which Node cannot run as it is.
+const COMPILED_PACKAGES = [
+  "@expo",
+  "@react-native",
+  "@react-navigation",
+  "@sentry",
+  "@shopify",
+  "color",
+  "expo",
+  "kdbush",
+  "react-native",
+  "standard-navigation",
+  "supercluster",
+  "uuid",
+];
+
+const projectFor = (platform) => {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [, babelOptions] = preset.transform[SOURCE_FILES];
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ["<rootDir>/test/phone/**/*.test.{js,jsx}"],
+    testEnvironment: `${SUPPORT}/environment.mjs`,
+    setupFiles: [`${SUPPORT}/hardware.js`],
+    setupFilesAfterEnv: [`${SUPPORT}/patience.js`],
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+    modulePathIgnorePatterns: ["<rootDir>/dist"],
+    transform: {
+      [SOURCE_FILES]: [
+        "babel-jest",
+        {
+          ...babelOptions,
+          configFile: require.resolve("./babel.config.js"),
+          plugins: [require.resolve("./test/phone/support/importAsRequire.js")],
+        },
+      ],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${COMPILED_PACKAGES.join("|")})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+  };
+};
+
+module.exports = { projects: ["ios", "android"].map(projectFor), maxWorkers: 1 };

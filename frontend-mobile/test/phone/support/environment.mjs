@@ -1,0 +1,31 @@
+import { createRequire } from "node:module";
+
+import ReactNativeEnvironment from "@react-native/jest-preset/jest/react-native-env.js";
+import loadSqlite from "@sqlite.org/sqlite-wasm";
+import sharp from "sharp";
+
+import { bowlPicture } from "../../../../e2e/support/bowlPicture.js";
+
+const require = createRequire(import.meta.url);
+let canvasKitLoaded;
+
+// `host` gives tests and fakes the real things that cannot load inside Jest's sandbox.
+export default class PhoneEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    canvasKitLoaded ??= require("canvaskit-wasm/bin/full/canvaskit")();
+    this.global.CanvasKit = await canvasKitLoaded;
+    this.global.host = {
+      bowlPicture,
+      sharp,
+      loadSqlite,
+      fetch,
+      FormData,
+      Blob,
+      startServer: async (env) =>
+        (await import("../../../../e2e/support/server.js")).startScratchServer(env),
+      openApiAccount: async (url, name) =>
+        (await import("../../../../e2e/support/account.js")).openApiAccount(url, name),
+    };
+  }
+}
