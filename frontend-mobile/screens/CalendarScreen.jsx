@@ -1,3 +1,95 @@
-export default function CalendarScreen() {
-  return null;
+import { FlashList } from "@shopify/flash-list";
+import { useCallback, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { BowlRow } from "@/components/bowl/BowlRow";
+import { MonthGrid } from "@/components/calendar/MonthGrid";
+import { MonthPager } from "@/components/calendar/MonthPager";
+import { MonthSummary } from "@/components/calendar/MonthSummary";
+import { YearSheet } from "@/components/calendar/YearSheet";
+import { LoadFailure } from "@/components/common/LoadFailure";
+import { Page } from "@/components/common/Page";
+import { SectionLabel } from "@/components/common/SectionLabel";
+import { AppText } from "@/components/themed/AppText";
+import { t } from "@/constants/i18n";
+import { LIST_END_SPACE, SPACE } from "@/constants/sizes";
+import { useToday } from "@/hooks/calendar/useToday";
+import { useBowlsOfDay, useMonthSummary } from "@/hooks/queries/calendar/useCalendarQueries";
+import { dayText } from "@/utils/calendarText";
+import { addMonths, monthOf } from "@/utils/months";
+
+export default function CalendarScreen({ navigation }) {
+  const { today, zoneOffset } = useToday();
+  // null follows today, so that a calendar left open overnight moves on.
+  const [view, setView] = useState(null);
+  const [isJumping, setIsJumping] = useState(false);
+  const { month, day } = view ?? { month: monthOf(today), day: today };
+  const { data: summary, error, refetch } = useMonthSummary(month, zoneOffset);
+  const { data: bowls } = useBowlsOfDay(day, zoneOffset);
+
+  const handlePage = useCallback(
+    (step) => setView((shown) => ({ month: addMonths(shown?.month ?? monthOf(today), step) })),
+    [today],
+  );
+  const handleChoose = useCallback(
+    (chosen) => setView({ month: monthOf(chosen), day: chosen }),
+    [],
+  );
+  const handleOpen = useCallback(({ id }) => navigation.navigate("Bowl", { id }), [navigation]);
+  const jumpTo = (next) => {
+    setView(next);
+    setIsJumping(false);
+  };
+
+  return (
+    <Page isTab title={t("tabs.calendar")}>
+      {error && <LoadFailure error={error} onRetry={refetch} />}
+      {summary && !error && (
+        <FlashList
+          data={bowls}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <BowlRow bowl={item} onPress={handleOpen} />}
+          contentContainerStyle={styles.list}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={
+            <>
+              <MonthPager
+                month={summary.month}
+                onPage={handlePage}
+                onPressTitle={() => setIsJumping(true)}
+              />
+              <MonthSummary total={summary.total} topSoups={summary.topSoups} />
+              <MonthGrid
+                month={summary.month}
+                countByDay={summary.countByDay}
+                today={today}
+                chosenDay={day}
+                onChoose={handleChoose}
+                onPage={handlePage}
+              />
+              {day && <SectionLabel>{dayText(day)}</SectionLabel>}
+            </>
+          }
+          ListEmptyComponent={
+            <AppText variant="small" tone="muted" style={!day && styles.hint}>
+              {day ? bowls && t("calendar.emptyDay") : t("calendar.hint")}
+            </AppText>
+          }
+        />
+      )}
+      {isJumping && (
+        <YearSheet
+          month={month}
+          onJump={(picked) => jumpTo({ month: picked })}
+          onToday={() => jumpTo(null)}
+          onClose={() => setIsJumping(false)}
+        />
+      )}
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACE.md, paddingBottom: LIST_END_SPACE },
+  hint: { paddingTop: SPACE.lg, textAlign: "center" },
+});

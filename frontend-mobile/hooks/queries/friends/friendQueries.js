@@ -20,6 +20,10 @@ const KEPT_FOR_OFFLINE = {
 // A recent favourite is in both of a friend's lists.
 export const distinctBowlsOf = ({ favourites, recent }) => uniqBy([...recent, ...favourites], "id");
 
+// Rows, pins and photos tell a friend's bowl from one's own by its friendId.
+export const bowlsOfFriend = (friend, bowls) =>
+  bowls.map((bowl) => ({ ...bowl, friendId: friend.id, friendName: friend.displayName }));
+
 const keepOnlyFriends = (queryClient, photos, friends) => {
   const friendIds = friends.map(({ id }) => id);
   queryClient.removeQueries({

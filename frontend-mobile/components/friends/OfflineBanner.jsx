@@ -1,0 +1,32 @@
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/themed/AppText";
+import { Icon } from "@/components/themed/Icon";
+import { t } from "@/constants/i18n";
+import { SPACE } from "@/constants/sizes";
+import { useColors } from "@/hooks/colors/useColors";
+
+export const OfflineBanner = () => (
+  <View
+    testID="offline"
+    role="status"
+    style={[styles.banner, { backgroundColor: useColors().fill }]}
+  >
+    <Icon name="cloud-off-outline" size={16} />
+    <AppText variant="label">{t("offline")}</AppText>
+    <AppText variant="caption" tone="muted">
+      {t("friends.savedCopy")}
+    </AppText>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    columnGap: SPACE.sm,
+    padding: SPACE.sm,
+  },
+});

@@ -1,0 +1,39 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+
+import { deleteFriendship, postFriendRequest, postRequestAnswer } from "@/api/friends";
+import { useAccount } from "@/contexts/AccountContext";
+import { forgetFriend, FRIEND_LIST_KEY } from "@/hooks/queries/friends/friendQueries";
+
+// Offline, a change fails at once instead of waiting unseen.
+const useChange = (mutationFn, options) =>
+  useMutation({ networkMode: "always", mutationFn, ...options });
+
+// Stays pending until the list shows the change. A refusal may mean that the list is out of date.
+const useListChange = (mutationFn) => {
+  const queryClient = useQueryClient();
+  const reload = () => queryClient.invalidateQueries({ queryKey: FRIEND_LIST_KEY });
+  return useChange(mutationFn, { onSuccess: reload, onError: () => void reload() });
+};
+
+export const useSendRequest = () => {
+  const { client } = useAccount();
+  return useListChange((code) => postFriendRequest(client, code));
+};
+
+export const useAnswerRequest = (userId) => {
+  const { client } = useAccount();
+  return useListChange((answer) => postRequestAnswer(client, userId, answer));
+};
+
+export const useEndFriendship = (friendId) => {
+  const account = useAccount();
+  const queryClient = useQueryClient();
+  return useChange(async () => {
+    await deleteFriendship(account.client, friendId).catch((error) => {
+      // The friend ended it first.
+      if (error.status !== 404) throw error;
+    });
+    await queryClient.cancelQueries({ queryKey: FRIEND_LIST_KEY });
+    await forgetFriend(queryClient, account, friendId);
+  });
+};

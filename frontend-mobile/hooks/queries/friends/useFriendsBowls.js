@@ -1,0 +1,35 @@
+import { useQueries, useQuery } from "@tanstack/react-query";
+import { useCallback } from "react";
+
+import { useAccount } from "@/contexts/AccountContext";
+import {
+  bowlsOfFriend,
+  distinctBowlsOf,
+  friendListQuery,
+  sharedBowlsQuery,
+} from "@/hooks/queries/friends/friendQueries";
+import { useIsOnline } from "@/hooks/sync/useIsOnline";
+
+const NO_FRIENDS = [];
+
+// All that friends share, each friend's recent bowls first. `bowls` changes only with its content.
+export const useFriendsBowls = (enabled) => {
+  const account = useAccount();
+  const isOnline = useIsOnline();
+  const list = useQuery({ ...friendListQuery(account), enabled });
+  const friends = (enabled && list.data?.friends) || NO_FRIENDS;
+  const { bowls, hasFailed } = useQueries({
+    queries: friends.map(({ id }) => sharedBowlsQuery(account, id)),
+    combine: useCallback(
+      (results) => ({
+        bowls: friends.flatMap((friend, index) => {
+          const shared = results[index]?.data;
+          return shared ? bowlsOfFriend(friend, distinctBowlsOf(shared)) : [];
+        }),
+        hasFailed: results.some(({ isError }) => isError),
+      }),
+      [friends],
+    ),
+  });
+  return { bowls, isOffline: enabled && (!isOnline || list.isError || hasFailed) };
+};
