@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { readDirectoryAsync } from "expo-file-system/legacy";
+import { Image } from "expo-image";
 
 const REPLACE = { overwrite: true };
 
@@ -32,6 +33,9 @@ export const openPhotoFolder = (accountKey, folderName) => {
     remove: async (name) => [fileAt(name), partOf(name)].forEach(discard),
     // Directory.list() would hold up the screen for thousands of files.
     names: async () => (folder().exists ? readDirectoryAsync(folder().uri) : []),
-    erase: async () => discard(folder()),
+    erase: async () => {
+      discard(folder());
+      await Image.clearMemoryCache();
+    },
   };
 };

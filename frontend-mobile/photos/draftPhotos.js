@@ -13,7 +13,8 @@ export const createDraftPhotos = ({ journal, folders, darkroom, jobs, cleanUp, n
     return replaced;
   };
 
-  const attach = async (ingredients, { draftId, origin, details }) => {
+  // `details` go to a new draft, and `changes` to one that exists.
+  const attach = async (ingredients, { draftId, origin, details, changes }) => {
     const recipe = { ...ingredients, key: cleanUp.newFileId() };
     const photo = { photoKey: recipe.key, filter: recipe.filter };
     const id = draftId ?? newId();
@@ -21,7 +22,7 @@ export const createDraftPhotos = ({ journal, folders, darkroom, jobs, cleanUp, n
       if (recipe.isMade) await darkroom.make(recipe);
       const replaced = await journal.transaction(async (tx) => {
         await addRecipe(tx, recipe);
-        if (draftId) return giveToDraft(tx, draftId, photo);
+        if (draftId) return giveToDraft(tx, draftId, { ...changes, ...photo });
         await addDraft(tx, { id, origin, content: { ...details, ...photo } });
       });
       if (draftId) await cleanUp.release([replaced, recipe.key]);
@@ -46,12 +47,14 @@ export const createDraftPhotos = ({ journal, folders, darkroom, jobs, cleanUp, n
 
   return {
     // The camera's own JPEG is sound, so its photo is made behind the draft.
-    keepShot: ({ file, pixels }, { draftId, filter }) =>
-      attachOriginal(
+    keepShot: ({ file, pixels }, { draftId, filter }) => {
+      const details = eatenNow();
+      return attachOriginal(
         file,
         { type: "jpg", pixels, fingerprint: null, filter, isMade: false },
-        { draftId, origin: "camera", details: eatenNow() },
-      ),
+        { draftId, origin: "camera", details, changes: { shotAt: details.eatenAt } },
+      );
+    },
 
     // Only decoding proves a picked file, so its photo is made first: a bad one changes nothing.
     keepPick: (pick, { details, ...facts }, { draftId, filter }) =>

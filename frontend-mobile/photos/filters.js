@@ -1,3 +1,6 @@
+import chunk from "lodash/chunk";
+import clamp from "lodash/clamp";
+
 const LUMA = [0.2126, 0.7152, 0.0722];
 
 // `tint` is the gradient laid over the live preview, which a phone cannot filter.
@@ -24,3 +27,12 @@ export const colorMatrixOf = (filter) => {
   ]);
   return [...colorRows, 0, 0, 0, 1, 0];
 };
+
+// One [red, green, blue] colour, each from 0 to 255, as the filter would leave it.
+export const filteredColor = (color, filter) =>
+  chunk(colorMatrixOf(filter), 5)
+    .slice(0, 3)
+    .map(([red, green, blue, , offset]) => {
+      const value = red * color[0] + green * color[1] + blue * color[2] + offset * 255;
+      return clamp(Math.round(value), 0, 255);
+    });

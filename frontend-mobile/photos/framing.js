@@ -33,3 +33,9 @@ export const cropOf = (picture, framing) => {
   }
   return crop;
 };
+
+// How far the frame can slide over the turned picture, and along which axis.
+export const slackOf = (picture, turns) => {
+  const { x, y } = frameOf(picture, { turns, pan: 1 });
+  return y > 0 ? { axis: "y", length: y } : { axis: "x", length: x };
+};

@@ -1,1 +1,31 @@
-export const ZoomablePhoto = () => null;
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { PhotoBadge } from "@/components/image/PhotoBadge";
+import { PinchBox } from "@/components/image/PinchBox";
+import { Tappable } from "@/components/themed/Tappable";
+import { t } from "@/constants/i18n";
+import { useZoom } from "@/hooks/image/useZoom";
+
+// Fills its parent's width. It zooms in place, and its corner opens it on the whole screen.
+export const ZoomablePhoto = ({ photoKey, friendId }) => {
+  const navigation = useNavigation();
+  const zoom = useZoom();
+  return (
+    <View>
+      <PinchBox zoom={zoom} photoKey={photoKey} friendId={friendId} />
+      <Tappable
+        testID="open-photo"
+        label={t("photo.fullScreen")}
+        onPress={() => navigation.navigate("PhotoZoom", { photoKey, friendId })}
+        style={styles.corner}
+      >
+        <PhotoBadge icon="arrow-expand" />
+      </Tappable>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  corner: { position: "absolute", right: 0, bottom: 0, width: 56, height: 56 },
+});

@@ -1,1 +1,79 @@
-export const ImportProgress = () => null;
+import groupBy from "lodash/groupBy";
+import { StyleSheet, View } from "react-native";
+
+import { ActionButton } from "@/components/button/ActionButton";
+import { AppText } from "@/components/themed/AppText";
+import { t } from "@/constants/i18n";
+import { RADIUS, SPACE } from "@/constants/sizes";
+import { useColors } from "@/hooks/colors/useColors";
+import { useBackgroundPhotoWork } from "@/hooks/image/useBackgroundPhotoWork";
+import { errorText } from "@/utils/errorText";
+
+const NAMES_SHOWN = 3;
+
+const refusalLines = (refused) =>
+  Object.entries(groupBy(refused, ({ error }) => errorText(error, "photo"))).map(
+    ([cause, files]) => {
+      const shown = files.slice(0, NAMES_SHOWN).map(({ name }) => name);
+      const more = files.length > NAMES_SHOWN ? ` (+${files.length - NAMES_SHOWN})` : "";
+      return `${shown.join(", ")}${more}: ${cause}`;
+    },
+  );
+
+const reportOf = ({ total, done, repeats, refused }) =>
+  [
+    repeats > 0 && t("photo.batch.repeats", { count: repeats }),
+    ...refusalLines(refused),
+    done < total && t("photo.batch.left", { count: total - done }),
+  ].filter(Boolean);
+
+// A batch of library photos: how far it is, and afterwards what was left out and why.
+export const ImportProgress = () => {
+  const colors = useColors();
+  const { batch, cancel, dismiss } = useBackgroundPhotoWork();
+  if (!batch) return null;
+
+  const { total, done, added, isRunning } = batch;
+  const heading = isRunning
+    ? t("photo.batch.running", { done, total })
+    : t("photo.batch.added", { count: added });
+
+  return (
+    <View testID="import-progress" style={[styles.card, { backgroundColor: colors.accentWash }]}>
+      <View style={styles.text}>
+        <AppText role={isRunning ? undefined : "alert"} variant="strong">
+          {heading}
+        </AppText>
+        {isRunning ? (
+          <View aria-hidden style={[styles.track, { backgroundColor: colors.divider }]}>
+            <View style={{ flex: done / total, backgroundColor: colors.accent }} />
+          </View>
+        ) : (
+          reportOf(batch).map((line) => (
+            <AppText key={line} variant="small">
+              {line}
+            </AppText>
+          ))
+        )}
+      </View>
+      <ActionButton
+        testID={isRunning ? "import-cancel" : "import-dismiss"}
+        kind="plain"
+        label={t(isRunning ? "cancel" : "close")}
+        onPress={isRunning ? cancel : dismiss}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginBottom: SPACE.sm,
+    paddingLeft: SPACE.md,
+    borderRadius: RADIUS.panel,
+  },
+  text: { flex: 1, gap: SPACE.xs, paddingVertical: SPACE.md },
+  track: { flexDirection: "row", height: 4, borderRadius: 2, overflow: "hidden" },
+});

@@ -1,0 +1,76 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import { ListRow } from "@/components/common/ListRow";
+import { FieldError } from "@/components/input/FieldError";
+import { Sheet } from "@/components/modals/Sheet";
+import { t } from "@/constants/i18n";
+import { useAccount } from "@/contexts/AccountContext";
+import { pickPhotos } from "@/device/photoLibrary";
+import { useRecipe } from "@/hooks/image/useRecipe";
+import { useSaveToLibrary } from "@/hooks/image/useSaveToLibrary";
+import { useSoleTask } from "@/hooks/image/useSoleTask";
+import { errorText } from "@/utils/errorText";
+
+// It stays open while a picked photo is read, so that Save cannot overtake the photo.
+export const PhotoSheet = ({ draft, onShot, onClose }) => {
+  const { id: draftId, content } = draft;
+  const { photoKey } = content;
+  const { photos } = useAccount();
+  const navigation = useNavigation();
+  const saveToLibrary = useSaveToLibrary();
+  const recipe = useRecipe(photoKey);
+  const [error, setError] = useState(null);
+  const [isReading, setIsReading] = useState(false);
+  const { run } = useSoleTask(setError);
+
+  const open = (screen) => {
+    onClose();
+    navigation.navigate(screen, { draftId });
+  };
+
+  const pick = async () => {
+    const [picked] = await pickPhotos(1);
+    if (!picked) return;
+    setError(null);
+    setIsReading(true);
+    const { shot } = await photos
+      .importOne(picked, { draftId, filter: "none" })
+      .finally(() => setIsReading(false));
+    onShot(shot);
+    onClose();
+  };
+
+  const rows = [
+    recipe && { id: "adjust", icon: "crop-rotate", act: () => open("AdjustPhoto") },
+    { id: "take", icon: "camera-outline", act: () => open("Camera") },
+    { id: "choose", icon: "image-outline", detail: isReading && t("photo.reading"), act: pick },
+    photoKey && {
+      id: "saveToLibrary",
+      icon: "tray-arrow-down",
+      act: () => saveToLibrary(photoKey).then(onClose),
+    },
+    photoKey && {
+      id: "remove",
+      icon: "trash-can-outline",
+      tone: "error",
+      act: () => photos.removeFromDraft(draftId).then(onClose),
+    },
+  ];
+
+  return (
+    <Sheet title={t("photo.title")} onClose={() => isReading || onClose()}>
+      <FieldError message={error && errorText(error, "photo")} />
+      {rows.filter(Boolean).map(({ id, act, ...row }) => (
+        <ListRow
+          key={id}
+          testID={`photo-${id}`}
+          label={t(`photo.${id}`)}
+          trailingIcon={null}
+          onPress={() => run(act)}
+          {...row}
+        />
+      ))}
+    </Sheet>
+  );
+};

@@ -1,0 +1,29 @@
+import { useEffect } from "react";
+import { useStore } from "zustand";
+
+import { useAccount } from "@/contexts/AccountContext";
+import { takeInterruptedPicks } from "@/device/photoLibrary";
+import { showError } from "@/hooks/store/useNoticeStore";
+
+const showPhotoError = (error) => showError(error, "photo");
+
+// Gives the batch being imported, takes up one that Android interrupted, and shows failed jobs.
+export const useBackgroundPhotoWork = () => {
+  const { photos } = useAccount();
+  const { error } = useStore(photos.problems);
+  const { batch } = useStore(photos.progress);
+
+  useEffect(() => {
+    takeInterruptedPicks()
+      .then((picks) => picks.length > 0 && photos.startBatch(picks, "none"))
+      .catch(showPhotoError);
+  }, [photos]);
+
+  useEffect(() => {
+    if (!error) return;
+    showPhotoError(error);
+    photos.problems.setState({ error: null });
+  }, [photos, error]);
+
+  return { batch, cancel: photos.cancelBatch, dismiss: photos.dismissBatch };
+};

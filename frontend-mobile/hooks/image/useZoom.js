@@ -1,0 +1,64 @@
+import { useState } from "react";
+import { Gesture } from "react-native-gesture-handler";
+import { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+
+import { UNZOOMED, zoomedView } from "@/utils/zoom";
+
+const DOUBLE_TAP_SCALE = 2.5;
+const GLIDE = { duration: 180 };
+
+// Pinch, drag and double tap for a photo in a box. `scale` follows at the end of each gesture.
+export const useZoom = () => {
+  const box = useSharedValue({ width: 0, height: 0 });
+  const view = useSharedValue(UNZOOMED);
+  const [scale, setScale] = useState(1);
+
+  const fromCentre = (x, y) => {
+    "worklet";
+    return { x: x - box.get().width / 2, y: y - box.get().height / 2 };
+  };
+
+  const glide = (change) => {
+    "worklet";
+    const target = zoomedView(view.get(), box.get(), change);
+    view.set(withTiming(target, GLIDE));
+    scheduleOnRN(setScale, target.scale);
+  };
+
+  const pinch = Gesture.Pinch()
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      const change = { factor: scaleChange, focus: fromCentre(focalX, focalY) };
+      view.set(zoomedView(view.get(), box.get(), change));
+    })
+    .onEnd(() => scheduleOnRN(setScale, view.get().scale));
+
+  // Until the photo is enlarged, a drag belongs to the page around it.
+  const drag = Gesture.Pan()
+    .enabled(scale > 1)
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => {
+      view.set(zoomedView(view.get(), box.get(), { shift: { x: changeX, y: changeY } }));
+    });
+
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .maxDistance(24)
+    .onEnd(({ x, y }) => {
+      glide({ factor: view.get().scale > 1 ? 0 : DOUBLE_TAP_SCALE, focus: fromCentre(x, y) });
+    });
+
+  const style = useAnimatedStyle(() => {
+    const { x, y, scale: shown } = view.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale: shown }] };
+  });
+
+  return {
+    gesture: Gesture.Simultaneous(pinch, drag, doubleTap),
+    style,
+    scale,
+    onLayout: ({ nativeEvent: { layout } }) =>
+      box.set({ width: layout.width, height: layout.height }),
+    zoomBy: (factor) => glide({ factor }),
+  };
+};
