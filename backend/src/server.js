@@ -3,6 +3,7 @@ import { checkSafeToServe } from "./config/settings.js";
 import { createLocalSignIn } from "./localSignIn/localSignIn.js";
 import { openStorage } from "./repositories/storage.js";
 import { createOpenIdClient } from "./services/openIdClient.js";
+import { scheduleSweep } from "./tasks/sweepTask.js";
 import { listen } from "./utils/listener.js";
 
 export const startServer = async (settings) => {
@@ -17,9 +18,10 @@ export const startServer = async (settings) => {
   const openId = createOpenIdClient(settings.google ?? localSignIn.client);
   const context = { settings, ...storage, openId };
   server.on("request", createApp(context, localSignIn?.routes));
+  const stopSweeping = scheduleSweep(context);
 
   const close = async () => {
-    await stop();
+    await Promise.all([stop(), stopSweeping()]);
     await storage.db.destroy();
   };
   return { url, close, context, pairingCode: localSignIn?.pairingCode };

@@ -8,3 +8,6 @@ export class HttpError extends Error {
 
 // A mistake that whoever runs a command can fix. It is printed as one line, with no stack.
 export class OperatorError extends Error {}
+
+export const tooLarge = (limit, field) =>
+  new HttpError(413, "too_large", `The ${field ?? "body"} is larger than ${limit} bytes.`, field);

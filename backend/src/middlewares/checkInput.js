@@ -1,6 +1,6 @@
 import express from "express";
 import { MAX_BYTES } from "../config/limits.js";
-import { HttpError } from "../errors/errors.js";
+import { HttpError, tooLarge } from "../errors/errors.js";
 
 const CODES = {
   "any.required": "required",
@@ -22,7 +22,12 @@ export const checkInput = (part, schema) => (req, _res, next) => {
   next();
 };
 
+// The body parsers would wait for the last byte before refusing.
+export const refuseBodyOver = (limit) => (req, _res, next) =>
+  next(req.get("Content-Length") > limit ? tooLarge(limit) : undefined);
+
 export const jsonBody = (schema, limit = MAX_BYTES.body) => [
+  refuseBodyOver(limit),
   express.json({ limit }),
   checkInput("body", schema),
 ];

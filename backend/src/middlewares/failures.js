@@ -1,4 +1,4 @@
-import { HttpError } from "../errors/errors.js";
+import { HttpError, tooLarge } from "../errors/errors.js";
 import { sendRefusal } from "../utils/envelope.js";
 import { logFailure } from "../utils/log.js";
 
@@ -9,9 +9,7 @@ export const refuseUnknownPath = () => {
 // Other errors' own messages may quote the request, so none of them is passed on.
 const toRefusal = (error) => {
   if (error instanceof HttpError) return error;
-  if (error.status === 413) {
-    return new HttpError(413, "too_large", `The body is larger than ${error.limit} bytes.`);
-  }
+  if (error.status === 413) return tooLarge(error.limit);
   if (error.status >= 400 && error.status < 500) {
     return new HttpError(error.status, "malformed", "The request could not be read.");
   }

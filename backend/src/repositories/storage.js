@@ -3,7 +3,8 @@ import { mkdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import { openDatabase } from "../database/connection.js";
 import { OperatorError } from "../errors/errors.js";
-import { PRIVATE_FOLDER, readOrCreate, unlessMissing } from "./durableFiles.js";
+import { PRIVATE_FOLDER, flushFolder, readOrCreate, unlessMissing } from "./durableFiles.js";
+import { readDatabaseId } from "./identityRepository.js";
 
 const PHOTO_FORMAT = 1;
 const SECRET_BYTES = 32;
@@ -33,9 +34,12 @@ export const openStorage = async (settings) => {
     await mkdir(dataDir, PRIVATE_FOLDER);
     await refuseNewerPhotos(photoDir);
     db = await openDatabase(settings);
-    await mkdir(photoDir, PRIVATE_FOLDER);
+    // Each database has its own folder. Otherwise, after a change of DATABASE_URL, the sweep would
+    // take all the other's photos for strays.
+    const photoFolder = path.join(photoDir, await readDatabaseId(db));
+    if (await mkdir(photoFolder, PRIVATE_FOLDER)) await flushFolder(photoDir);
     await readOrCreate(formatFileIn(photoDir), PHOTO_FORMAT);
-    return { db, photoDir, secret: await readSecret(secretFile) };
+    return { db, photoFolder, secret: await readSecret(secretFile) };
   } catch (error) {
     await db?.destroy();
     throw error.syscall ? new OperatorError(`Cannot use ${dataDir}: ${error.message}`) : error;

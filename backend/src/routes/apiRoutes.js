@@ -1,11 +1,15 @@
 import { Router } from "express";
+import { deleteAccount } from "../controllers/accountController.js";
 import { refuseUnknownPath } from "../middlewares/failures.js";
 import { limitRequests } from "../middlewares/rateLimits.js";
 import { requireSession } from "../middlewares/requireSession.js";
 import { sendData } from "../utils/envelope.js";
 import { timestampNow } from "../utils/time.js";
 import { createAuthRoutes } from "./authRoutes.js";
+import { createFriendRoutes } from "./friendRoutes.js";
+import { createPhotoRoutes } from "./photoRoutes.js";
 import { createPlaceRoutes } from "./placeRoutes.js";
+import { createRecordRoutes } from "./recordRoutes.js";
 
 const forbidCaching = (_req, res, next) => {
   res.set("Cache-Control", "no-store");
@@ -17,6 +21,10 @@ export const createApiRoutes = (context) => {
   const resources = {
     "/health": Router().get("/", (_req, res) => sendData(res, "Ready.", { time: timestampNow() })),
     "/auth": createAuthRoutes(signedIn),
+    "/account": [signedIn, Router().delete("/", deleteAccount)],
+    "/records": [signedIn, createRecordRoutes()],
+    "/photos": [signedIn, createPhotoRoutes()],
+    "/friends": [signedIn, createFriendRoutes()],
     "/places": [signedIn, createPlaceRoutes(context)],
   };
 

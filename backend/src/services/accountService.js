@@ -2,9 +2,18 @@ import { randomInt } from "node:crypto";
 import { createFriendCode } from "@ramen-log/domain/friends/friendCode";
 import { LIMITS } from "@ramen-log/domain/records/fields";
 import { cutToLength, isStorableText } from "@ramen-log/domain/text/length";
-import { insertUser, updateProfile, wasUserDeleted } from "../repositories/userRepository.js";
+import { removePhotoFiles } from "../repositories/photoFileRepository.js";
+import { listPhotoFiles } from "../repositories/photoRepository.js";
+import {
+  deleteUserRow,
+  insertUser,
+  rememberDeletedUser,
+  updateProfile,
+  wasUserDeleted,
+} from "../repositories/userRepository.js";
 import { timestampNow } from "../utils/time.js";
 import { deriveBytes } from "../utils/tokens.js";
+import { writeAsUser } from "./sessionService.js";
 
 const STAND_IN_NAME = "Ramen lover";
 
@@ -39,4 +48,14 @@ export const findOrCreateAccount = async ({ db, secret }, claims) => {
     });
     if (created) return created;
   }
+};
+
+export const eraseAccount = async ({ db, photoFolder }, userId) => {
+  const photos = await writeAsUser(db, userId, async (transaction) => {
+    const files = await listPhotoFiles(transaction, userId);
+    await deleteUserRow(transaction, userId);
+    await rememberDeletedUser(transaction, userId);
+    return files;
+  });
+  await removePhotoFiles(photoFolder, photos);
 };

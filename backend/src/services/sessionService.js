@@ -18,7 +18,7 @@ const tokenFor = (secret, { id, userId }) =>
 
 // Devices erase an account on `account_deleted`. A user who is merely absent, as after a restore,
 // must never get that code.
-const refusalFor = async (db, userId) =>
+export const refusalFor = async (db, userId) =>
   userId && (await wasUserDeleted(db, userId))
     ? new HttpError(401, "account_deleted", "This account was deleted.")
     : new HttpError(401, "unauthorized", "Sign in to continue.");

@@ -8,7 +8,8 @@ const unique = (column) => column.notNull().unique();
 const user = (column) => column.notNull().references("users.id").onDelete("cascade");
 
 const tables = (schema) => [
-  schema.createTable("epoch").addColumn("id", "text", key),
+  // One row. The id never changes, and the epoch changes with each restore.
+  schema.createTable("identity").addColumn("id", "text", key).addColumn("epoch", "text", required),
   schema
     .createTable("users")
     .addColumn("id", "text", key)
@@ -74,5 +75,5 @@ const indexes = (schema) => {
 
 export const up = async (db) => {
   for (const statement of [...tables(db.schema), ...indexes(db.schema)]) await statement.execute();
-  await db.insertInto("epoch").values({ id: randomUUID() }).execute();
+  await db.insertInto("identity").values({ id: randomUUID(), epoch: randomUUID() }).execute();
 };

@@ -1,0 +1,50 @@
+import { randomUUID } from "node:crypto";
+
+// The same text whoever asked first. Its unique index allows one row for two people.
+const pairOf = (oneId, otherId) => [oneId, otherId].sort().join(" ");
+
+export const findFriendship = (db, oneId, otherId) =>
+  db
+    .selectFrom("friendships")
+    .selectAll()
+    .where("pair", "=", pairOf(oneId, otherId))
+    .executeTakeFirst();
+
+// Replaces a declined request. Gives nothing when a pending or accepted one is in the way.
+export const insertRequest = (db, requesterId, addresseeId, createdAt) => {
+  const request = { requesterId, addresseeId, status: "pending", createdAt, respondedAt: null };
+  return db
+    .insertInto("friendships")
+    .values({ id: randomUUID(), pair: pairOf(requesterId, addresseeId), ...request })
+    .onConflict((conflict) =>
+      conflict.column("pair").doUpdateSet(request).where("friendships.status", "=", "declined"),
+    )
+    .returning("status")
+    .executeTakeFirst();
+};
+
+// Gives nothing unless that request is pending, or has had this same answer already.
+export const answerRequest = (db, requesterId, addresseeId, status, now) =>
+  db
+    .updateTable("friendships")
+    .set((eb) => ({ status, respondedAt: eb.fn.coalesce("respondedAt", eb.val(now)) }))
+    .where("pair", "=", pairOf(requesterId, addresseeId))
+    .where("addresseeId", "=", addresseeId)
+    .where("status", "in", ["pending", status])
+    .returning("status")
+    .executeTakeFirst();
+
+export const deleteFriendship = (db, oneId, otherId) =>
+  db.deleteFrom("friendships").where("pair", "=", pairOf(oneId, otherId)).execute();
+
+// Each row is the other person, with the friendship's status and who asked.
+export const listConnections = (db, userId) => {
+  const side = (mine, theirs) =>
+    db
+      .selectFrom("friendships")
+      .innerJoin("users", "users.id", theirs)
+      .select(["users.id as id", "displayName", "avatarUrl", "status", "requesterId"])
+      .where(mine, "=", userId)
+      .where("status", "!=", "declined");
+  return side("requesterId", "addresseeId").unionAll(side("addresseeId", "requesterId")).execute();
+};

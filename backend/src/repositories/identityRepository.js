@@ -1,0 +1,14 @@
+import { randomUUID } from "node:crypto";
+
+export const readDatabaseId = async (db) =>
+  (await db.selectFrom("identity").select("id").executeTakeFirstOrThrow()).id;
+
+export const readSyncPosition = (db, userId) =>
+  db
+    .selectFrom(["identity", "users"])
+    .select(["epoch", "changeCount"])
+    .where("users.id", "=", userId)
+    .executeTakeFirst();
+
+export const beginNewEpoch = (db) =>
+  db.updateTable("identity").set({ epoch: randomUUID() }).execute();

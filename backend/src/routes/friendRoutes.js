@@ -1,0 +1,23 @@
+import { Router } from "express";
+import {
+  getFriendships,
+  getSharedRecords,
+  postRequest,
+  respondWith,
+  unfriend,
+} from "../controllers/friendController.js";
+import { checkInput, jsonBody } from "../middlewares/checkInput.js";
+import { limitCodeGuesses } from "../middlewares/rateLimits.js";
+import { idSchema } from "../validation/commonValidation.js";
+import { friendCodeSchema } from "../validation/friendValidation.js";
+
+const checkId = checkInput("params", idSchema);
+
+export const createFriendRoutes = () =>
+  Router()
+    .get("/", getFriendships)
+    .post("/request", limitCodeGuesses(), jsonBody(friendCodeSchema), postRequest)
+    .post("/:id/accept", checkId, respondWith("accepted"))
+    .post("/:id/decline", checkId, respondWith("declined"))
+    .delete("/:id", checkId, unfriend)
+    .get("/:id/records", checkId, getSharedRecords);

@@ -1,0 +1,54 @@
+import { tidyFriendCode } from "@ramen-log/domain/friends/friendCode";
+import { HttpError } from "../errors/errors.js";
+import {
+  answerRequest,
+  deleteFriendship,
+  findFriendship,
+  insertRequest,
+  listConnections,
+} from "../repositories/friendRepository.js";
+import { findUser } from "../repositories/userRepository.js";
+import { timestampNow } from "../utils/time.js";
+
+const codeRefusal = (status, code, message) => new HttpError(status, code, message, "code");
+
+export const findUserByCode = async (db, typed) => {
+  const friendCode = tidyFriendCode(typed);
+  return /^\w+$/.test(friendCode) ? findUser(db, { friendCode }) : undefined;
+};
+
+// Gives {status}. Entering the code of someone who has already asked accepts their request.
+export const requestFriendship = async ({ db }, userId, code) => {
+  const other = await findUserByCode(db, code);
+  if (!other) throw codeRefusal(404, "code_not_found", "Code not found");
+  if (other.id === userId) throw codeRefusal(400, "own_code", "That is your own code.");
+
+  const now = timestampNow();
+  const created = await insertRequest(db, userId, other.id, now);
+  if (created) return created;
+  if ((await findFriendship(db, userId, other.id))?.status === "accepted") {
+    throw codeRefusal(409, "already_friends", "You are already friends.");
+  }
+  const accepted = await answerRequest(db, other.id, userId, "accepted", now);
+  if (accepted) return accepted;
+  throw codeRefusal(409, "already_requested", "You have already sent this request.");
+};
+
+export const respondToRequest = async ({ db }, userId, requesterId, status) => {
+  const answered = await answerRequest(db, requesterId, userId, status, timestampNow());
+  if (!answered) throw new HttpError(404, "request_not_found", "There is no such request.");
+  return answered;
+};
+
+export const endFriendship = ({ db }, userId, otherId) => deleteFriendship(db, userId, otherId);
+
+export const listFriendships = async ({ db }, userId) => {
+  const lists = { friends: [], incoming: [], outgoing: [] };
+  const connections = await listConnections(db, userId);
+  connections.sort((a, b) => a.displayName.localeCompare(b.displayName, "ja"));
+  for (const { status, requesterId, ...person } of connections) {
+    const direction = requesterId === userId ? "outgoing" : "incoming";
+    lists[status === "accepted" ? "friends" : direction].push(person);
+  }
+  return lists;
+};

@@ -1,0 +1,189 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { it } from "node:test";
+import { CONTENT_FIELDS } from "@ramen-log/domain/records/fields";
+import { editRecord, stampEveryField } from "@ramen-log/domain/records/versions";
+import { join } from "./support/apiUser.js";
+import { describeOnEachDatabase } from "./support/eachDatabase.js";
+import { minute, sampleRecord } from "./support/samples.js";
+
+const edit = (record, fields, time) => editRecord(record, { ...record, ...fields }, time);
+const manyRecords = (count) => Array.from({ length: count }, () => sampleRecord());
+
+describeOnEachDatabase("records", (server) => {
+  const pushOne = async (user, record) => (await user.push(record)).records[0];
+
+  it("fills in defaults, stores times in UTC and ignores unknown fields", async () => {
+    const user = await join(server.url);
+    const id = randomUUID();
+    const updatedAt = "2024-01-01T00:05:00.000Z";
+    const { records } = await user.push({
+      id,
+      shopName: " <b>月 & 星</b> ",
+      stars: 5,
+      eatenAt: "2024-01-01T09:00+09:00",
+      updatedAt: "2023-12-31T16:05:00-08:00",
+      ownerId: randomUUID(),
+      syncState: "pending",
+    });
+    assert.deepEqual(records, [
+      {
+        ...{ id, ownerId: user.id, shopName: "<b>月 & 星</b>", stars: 5, eatenAt: minute(0) },
+        ...{ soupType: "other", soupTags: [], memo: "", isFavorite: false, eatenOffset: null },
+        ...{ lat: null, lng: null, placeId: null, photoKey: null, filter: "none" },
+        ...{ createdAt: updatedAt, updatedAt, deletedAt: null },
+        editedAt: stampEveryField(updatedAt),
+      },
+    ]);
+    assert.deepEqual(await user.pullAll(), records);
+  });
+
+  it("counts characters as people see them", async () => {
+    const user = await join(server.url);
+    const [memo, tag] = [`${"あ".repeat(999)}🍜`, "abcdefghijklmn👨‍👩‍👧"];
+    const { records, rejected } = await user.push(
+      sampleRecord({ memo, soupTags: [tag] }),
+      sampleRecord({ memo: `${memo}x` }),
+      sampleRecord({ soupTags: [`${tag}x`] }),
+    );
+    assert.deepEqual([records[0].memo, records[0].soupTags], [memo, [tag]]);
+    assert.deepEqual(
+      rejected.map(({ field, code }) => `${field} ${code}`),
+      ["memo too_long", "soupTags too_long"],
+    );
+  });
+
+  it("names each bad record and stores the rest of the batch", async () => {
+    const user = await join(server.url);
+    const good = sampleRecord();
+    const faults = [
+      [{ id: "7" }, "id", "invalid"],
+      [{ id: good.id }, "id", "duplicate"],
+      [{ shopName: " " }, "shopName", "required"],
+      [{ stars: 6 }, "stars", "out_of_range"],
+      [{ memo: "a\0b" }, "memo", "invalid"],
+      [{ memo: "\ud83c" }, "memo", "invalid"],
+      [{ lat: 35 }, "lng", "required"],
+      [{ eatenAt: "9999-01-01T00:00:00Z" }, "eatenAt", "out_of_range"],
+      [{ eatenAt: "1900-01-01T00:00:00+09:00" }, "eatenAt", "out_of_range"],
+      [{ updatedAt: undefined }, "updatedAt", "required"],
+      [{ deletedAt: "yesterday" }, "deletedAt", "invalid"],
+      [{ editedAt: [] }, "editedAt", "invalid"],
+      [{ editedAt: { memo: 5 } }, "editedAt", "invalid"],
+      [{ photoKey: "../secret" }, "photoKey", "invalid"],
+      [{ photoKey: randomUUID() }, "photoKey", "photo_missing"],
+    ];
+    const bad = faults.map(([fields]) => sampleRecord(fields));
+    const { rejected } = await user.push(good, null, ...bad);
+    assert.deepEqual(rejected, [
+      { id: null, field: "id", code: "required" },
+      ...faults.map(([, field, code], index) => ({ id: bad[index].id, field, code })),
+    ]);
+    const stored = await user.pullAll();
+    assert.deepEqual([stored.length, stored[0].id], [1, good.id]);
+  });
+
+  it("changes nothing when a write is repeated after a lost reply", async () => {
+    const user = await join(server.url);
+    const record = sampleRecord();
+    const first = await user.push(record);
+    const { cursor } = await user.pull();
+    assert.deepEqual(await user.push(record), first);
+    const page = await user.pull(cursor);
+    assert.deepEqual([page.records, page.cursor, page.more], [[], cursor, false]);
+  });
+
+  it("keeps edits to different fields, in whichever order they come", async () => {
+    const user = await join(server.url);
+    const base = await pushOne(user, sampleRecord());
+    await user.push(edit(base, { memo: "newer" }, minute(9)));
+    await user.push(edit(base, { isFavorite: true, memo: "older" }, minute(5)));
+    const [stored] = await user.pullAll();
+    assert.deepEqual([stored.memo, stored.isFavorite], ["newer", true]);
+  });
+
+  it("lets the later updatedAt win when there is no editedAt", async () => {
+    const user = await join(server.url);
+    const record = sampleRecord({ stars: 2, updatedAt: minute(5) });
+    await user.push(record);
+    assert.equal((await pushOne(user, { ...record, stars: 5, updatedAt: minute(4) })).stars, 2);
+    assert.equal((await pushOne(user, { ...record, stars: 1, updatedAt: minute(6) })).stars, 1);
+  });
+
+  it("takes fields that editedAt leaves out as unchanged since creation", async () => {
+    const user = await join(server.url);
+    const record = sampleRecord();
+    await user.push({ ...record, stars: 1, updatedAt: minute(1) });
+    const editedAt = { memo: minute(2) };
+    const stored = await pushOne(user, { ...record, memo: "new", updatedAt: minute(2), editedAt });
+    assert.deepEqual([stored.stars, stored.memo], [1, "new"]);
+    assert.deepEqual(Object.keys(stored.editedAt), CONTENT_FIELDS);
+  });
+
+  it("brings a fast clock's stamps back, so that later edits still win", async () => {
+    const user = await join(server.url);
+    const base = await pushOne(user, sampleRecord());
+    const fast = await pushOne(user, edit(base, { stars: 1 }, "2190-01-01T00:00:00.000Z"));
+    assert.ok(Date.parse(fast.editedAt.stars) <= Date.now());
+
+    const both = await pushOne(user, edit(base, { memo: "second phone" }, minute(1)));
+    assert.deepEqual([both.stars, both.memo], [1, "second phone"]);
+    const later = await pushOne(user, edit(both, { stars: 3 }, new Date().toISOString()));
+    assert.equal(later.stars, 3);
+  });
+
+  it("keeps only a marker of a deleted record, whatever is sent later", async () => {
+    const user = await join(server.url);
+    const [seen, unseen, sentDeleted] = manyRecords(3);
+    await user.push(seen);
+    await user.succeed("DELETE", `/records/${seen.id}`);
+    await user.succeed("DELETE", `/records/${seen.id}`);
+    await user.succeed("DELETE", `/records/${unseen.id}`);
+    await user.push({ ...sentDeleted, deletedAt: minute(1) });
+
+    const updatedAt = new Date().toISOString();
+    await user.push(...[seen, unseen, sentDeleted].map((record) => ({ ...record, updatedAt })));
+    const markers = await user.pullAll();
+    assert.equal(markers.length, 3);
+    for (const marker of markers) {
+      assert.deepEqual(Object.keys(marker), ["id", "updatedAt", "deletedAt"]);
+    }
+  });
+
+  it("keeps two users' records apart when they share an id", async () => {
+    const [owner, other] = [await join(server.url), await join(server.url)];
+    const original = await pushOne(owner, sampleRecord());
+    const copy = await pushOne(other, sampleRecord({ id: original.id, memo: "", stars: 1 }));
+    assert.deepEqual([copy.memo, copy.ownerId], ["", other.id]);
+    await other.succeed("DELETE", `/records/${original.id}`);
+    assert.deepEqual(await owner.pullAll(), [original]);
+  });
+
+  it("pages through changes and says how many remain", async () => {
+    const user = await join(server.url);
+    const records = manyRecords(1200);
+    for (let at = 0; at < records.length; at += 200)
+      await user.push(...records.slice(at, at + 200));
+
+    const first = await user.pull();
+    assert.deepEqual([first.records.length, first.more, first.remaining], [1000, true, 200]);
+    await user.push({ ...records[0], stars: 1, updatedAt: minute(1) });
+    const second = await user.pull(first.cursor);
+    assert.deepEqual([second.more, second.remaining, second.reset], [false, 0, false]);
+    assert.deepEqual(
+      second.records.map(({ id }) => id),
+      [...records.slice(1000), records[0]].map(({ id }) => id),
+    );
+  });
+
+  it("starts again from a cursor that this database cannot have given", async () => {
+    const user = await join(server.url);
+    await user.push(sampleRecord());
+    const { cursor } = await user.pull();
+    for (const foreign of [`${cursor}00`, `${randomUUID()}.1`]) {
+      const page = await user.pull(foreign);
+      assert.deepEqual([page.reset, page.records.length, page.cursor], [true, 1, cursor]);
+    }
+    assert.equal((await user.call("GET", "/records?since=soon")).field, "since");
+  });
+});

@@ -1,0 +1,27 @@
+import { randomUUID } from "node:crypto";
+import { PHOTO_SIZES } from "@ramen-log/domain/photos/sizes";
+import sharp from "sharp";
+
+// A time that many minutes into 2024.
+export const minute = (count) => new Date(Date.UTC(2024, 0, 1, 0, count)).toISOString();
+
+export const sampleRecord = (fields) => ({
+  id: randomUUID(),
+  shopName: "麺屋 月影",
+  soupType: "shoyu",
+  stars: 4,
+  memo: "煮干しが強い",
+  eatenAt: minute(0),
+  createdAt: minute(0),
+  updatedAt: minute(0),
+  ...fields,
+});
+
+export const plainPicture = (size, background = "tan") =>
+  sharp({ create: { ...size, channels: 3, background } });
+
+// Gives {photo, thumbnail}: valid JPEGs of one colour.
+export const samplePictures = async (colour) => ({
+  photo: await plainPicture(PHOTO_SIZES.photo, colour).jpeg().toBuffer(),
+  thumbnail: await plainPicture(PHOTO_SIZES.thumbnail, colour).jpeg().toBuffer(),
+});
