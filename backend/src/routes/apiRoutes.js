@@ -25,7 +25,7 @@ export const createApiRoutes = (context) => {
     "/records": [signedIn, createRecordRoutes()],
     "/photos": [signedIn, createPhotoRoutes()],
     "/friends": [signedIn, createFriendRoutes()],
-    "/places": [signedIn, createPlaceRoutes(context)],
+    "/places": [signedIn, createPlaceRoutes()],
   };
 
   const router = Router();
