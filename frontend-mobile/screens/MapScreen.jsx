@@ -1,3 +1,73 @@
-export default function MapScreen() {
-  return null;
+import { useCallback, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { LoadFailure } from "@/components/common/LoadFailure";
+import { Page } from "@/components/common/Page";
+import { OfflineBanner } from "@/components/friends/OfflineBanner";
+import { MapFrame } from "@/components/map/MapFrame";
+import { MapOverlay } from "@/components/map/MapOverlay";
+import { PinCard } from "@/components/map/PinCard";
+import { t } from "@/constants/i18n";
+import { useMapFocus } from "@/hooks/map/useMapFocus";
+import { useFriendsBowls } from "@/hooks/queries/friends/useFriendsBowls";
+import { useOwnBowlsAt, useOwnPins } from "@/hooks/queries/map/usePins";
+import { setPrefs, usePrefsStore } from "@/hooks/store/usePrefsStore";
+import { bowlsAtPins, pinsOfBowls, pinsWithIds } from "@/utils/pins";
+
+export default function MapScreen({ navigation }) {
+  const showsFriends = usePrefsStore((prefs) => prefs.mapFriendLayer);
+  const own = useOwnPins();
+  const friends = useFriendsBowls(showsFriends);
+  const pins = useMemo(
+    () => [...(own.data ?? []), ...pinsOfBowls(friends.bowls)],
+    [own.data, friends.bowls],
+  );
+  const focus = useMapFocus(own.data);
+
+  const [openPins, setOpenPins] = useState([]);
+  const ownBowls = useOwnBowlsAt(openPins).data;
+  const openBowls = ownBowls ? [...ownBowls, ...bowlsAtPins(friends.bowls, openPins)] : [];
+  const handlePressPins = useCallback((ids) => setOpenPins(pinsWithIds(pins, ids)), [pins]);
+
+  const handlePressBowl = ({ id, friendId }) => {
+    setOpenPins([]);
+    if (friendId) navigation.navigate("Friend", { id: friendId, bowlId: id });
+    else navigation.navigate("Bowl", { id });
+  };
+
+  return (
+    <Page isTab title={t("tabs.map")}>
+      {friends.isOffline && <OfflineBanner />}
+      {own.isLoadingError ? (
+        <LoadFailure error={own.error} onRetry={own.refetch} />
+      ) : (
+        <View style={styles.fill}>
+          <MapFrame
+            pins={pins}
+            focus={focus}
+            scale="town"
+            onPressPins={handlePressPins}
+            style={styles.fill}
+          />
+          <MapOverlay
+            isEmpty={own.isSuccess && pins.length === 0}
+            showsFriends={showsFriends}
+            onToggleFriends={() => setPrefs({ mapFriendLayer: !showsFriends })}
+          />
+        </View>
+      )}
+      {openBowls.length > 0 && (
+        <PinCard
+          pins={openPins}
+          bowls={openBowls}
+          onPressBowl={handlePressBowl}
+          onClose={() => setOpenPins([])}
+        />
+      )}
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,1 +1,42 @@
-export const MiniMap = () => null;
+import { useEffect, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { MapFrame } from "@/components/map/MapFrame";
+import { t } from "@/constants/i18n";
+import { RADIUS } from "@/constants/sizes";
+import { useColors } from "@/hooks/colors/useColors";
+import { pinKindOf } from "@/utils/pins";
+
+// A map is slow to start, so it waits until the screen and its photo have appeared.
+const START_DELAY_MS = 400;
+
+export const MiniMap = ({ lat, lng, isFavorite }) => {
+  const colors = useColors();
+  const [hasStarted, setHasStarted] = useState(false);
+  const pins = useMemo(
+    () => [{ id: "bowl", lat, lng, kind: pinKindOf({ isFavorite }) }],
+    [lat, lng, isFavorite],
+  );
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasStarted(true), START_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <View
+      testID="mini-map"
+      accessible
+      role="img"
+      aria-label={t("map.miniMap")}
+      style={[styles.box, { backgroundColor: colors.fill }]}
+    >
+      {hasStarted && <MapFrame pins={pins} focus={pins} scale="shop" style={styles.map} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  box: { height: 160, borderRadius: RADIUS.panel, overflow: "hidden", pointerEvents: "none" },
+  map: { flex: 1 },
+});

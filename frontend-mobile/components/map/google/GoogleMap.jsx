@@ -1,0 +1,102 @@
+import { useEffect, useMemo, useRef, useState } from "react";
+import { StyleSheet } from "react-native";
+import ClusteredMap from "react-native-map-clustering";
+import { PROVIDER_GOOGLE } from "react-native-maps";
+
+import { ClusterMarker, PinMarker } from "@/components/map/google/markers";
+import { MAP_COLORS } from "@/constants/mapColors";
+import { CLUSTER_RADIUS } from "@/constants/pinShapes";
+import { areaAround, openCluster } from "@/utils/mapAreas";
+import { pinDrawingKeyOf } from "@/utils/pins";
+
+const LEAST_METRES = { shop: 400, street: 400, town: 5000 };
+
+const coordinateOf = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
+const pointOf = ({ nativeEvent: { coordinate } }) => ({
+  lat: coordinate.latitude,
+  lng: coordinate.longitude,
+});
+const regionOf = (area) => ({
+  ...coordinateOf(area),
+  latitudeDelta: area.latSpan,
+  longitudeDelta: area.lngSpan,
+});
+
+export default function GoogleMap({ pins, focus, scale, isDark, words, onPressPins, onPick }) {
+  const map = useRef(null);
+  const [isReady, setIsReady] = useState(false);
+  const isMovable = Boolean(onPressPins ?? onPick);
+  const scheme = isDark ? "dark" : "light";
+  const { lat, lng, latSpan, lngSpan } = areaAround(focus, LEAST_METRES[scale]);
+  const region = useMemo(
+    () => regionOf({ lat, lng, latSpan, lngSpan }),
+    [lat, lng, latSpan, lngSpan],
+  );
+
+  // A move that is asked for before the native map is ready is dropped.
+  useEffect(() => {
+    if (isReady) map.current.animateToRegion(region);
+  }, [isReady, region]);
+
+  // Only those in view and outside any cluster are mounted. New elements rebuild the clusters.
+  const markers = useMemo(
+    () =>
+      pins.map((pin) => (
+        <PinMarker
+          key={pinDrawingKeyOf(pin)}
+          pin={pin}
+          coordinate={coordinateOf(pin)}
+          onPress={onPressPins && (() => onPressPins([pin.id]))}
+          onDragEnd={onPick && ((event) => onPick(pointOf(event)))}
+        />
+      )),
+    [pins, onPressPins, onPick],
+  );
+
+  const handleClusterPress = (_cluster, leaves) =>
+    openCluster(
+      leaves.map(({ properties }) => properties.pin),
+      { onPressPins, showArea: (area) => map.current.animateToRegion(regionOf(area)) },
+    );
+
+  const renderCluster = ({ geometry: { coordinates }, properties, onPress }) => (
+    <ClusterMarker
+      key={`${coordinates} ${properties.point_count}`}
+      coordinate={{ latitude: coordinates[1], longitude: coordinates[0] }}
+      count={properties.point_count}
+      label={words.cluster.replace("#", properties.point_count)}
+      palette={MAP_COLORS[scheme]}
+      onPress={onPress}
+    />
+  );
+
+  return (
+    <ClusteredMap
+      // Android reads the colour scheme only when the map is made.
+      key={scheme}
+      ref={map}
+      provider={PROVIDER_GOOGLE}
+      style={StyleSheet.absoluteFill}
+      initialRegion={region}
+      userInterfaceStyle={scheme}
+      scrollEnabled={isMovable}
+      zoomEnabled={isMovable}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setIsReady(true)}
+      onPress={onPick && ((event) => onPick(pointOf(event)))}
+      onPoiClick={onPick && ((event) => onPick(pointOf(event)))}
+      clusteringEnabled={Boolean(onPressPins)}
+      radius={CLUSTER_RADIUS}
+      spiralEnabled={false}
+      animationEnabled={false}
+      preserveClusterPressBehavior
+      onClusterPress={handleClusterPress}
+      renderCluster={renderCluster}
+    >
+      {markers}
+    </ClusteredMap>
+  );
+}

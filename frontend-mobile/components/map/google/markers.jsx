@@ -1,0 +1,59 @@
+import { useEffect, useState } from "react";
+import { StyleSheet, Text, View } from "react-native";
+import { Marker } from "react-native-maps";
+import { SvgXml } from "react-native-svg";
+
+import { CLUSTER_SIZE, PIN_HEIGHT, PIN_RIM, PIN_WIDTH, pinSvgOf } from "@/constants/pinShapes";
+import { pinLabelOf } from "@/utils/pins";
+
+const DRAWING_MS = 500;
+const CENTRE = { x: 0.5, y: 0.5 };
+
+// The native map copies its child into a picture, on iOS at every frame until told to stop.
+const DrawnMarker = ({ label, children, ...props }) => {
+  const [isDrawn, setIsDrawn] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDrawn(true), DRAWING_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Marker accessibilityLabel={label} tracksViewChanges={!isDrawn} stopPropagation {...props}>
+      <View collapsable={false}>{children}</View>
+    </Marker>
+  );
+};
+
+// On Android a screen reader finds only the title.
+export const PinMarker = ({ pin, onDragEnd, ...props }) => (
+  <DrawnMarker
+    testID={`pin-${pin.kind}`}
+    label={pinLabelOf(pin)}
+    title={pin.shopName ? pinLabelOf(pin) : undefined}
+    draggable={Boolean(onDragEnd)}
+    onDragEnd={onDragEnd}
+    {...props}
+  >
+    <SvgXml xml={pinSvgOf(pin.kind)} width={PIN_WIDTH} height={PIN_HEIGHT} />
+  </DrawnMarker>
+);
+
+export const ClusterMarker = ({ count, label, palette, ...props }) => (
+  <DrawnMarker testID="pin-cluster" label={label} anchor={CENTRE} {...props}>
+    <View style={[styles.cluster, { backgroundColor: palette.cluster }]}>
+      <Text style={[styles.count, { color: palette.onCluster }]}>{count}</Text>
+    </View>
+  </DrawnMarker>
+);
+
+const styles = StyleSheet.create({
+  cluster: {
+    minWidth: CLUSTER_SIZE,
+    minHeight: CLUSTER_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 2,
+    borderColor: PIN_RIM,
+    borderRadius: CLUSTER_SIZE,
+  },
+  count: { fontSize: 14, fontWeight: "700" },
+});
