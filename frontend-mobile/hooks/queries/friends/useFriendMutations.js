@@ -29,10 +29,7 @@ export const useEndFriendship = (friendId) => {
   const account = useAccount();
   const queryClient = useQueryClient();
   return useChange(async () => {
-    await deleteFriendship(account.client, friendId).catch((error) => {
-      // The friend ended it first.
-      if (error.status !== 404) throw error;
-    });
+    await deleteFriendship(account.client, friendId);
     await queryClient.cancelQueries({ queryKey: FRIEND_LIST_KEY });
     await forgetFriend(queryClient, account, friendId);
   });
