@@ -2,6 +2,7 @@
 export const TOPICS = {
   bowls: "bowls",
   drafts: "drafts",
+  recentSearches: "recentSearches",
   // The user changed a bowl on this device, so there is something to send.
   localEdit: "localEdit",
 };
