@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { CameraButton } from "@/components/button/CameraButton";
+import { RequestBadge } from "@/components/friends/RequestBadge";
 import { AppText } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
 import { Tappable } from "@/components/themed/Tappable";
@@ -49,7 +50,6 @@ export const TabBar = ({ state, descriptors, navigation, insets }) => {
               testID={`tab-${id}`}
               role="tab"
               aria-selected={isCurrent}
-              label={t(`tabs.${id}`)}
               onPress={() => handlePress(route)}
               style={styles.tab}
             >
@@ -62,6 +62,7 @@ export const TabBar = ({ state, descriptors, navigation, insets }) => {
               >
                 {t(`tabs.${id}`)}
               </AppText>
+              {id === "friends" && <RequestBadge />}
             </Tappable>
           );
         })}

@@ -9,7 +9,7 @@ export const LoadFailure = ({ error, onRetry }) => {
   return (
     <BlankSlate
       icon={isOffline ? "cloud-off-outline" : "alert-circle-outline"}
-      title={t(isOffline ? "offline" : "settings.loadFailed")}
+      title={t(isOffline ? "offline" : "loadFailed")}
       hint={errorText(error)}
     >
       <ActionButton kind="quiet" label={t("retry")} onPress={() => onRetry()} />
