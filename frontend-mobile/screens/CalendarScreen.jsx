@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useCallback, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { BowlRow } from "@/components/bowl/BowlRow";
@@ -18,14 +18,18 @@ import { useBowlsOfDay, useMonthSummary } from "@/hooks/queries/calendar/useCale
 import { dayText } from "@/utils/calendarText";
 import { addMonths, monthOf } from "@/utils/months";
 
+const ROOM_FOR_BOWLS = 100 + LIST_END_SPACE;
+
 export default function CalendarScreen({ navigation }) {
   const { today, zoneOffset } = useToday();
   // null follows today, so that a calendar left open overnight moves on.
   const [view, setView] = useState(null);
   const [isJumping, setIsJumping] = useState(false);
+  const list = useRef(null);
   const { month, day } = view ?? { month: monthOf(today), day: today };
   const { data: summary, error, refetch } = useMonthSummary(month, zoneOffset);
-  const { data: bowls } = useBowlsOfDay(day, zoneOffset);
+  const { data: bowls, isPlaceholderData } = useBowlsOfDay(day, zoneOffset);
+  const hasBowls = !isPlaceholderData && bowls?.length > 0;
 
   const handlePage = useCallback(
     (step) => setView((shown) => ({ month: addMonths(shown?.month ?? monthOf(today), step) })),
@@ -35,6 +39,13 @@ export default function CalendarScreen({ navigation }) {
     (chosen) => setView({ month: monthOf(chosen), day: chosen }),
     [],
   );
+  // On a short screen the bowls of a tapped day lie below the fold, or under the camera button.
+  useEffect(() => {
+    if (!list.current || !view?.day || !hasBowls) return;
+    const offset =
+      list.current.getFirstItemOffset() + ROOM_FOR_BOWLS - list.current.getWindowSize().height;
+    if (offset > 0) list.current.scrollToOffset({ offset, animated: true });
+  }, [view, hasBowls]);
   const handleOpen = useCallback(({ id }) => navigation.navigate("Bowl", { id }), [navigation]);
   const jumpTo = (next) => {
     setView(next);
@@ -46,6 +57,7 @@ export default function CalendarScreen({ navigation }) {
       {error && <LoadFailure error={error} onRetry={refetch} />}
       {summary && !error && (
         <FlashList
+          ref={list}
           data={bowls}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <BowlRow bowl={item} onPress={handleOpen} />}

@@ -4,8 +4,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { ActionButton } from "@/components/button/ActionButton";
 import { Explainer } from "@/components/common/Explainer";
 import { Page } from "@/components/common/Page";
-import { Chip } from "@/components/input/Chip";
-import { ChipGroup } from "@/components/input/ChipGroup";
+import { PageTabs } from "@/components/guide/PageTabs";
 import { t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
 
@@ -50,19 +49,8 @@ export default function GuideScreen() {
   const next = TABS[TABS.indexOf(tab) + 1];
   return (
     <Page title={t("settings.guide")}>
+      <PageTabs tabs={TABS} chosen={tab} onChoose={setTab} />
       <ScrollView key={tab} contentContainerStyle={styles.content}>
-        <ChipGroup role="radiogroup" aria-label={t("settings.guide")}>
-          {TABS.map((name) => (
-            <Chip
-              key={name}
-              testID={`guide-${name}`}
-              role="radio"
-              text={t(`tabs.${name}`)}
-              isOn={name === tab}
-              onPress={() => setTab(name)}
-            />
-          ))}
-        </ChipGroup>
         {Object.entries(PAGES[tab]).map(([topic, icon]) => (
           <Explainer key={topic} icon={icon} {...t(`guide.${tab}.${topic}`)} />
         ))}
@@ -79,5 +67,5 @@ export default function GuideScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.sm },
+  content: { gap: SPACE.sm, padding: SPACE.lg },
 });

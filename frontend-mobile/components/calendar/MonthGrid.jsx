@@ -6,6 +6,7 @@ import { DayCell } from "@/components/calendar/DayCell";
 import { AppText } from "@/components/themed/AppText";
 import { SPACE } from "@/constants/sizes";
 import { firstWeekday } from "@/device/week";
+import { useColors } from "@/hooks/colors/useColors";
 import { monthText, weekdayInitial } from "@/utils/calendarText";
 import { weeksOf } from "@/utils/months";
 
@@ -14,6 +15,7 @@ const SWIPE_DISTANCE = 48;
 
 // Cells are keyed by their place, so that paging redraws them instead of building new ones.
 const MonthGridView = ({ month, countByDay, today, chosenDay, onChoose, onPage }) => {
+  const colors = useColors();
   const weeks = weeksOf(month, firstWeekday());
   const swipe = Gesture.Pan()
     .withTestId("month-swipe")
@@ -36,7 +38,7 @@ const MonthGridView = ({ month, countByDay, today, chosenDay, onChoose, onPage }
           ))}
         </View>
         {weeks.map((week, row) => (
-          <View key={row} style={styles.week}>
+          <View key={row} style={[styles.week, styles.ruled, { borderColor: colors.divider }]}>
             {week.map((day, column) =>
               day ? (
                 <DayCell
@@ -62,6 +64,7 @@ export const MonthGrid = memo(MonthGridView);
 
 const styles = StyleSheet.create({
   week: { flexDirection: "row" },
+  ruled: { paddingVertical: 1, borderTopWidth: StyleSheet.hairlineWidth },
   weekday: { flex: 1, paddingTop: SPACE.md, paddingBottom: SPACE.xs, textAlign: "center" },
   blank: { flex: 1 },
 });
