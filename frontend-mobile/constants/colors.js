@@ -19,7 +19,7 @@ export const PALETTES = {
       shoyu: "#8A4B22",
       shio: "#2B7A85",
       miso: "#B0520A",
-      tonkotsu: "#85702E",
+      tonkotsu: "#7D6929",
       tsukemen: "#A2385B",
       other: "#5F676D",
     },
