@@ -42,11 +42,20 @@ const merged = (ranges) => {
   return joined;
 };
 
+const overlap = (a, b) => a.start < b.end && b.start < a.end;
+
+// Where the typed word itself stands, only it is marked: 煮干 in 煮干し.
+const wordOccurrences = (folded, { typed, needles }) => {
+  const exact = occurrences(folded, [{ text: typed }]);
+  const respelled = needles.filter(({ isRespelled }) => isRespelled);
+  const alike = [...occurrences(folded, needles), ...respelledOccurrences(folded, respelled)];
+  return [...exact, ...alike.filter((range) => !exact.some((other) => overlap(range, other)))];
+};
+
 // The stretches {start, end} of stored text that parseQuery's words match, in whole characters.
 export const findMatches = (text, words) => {
+  if (words.length === 0) return [];
   const folded = foldText(text);
-  const needles = words.flat();
-  const respelled = needles.filter(({ isRespelled }) => isRespelled);
-  const ranges = [...occurrences(folded, needles), ...respelledOccurrences(folded, respelled)];
+  const ranges = words.flatMap((word) => wordOccurrences(folded, word));
   return ranges.length > 0 ? merged(traceBack(ranges, foldedOrigins(text))) : [];
 };

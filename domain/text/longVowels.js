@@ -17,7 +17,8 @@ const MOST_SPELLINGS = 9;
 const waysToWrite = (kana, before) => {
   const vowels = LENGTHENERS.get(before);
   if (!vowels) return [kana];
-  if (kana === "ー") return [kana, ...vowels];
+  // けい may be written けー, but かれー is never かれい.
+  if (kana === "ー") return [kana, ...(vowels.includes("え") ? ["え"] : vowels)];
   return vowels.includes(kana) ? [kana, "ー"] : [kana];
 };
 

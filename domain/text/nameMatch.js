@@ -15,7 +15,7 @@ const spellOut = ({ text, isRespelled }) => {
 
 // For each word of the query, the texts of which a matching nameKey holds at least one.
 export const nameAlternatives = (query) =>
-  parseQuery(query).map((needles) => [...new Set(needles.flatMap(spellOut))]);
+  parseQuery(query).map(({ needles }) => [...new Set(needles.flatMap(spellOut))]);
 
 export const nameMatcher = (query) => {
   const words = nameAlternatives(query);

@@ -2,7 +2,7 @@ import { foldText } from "./fold.js";
 import { isLongerThan } from "./length.js";
 import { longVowelSpellings } from "./longVowels.js";
 import { kanaReadings, withoutOpenSyllable } from "./romaji.js";
-import { respell, splitAtTerms, termsStartingWith, usualSpellingOf } from "./terms.js";
+import { respell, splitAtTerms, termsStartingWith } from "./terms.js";
 
 export const QUERY_LIMITS = { characters: 200, words: 20 };
 
@@ -35,8 +35,7 @@ const completionsOf = (word) =>
     : [];
 
 const needlesForWord = (word) => {
-  const usual = usualSpellingOf(word);
-  if (usual) return [plainNeedle(word), respelledNeedle(usual)];
+  if (splitAtTerms(word).every(({ usual }) => usual)) return [plainNeedle(word), needleFor(word)];
   const stem = withoutOpenSyllable(word);
   return [
     plainNeedle(word),
@@ -72,11 +71,12 @@ const withoutCovered = (needles) =>
     [],
   );
 
-// For each word of a query, its needles: the folded texts of which a match holds at least one.
+// Each word of a query as {typed, needles}. Text matches a word if it holds one of the needles.
 // Every needle is looked for in folded text, and one that `isRespelled` also in respell(text).
 export const parseQuery = (query) => {
   const words = wordsOf(query);
-  return words.map((word, index) =>
-    withoutCovered([...needlesForWord(word), ...needlesForPhrases(words, index)]),
-  );
+  return words.map((typed, index) => ({
+    typed,
+    needles: withoutCovered([...needlesForWord(typed), ...needlesForPhrases(words, index)]),
+  }));
 };

@@ -115,10 +115,6 @@ export const splitAtTerms = (text) => {
 export const respell = (text, pieces = splitAtTerms(text)) =>
   pieces.map(({ start, end, usual }) => usual ?? text.slice(start, end)).join("");
 
-// The usual spelling, if the whole of the folded text is one term.
-export const usualSpellingOf = (text) =>
-  spellingAt(text, 0, (spelling) => spelling.text === text)?.usual ?? null;
-
 const spellingsUnder = (node) => [
   ...(node.spelling?.usual ? [node.spelling] : []),
   ...[...node.values()].flatMap(spellingsUnder),

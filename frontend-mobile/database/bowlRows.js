@@ -1,6 +1,7 @@
 import { localDayOf } from "@ramen-log/domain/records/localTime";
 import { nameKey } from "@ramen-log/domain/text/fold";
 
+import { addToIndex, removeFromIndex } from "@/database/searchIndex";
 import { TOPICS } from "@/database/topics";
 
 const COLUMN_BY_FIELD = {
@@ -88,13 +89,20 @@ export const writeBowls = async (tx, bowls) => {
     localDayOf(bowl),
   ]);
   await tx.query(INSERT_BOWLS, [JSON.stringify(rows)]);
+  await removeFromIndex(tx, replaced);
+  await addToIndex(
+    tx,
+    placed.filter(({ deletedAt }) => !deletedAt),
+  );
   tx.announce(TOPICS.bowls);
 };
 
 // The one way in which bowls leave the journal for good.
 export const eraseBowls = async (tx, ids) => {
-  await tx.query("DELETE FROM bowls WHERE id IN (SELECT value FROM json_each(?))", [
-    JSON.stringify(ids),
-  ]);
+  const erased = await tx.query(
+    "DELETE FROM bowls WHERE id IN (SELECT value FROM json_each(?)) RETURNING position",
+    [JSON.stringify(ids)],
+  );
+  await removeFromIndex(tx, erased);
   tx.announce(TOPICS.bowls);
 };

@@ -4,6 +4,7 @@ import { DRAFTS_SCHEMA } from "@/database/migrations/002-drafts";
 import { SEARCH_SCHEMA } from "@/database/migrations/003-search";
 import { PHOTOS_SCHEMA } from "@/database/migrations/004-photos";
 import { SYNC_SCHEMA } from "@/database/migrations/005-sync";
+import { refreshIndex } from "@/database/searchIndex";
 import { NewerDataError } from "@/utils/errors";
 
 // A journal's format version is the number of these that it has run. Only ever append.
@@ -24,6 +25,7 @@ export const openJournal = async (driver) => {
   const journal = createConnection(driver);
   try {
     await migrate(journal);
+    await refreshIndex(journal);
   } catch (error) {
     await journal.close();
     throw error;

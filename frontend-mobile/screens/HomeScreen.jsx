@@ -1,3 +1,105 @@
-export default function HomeScreen() {
-  return null;
+import { useCallback } from "react";
+import { Keyboard, StyleSheet } from "react-native";
+
+import { Page } from "@/components/common/Page";
+import { DraftShelf } from "@/components/drafts/DraftShelf";
+import { ImportProgress } from "@/components/photo/ImportProgress";
+import { BowlList } from "@/components/search/BowlList";
+import { FilterBar } from "@/components/search/FilterBar";
+import { NoBowls } from "@/components/search/NoBowls";
+import { RecentSearches } from "@/components/search/RecentSearches";
+import { SearchField } from "@/components/search/SearchField";
+import { SyncProgress } from "@/components/sync/SyncProgress";
+import { AppText } from "@/components/themed/AppText";
+import { t } from "@/constants/i18n";
+import { SPACE } from "@/constants/sizes";
+import { useRecentSearches } from "@/hooks/queries/search/useRecentSearches";
+import { useYearsQuery } from "@/hooks/queries/search/useYearsQuery";
+import { useBowlFeed } from "@/hooks/search/useBowlFeed";
+import { useSearchControls } from "@/hooks/search/useSearchControls";
+import { usePullToSync } from "@/hooks/sync/usePullToSync";
+
+export default function HomeScreen({ navigation }) {
+  const [{ criteria, bowls, count, hiddenByFilters, error }, feed] = useBowlFeed();
+  const [{ isOpen, hasText, filters, isFiltered, preset }, controls] = useSearchControls(feed);
+  const { searches, remember, forget } = useRecentSearches();
+  const { data: years } = useYearsQuery();
+  const pullToSync = usePullToSync();
+
+  const handleOpen = useCallback(
+    ({ id }) => {
+      Keyboard.dismiss();
+      navigation.navigate("Bowl", { id });
+      remember(controls.query());
+    },
+    [navigation, remember, controls],
+  );
+
+  const header = (
+    <>
+      {isOpen && !hasText && (
+        <RecentSearches searches={searches} onPick={controls.fill} onForget={forget} />
+      )}
+      {!criteria?.isNarrowed && !criteria?.problem && (
+        <>
+          <ImportProgress />
+          <DraftShelf />
+        </>
+      )}
+      {criteria?.isNarrowed && bowls.length > 0 && (
+        <AppText
+          testID="result-count"
+          role="status"
+          variant="label"
+          tone="muted"
+          style={styles.count}
+        >
+          {count === null
+            ? t("search.atLeast", { count: bowls.length })
+            : t("bowlCount", { count })}
+        </AppText>
+      )}
+    </>
+  );
+
+  return (
+    <Page title={t("appName")} isTab>
+      <SearchField
+        key={preset.turn}
+        startText={preset.text}
+        hasText={hasText}
+        isOpen={isOpen}
+        onOpen={controls.open}
+        onType={controls.type}
+        onSubmit={() => remember(controls.query())}
+        onLeave={controls.leave}
+      />
+      {(years?.length > 0 || isFiltered) && (
+        <FilterBar filters={filters} years={years} onChange={controls.filter} />
+      )}
+      <SyncProgress />
+      <BowlList
+        bowls={bowls}
+        criteria={criteria}
+        onOpen={handleOpen}
+        onScrolledTo={feed.scrolledTo}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <NoBowls
+            criteria={criteria}
+            hiddenByFilters={hiddenByFilters}
+            error={error}
+            onRetry={feed.refresh}
+            onUnfilter={controls.unfilter}
+            onCamera={() => navigation.navigate("Camera")}
+          />
+        }
+        {...pullToSync}
+      />
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  count: { paddingBottom: SPACE.sm },
+});

@@ -3,6 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { Stars } from "@/components/bowl/Stars";
 import { BowlPhoto } from "@/components/image/BowlPhoto";
+import { MarkedText } from "@/components/search/MarkedText";
+import { MemoExcerpt } from "@/components/search/MemoExcerpt";
 import { SyncBadge } from "@/components/sync/SyncBadge";
 import { AppText } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
@@ -10,10 +12,13 @@ import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
 import { PHOTO_RATIO, RADIUS, SPACE } from "@/constants/sizes";
 import { useColors } from "@/hooks/colors/useColors";
+import { markedRuns, markedTags } from "@/search/markedRuns";
 import { eatenDayText } from "@/utils/dateText";
 
-// A friend's bowl carries `friendId`. `onPress` gets the bowl.
-const BowlRowView = ({ bowl, onPress, testID = "bowl-row" }) => {
+const NO_WORDS = [];
+
+// A friend's bowl carries `friendId`. `onPress` gets the bowl. Matches of `words` are marked.
+const BowlRowView = ({ bowl, words = NO_WORDS, onPress, testID = "bowl-row" }) => {
   const colors = useColors();
   const soupColor = colors.soups[bowl.soupType];
   return (
@@ -31,16 +36,20 @@ const BowlRowView = ({ bowl, onPress, testID = "bowl-row" }) => {
         />
         <View style={styles.text}>
           <View style={styles.line}>
-            <AppText variant="label" style={{ color: soupColor }}>
-              {t(`soups.${bowl.soupType}`)}
-            </AppText>
+            <MarkedText
+              variant="label"
+              style={{ color: soupColor }}
+              runs={markedRuns(t(`soups.${bowl.soupType}`), words)}
+            />
             <AppText variant="caption" tone="muted">
               {eatenDayText(bowl)}
             </AppText>
           </View>
-          <AppText variant="strong" numberOfLines={2}>
-            {bowl.shopName}
-          </AppText>
+          <MarkedText
+            variant="strong"
+            numberOfLines={words.length > 0 ? undefined : 2}
+            runs={markedRuns(bowl.shopName, words)}
+          />
           <View style={styles.rating}>
             <Stars count={bowl.stars} />
             {bowl.isFavorite && (
@@ -50,10 +59,14 @@ const BowlRowView = ({ bowl, onPress, testID = "bowl-row" }) => {
             )}
           </View>
           {bowl.soupTags.length > 0 && (
-            <AppText variant="caption" tone="muted" numberOfLines={1}>
-              {bowl.soupTags.join(" · ")}
-            </AppText>
+            <MarkedText
+              variant="caption"
+              tone="muted"
+              numberOfLines={words.length > 0 ? 2 : 1}
+              runs={markedTags(bowl.soupTags, words)}
+            />
           )}
+          {words.length > 0 && <MemoExcerpt memo={bowl.memo} words={words} />}
         </View>
       </Tappable>
       <SyncBadge bowl={bowl} style={styles.badge} />

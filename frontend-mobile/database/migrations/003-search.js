@@ -1,1 +1,15 @@
-export const SEARCH_SCHEMA = [];
+export const SEARCH_SCHEMA = [
+  // database/searchIndex.js says what the rows hold. The text itself stays in `bowls`.
+  `CREATE VIRTUAL TABLE bowl_text USING fts5(
+    folded, respelled,
+    content = '', contentless_delete = 1, tokenize = 'trigram case_sensitive 1'
+  )`,
+  // One row: the folding rules and vocabulary that bowl_text and bowls.shop_key were made with.
+  "CREATE TABLE index_rules (rules TEXT NOT NULL)",
+  "INSERT INTO index_rules VALUES ('')",
+  `CREATE TABLE recent_searches (
+    turn INTEGER PRIMARY KEY AUTOINCREMENT,
+    folded TEXT NOT NULL UNIQUE,
+    text TEXT NOT NULL
+  )`,
+];

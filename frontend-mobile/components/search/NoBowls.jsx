@@ -1,0 +1,51 @@
+import { QUERY_LIMITS } from "@ramen-log/domain/text/query";
+
+import { ActionButton } from "@/components/button/ActionButton";
+import { BlankSlate } from "@/components/common/BlankSlate";
+import { t } from "@/constants/i18n";
+import { errorText } from "@/utils/errorText";
+
+// Says why Home's list is empty, and offers the way out.
+export const NoBowls = ({ criteria, hiddenByFilters, error, onRetry, onUnfilter, onCamera }) => {
+  if (error) {
+    return (
+      <BlankSlate icon="alert-circle-outline" title={t("search.failed")} hint={errorText(error)}>
+        <ActionButton label={t("retry")} onPress={onRetry} />
+      </BlankSlate>
+    );
+  }
+  if (!criteria) return null;
+  if (criteria.problem) {
+    return (
+      <BlankSlate
+        icon="text-long"
+        title={t("search.tooMuch")}
+        hint={t(`search.problems.${criteria.problem}`, QUERY_LIMITS)}
+      />
+    );
+  }
+  if (hiddenByFilters > 0) {
+    return (
+      <BlankSlate
+        icon="filter-outline"
+        title={t("search.noMatches")}
+        hint={t("search.hidden", { count: hiddenByFilters })}
+      >
+        <ActionButton testID="clear-filters" label={t("search.unfilter")} onPress={onUnfilter} />
+      </BlankSlate>
+    );
+  }
+  if (criteria.words.length > 0) {
+    return <BlankSlate icon="magnify" title={t("search.noMatches")} hint={t("search.tryOther")} />;
+  }
+  return (
+    <BlankSlate title={t("search.noBowls")} hint={t("search.firstBowl")}>
+      <ActionButton
+        testID="first-bowl"
+        icon="camera"
+        label={t("search.start")}
+        onPress={onCamera}
+      />
+    </BlankSlate>
+  );
+};

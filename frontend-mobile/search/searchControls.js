@@ -1,0 +1,42 @@
+import { createStore } from "zustand/vanilla";
+
+import { NO_FILTERS } from "@/database/search";
+import { isFiltering } from "@/search/criteria";
+
+// What the user has typed and chosen. The text stays out of the store, so that a keystroke draws
+// nothing until its results are in. `preset` is text put into the field from outside.
+export const createSearchControls = (feed) => {
+  const store = createStore(() => ({
+    isOpen: false,
+    hasText: false,
+    filters: NO_FILTERS,
+    isFiltered: false,
+    preset: { turn: 0, text: "" },
+  }));
+  let query = "";
+
+  const update = (text, changes) => {
+    query = text;
+    const hasText = text !== "";
+    if (changes || hasText !== store.getState().hasText) store.setState({ hasText, ...changes });
+    feed.search(query, store.getState().filters);
+  };
+  const withFilters = (filters) => ({ filters, isFiltered: isFiltering(filters) });
+  const withPreset = (text) => ({
+    isOpen: text !== "",
+    preset: { turn: store.getState().preset.turn + 1, text },
+  });
+  const startOver = (text) => update(text, { ...withPreset(text), ...withFilters(NO_FILTERS) });
+
+  return {
+    store,
+    query: () => query,
+    open: () => store.setState({ isOpen: true }),
+    type: (text) => update(text),
+    fill: (text) => update(text, withPreset(text)),
+    filter: (filters) => update(query, withFilters(filters)),
+    unfilter: () => update(query, withFilters(NO_FILTERS)),
+    startOver,
+    leave: () => startOver(""),
+  };
+};

@@ -1,0 +1,35 @@
+import { randomUUID } from "node:crypto";
+
+import { addBowl } from "@/database/bowls";
+import { searchBowls } from "@/database/search";
+import { criteriaFor } from "@/search/criteria";
+
+import { openMemoryJournal } from "./memoryJournal.js";
+
+const DAY_MS = 86_400_000;
+const NEWEST = Date.parse("2026-03-01T03:00:00Z");
+
+export const daysBack = (days) => new Date(NEWEST - days * DAY_MS).toISOString();
+
+export const saveBowl = async (tx, content, id = randomUUID()) => {
+  const plain = { shopName: "店", soupType: "tonkotsu", stars: 3, eatenOffset: 540 };
+  await addBowl(tx, id, { ...plain, eatenAt: daysBack(0), ...content });
+  return id;
+};
+
+// The first bowl is the newest. `find` gives the places in `contents` of a query's hits, in order.
+export const journalWith = async (contents) => {
+  const journal = await openMemoryJournal();
+  const ids = [];
+  await journal.transaction(async (tx) => {
+    for (const [age, content] of contents.entries()) {
+      ids.push(await saveBowl(tx, { eatenAt: daysBack(age), ...content }));
+    }
+  });
+  const places = new Map(ids.map((id, place) => [id, place]));
+  const find = async (query, filters) => {
+    const hits = await searchBowls(journal, criteriaFor(query, filters), { limit: ids.length });
+    return hits.map(({ id }) => places.get(id));
+  };
+  return { journal, ids, find };
+};
