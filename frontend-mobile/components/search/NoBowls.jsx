@@ -2,18 +2,12 @@ import { QUERY_LIMITS } from "@ramen-log/domain/text/query";
 
 import { ActionButton } from "@/components/button/ActionButton";
 import { BlankSlate } from "@/components/common/BlankSlate";
+import { LoadFailure } from "@/components/common/LoadFailure";
 import { t } from "@/constants/i18n";
-import { errorText } from "@/utils/errorText";
 
 // Says why Home's list is empty, and offers the way out.
 export const NoBowls = ({ criteria, hiddenByFilters, error, onRetry, onUnfilter, onCamera }) => {
-  if (error) {
-    return (
-      <BlankSlate icon="alert-circle-outline" title={t("search.failed")} hint={errorText(error)}>
-        <ActionButton label={t("retry")} onPress={onRetry} />
-      </BlankSlate>
-    );
-  }
+  if (error) return <LoadFailure error={error} onRetry={onRetry} />;
   if (!criteria) return null;
   if (criteria.problem) {
     return (

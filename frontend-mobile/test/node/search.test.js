@@ -1,12 +1,13 @@
 import assert from "node:assert/strict";
+import { createRequire } from "node:module";
 import { describe, test } from "node:test";
 
 import { SOUP_TYPES } from "@ramen-log/domain/records/fields";
 import { READY_MADE_TAGS } from "@ramen-log/domain/records/soupTags";
 
-import japanese from "@/constants/locales/ja/common.json" with { type: "json" };
-
 import { journalWith } from "./searchSupport.js";
+
+const japanese = createRequire(import.meta.url)("../../constants/locales/ja/common.json");
 
 const memos = (...texts) => texts.map((memo) => ({ memo }));
 const shops = (...names) => names.map((shopName) => ({ shopName }));
