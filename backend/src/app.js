@@ -6,7 +6,7 @@ import { securityHeaders } from "./middlewares/securityHeaders.js";
 import { createApiRoutes } from "./routes/apiRoutes.js";
 import { createWebAppRoutes } from "./routes/webAppRoutes.js";
 
-// `context` is what services work with: {settings, db, photoFolder, secret, openId}.
+// `context` is what services work with: {settings, db, photoFolder, secretFile, secret, openId}.
 export const createApp = (context, localSignInRoutes) => {
   const { settings } = context;
   const app = express().set("trust proxy", settings.trustedProxies).set("etag", false);

@@ -6,6 +6,9 @@ import { OperatorError } from "./errors/errors.js";
 // Each exports `usage`, `summary` and `run`, and may export `operands` and `options`.
 const COMMANDS = {
   serve: () => import("./commands/serve.js"),
+  backup: () => import("./commands/backup.js"),
+  restore: () => import("./commands/restore.js"),
+  "move-account": () => import("./commands/moveAccount.js"),
   "import-places": () => import("./commands/importPlaces.js"),
 };
 

@@ -3,6 +3,7 @@ import envPaths from "env-paths";
 import Joi from "joi";
 import { OperatorError } from "../errors/errors.js";
 import { isLoopbackAddress, isWildcardAddress } from "../utils/addresses.js";
+import { dataPathsIn } from "../utils/dataPaths.js";
 
 const APP_RETURN_URL = "ramenlog://signed-in";
 const BUILT_APP_DIR = path.join(import.meta.dirname, "../../../frontend-mobile/dist");
@@ -56,15 +57,11 @@ export const readSettings = (env) => {
   });
   if (error) throw new OperatorError(error.message);
 
-  const dataDir = path.resolve(value.DATA_DIR);
   return {
     isProduction: value.NODE_ENV === "production",
     port: value.PORT,
     host: value.HOST ?? (value.LOCAL_NETWORK_HOST ? "0.0.0.0" : "127.0.0.1"),
-    dataDir,
-    sqliteFile: path.join(dataDir, "server.sqlite"),
-    photoDir: path.join(dataDir, "photos"),
-    secretFile: path.join(dataDir, "signing-secret"),
+    ...dataPathsIn(path.resolve(value.DATA_DIR)),
     appDir: path.resolve(value.APP_DIR),
     databaseUrl: value.DATABASE_URL,
     publicUrl: value.PUBLIC_URL && new URL(value.PUBLIC_URL).origin,

@@ -2,9 +2,9 @@ import { PAGE_TEXT } from "./pageText.js";
 
 const STYLE = `
 :root { color-scheme: light dark; --page: #fff; --text: #11181c; --muted: #5f676c;
-  --accent: #b93a20; --on-accent: #fff; --error: #b3261e; }
+  --accent: #14709a; --on-accent: #fff; --error: #b3261e; }
 @media (prefers-color-scheme: dark) { :root { --page: #121212; --text: #e6e6e6; --muted: #a5aaae;
-  --accent: #ff8f70; --on-accent: #11181c; --error: #ffb4ab; } }
+  --accent: #4bb6e4; --on-accent: #11181c; --error: #ffb4ab; } }
 * { box-sizing: border-box; }
 body { margin: 0; background: var(--page); color: var(--text); font: 1rem/1.5 system-ui, sans-serif; }
 main { max-width: 26rem; margin: 0 auto; padding: 9vh 1.5rem 2rem; }

@@ -1,5 +1,6 @@
-import { open, readFile, writeFile, link, rm } from "node:fs/promises";
 import { randomUUID } from "node:crypto";
+import { existsSync } from "node:fs";
+import { link, open, readFile, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 export const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
@@ -18,17 +19,22 @@ export const flushFolder = async (folder) => {
   await handle.sync().finally(() => handle.close());
 };
 
-// When several processes start at once, all of them read the first one's whole text.
-export const readOrCreate = async (file, firstText) => {
-  const existing = await readFile(file, "utf8").catch(unlessMissing);
-  if (existing !== undefined) return existing.trim();
-
+// `publish(draft, file)` puts the finished draft in place, so nobody reads half a text.
+const publishText = async (file, text, publish) => {
   const draft = `${file}.${randomUUID()}`;
-  await writeDurably(draft, `${firstText}\n`);
-  await link(draft, file).catch((error) => {
-    if (error.code !== "EEXIST") throw error;
-  });
-  await rm(draft);
+  await writeDurably(draft, `${text}\n`);
+  await publish(draft, file).finally(() => rm(draft, { force: true }));
   await flushFolder(path.dirname(file));
-  return readOrCreate(file, firstText);
+};
+
+export const replaceText = (file, text) => publishText(file, text, rename);
+
+// When several processes start at once, all of them read the first one's text.
+export const readOrCreate = async (file, firstText) => {
+  if (!existsSync(file)) {
+    await publishText(file, firstText, link).catch((error) => {
+      if (error.code !== "EEXIST") throw error;
+    });
+  }
+  return (await readFile(file, "utf8")).trim();
 };

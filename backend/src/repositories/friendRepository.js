@@ -48,3 +48,10 @@ export const listConnections = (db, userId) => {
       .where("status", "!=", "declined");
   return side("requesterId", "addresseeId").unionAll(side("addresseeId", "requesterId")).execute();
 };
+
+export const reassignFriendship = async (db, otherId, fromId, toId) => {
+  const { id, requesterId } = await findFriendship(db, otherId, fromId);
+  const side = requesterId === fromId ? "requesterId" : "addresseeId";
+  const change = { [side]: toId, pair: pairOf(otherId, toId) };
+  await db.updateTable("friendships").set(change).where("id", "=", id).execute();
+};

@@ -1,5 +1,6 @@
 import { mkdir, readFile, readdir, rm, stat } from "node:fs/promises";
 import path from "node:path";
+import { isDeepStrictEqual } from "node:util";
 import { PHOTO_SIZES } from "@ramen-log/domain/photos/sizes";
 import { PRIVATE_FOLDER, flushFolder, unlessMissing, writeDurably } from "./durableFiles.js";
 
@@ -30,13 +31,18 @@ export const removePhotoFiles = async (folder, photos) => {
   }
 };
 
-// Gives false when the source lacks a file.
+const readPictures = async (folder, photo) => {
+  const read = async (kind) => [kind, await readPhotoFile(folder, photo, kind)];
+  const entries = await Promise.all(KINDS.map(read));
+  return entries.every(([, bytes]) => bytes) ? Object.fromEntries(entries) : null;
+};
+
+// Gives false when neither folder has the photo's files.
 export const copyPhotoFiles = async (source, target, photo) => {
-  const read = async (kind) => [kind, await readPhotoFile(source, photo, kind)];
-  const pictures = Object.fromEntries(await Promise.all(KINDS.map(read)));
-  if (!KINDS.every((kind) => pictures[kind])) return false;
+  const [wanted, present] = [await readPictures(source, photo), await readPictures(target, photo)];
+  if (!wanted || isDeepStrictEqual(wanted, present)) return Boolean(present);
   await removePhotoFiles(target, [photo]);
-  await writePhotoFiles(target, photo, pictures);
+  await writePhotoFiles(target, photo, wanted);
   return true;
 };
 

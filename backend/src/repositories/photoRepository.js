@@ -54,3 +54,6 @@ export const deleteAbandonedPhotos = (db, ownerId, before) =>
     .where("ownerId", "=", ownerId)
     .returning(FILE_FIELDS)
     .execute();
+
+export const reassignPhotos = (db, fromId, toId) =>
+  db.updateTable("photos").set({ ownerId: toId }).where("ownerId", "=", fromId).execute();

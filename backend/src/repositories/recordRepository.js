@@ -33,8 +33,8 @@ export const selectionNamesPhoto = async (db, selection, photoKey) =>
       .executeTakeFirst(),
   );
 
-export const findRecords = (db, ownerId, ids) =>
-  readSelection(recordsOf(db, ownerId).where("id", "in", ids));
+export const findRecords = async (db, ownerId, ids) =>
+  ids.length === 0 ? [] : readSelection(recordsOf(db, ownerId).where("id", "in", ids));
 
 export const upsertRecords = (db, ownerId, records, firstChangeNumber) =>
   db
@@ -77,3 +77,11 @@ export const countChanges = async (db, ownerId, after) => {
     .executeTakeFirstOrThrow();
   return count;
 };
+
+// They are numbered after the new owner's `changeCount`, so that owner's devices pull them.
+export const reassignRecords = (db, fromId, toId, changeCount) =>
+  db
+    .updateTable("records")
+    .set((eb) => ({ ownerId: toId, changeNumber: eb("changeNumber", "+", changeCount) }))
+    .where("ownerId", "=", fromId)
+    .execute();

@@ -1,9 +1,16 @@
 import { createSecretKey, randomBytes } from "node:crypto";
+import { existsSync } from "node:fs";
 import { mkdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import { openDatabase } from "../database/connection.js";
 import { OperatorError } from "../errors/errors.js";
-import { PRIVATE_FOLDER, flushFolder, readOrCreate, unlessMissing } from "./durableFiles.js";
+import {
+  PRIVATE_FOLDER,
+  flushFolder,
+  readOrCreate,
+  replaceText,
+  unlessMissing,
+} from "./durableFiles.js";
 import { readDatabaseId } from "./identityRepository.js";
 
 const PHOTO_FORMAT = 1;
@@ -39,7 +46,7 @@ export const openStorage = async (settings) => {
     const photoFolder = path.join(photoDir, await readDatabaseId(db));
     if (await mkdir(photoFolder, PRIVATE_FOLDER)) await flushFolder(photoDir);
     await readOrCreate(formatFileIn(photoDir), PHOTO_FORMAT);
-    return { db, photoFolder, secret: await readSecret(secretFile) };
+    return { db, photoFolder, secretFile, secret: await readSecret(secretFile) };
   } catch (error) {
     await db?.destroy();
     throw error.syscall ? new OperatorError(`Cannot use ${dataDir}: ${error.message}`) : error;
@@ -54,3 +61,12 @@ export const withStorage = async (settings, work) => {
     await storage.db.destroy();
   }
 };
+
+// For commands that would otherwise succeed on an empty database that a mistyped DATA_DIR made.
+export const withExistingStorage = (settings, work) => {
+  if (existsSync(settings.secretFile)) return withStorage(settings, work);
+  throw new OperatorError(`No server has kept data in ${settings.dataDir}. Check DATA_DIR`);
+};
+
+export const replaceSecret = ({ secretFile }, secret) =>
+  replaceText(secretFile, secret.export().toString("hex"));

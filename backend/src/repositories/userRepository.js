@@ -24,12 +24,15 @@ export const insertUser = (db, user) =>
     .returning(OWN_FIELDS)
     .executeTakeFirst();
 
-// This also locks the user's row, so one user's writes commit in the order of their numbers.
-export const raiseChangeCount = async (transaction, userId, by) => {
+export const updateUser = (db, id, fields) =>
+  db.updateTable("users").set(fields).where("id", "=", id).execute();
+
+// Gives the user's change count. Writing the row takes its lock on both databases.
+export const lockUser = async (transaction, id) => {
   const user = await transaction
     .updateTable("users")
-    .set((eb) => ({ changeCount: eb("changeCount", "+", by) }))
-    .where("id", "=", userId)
+    .set((eb) => ({ changeCount: eb.ref("changeCount") }))
+    .where("id", "=", id)
     .returning("changeCount")
     .executeTakeFirst();
   return user?.changeCount;

@@ -1,5 +1,5 @@
 import { isUuid } from "@ramen-log/domain/records/validation";
-import { deletionMarker, mergeRecords } from "@ramen-log/domain/records/versions";
+import { deletionMarker } from "@ramen-log/domain/records/versions";
 import { RECORDS_PER_PAGE } from "../config/limits.js";
 import { readSyncPosition } from "../repositories/identityRepository.js";
 import { removePhotoFiles } from "../repositories/photoFileRepository.js";
@@ -10,8 +10,10 @@ import {
   readChanges,
   upsertRecords,
 } from "../repositories/recordRepository.js";
+import { updateUser } from "../repositories/userRepository.js";
 import { timestampNow } from "../utils/time.js";
-import { findIdProblem, readIncomingRecord } from "./incomingRecord.js";
+import { mergeBatch } from "./batchMerge.js";
+import { findIdProblem } from "./incomingRecord.js";
 import { refusalFor, writeAsUser } from "./sessionService.js";
 
 const withOwner = (records, ownerId) =>
@@ -28,47 +30,9 @@ const sortOutIds = (inputs) => {
   return { byId, rejected };
 };
 
-// Only the photo that wins the merge has to be here: a stale device may name one that is long gone.
-const findPhotoProblem = ({ id, photoKey }, photoUses) => {
-  if (!photoKey) return null;
-  if (!photoUses.has(photoKey)) return { field: "photoKey", code: "photo_missing" };
-  return (photoUses.get(photoKey) ?? id) === id
-    ? null
-    : { field: "photoKey", code: "photo_in_use" };
-};
+const cursorAt = (epoch, changeNumber) => `${epoch}.${changeNumber}`;
 
-const mergeOne = (input, stored, photoUses) => {
-  // An edit stays later than the version it changed, even if this clock is behind that version.
-  const latestAllowed = Math.max(Date.now(), stored ? Date.parse(stored.updatedAt) + 1 : 0);
-  const { record, problem } = readIncomingRecord(input, latestAllowed);
-  if (problem) return { problem };
-  const merged = stored ? mergeRecords(stored, record) : record;
-  return { merged, problem: findPhotoProblem(merged, photoUses) };
-};
-
-const mergeBatch = (inputs, storedById, photoUses) => {
-  const outcome = { records: [], changed: [], rejected: [] };
-  const displacedKeys = new Set();
-  for (const input of inputs) {
-    const stored = storedById.get(input.id);
-    const { merged, problem } = mergeOne(input, stored, photoUses);
-    if (problem) {
-      outcome.rejected.push({ id: input.id, ...problem });
-      continue;
-    }
-    outcome.records.push(merged);
-    if (!stored || JSON.stringify(merged) !== JSON.stringify(stored)) outcome.changed.push(merged);
-    if (merged.photoKey) photoUses.set(merged.photoKey, merged.id);
-    for (const key of [stored?.photoKey, input.photoKey]) {
-      const isOwnOrFree = photoUses.has(key) && (photoUses.get(key) ?? input.id) === input.id;
-      if (isOwnOrFree) displacedKeys.add(key);
-    }
-  }
-  for (const record of outcome.records) displacedKeys.delete(record.photoKey);
-  return { ...outcome, displacedKeys: [...displacedKeys] };
-};
-
-const storeBatch = async (transaction, ownerId, byId, firstChangeNumber) => {
+const storeBatch = async (transaction, ownerId, byId) => {
   const inputs = [...byId.values()];
   const stored = await findRecords(transaction, ownerId, [...byId.keys()]);
   const photoKeys = [...inputs, ...stored].map((record) => record.photoKey).filter(isUuid);
@@ -77,20 +41,30 @@ const storeBatch = async (transaction, ownerId, byId, firstChangeNumber) => {
     new Map(stored.map((record) => [record.id, record])),
     await findPhotoUses(transaction, ownerId, photoKeys),
   );
-  if (changed.length > 0) await upsertRecords(transaction, ownerId, changed, firstChangeNumber);
-  return { ...outcome, displacedPhotos: await deletePhotos(transaction, displacedKeys) };
+
+  const { epoch, changeCount: before } = await readSyncPosition(transaction, ownerId);
+  const after = before + changed.length;
+  if (changed.length > 0) {
+    await upsertRecords(transaction, ownerId, changed, before + 1);
+    await updateUser(transaction, ownerId, { changeCount: after });
+  }
+  return {
+    ...outcome,
+    cursors: { before: cursorAt(epoch, before), after: cursorAt(epoch, after) },
+    displacedPhotos: await deletePhotos(transaction, displacedKeys),
+  };
 };
 
 export const saveRecords = async ({ db, photoFolder }, ownerId, inputs) => {
   const { byId, rejected } = sortOutIds(inputs);
-  if (byId.size === 0) return { records: [], rejected };
-
-  const write = (transaction, first) => storeBatch(transaction, ownerId, byId, first);
-  const outcome = await writeAsUser(db, ownerId, write, byId.size);
+  const outcome = await writeAsUser(db, ownerId, (transaction) =>
+    storeBatch(transaction, ownerId, byId),
+  );
   await removePhotoFiles(photoFolder, outcome.displacedPhotos);
   return {
     records: withOwner(outcome.records, ownerId),
     rejected: [...rejected, ...outcome.rejected],
+    cursors: outcome.cursors,
   };
 };
 
@@ -111,7 +85,7 @@ export const pullChanges = async ({ db }, ownerId, since) => {
   const remaining = records.length < RECORDS_PER_PAGE ? 0 : await countChanges(db, ownerId, last);
   return {
     records: withOwner(records, ownerId),
-    cursor: `${position.epoch}.${last}`,
+    cursor: cursorAt(position.epoch, last),
     more: remaining > 0,
     remaining,
     reset,

@@ -7,7 +7,7 @@ import {
   hasSession,
   insertSession,
 } from "../repositories/sessionRepository.js";
-import { raiseChangeCount, wasUserDeleted } from "../repositories/userRepository.js";
+import { lockUser, wasUserDeleted } from "../repositories/userRepository.js";
 import { timestampIn } from "../utils/time.js";
 import { readToken, signToken } from "../utils/tokens.js";
 
@@ -45,10 +45,11 @@ export const prolongSession = async ({ db, secret }, session) => {
 
 export const endSession = ({ db }, session) => deleteSession(db, session.id);
 
-// Runs `write(transaction, firstChangeNumber)` while no other process writes for this user.
-export const writeAsUser = (db, userId, write, changes = 0) =>
+// Runs `write(transaction, changeCount)` while no other process writes for this user. So one
+// user's changes commit in the order of their numbers, and a pull can miss none.
+export const writeAsUser = (db, userId, write) =>
   db.transaction().execute(async (transaction) => {
-    const changeCount = await raiseChangeCount(transaction, userId, changes);
+    const changeCount = await lockUser(transaction, userId);
     if (changeCount === undefined) throw await refusalFor(transaction, userId);
-    return write(transaction, changeCount - changes + 1);
+    return write(transaction, changeCount);
   });
