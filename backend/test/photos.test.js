@@ -10,7 +10,7 @@ import { sweep } from "../src/services/sweepService.js";
 import { timestampIn } from "../src/utils/time.js";
 import { join, photoForm } from "./support/apiUser.js";
 import { describeOnEachDatabase } from "./support/eachDatabase.js";
-import { filesOfPhoto } from "./support/photoFiles.js";
+import { filesOfPhoto } from "./support/folders.js";
 import { minute, plainPicture, samplePictures, sampleRecord } from "./support/samples.js";
 
 const [red, blue] = [await samplePictures("red"), await samplePictures("blue")];

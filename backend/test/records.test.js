@@ -88,9 +88,20 @@ describeOnEachDatabase("records", (server) => {
     const record = sampleRecord();
     const first = await user.push(record);
     const { cursor } = await user.pull();
-    assert.deepEqual(await user.push(record), first);
+    const second = await user.push(record);
+    assert.deepEqual(second.records, first.records);
+    assert.deepEqual(second.cursors, { before: cursor, after: cursor });
     const page = await user.pull(cursor);
     assert.deepEqual([page.records, page.cursor, page.more], [[], cursor, false]);
+  });
+
+  it("gives the cursors just before and just after a write", async () => {
+    const user = await join(server.url);
+    const before = (await user.pull()).cursor;
+    const { cursors } = await user.push(sampleRecord(), sampleRecord({ stars: 0 }));
+    const after = (await user.pull()).cursor;
+    assert.deepEqual(cursors, { before, after });
+    assert.deepEqual((await user.push()).cursors, { before: after, after });
   });
 
   it("keeps edits to different fields, in whichever order they come", async () => {

@@ -1,0 +1,73 @@
+import assert from "node:assert/strict";
+import { it } from "node:test";
+import { decodeJwt } from "jose";
+import { DAY_MS } from "../src/config/limits.js";
+import { countRows } from "../src/repositories/tableCopy.js";
+import { sweep } from "../src/services/sweepService.js";
+import { actAs, befriend, join } from "./support/apiUser.js";
+import { describeOnEachDatabase } from "./support/eachDatabase.js";
+import { filesOfPhoto } from "./support/folders.js";
+import { samplePictures, sampleRecord } from "./support/samples.js";
+import { obtainIdToken } from "./support/signIn.js";
+
+const pictures = await samplePictures();
+
+describeOnEachDatabase("sessions and accounts", (server) => {
+  const refusalOf = async (token) =>
+    (await actAs(server.url, { token }).call("GET", "/records")).code;
+
+  it("takes no token but a session token of its own", async () => {
+    const [aki, ben] = [await join(server.url), await join(server.url)];
+    const altered = aki.token.replace(/\..*\./, `.${ben.token.split(".")[1]}.`);
+    const { idToken } = await obtainIdToken(server.url, "Aki");
+    for (const token of [undefined, "nonsense", altered, idToken]) {
+      assert.equal(await refusalOf(token), "unauthorized");
+    }
+  });
+
+  it("signs out one session, with all its tokens, and no other", async () => {
+    const [phone, tablet] = [await join(server.url, "Cho"), await join(server.url, "Cho")];
+    const { token } = await phone.succeed("POST", "/auth/renew");
+    await phone.succeed("POST", "/auth/sign-out");
+    assert.equal(await refusalOf(phone.token), "unauthorized");
+    assert.equal(await refusalOf(token), "unauthorized");
+    assert.equal(await refusalOf(tablet.token), undefined);
+  });
+
+  it("deletes an account whole, tells its other sessions, and lets the person start afresh", async () => {
+    const [phone, tablet] = [await join(server.url, "Dai"), await join(server.url, "Dai")];
+    const friend = await join(server.url);
+    await befriend(phone, friend);
+    const [named, unnamed] = [await phone.upload(pictures), await phone.upload(pictures)];
+    await phone.push(sampleRecord({ photoKey: named }));
+    const kept = await friend.push(sampleRecord({ photoKey: await friend.upload(pictures) }));
+
+    await phone.succeed("DELETE", "/account");
+    for (const key of [named, unnamed]) assert.deepEqual(await filesOfPhoto(server, key), []);
+    for (const [table, left] of Object.entries({ records: 1, photos: 1, friendships: 0 })) {
+      assert.equal(await countRows(server.context.db, table), left);
+    }
+    assert.deepEqual(await friend.pullAll(), kept.records);
+
+    const afresh = await join(server.url, "Dai");
+    assert.notEqual(afresh.id, phone.id);
+    assert.deepEqual(await afresh.pullAll(), []);
+    assert.equal(await refusalOf(phone.token), "account_deleted");
+    assert.equal(await refusalOf(tablet.token), "account_deleted");
+  });
+
+  it("lasts 90 days from the last renewal", async (t) => {
+    const user = await join(server.url);
+    const { iat, exp } = decodeJwt(user.token);
+    assert.equal((exp - iat) * 1000, 90 * DAY_MS);
+
+    t.mock.timers.enable({ apis: ["Date"], now: Date.now() + 89 * DAY_MS });
+    const { token } = await user.succeed("POST", "/auth/renew");
+    assert.equal(await refusalOf(user.token), undefined);
+    t.mock.timers.tick(2 * DAY_MS);
+    await sweep(server.context);
+    assert.equal(await refusalOf(user.token), "unauthorized");
+    assert.equal(await refusalOf(token), undefined);
+    assert.equal(await countRows(server.context.db, "sessions"), 1);
+  });
+});
