@@ -24,8 +24,8 @@ const findHeader = (lines) => {
     }
   }
   throw new OperatorError(
-    "No header row names the columns name, lat and lng (or 店名, 緯度 and 経度). " +
-      "If the file has one, check --encoding",
+    "The file is not GeoJSON, and no header row names the columns name, lat and lng " +
+      "(or 店名, 緯度 and 経度). If it has such a row, check --encoding",
   );
 };
 

@@ -1,31 +1,33 @@
 import { createHash } from "node:crypto";
 import { LIMITS } from "@ramen-log/domain/records/fields";
-import { cutToLength, isLongerThan, isStorableText } from "@ramen-log/domain/text/length";
+import { cutToLength, isLongerThan } from "@ramen-log/domain/text/length";
+import { OperatorError } from "../../errors/errors.js";
 import { csvRows } from "./csvRows.js";
 import { geoJsonRows } from "./geoJsonRows.js";
 
 const LONGEST_NAME = 300;
 const COORDINATES = { lat: ["latitude", 90], lng: ["longitude", 180] };
 // No coordinate reaches a thousand, so a comma can only be a decimal one.
-const DECIMAL_DEGREES = /^([+-]?\d*)(?:[.,](\d+))?(e[+-]?\d+)?°?$/i;
+const DECIMAL_DEGREES = /^([+-]?(?:\d+|\d*[.,]\d+)(?:e[+-]?\d+)?)°?$/i;
+const DAMAGED = /[\p{Control}\p{Surrogate}\ufffd]/u;
 const ROUGH = /neighbou?rhood|approx|district|town|city|町丁目|大字|市区町村|おおよそ|概算/i;
 
 const textOf = (value) =>
   String(value ?? "")
-    .replace(/\s*[\r\n\t]\s*/g, " ")
+    .normalize("NFC")
+    .replace(/[\r\n\t]+/g, " ")
     .trim();
 
 const degreesOf = (text) => {
   const parts = DECIMAL_DEGREES.exec(text.normalize("NFKC").replace("−", "-"));
-  if (!parts || !/\d/.test(text.normalize("NFKC"))) return NaN;
-  return Number(`${parts[1]}.${parts[2] ?? 0}${parts[3] ?? ""}`);
+  return parts ? Number(parts[1].replace(",", ".")) : NaN;
 };
 
 const findProblem = (cells) => {
   if (!cells.name) return "it has no name";
   if (isLongerThan(cells.name, LONGEST_NAME)) return `its name is over ${LONGEST_NAME} characters`;
-  if (Object.values(cells).some((cell) => !isStorableText(cell) || cell.includes("\ufffd"))) {
-    return "it holds damaged characters";
+  if (Object.values(cells).some((cell) => DAMAGED.test(cell))) {
+    return "it holds damaged characters (is --encoding right?)";
   }
   for (const [field, [label, limit]] of Object.entries(COORDINATES)) {
     if (!cells[field]) return `it has no ${label}`;
@@ -61,6 +63,7 @@ const placeOf = (cells) => {
 
 // Reads CSV or GeoJSON. Gives its places, {where, cause} for each row left out, and any credit.
 export const readPlaceList = (text) => {
+  if (text.trim() === "") throw new OperatorError("The file is empty");
   const { rows, credit } = /^\s*\{/.test(text) ? geoJsonRows(text) : { rows: csvRows(text) };
   const places = [];
   const skipped = [];
