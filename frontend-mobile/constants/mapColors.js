@@ -18,7 +18,7 @@ export const MAP_COLORS = {
     town: "#A3A9AE",
     text: "#F0F0F0",
     control: "#3A3E42",
-    cluster: "#ECECEC",
-    onCluster: "#11181C",
+    cluster: "#525A61",
+    onCluster: "#FFFFFF",
   },
 };

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -16,8 +17,10 @@ import { bowlsAtPins, pinsOfBowls, pinsWithIds } from "@/utils/pins";
 
 export default function MapScreen({ navigation }) {
   const showsFriends = usePrefsStore((prefs) => prefs.mapFriendLayer);
-  const own = useOwnPins();
-  const friends = useFriendsBowls(showsFriends);
+  // Out of sight the map reads nothing, so it never slows a save or a sync.
+  const isFocused = useIsFocused();
+  const own = useOwnPins(isFocused);
+  const friends = useFriendsBowls(showsFriends && isFocused);
   const pins = useMemo(
     () => [...(own.data ?? []), ...pinsOfBowls(friends.bowls)],
     [own.data, friends.bowls],

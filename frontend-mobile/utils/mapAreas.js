@@ -2,7 +2,7 @@ import { METRES_PER_DEGREE, metresBetween } from "@ramen-log/domain/geo/distance
 import clamp from "lodash/clamp";
 
 // An area is its centre and the degrees that it spans: {lat, lng, latSpan, lngSpan}.
-export const JAPAN = { lat: 37, lng: 137.3, latSpan: 14, lngSpan: 16.5 };
+export const JAPAN = { lat: 37, lng: 137.3, latSpan: 13, lngSpan: 15 };
 
 // Mercator maps end here.
 export const LAST_LATITUDE = 85;

@@ -2,11 +2,10 @@ import { layerGroup } from "leaflet";
 import Supercluster from "supercluster";
 
 import { createClusterMarker, createPinMarker } from "@/components/map/outline/markers";
-import { CLUSTER_RADIUS, PIN_HEIGHT } from "@/constants/pinShapes";
+import { spotsWithRoomForName } from "@/components/map/outline/pinNames";
+import { CLUSTER_RADIUS } from "@/constants/pinShapes";
 import { pinDrawingKeyOf } from "@/utils/pins";
 
-export const NAME_WIDTH = 116;
-const NAME_HEIGHT = 20;
 const BEYOND_THE_VIEW = 0.2;
 
 const featureOf = (pin) => ({
@@ -20,18 +19,6 @@ const clustersAt = (features, zoom) =>
   new Supercluster({ minZoom: zoom, maxZoom: zoom, extent: 256, radius: CLUSTER_RADIUS }).load(
     features,
   );
-
-// A name is left out where it would run into a neighbour, or into the neighbour's name.
-const hasRoomForName = (spot, spots) =>
-  !spots.some(({ pixel }) => {
-    const below = pixel.y - spot.pixel.y;
-    return (
-      pixel !== spot.pixel &&
-      Math.abs(pixel.x - spot.pixel.x) < NAME_WIDTH &&
-      below > -NAME_HEIGHT &&
-      below < PIN_HEIGHT + NAME_HEIGHT
-    );
-  });
 
 // Keeps markers on `map` for the pins and clusters in view. Gives the function that removes them.
 export const showClustered = (map, pins, { clusterLabel, onPressPin, onPressCluster }) => {
@@ -52,11 +39,11 @@ export const showClustered = (map, pins, { clusterLabel, onPressPin, onPressClus
       });
   };
 
-  const drawingOf = (spot, spots) => {
+  const drawingOf = (spot, showsName) => {
     const { pin, point, cluster_id: id, point_count: count } = spot;
     if (pin) {
-      const options = { showsName: hasRoomForName(spot, spots), onPress: () => onPressPin(pin) };
-      return [`${pinDrawingKeyOf(pin)} ${options.showsName}`, () => createPinMarker(pin, options)];
+      const options = { showsName, onPress: () => onPressPin(pin) };
+      return [`${pinDrawingKeyOf(pin)} ${showsName}`, () => createPinMarker(pin, options)];
     }
     const source = clusters;
     const options = {
@@ -70,9 +57,10 @@ export const showClustered = (map, pins, { clusterLabel, onPressPin, onPressClus
   // Markers that stay in view are kept, and with them the keyboard's focus.
   const redraw = () => {
     const spots = spotsInView();
+    const named = spotsWithRoomForName(spots);
     const before = markers;
     markers = new Map();
-    for (const [key, create] of spots.map((spot) => drawingOf(spot, spots))) {
+    for (const [key, create] of spots.map((spot) => drawingOf(spot, named.has(spot)))) {
       markers.set(key, before.get(key) ?? create().addTo(layer));
     }
     before.forEach((marker, key) => markers.has(key) || layer.removeLayer(marker));

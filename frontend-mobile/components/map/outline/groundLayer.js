@@ -9,7 +9,7 @@ const FIRST_GRID_ZOOM = 8;
 // Closer in, the outlines are too coarse and would put waterfront shops out at sea.
 const LAST_SHORE_ZOOM = 12;
 
-export const FONT_FAMILY = "system-ui, sans-serif";
+export const FONT_FAMILY = "-apple-system, Roboto, Helvetica, sans-serif";
 
 const fillTile = (canvas, color) => {
   canvas.fillStyle = color;

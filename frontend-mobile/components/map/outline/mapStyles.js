@@ -1,5 +1,5 @@
-import { NAME_WIDTH } from "@/components/map/outline/clusterLayer";
 import { FONT_FAMILY } from "@/components/map/outline/groundLayer";
+import { NAME_WIDTH } from "@/components/map/outline/pinNames";
 import { PIN_HEIGHT, PIN_RIM, PIN_WIDTH } from "@/constants/pinShapes";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/constants/sizes";
 
