@@ -1,3 +1,3 @@
-import { buildWebApp } from "./lib/webBuild.js";
+import { buildWebApp } from "./lib/appBuild.js";
 
 buildWebApp();

@@ -1,5 +1,5 @@
 import { ensureChromium } from "../../scripts/lib/chromium.js";
-import { buildWebApp } from "../../scripts/lib/webBuild.js";
+import { buildWebApp } from "../../scripts/lib/appBuild.js";
 
 export default function globalSetup() {
   ensureChromium();

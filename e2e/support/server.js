@@ -5,8 +5,8 @@ import { scratchFolder } from "../../scripts/lib/scratch.js";
 // The real backend on a scratch DATA_DIR. After stop(), start() brings it back at the same address.
 export const startScratchServer = async (env = {}) => {
   const dataDir = env.DATA_DIR ?? scratchFolder();
-  const startOn = (port) => startServer(readSettings({ PORT: port, ...env, DATA_DIR: dataDir }));
-  let running = await startOn("0");
+  const startOn = (port) => startServer(readSettings({ ...env, PORT: port, DATA_DIR: dataDir }));
+  let running = await startOn(env.PORT ?? "0");
   const { url } = running;
   return {
     url,

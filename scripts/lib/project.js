@@ -1,9 +1,10 @@
 import { spawnSync } from "node:child_process";
-import { createHash } from "node:crypto";
-import { existsSync, readFileSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 export const ROOT = path.resolve(import.meta.dirname, "../..");
+// npm runs scripts from the root, but a path on its command line is relative to the caller.
+export const CALLER_DIR = process.env.INIT_CWD ?? process.cwd();
 export const APP_DIR = path.join(ROOT, "frontend-mobile");
 export const EXPO_CLI = path.join(ROOT, "node_modules/expo/bin/cli");
 export const EXPO_ENV = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
@@ -23,12 +24,19 @@ export const run = (command, args, { cwd = ROOT, env } = {}) => {
   if (status !== 0) fail(error?.message ?? `Failed: ${[command, ...args].join(" ")}`);
 };
 
-// A digest of the files' names and contents, and of any other text that a step depends on.
-export const fingerprint = (files, text = "") => {
-  const hash = createHash("sha256").update(text);
-  for (const file of files) hash.update(path.relative(ROOT, file)).update(readFileSync(file));
-  return hash.digest("hex");
-};
+export const readJson = (file) => JSON.parse(readFileSync(path.resolve(ROOT, file), "utf8"));
 
-export const isStamped = (stampFile, digest) =>
-  existsSync(stampFile) && readFileSync(stampFile, "utf8") === digest;
+// Every file under `folder`, leaving out files and folders whose name matches `skipped`.
+export const filesIn = (folder, skipped) =>
+  readdirSync(folder, { withFileTypes: true })
+    .filter(({ name }) => !skipped.test(name))
+    .flatMap((entry) => {
+      const entryPath = path.join(folder, entry.name);
+      return entry.isDirectory() ? filesIn(entryPath, skipped) : [entryPath];
+    });
+
+export const folderArgument = (name) => {
+  const folder = path.resolve(CALLER_DIR, name);
+  if (!existsSync(folder)) fail(`There is no folder ${folder}`);
+  return folder;
+};

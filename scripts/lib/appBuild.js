@@ -1,0 +1,38 @@
+import { createHash } from "node:crypto";
+import { existsSync, readFileSync, writeFileSync } from "node:fs";
+import path from "node:path";
+
+import { ensureInstalled } from "./install.js";
+import { APP_DIR, EXPO_CLI, EXPO_ENV, filesIn, ROOT, run } from "./project.js";
+
+const DIGEST_FILE = path.join(APP_DIR, "dist/.sources");
+const NOT_SOURCES = /^(\..*|android|dist|generated|ios|node_modules|test)$/;
+
+// One web build fits every server: in a browser, these come from the server that serves it.
+const WITHOUT_PHONE_SETTINGS = { SENTRY_DSN: "", EXPO_PUBLIC_API_URL: "" };
+
+const sourcesDigest = () => {
+  const hash = createHash("sha256");
+  for (const file of [
+    ...["package.json", "package-lock.json"].map((name) => path.join(ROOT, name)),
+    ...[path.join(ROOT, "domain"), APP_DIR].flatMap((folder) => filesIn(folder, NOT_SOURCES)),
+  ]) {
+    hash.update(path.relative(ROOT, file)).update(readFileSync(file));
+  }
+  return hash.digest("hex");
+};
+
+export const exportApp = (args, env) =>
+  run(process.execPath, [EXPO_CLI, "export", ...args], {
+    cwd: APP_DIR,
+    env: { ...EXPO_ENV, ...env },
+  });
+
+// Installs and builds only what is missing or stale.
+export const buildWebApp = () => {
+  ensureInstalled();
+  const digest = sourcesDigest();
+  if (existsSync(DIGEST_FILE) && readFileSync(DIGEST_FILE, "utf8") === digest) return;
+  exportApp(["--platform", "web"], WITHOUT_PHONE_SETTINGS);
+  writeFileSync(DIGEST_FILE, digest);
+};
