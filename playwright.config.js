@@ -6,7 +6,10 @@ import { PHONE } from "./e2e/support/browser.js";
 export default defineConfig({
   testDir: "e2e",
   testMatch: "*.spec.js",
-  testIgnore: process.env.REAL_DATA_DIR ? [] : ["e2e/real/**"],
+  testIgnore: [
+    ...(process.env.REAL_DATA_DIR ? [] : ["e2e/real/**"]),
+    ...(process.env.TEST_INSTALLS ? [] : ["e2e/install/**"]),
+  ],
   globalSetup: "./e2e/support/globalSetup.js",
   fullyParallel: true,
   workers: 1,

@@ -1,3 +1,5 @@
+const { AndroidConfig, withAndroidManifest } = require("expo/config-plugins");
+
 const { version } = require("../package.json");
 
 const APP_ID = process.env.APP_ID || "app.ramentastinglog";
@@ -30,6 +32,15 @@ const UNWANTED_ANDROID_PERMISSIONS = [
   "SYSTEM_ALERT_WINDOW",
 ];
 
+// A release build on Android refuses plain HTTP unless its manifest allows it.
+const withServerAccess = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    const isPlainHttp = /^http:/.test(process.env.EXPO_PUBLIC_API_URL);
+    application.$["android:usesCleartextTraffic"] = String(isPlainHttp);
+    return mod;
+  });
+
 module.exports = {
   name: "Ramen Tasting Log",
   slug: "ramen-tasting-log",
@@ -38,6 +49,7 @@ module.exports = {
   platforms: ["android", "ios", "web"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
   locales: {
     en: { ios: { CFBundleDisplayName: "Ramen Log", ...PERMISSION_TEXTS.en } },
     ja: {
@@ -53,10 +65,16 @@ module.exports = {
   android: {
     package: APP_ID,
     versionCode: Number(BUILD_NUMBER),
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptiveIcon.png",
+      monochromeImage: "./assets/adaptiveIcon.png",
+      backgroundColor: "#FFF6E5",
+    },
     blockedPermissions: UNWANTED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
-  web: { output: "single" },
+  web: { output: "single", favicon: "./assets/mark.png" },
   plugins: [
+    withServerAccess,
     [
       "expo-camera",
       { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
@@ -74,13 +92,22 @@ module.exports = {
     ["expo-media-library", { granularPermissions: [] }],
     ["expo-secure-store", { faceIDPermission: false }],
     [
+      "expo-splash-screen",
+      {
+        image: "./assets/mark.png",
+        imageWidth: 128,
+        backgroundColor: "#FFFFFF",
+        dark: { backgroundColor: "#121212" },
+      },
+    ],
+    [
       "react-native-maps",
       { androidGoogleMapsApiKey: MAPS_KEYS.android, iosGoogleMapsApiKey: MAPS_KEYS.ios },
     ],
   ],
   extra: {
+    buildNumber: BUILD_NUMBER,
     hasGoogleMaps: { android: Boolean(MAPS_KEYS.android), ios: Boolean(MAPS_KEYS.ios) },
     sentryDsn: process.env.SENTRY_DSN || undefined,
-    serverUrl: process.env.SERVER_URL || undefined,
   },
 };

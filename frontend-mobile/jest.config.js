@@ -24,6 +24,7 @@ const projectFor = (platform) => {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ["<rootDir>/test/phone/**/*.test.{js,jsx}"],
+    testPathIgnorePatterns: process.env.REAL_DATA_DIR ? [] : ["<rootDir>/test/phone/real/"],
     testEnvironment: `${SUPPORT}/environment.mjs`,
     setupFiles: [`${SUPPORT}/hardware.js`],
     setupFilesAfterEnv: [`${SUPPORT}/patience.js`],

@@ -11,8 +11,12 @@ const UNUSED_SQLITE_WORKERS = /sqlite3-(opfs-async-proxy|worker1-bundler-friendl
 execFileSync(process.execPath, [require.resolve("../scripts/licences.js")]);
 
 const config = getDefaultConfig(__dirname);
-// The web build inlines the app's config, and Metro would not notice that it changed.
-config.cacheVersion = JSON.stringify([appConfig.version, appConfig.extra]);
+// A bundle inlines these, and Metro would not notice that they changed.
+config.cacheVersion = JSON.stringify([
+  appConfig.version,
+  appConfig.extra,
+  process.env.EXPO_PUBLIC_API_URL ?? "",
+]);
 config.resolver.assetExts.push("wasm");
 config.resolver.resolveRequest = (context, moduleName, platform) =>
   UNUSED_SQLITE_WORKERS.test(moduleName)

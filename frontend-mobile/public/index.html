@@ -8,6 +8,7 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
+    <script src="/theme.js"></script>
     <style id="expo-reset">
       html,
       body,
@@ -17,7 +18,7 @@
       body {
         margin: 0;
         overflow: hidden;
-        background: Canvas;
+        background: light-dark(#fff, #121212);
         -webkit-tap-highlight-color: transparent;
       }
       #root {

@@ -1,0 +1,4 @@
+import { buildWebApp } from "./lib/appBuild.js";
+
+buildWebApp();
+await import("./backend.js");
