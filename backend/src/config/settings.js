@@ -75,6 +75,7 @@ export const readSettings = (env) => {
     trustedProxies: value.TRUSTED_PROXIES,
     requestsPerMinute: value.REQUESTS_PER_MINUTE,
     logsRequests: value.LOG_REQUESTS,
+    sentryDsn: value.SENTRY_DSN,
     sentryOrigin: value.SENTRY_DSN && new URL(value.SENTRY_DSN).origin,
   };
 };

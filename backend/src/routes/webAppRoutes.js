@@ -5,8 +5,8 @@ import { HttpError } from "../errors/errors.js";
 // Expo puts a hash of the content in the name of every file in these folders.
 const HASHED_FOLDERS = ["/_expo/static", "/assets"];
 
-export const createWebAppRoutes = ({ appDir }) => {
-  const router = Router();
+export const createWebAppRoutes = ({ appDir, sentryDsn }) => {
+  const router = Router().get("/app-settings.json", (_req, res) => res.json({ sentryDsn }));
   for (const folder of HASHED_FOLDERS) {
     const options = { immutable: true, maxAge: "1y", redirect: false };
     router.use(folder, express.static(path.join(appDir, folder), options));

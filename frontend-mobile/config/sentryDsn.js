@@ -1,0 +1,3 @@
+import Constants from "expo-constants";
+
+export const readSentryDsn = async () => Constants.expoConfig.extra.sentryDsn;
