@@ -24,6 +24,10 @@
       #root {
         display: flex;
       }
+      [aria-modal]:focus,
+      :has(> [aria-modal]):focus {
+        outline: none;
+      }
       @media (min-width: 560px) {
         html {
           display: grid;
