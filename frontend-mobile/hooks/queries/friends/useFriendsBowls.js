@@ -1,4 +1,5 @@
-import { useQueries, useQuery } from "@tanstack/react-query";
+import { useFocusEffect } from "@react-navigation/native";
+import { useQueries, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useCallback } from "react";
 
 import { useAccount } from "@/contexts/AccountContext";
@@ -6,11 +7,13 @@ import {
   bowlsOfFriend,
   distinctBowlsOf,
   friendListQuery,
+  FRIENDS_KEY,
   sharedBowlsQuery,
 } from "@/hooks/queries/friends/friendQueries";
 import { useIsOnline } from "@/hooks/sync/useIsOnline";
 
 const NO_FRIENDS = [];
+const STALE_ON_SHOW = { queryKey: [FRIENDS_KEY], stale: true, type: "active" };
 
 // All that friends share, each friend's recent bowls first. `bowls` changes only with its content.
 export const useFriendsBowls = (enabled) => {
@@ -31,5 +34,12 @@ export const useFriendsBowls = (enabled) => {
       [friends],
     ),
   });
+
+  const queryClient = useQueryClient();
+  useFocusEffect(
+    useCallback(() => {
+      if (enabled) queryClient.refetchQueries(STALE_ON_SHOW, { cancelRefetch: false });
+    }, [enabled, queryClient]),
+  );
   return { bowls, isOffline: enabled && (!isOnline || list.isError || hasFailed) };
 };
