@@ -1,4 +1,5 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, SqliteDialect } from "kysely";
+import { setTimeout as pause } from "node:timers/promises";
+import { CamelCasePlugin, Kysely, PostgresDialect, SqliteDialect, sql } from "kysely";
 import { OperatorError } from "../errors/errors.js";
 import { logFailure } from "../utils/log.js";
 import { migrate } from "./migrate.js";
@@ -8,13 +9,20 @@ const WAIT_MS = 10_000;
 const sqliteDialect = async (file) => {
   const { default: Sqlite } = await import("better-sqlite3");
   const database = new Sqlite(file, { timeout: WAIT_MS });
-  database.pragma("journal_mode = WAL");
   database.pragma("synchronous = FULL");
   database.pragma("foreign_keys = ON");
   // Otherwise a deleted memo would stay readable in the file's free pages.
   database.pragma("secure_delete = ON");
   return new SqliteDialect({ database });
 };
+
+// SQLite does not wait for the lock that this takes, so processes that start together must.
+const switchToWal = (db, deadline = Date.now() + WAIT_MS) =>
+  sql`pragma journal_mode = WAL`.execute(db).catch(async (error) => {
+    if (error.code !== "SQLITE_BUSY" || Date.now() > deadline) throw error;
+    await pause(10);
+    return switchToWal(db, deadline);
+  });
 
 const postgresDialect = async (connectionString) => {
   const { default: pg } = await import("pg");
@@ -36,6 +44,7 @@ export const openDatabase = async ({ databaseUrl, sqliteFile }) => {
     const dialect = await (databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(sqliteFile));
     db = new Kysely({ dialect, plugins: [new CamelCasePlugin()] });
     await migrate(db);
+    if (!databaseUrl) await switchToWal(db);
     return db;
   } catch (error) {
     await db?.destroy();
