@@ -63,7 +63,7 @@ test("phone starts the backend and Expo, and lets sign-in return to Expo Go", as
     PORT,
     EXPO_PORT,
     LOCAL_NETWORK_HOST: "127.0.0.1",
-    NODE_OPTIONS: "--dns-result-order=ipv4first",
+    NODE_OPTIONS: `--dns-result-order=ipv4first --require "${import.meta.dirname}/support/loopbackOnly.cjs"`,
     // Keeps Expo from fetching its debugger and from announcing itself on the network.
     EXPO_UNSTABLE_HEADLESS: "1",
   });
