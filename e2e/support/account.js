@@ -61,8 +61,8 @@ export const openApiAccount = async (url, name) => {
         stars: 4,
         eatenAt: new Date(now - (index + 1) * HOUR_MS).toISOString(),
         eatenOffset: 540,
-        photoKey: picture && (await uploadPhoto(picture)),
         ...fields,
+        ...(picture && { photoKey: await uploadPhoto(picture) }),
       });
       records.push(createRecord(id, content, now.toISOString()));
     }
