@@ -29,13 +29,15 @@ const envelopeOf = (response) => {
   }
 };
 
-// A Wi-Fi login page or a proxy can answer with any status, so only our envelope is believed.
+// A Wi-Fi login page can answer with any status, so only our envelope is believed. A proxy's
+// 429 or 413 is the exception: heeding one can do no harm.
 const readReply = (response) => {
   const { status, headers, config } = response;
   if (status === 429) {
     const retryAfterMs = 1000 * (Number(headers["retry-after"]) || USUAL_RETRY_AFTER_S);
     throw new ApiError({ code: "rate_limited", status, retryAfterMs });
   }
+  if (status === 413) throw new ApiError({ code: "too_large", status });
   const wantsBytes = config.responseType === "arraybuffer";
   if (wantsBytes && status === 200 && hasType(response, "image/jpeg")) {
     return new Uint8Array(response.data);

@@ -1,5 +1,6 @@
 export const readPullCursor = async (db) =>
   (await db.query("SELECT cursor FROM pull_cursor"))[0].cursor;
 
-export const savePullCursor = (tx, cursor) =>
-  tx.query("UPDATE pull_cursor SET cursor = ?1 WHERE cursor IS NOT ?1", [cursor]);
+// Moves it only from `before`: otherwise there are changes in between that are still to be pulled.
+export const movePullCursor = (tx, { before, after }) =>
+  tx.query("UPDATE pull_cursor SET cursor = ? WHERE cursor IS ?", [after, before]);

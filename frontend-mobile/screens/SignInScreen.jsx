@@ -22,7 +22,7 @@ export default function SignInScreen() {
       <ScrollView contentContainerStyle={styles.content}>
         <Noren />
         <View style={styles.welcome}>
-          <BowlMark size={120} />
+          <BowlMark size={136} />
           <AppText role="heading" variant="display" style={styles.centred}>
             {t("appName")}
           </AppText>

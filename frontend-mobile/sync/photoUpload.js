@@ -16,8 +16,9 @@ export const uploadPhoto = async ({ journal, client, photos }, bowl) => {
       thumbnail: await photos.files.formPart(bowl.photoKey, "thumbnail"),
     });
   } catch (error) {
-    if (concernsThisPhotoOnly(error)) return false;
-    throw error;
+    if (!concernsThisPhotoOnly(error)) throw error;
+    // A photo that was made again after a crash can differ by a byte from the one already there.
+    if (error.code !== "photo_exists") return false;
   }
   await notePhotoSent(journal, bowl);
   return true;
@@ -29,10 +30,14 @@ export const watchPreparation = (photos, onPrepared) => {
   return (key) => {
     if (!doneByKey.has(key)) {
       doneByKey.set(key, false);
-      photos.whenPrepared(key).then(() => {
-        doneByKey.set(key, true);
-        onPrepared();
-      });
+      photos.whenPrepared(key).then(
+        () => {
+          doneByKey.set(key, true);
+          onPrepared();
+        },
+        // The job has to wait, as for disk space. The next round starts it again.
+        () => doneByKey.delete(key),
+      );
     }
     return doneByKey.get(key);
   };

@@ -1,12 +1,13 @@
 import { pullRecordsApi } from "@/api/records";
 import { markEverythingUnsent } from "@/database/outbox";
-import { readPullCursor, savePullCursor } from "@/database/pullCursor";
+import { readPullCursor } from "@/database/pullCursor";
 import { storeRecords } from "@/sync/storeRecords";
 
 // Stores pages until there are no more or `shouldPause()`. Resolves to whether work is left.
 export const pullRecords = async (round, shouldPause) => {
   const { journal, client, onPage } = round;
-  let nextPage = pullRecordsApi(client, await readPullCursor(journal));
+  let cursor = await readPullCursor(journal);
+  let nextPage = pullRecordsApi(client, cursor);
   for (;;) {
     const page = await nextPage;
     const goesOn = page.more && !page.reset && !shouldPause();
@@ -15,8 +16,11 @@ export const pullRecords = async (round, shouldPause) => {
 
     // The server was restored from a backup, and may have forgotten any of our bowls.
     if (page.reset) await journal.transaction(markEverythingUnsent);
-    await storeRecords(round, page.records, { isReceipt: false });
-    await savePullCursor(journal, page.cursor);
+    await storeRecords(round, {
+      records: page.records,
+      cursors: { before: cursor, after: page.cursor },
+    });
+    cursor = page.cursor;
     onPage(page);
     if (!goesOn) return Boolean(page.more || page.reset);
   }

@@ -24,7 +24,7 @@ const sendRecords = async (round, records) => {
     const [first, second] = chunk(records, Math.ceil(records.length / 2));
     return [...(await sendRecords(round, first)), ...(await sendRecords(round, second))];
   }
-  await storeRecords(round, receipt.records, { isReceipt: true });
+  await storeRecords(round, { ...receipt, isReceipt: true });
   return receipt.rejected;
 };
 

@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
   hem: { position: "absolute", top: 0, left: 0, right: 0, height: 24 },
   panel: {
     flex: 1,
-    aspectRatio: 0.68,
+    aspectRatio: 0.62,
     alignItems: "center",
     justifyContent: "center",
     borderBottomLeftRadius: RADIUS.card,

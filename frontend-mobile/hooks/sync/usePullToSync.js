@@ -1,17 +1,12 @@
-import { useState } from "react";
-
 import { useAccount } from "@/contexts/AccountContext";
+import { usePullToRefresh } from "@/hooks/refresh/usePullToRefresh";
 import { showError } from "@/hooks/store/useNoticeStore";
 
-// Props for a list's pull-to-refresh.
+// Props for a list of the user's own bowls.
 export const usePullToSync = () => {
   const { sync } = useAccount();
-  const [refreshing, setRefreshing] = useState(false);
-  const onRefresh = async () => {
-    setRefreshing(true);
+  return usePullToRefresh(async () => {
     const error = await sync.now();
-    setRefreshing(false);
     if (error) showError(error, "sync");
-  };
-  return { refreshing, onRefresh };
+  });
 };

@@ -1,0 +1,159 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import pick from "lodash/pick";
+
+import { FAULTS } from "./syncSupport/network.js";
+import { DAY_MS, setUpOwner, statesOn } from "./syncSupport/owner.js";
+
+const expectOnAll = async (devices, id, expected) => {
+  for (const device of devices) {
+    const whole = { ...expected, syncState: "synced" };
+    assert.deepEqual(pick(await device.bowl(id), Object.keys(whole)), whole);
+  }
+};
+
+test("a save is sent with no tap, and reaches the other device whole", async (t) => {
+  const { phone, tablet } = await setUpOwner(t);
+  const content = { memo: "煮干し🍜 <b>", soupTags: ["家系"], lat: 35.689487, lng: 139.691706 };
+  const id = await phone.log(content);
+  assert.deepEqual(await statesOn(phone), ["pending"]);
+  await phone.waitForTimer();
+  await tablet.syncNow();
+  await expectOnAll([phone, tablet], id, content);
+});
+
+for (const [wrongness, days] of [
+  ["fast", 365],
+  ["slow", -365],
+]) {
+  const clockOffsetMs = days * DAY_MS;
+
+  test(`with a phone a year ${wrongness}, both edits survive and later edits still win`, async (t) => {
+    const { phone, tablet, shareBowl, syncBoth, passTime } = await setUpOwner(t, { clockOffsetMs });
+    const id = await shareBowl();
+    await phone.edit(id, { stars: 2 });
+    passTime(1000);
+    await tablet.edit(id, { memo: "from the tablet" });
+    await syncBoth();
+    await expectOnAll([phone, tablet], id, { stars: 2, memo: "from the tablet" });
+
+    passTime(1000);
+    await tablet.edit(id, { memo: "earlier" });
+    passTime(1000);
+    await phone.edit(id, { stars: 3, memo: "later" });
+    passTime(1000);
+    await tablet.edit(id, { stars: 5 });
+    passTime(DAY_MS);
+    await syncBoth();
+    await expectOnAll([phone, tablet], id, { stars: 5, memo: "later" });
+  });
+
+  test(`a phone a year ${wrongness} corrects its stamps once, and a retry repeats them`, async (t) => {
+    const { phone, passTime } = await setUpOwner(t, { clockOffsetMs });
+    const loggedAt = new Date().toISOString();
+    const id = await phone.log();
+    const bodies = [];
+    for (const fault of [FAULTS.dropRequest, FAULTS.loseReply, ({ send }) => send()]) {
+      passTime(DAY_MS);
+      phone.network.once("PUT /records", (call) => {
+        bodies.push(call.config.data);
+        return fault(call);
+      });
+      await phone.restart();
+      await phone.syncNow();
+    }
+    assert.deepEqual(bodies, Array(3).fill(bodies[0]));
+    await expectOnAll([phone], id, { createdAt: loggedAt, updatedAt: loggedAt });
+  });
+}
+
+test("an edit made during an upload stays pending, and goes with the next", async (t) => {
+  const { phone, tablet } = await setUpOwner(t);
+  const id = await phone.log({ memo: "first" });
+  let duringNextUpload;
+  phone.network.once("PUT /records", async ({ send }) => {
+    const reply = await send();
+    await phone.edit(id, { memo: "second" });
+    phone.network.once("PUT /records", async (call) => {
+      duringNextUpload = pick(await phone.bowl(id), "memo", "syncState");
+      return call.send();
+    });
+    return reply;
+  });
+  await phone.syncNow();
+  assert.deepEqual(duringNextUpload, { memo: "second", syncState: "pending" });
+  await tablet.syncNow();
+  await expectOnAll([phone, tablet], id, { memo: "second" });
+});
+
+test("a pulled version merges with an edit made while it travelled", async (t) => {
+  const { phone, tablet, shareBowl, syncBoth, passTime } = await setUpOwner(t, {
+    clockOffsetMs: -DAY_MS,
+  });
+  const id = await shareBowl();
+  await tablet.edit(id, { memo: "tablet", isFavorite: true });
+  await tablet.syncNow();
+  passTime(1000);
+  phone.network.once("GET /records", async ({ send }) => {
+    await phone.edit(id, { memo: "phone" });
+    phone.network.once("PUT /records", FAULTS.dropRequest);
+    return send();
+  });
+  await phone.syncNow();
+  const merged = { memo: "phone", isFavorite: true };
+  assert.deepEqual(pick(await phone.bowl(id), "memo", "isFavorite", "syncState"), {
+    ...merged,
+    syncState: "pending",
+  });
+  await syncBoth();
+  await expectOnAll([phone, tablet], id, merged);
+});
+
+test("a deleted bowl stays deleted when a device returns 60 days later with an edited copy", async (t) => {
+  const { phone, tablet, shareBowl, syncBoth, passTime } = await setUpOwner(t);
+  const id = await shareBowl();
+  await phone.remove(id);
+  await phone.syncNow();
+  passTime(60 * DAY_MS);
+  await tablet.edit(id, { stars: 1 });
+  await syncBoth();
+  assert.deepEqual([await phone.bowls(), await tablet.bowls()], [[], []]);
+  await assert.rejects(tablet.edit(id, { stars: 2 }), { code: "bowl_gone" });
+});
+
+test("a deletion held for Undo is not sent, and the restored bowl has the edits it missed", async (t) => {
+  const { phone, tablet, shareBowl, syncBoth } = await setUpOwner(t);
+  const photoKey = await phone.takePhoto();
+  const id = await shareBowl({ photoKey });
+  const release = phone.sync.holdDeletion(id);
+  await phone.remove(id);
+  await tablet.edit(id, { stars: 1 });
+  await syncBoth();
+  assert.equal(await phone.bowl(id), null);
+
+  await phone.restore(id);
+  release();
+  await syncBoth();
+  await expectOnAll([phone, tablet], id, { stars: 1, photoKey });
+  assert.deepEqual(await phone.photos.files.keys(), [photoKey]);
+});
+
+const UNDO_ENDINGS = {
+  "Undo has passed": (phone, release) => (release(), phone.waitForTimer()),
+  "the app was killed during Undo": (phone) => phone.restart().then(phone.syncNow),
+};
+for (const [ending, end] of Object.entries(UNDO_ENDINGS)) {
+  test(`once ${ending}, the bowl and its photo leave every device`, async (t) => {
+    const { phone, tablet, shareBowl } = await setUpOwner(t);
+    const id = await shareBowl({ photoKey: await phone.takePhoto() });
+    const release = phone.sync.holdDeletion(id);
+    await phone.remove(id);
+    await phone.waitForTimer();
+    await end(phone, release);
+    await tablet.syncNow();
+    for (const device of [phone, tablet]) {
+      assert.deepEqual([await device.bowls(), await device.photos.files.keys()], [[], []]);
+    }
+  });
+}
