@@ -9,6 +9,7 @@ const COMPILED_PACKAGES = [
   "@sentry",
   "@shopify",
   "color",
+  "exifreader",
   "expo",
   "kdbush",
   "react-native",

@@ -5,6 +5,7 @@ import loadSqlite from "@sqlite.org/sqlite-wasm";
 import sharp from "sharp";
 
 import { bowlPicture } from "../../../../e2e/support/bowlPicture.js";
+import * as pictures from "../../../../e2e/support/testPictures.js";
 
 const require = createRequire(import.meta.url);
 let canvasKitLoaded;
@@ -17,6 +18,7 @@ export default class PhoneEnvironment extends ReactNativeEnvironment {
     this.global.CanvasKit = await canvasKitLoaded;
     this.global.host = {
       bowlPicture,
+      pictures,
       sharp,
       loadSqlite,
       fetch,

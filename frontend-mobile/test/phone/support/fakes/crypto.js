@@ -6,3 +6,5 @@ export const getRandomBytes = (count) => new Uint8Array(randomBytes(count));
 export const getRandomValues = randomFillSync;
 export const digestStringAsync = async (algorithm, text) =>
   createHash(algorithm).update(text).digest("hex");
+export const digest = async (algorithm, bytes) =>
+  new Uint8Array(createHash(algorithm).update(bytes).digest()).buffer;

@@ -1,0 +1,5 @@
+import { createPermission } from "./permission";
+
+export const libraryPermission = createPermission();
+export const requestPermissionsAsync = libraryPermission.request;
+export const Asset = { create: jest.fn(async () => {}) };
