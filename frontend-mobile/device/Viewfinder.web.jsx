@@ -60,7 +60,7 @@ export const Viewfinder = ({ ref, isTorchOn, onStatus }) => {
       autoPlay
       muted
       playsInline
-      onLoadedData={() => onStatus("ready")}
+      onLoadedData={({ target }) => target.requestVideoFrameCallback(() => onStatus("ready"))}
       style={VIDEO_STYLE}
     />
   );

@@ -6,16 +6,18 @@ export const useViewfinder = () => {
   const viewfinder = useRef(null);
   const endWait = useRef(null);
   const [status, setStatus] = useState("starting");
+  // A tap can come between a change of status and the render that shows it.
+  const latest = useRef(status);
 
   const onStatus = useCallback((next) => {
+    latest.current = next;
     setStatus(next);
-    if (next !== "starting") endWait.current?.(next);
+    if (next !== "starting") endWait.current?.();
   }, []);
 
   const capture = async () => {
-    const settled =
-      status === "starting" ? await new Promise((resolve) => (endWait.current = resolve)) : status;
-    return settled === "ready" ? viewfinder.current.capture() : null;
+    if (latest.current === "starting") await new Promise((resolve) => (endWait.current = resolve));
+    return latest.current === "ready" ? viewfinder.current.capture() : null;
   };
 
   return { viewfinder, status, onStatus, capture };
