@@ -9,8 +9,11 @@ const earlier = (a, b) => (a < b ? a : b);
 const groupValue = (record, group) => JSON.stringify(group.map((field) => record[field]));
 const groupStamp = (record, group) => group.map((field) => record.editedAt[field]).reduce(later);
 
-export const stampEveryField = (stamp) =>
-  Object.fromEntries(CONTENT_FIELDS.map((field) => [field, stamp]));
+export const stampEveryField = (stamp) => {
+  const editedAt = {};
+  for (const field of CONTENT_FIELDS) editedAt[field] = stamp;
+  return editedAt;
+};
 
 export const createRecord = (id, content, now) => ({
   id,
@@ -39,17 +42,19 @@ export const editRecord = (record, content, now) => {
 };
 
 // Moves a device's unsent stamps onto the server's clock. `madeAt` holds the device's own time
-// for each field edited, and `after` is the updatedAt of the version they changed, if any.
+// for each field edited, and `after` is the updatedAt of the version they changed. Without
+// `after` the record is new, and its creation is corrected too.
 export const correctStamps = (record, { madeAt, after }, { skewMs, serverNow }) => {
   const least = after ? Date.parse(after) + 1 : -Infinity;
   const corrected = (stamp) =>
     new Date(Math.max(least, Math.min(Date.parse(stamp) + skewMs, serverNow))).toISOString();
 
-  const editedAt = { ...record.editedAt };
+  const createdAt = after ? record.createdAt : corrected(record.createdAt);
+  const editedAt = after ? { ...record.editedAt } : stampEveryField(createdAt);
   for (const field in madeAt) editedAt[field] = corrected(madeAt[field]);
   return {
     ...record,
-    createdAt: after ? record.createdAt : corrected(record.createdAt),
+    createdAt,
     updatedAt: Object.values(editedAt).reduce(later),
     editedAt,
   };

@@ -3,9 +3,14 @@
 export const createConnection = (driver) => {
   const listeners = new Set();
   let lastCall = Promise.resolve();
+  let waitingCalls = 0;
 
   const inTurn = (call) => {
-    const result = lastCall.then(call);
+    waitingCalls += 1;
+    const result = lastCall.then(() => {
+      waitingCalls -= 1;
+      return call();
+    });
     lastCall = result.catch(() => {});
     return result;
   };
@@ -30,6 +35,8 @@ export const createConnection = (driver) => {
   return {
     query: (sql, params) => inTurn(() => query(sql, params)),
     transaction: (work) => inTurn(() => transact(work)),
+    // A long transaction asks this between its steps, and commits early to let others in.
+    isAwaited: () => waitingCalls > 0,
     // The listener hears each topic that a transaction announced, once it has committed.
     subscribe: (listener) => {
       listeners.add(listener);

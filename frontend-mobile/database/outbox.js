@@ -8,7 +8,9 @@ const AMONG_IDS = "id IN (SELECT value FROM json_each(?))";
 
 // `before` is absent for a new bowl.
 export const noteLocalEdit = (tx, { before, bowl, now }) => {
-  const edited = CONTENT_FIELDS.filter((field) => bowl.editedAt[field] !== before?.editedAt[field]);
+  const edited = CONTENT_FIELDS.filter(
+    (field) => before && bowl.editedAt[field] !== before.editedAt[field],
+  );
   const madeAt = Object.fromEntries(edited.map((field) => [field, now]));
   return tx.query(
     `INSERT INTO outbox (id, made_at, made_after, photo_key) VALUES (?, ?, ?, ?)
@@ -19,7 +21,7 @@ export const noteLocalEdit = (tx, { before, bowl, now }) => {
        tries = 0`,
     [
       bowl.id,
-      edited.length > 0 ? JSON.stringify(madeAt) : null,
+      edited.length > 0 || !before ? JSON.stringify(madeAt) : null,
       before?.updatedAt ?? null,
       bowl.photoKey === before?.photoKey ? null : bowl.photoKey,
     ],

@@ -1,13 +1,20 @@
 import { pullRecordsApi } from "@/api/records";
 import { markEverythingUnsent } from "@/database/outbox";
-import { readPullCursor } from "@/database/pullCursor";
+import { readPullCursor, savePullCursor } from "@/database/pullCursor";
 import { storeRecords } from "@/sync/storeRecords";
+
+// `ownWrites` maps the cursor before each upload to the one after it. Where they join up with
+// this device's cursor, nobody else wrote in between, and the receipts have brought it all.
+export const skipOwnWrites = async (journal, ownWrites) => {
+  let cursor = await readPullCursor(journal);
+  while (ownWrites.has(cursor)) cursor = ownWrites.get(cursor);
+  await savePullCursor(journal, cursor);
+};
 
 // Stores pages until there are no more or `shouldPause()`. Resolves to whether work is left.
 export const pullRecords = async (round, shouldPause) => {
   const { journal, client, onPage } = round;
-  let cursor = await readPullCursor(journal);
-  let nextPage = pullRecordsApi(client, cursor);
+  let nextPage = pullRecordsApi(client, await readPullCursor(journal));
   for (;;) {
     const page = await nextPage;
     const goesOn = page.more && !page.reset && !shouldPause();
@@ -16,11 +23,8 @@ export const pullRecords = async (round, shouldPause) => {
 
     // The server was restored from a backup, and may have forgotten any of our bowls.
     if (page.reset) await journal.transaction(markEverythingUnsent);
-    await storeRecords(round, {
-      records: page.records,
-      cursors: { before: cursor, after: page.cursor },
-    });
-    cursor = page.cursor;
+    await storeRecords(round, page.records, { isReceipt: false });
+    await savePullCursor(journal, page.cursor);
     onPage(page);
     if (!goesOn) return Boolean(page.more || page.reset);
   }

@@ -2,6 +2,7 @@ import { LIMITS } from "@ramen-log/domain/records/fields";
 import { deletionMarker, withoutClaimOnPhoto } from "@ramen-log/domain/records/versions";
 import chunk from "lodash/chunk";
 import partition from "lodash/partition";
+import times from "lodash/times";
 
 import { pushRecordsApi } from "@/api/records";
 import { selectBowlsById } from "@/database/bowlRows";
@@ -12,6 +13,8 @@ import { storeRecords } from "@/sync/storeRecords";
 
 // Few enough that badges clear steadily on a slow line.
 const PHOTOS_PER_BATCH = 5;
+// The device reads one batch and stores the answer to another while the server writes a third.
+const TEXT_BATCHES_AT_ONCE = 3;
 
 // Stores the server's answer, and resolves to its list of rejected records.
 const sendRecords = async (round, records) => {
@@ -24,7 +27,9 @@ const sendRecords = async (round, records) => {
     const [first, second] = chunk(records, Math.ceil(records.length / 2));
     return [...(await sendRecords(round, first)), ...(await sendRecords(round, second))];
   }
-  await storeRecords(round, { ...receipt, isReceipt: true });
+  await storeRecords(round, receipt.records, { isReceipt: true });
+  const { before, after } = receipt.cursors;
+  if (before !== after) round.ownWrites.set(before, after);
   return receipt.rejected;
 };
 
@@ -71,22 +76,32 @@ const pushBatch = async (round, ids, refusedIds) => {
   refusedIds.push(...rejected.map(({ id }) => id));
 };
 
+// After a failure no batch starts, and those under way end before it is passed on.
+const inLanes = async (laneCount, batches, push) => {
+  const failures = [];
+  const runLane = async () => {
+    while (batches.length > 0 && failures.length === 0) {
+      await push(batches.shift()).catch((error) => failures.push(error));
+    }
+  };
+  await Promise.all(times(laneCount, runLane));
+  if (failures.length > 0) throw failures[0];
+};
+
 // `unsent` is a list of {id, hasNewPhoto}. Resolves to the ids that the server refused.
 export const pushRecords = async (round, unsent) => {
-  const [withPhoto, textOnly] = partition(unsent, "hasNewPhoto");
-  const refusedIds = [];
   for (const markers of chunk(await listDeletionsToResend(round.journal), LIMITS.recordsPerBatch)) {
     await sendRecords(round, markers);
   }
-  for (const batch of [
-    ...chunk(textOnly, LIMITS.recordsPerBatch),
-    ...chunk(withPhoto, PHOTOS_PER_BATCH),
-  ]) {
-    await pushBatch(
+  const [withPhoto, textOnly] = partition(unsent, "hasNewPhoto");
+  const refusedIds = [];
+  const push = (batch) =>
+    pushBatch(
       round,
       batch.map(({ id }) => id),
       refusedIds,
     );
-  }
+  await inLanes(TEXT_BATCHES_AT_ONCE, chunk(textOnly, LIMITS.recordsPerBatch), push);
+  await inLanes(1, chunk(withPhoto, PHOTOS_PER_BATCH), push);
   return refusedIds;
 };

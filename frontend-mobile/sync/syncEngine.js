@@ -5,7 +5,7 @@ import { countFailedTry, forgetFailedTries, listUnsent } from "@/database/outbox
 import { readPullCursor } from "@/database/pullCursor";
 import { TOPICS } from "@/database/topics";
 import { watchPreparation } from "@/sync/photoUpload";
-import { pullRecords } from "@/sync/pull";
+import { pullRecords, skipOwnWrites } from "@/sync/pull";
 import { pushRecords } from "@/sync/push";
 import { createScheduler } from "@/sync/scheduler";
 import { measureServerClock } from "@/sync/serverClock";
@@ -53,7 +53,16 @@ export const createSyncEngine = ({
   const reachAndPush = async (unsent) => {
     const serverClock = await measureServerClock(client, clock.now);
     await onServerTime(serverClock.now());
-    const round = { journal, client, photos, serverClock, isHeld, isPrepared, onPage };
+    const round = {
+      journal,
+      client,
+      photos,
+      serverClock,
+      isHeld,
+      isPrepared,
+      onPage,
+      ownWrites: new Map(),
+    };
     // Only a cursor from before a write can reveal that a restore has undone the write.
     if (unsent.length > 0 && !(await readPullCursor(journal))) await pullRecords(round, () => true);
     return { round, refusedIds: await pushRecords(round, unsent) };
@@ -71,6 +80,7 @@ export const createSyncEngine = ({
       throw error;
     });
     await countTry(refusedIds);
+    await skipOwnWrites(journal, round.ownWrites);
     if (await pullRecords(round, scheduler.isInterrupted)) scheduler.run();
     return refusedIds.length === 0;
   };

@@ -1,15 +1,16 @@
 export const SYNC_SCHEMA = [
   // What sending a bowl needs to know. Whether it is unsent is bowls.sync_state alone.
-  // made_at: {field: device time} for edits whose stamps are not yet on the server's clock.
+  // made_at: {field: device time} for edits whose stamps are not yet on the server's clock;
+  //   empty for a new bowl that has not been edited.
   // made_after: updated_at of the version that those edits changed.
   // photo_key: a photo that was taken here and has not been uploaded.
   `CREATE TABLE outbox (
-    id TEXT PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
     made_at TEXT,
     made_after TEXT,
     photo_key TEXT,
     tries INTEGER NOT NULL DEFAULT 0
-  ) WITHOUT ROWID`,
+  )`,
   // Kept for good, so that a server restored from a backup learns of them again.
   `CREATE TABLE deleted_bowls (
     id TEXT PRIMARY KEY,

@@ -87,6 +87,26 @@ test("an edit made during an upload stays pending, and goes with the next", asyn
   await expectOnAll([phone, tablet], id, { memo: "second" });
 });
 
+test("a large diary goes in batches, is not fetched back, and lets a reader in as it arrives", async (t) => {
+  const { phone, tablet } = await setUpOwner(t);
+  for (let bowl = 0; bowl < 450; bowl++) await phone.log();
+  const pulled = [];
+  phone.network.meddle = async ({ route, send }) => {
+    const reply = await send();
+    if (route === "GET /records") pulled.push(...JSON.parse(reply.data).data.records);
+    return reply;
+  };
+  await phone.syncNow();
+  assert.deepEqual([phone.network.countOf("PUT /records"), pulled], [3, []]);
+
+  let readMidway;
+  tablet.beforeStatement = (sql) => {
+    if (sql.startsWith("BEGIN")) readMidway ??= tablet.bowls();
+  };
+  await tablet.syncNow();
+  assert.deepEqual([(await readMidway).length, (await tablet.bowls()).length], [200, 450]);
+});
+
 test("a pulled version merges with an edit made while it travelled", async (t) => {
   const { phone, tablet, shareBowl, syncBoth, passTime } = await setUpOwner(t, {
     clockOffsetMs: -DAY_MS,

@@ -38,13 +38,13 @@ export const startDevice = async (serverUrl, token, { clockOffsetMs = 0 } = {}) 
     // The 401 that the server last gave, and failures that the engine did not expect.
     refusal: null,
     errors: [],
-    // Called before each statement. If it returns true, the app dies there until it is restarted.
-    diesNow: null,
+    beforeStatement: null,
+    // Once set, no statement runs until a restart.
     isDead: false,
   };
 
   const query = (sql, params) => {
-    device.isDead ||= Boolean(device.diesNow?.());
+    device.beforeStatement?.(sql);
     // SQLite itself rolls back what a killed process left open.
     if (device.isDead && sql !== "ROLLBACK") throw new Error("killed");
     return disk.query(sql, params);

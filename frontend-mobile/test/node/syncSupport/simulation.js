@@ -76,7 +76,7 @@ export const simulate = async ({ server, seed, passTime, tally }) => {
     killAfterReply: async ({ send }) => {
       let statementsLeft = random.below(20);
       const reply = await send();
-      device.diesNow = () => statementsLeft-- === 0;
+      device.beforeStatement = () => (device.isDead ||= statementsLeft-- === 0);
       return reply;
     },
   });
@@ -85,7 +85,7 @@ export const simulate = async ({ server, seed, passTime, tally }) => {
     // Thumbnails come several at once, and their order must not steer the seeded choices.
     if (call.route === "GET /photos")
       return device.losesThumbnails ? FAULTS.dropRequest() : call.send();
-    if (device.diesNow || random() > 0.25) return call.send();
+    if (device.beforeStatement || random() > 0.25) return call.send();
     const [name, mishap] = random.pick(Object.entries(mishapsFor(device)));
     note(name);
     return mishap(call);
@@ -97,7 +97,7 @@ export const simulate = async ({ server, seed, passTime, tally }) => {
   };
 
   const recover = async (device) => {
-    device.diesNow = null;
+    device.beforeStatement = null;
     if (device.refusal) note("signInAgain");
     if (device.refusal || device.isDead)
       await restart(device, device.refusal && (await newToken()));
