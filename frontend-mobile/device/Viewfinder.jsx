@@ -1,5 +1,5 @@
 import { CameraView, useCameraPermissions } from "expo-camera";
-import { useEffect, useImperativeHandle, useRef } from "react";
+import { useEffect, useImperativeHandle, useLayoutEffect, useRef } from "react";
 import { AppState, StyleSheet } from "react-native";
 
 const ORIGINAL_QUALITY = 0.92;
@@ -11,8 +11,11 @@ export const Viewfinder = ({ ref, isTorchOn, onStatus }) => {
   const [permission, , recheckPermission] = useCameraPermissions({ get: false, request: true });
   const isGranted = permission?.granted;
 
-  useEffect(() => {
-    if (isGranted !== undefined) onStatus(isGranted ? "starting" : "denied");
+  // A layout effect, so that "starting" can never come after the camera's own "ready".
+  useLayoutEffect(() => {
+    if (isGranted !== false) return undefined;
+    onStatus("denied");
+    return () => onStatus("starting");
   }, [isGranted, onStatus]);
 
   // The user may be coming back from the system's settings.

@@ -1,7 +1,8 @@
 import { FilterMode, ImageFormat, MipmapMode, Skia } from "@shopify/react-native-skia";
 
 const { JPEG } = ImageFormat;
-const SMOOTH = [FilterMode.Linear, MipmapMode.Linear];
+const FILTER = FilterMode.Linear;
+const MIPMAP = MipmapMode.Linear;
 
 // Turns and filters an encoded picture, and gives a JPEG in each size. It runs on its own thread.
 export const paintJpegs = (data, { turns, matrix, sizes, quality }) => {
@@ -19,7 +20,7 @@ export const paintJpegs = (data, { turns, matrix, sizes, quality }) => {
     canvas.translate(width / 2, height / 2);
     canvas.scale(width / 2, height / 2);
     canvas.rotate(turns * 90, 0, 0);
-    canvas.drawImageRectOptions(image, whole, Skia.XYWHRect(-1, -1, 2, 2), ...SMOOTH, paint);
+    canvas.drawImageRectOptions(image, whole, Skia.XYWHRect(-1, -1, 2, 2), FILTER, MIPMAP, paint);
     const snapshot = surface.makeImageSnapshot();
     const jpeg = snapshot.encodeToBytes(JPEG, quality * 100);
     snapshot.dispose();

@@ -19,7 +19,6 @@ export const BowlPhoto = ({ photoKey, kind, friendId, label = "", style }) => {
       {uri ? (
         // The files are ours to erase, so expo-image must keep no copy on disk.
         <Image
-          testID="bowl-photo"
           source={{ uri }}
           recyclingKey={photoKey}
           cachePolicy="memory"

@@ -7,17 +7,18 @@ import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
 import { useZoom } from "@/hooks/image/useZoom";
 
-// Fills its parent's width. It zooms in place, and its corner opens it on the whole screen.
+// Fills its parent's width. It zooms in place, and a tap opens it on the whole screen.
 export const ZoomablePhoto = ({ photoKey, friendId }) => {
   const navigation = useNavigation();
-  const zoom = useZoom();
+  const open = () => navigation.navigate("PhotoZoom", { photoKey, friendId });
+  const zoom = useZoom(open);
   return (
-    <View>
+    <View testID="bowl-photo">
       <PinchBox zoom={zoom} photoKey={photoKey} friendId={friendId} />
       <Tappable
         testID="open-photo"
         label={t("photo.fullScreen")}
-        onPress={() => navigation.navigate("PhotoZoom", { photoKey, friendId })}
+        onPress={open}
         style={styles.corner}
       >
         <PhotoBadge icon="arrow-expand" />

@@ -6,10 +6,12 @@ import { scheduleOnRN } from "react-native-worklets";
 import { UNZOOMED, zoomedView } from "@/utils/zoom";
 
 const DOUBLE_TAP_SCALE = 2.5;
+const TAP_SLOP = 12;
 const GLIDE = { duration: 180 };
 
-// Pinch, drag and double tap for a photo in a box. `scale` follows at the end of each gesture.
-export const useZoom = () => {
+// Pinch and drag for a photo in a box, and double tap unless a single one is wanted for `onTap`.
+// `scale` follows at the end of each gesture.
+export const useZoom = (onTap) => {
   const box = useSharedValue({ width: 0, height: 0 });
   const view = useSharedValue(UNZOOMED);
   const [scale, setScale] = useState(1);
@@ -43,10 +45,15 @@ export const useZoom = () => {
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
-    .maxDistance(24)
+    .maxDistance(TAP_SLOP)
     .onEnd(({ x, y }) => {
       glide({ factor: view.get().scale > 1 ? 0 : DOUBLE_TAP_SCALE, focus: fromCentre(x, y) });
     });
+
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(TAP_SLOP)
+    .onEnd(() => onTap());
 
   const style = useAnimatedStyle(() => {
     const { x, y, scale: shown } = view.get();
@@ -54,7 +61,7 @@ export const useZoom = () => {
   });
 
   return {
-    gesture: Gesture.Simultaneous(pinch, drag, doubleTap),
+    gesture: Gesture.Race(Gesture.Simultaneous(pinch, drag), onTap ? tap : doubleTap),
     style,
     scale,
     onLayout: ({ nativeEvent: { layout } }) =>

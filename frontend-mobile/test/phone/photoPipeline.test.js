@@ -79,7 +79,7 @@ test("a photo is turned clockwise and its frame moved, from the original", async
 test("a photo outlives the cache and a move of the documents folder", async () => {
   const key = await keyOf(await pick(await quartersPicture()));
   Paths.cache.list().forEach((entry) => entry.delete());
-  const moved = new Directory(Paths.cache.parentDirectory, "after-update");
+  const moved = new Directory(Paths.document, "after-update");
   moved.create();
   await new Directory(Paths.document, "photos").move(moved);
   const document = jest.spyOn(Paths, "document", "get").mockReturnValue(moved);
