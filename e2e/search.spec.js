@@ -1,5 +1,5 @@
 import { expect, expectAccessible, screenshot, test } from "./support/fixtures.js";
-import { bowlRow, logBowl, onScreen, searchFor } from "./support/screens.js";
+import { bowlRow, logBowl, onScreen, openTab, searchFor } from "./support/screens.js";
 
 const DAY_MS = 86_400_000;
 const daysBefore = (days) =>
@@ -155,6 +155,9 @@ test("pages in more results, and keeps query and place while a bowl is open", as
   await onScreen(page, "back").click();
   await expect(last).toBeInViewport();
   await expect(onScreen(page, "search")).toHaveValue("miso");
+  await openTab(page, "settings");
+  await openTab(page, "home");
+  await expect(last).toBeInViewport();
 
   await searchFor(page, "号");
   await expect(bowlRow(page, "店0号")).toBeInViewport();

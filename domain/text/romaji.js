@@ -29,6 +29,9 @@ const isKanaWord = (kana) => kana.length >= FEWEST_KANA && KANA.test(kana);
 // Romaji usually drops the long vowel of しょう and りゅう.
 const withDroppedVowels = (kana) => kana.replace(/[ゅょ](?=[^うー])/g, "$&う");
 
+// Hepburn writes づ as zu and ぢ as ji, and neither begins a word.
+const withTwinKana = (kana) => kana[0] + kana.slice(1).replace(/ず/g, "づ").replace(/じ/g, "ぢ");
+
 const completions = (romaji) =>
   OPEN_SYLLABLE.test(romaji) && isKanaWord(kanaOf(romaji.replace(OPEN_SYLLABLE, "")))
     ? [..."aiueo"].map((vowel) => kanaOf(romaji + vowel)).filter(isKanaWord)
@@ -38,7 +41,7 @@ const completions = (romaji) =>
 export const kanaReadings = (word) => {
   if (!ROMAJI.test(word)) return [];
   const kana = kanaOf(word);
-  const whole = isKanaWord(kana) ? [...longVowelSpellings(kana), withDroppedVowels(kana)] : [];
+  const whole = isKanaWord(kana) ? [...longVowelSpellings(kana), withDroppedVowels(kana), withTwinKana(kana)] : [];
   return [...whole, ...completions(word)];
 };
 

@@ -24,6 +24,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its size, as on a phone: a list measured at zero loses its place. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       [aria-modal]:focus,
       :has(> [aria-modal]):focus {
         outline: none;

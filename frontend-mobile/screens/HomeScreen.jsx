@@ -37,7 +37,7 @@ export default function HomeScreen({ navigation }) {
 
   const header = (
     <>
-      {isOpen && !hasText && (
+      {isOpen && !hasText && !isFiltered && (
         <RecentSearches searches={searches} onPick={controls.fill} onForget={forget} />
       )}
       {!criteria?.isNarrowed && !criteria?.problem && (

@@ -80,8 +80,8 @@ const CASES = [
   ],
   [
     "other romaji finds kana",
-    shops("はなだ", "ショウタ", "しんばし", "まっちゃ"),
-    { hanada: [0], shota: [1], shimbashi: [2], matcha: [3] },
+    shops("はなだ", "ショウタ", "しんばし", "まっちゃ", "ヨコヅナ"),
+    { hanada: [0], shota: [1], shimbashi: [2], matcha: [3], yokozuna: [4] },
   ],
   [
     "a word that is still being typed",
