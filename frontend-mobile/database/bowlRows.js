@@ -1,6 +1,7 @@
 import { localDayOf } from "@ramen-log/domain/records/localTime";
 import { nameKey } from "@ramen-log/domain/text/fold";
 
+import { selectJsonRows } from "@/database/jsonRows";
 import { addToIndex, removeFromIndex } from "@/database/searchIndex";
 import { TOPICS } from "@/database/topics";
 
@@ -74,7 +75,7 @@ const withPositions = async (tx, bowls, replaced) => {
 };
 
 const INSERT_BOWLS = `INSERT OR REPLACE INTO bowls (${WRITTEN_COLUMNS.join(", ")})
-  SELECT ${WRITTEN_COLUMNS.map((_, index) => `value ->> ${index}`).join(", ")} FROM json_each(?)`;
+  ${selectJsonRows(WRITTEN_COLUMNS.length)}`;
 
 // The one way in which a bowl's content is written. Each bowl is a whole record with a syncState.
 export const writeBowls = async (tx, bowls) => {

@@ -3,6 +3,8 @@ import { respell } from "@ramen-log/domain/text/terms";
 import { LOOKALIKES, VOCABULARY } from "@ramen-log/domain/text/vocabulary";
 import memoize from "lodash/memoize";
 
+import { selectJsonRows } from "@/database/jsonRows";
+
 // A trigram index cannot find a word of one or two characters, so a separator stands on both
 // sides of each character: 塩 is indexed as T塩T. Folded text has no capitals to confuse with it.
 // Shop names have their own separator, so hits in them are read without touching the others.
@@ -52,8 +54,7 @@ export const addToIndex = async (tx, bowls) => {
   // FTS5 writes a new segment each time that a row id falls.
   const rows = bowls.map(indexRow).sort(([a], [b]) => a - b);
   await tx.query(
-    `INSERT INTO bowl_text (rowid, folded, respelled)
-     SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
+    `INSERT INTO bowl_text (rowid, folded, respelled) ${selectJsonRows(3)}`,
     [JSON.stringify(rows)],
   );
 };

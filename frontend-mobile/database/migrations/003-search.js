@@ -4,6 +4,8 @@ export const SEARCH_SCHEMA = [
     folded, respelled,
     content = '', contentless_delete = 1, tokenize = 'trigram case_sensitive 1'
   )`,
+  // A phrase skips through its common characters a page at a time, so small pages skip closer.
+  "INSERT INTO bowl_text (bowl_text, rank) VALUES ('pgsz', 450)",
   // One row: the folding rules and vocabulary that bowl_text and bowls.shop_key were made with.
   "CREATE TABLE index_rules (rules TEXT NOT NULL)",
   "INSERT INTO index_rules VALUES ('')",
