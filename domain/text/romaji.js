@@ -41,7 +41,9 @@ const completions = (romaji) =>
 export const kanaReadings = (word) => {
   if (!ROMAJI.test(word)) return [];
   const kana = kanaOf(word);
-  const whole = isKanaWord(kana) ? [...longVowelSpellings(kana), withDroppedVowels(kana), withTwinKana(kana)] : [];
+  const whole = isKanaWord(kana)
+    ? [...longVowelSpellings(kana), withDroppedVowels(kana), withTwinKana(kana)]
+    : [];
   return [...whole, ...completions(word)];
 };
 

@@ -53,10 +53,9 @@ export const addToIndex = async (tx, bowls) => {
   if (bowls.length === 0) return;
   // FTS5 writes a new segment each time that a row id falls.
   const rows = bowls.map(indexRow).sort(([a], [b]) => a - b);
-  await tx.query(
-    `INSERT INTO bowl_text (rowid, folded, respelled) ${selectJsonRows(3)}`,
-    [JSON.stringify(rows)],
-  );
+  await tx.query(`INSERT INTO bowl_text (rowid, folded, respelled) ${selectJsonRows(3)}`, [
+    JSON.stringify(rows),
+  ]);
 };
 
 export const removeFromIndex = async (tx, bowls) => {

@@ -10,5 +10,12 @@ export const criteriaFor = (query, filters = NO_FILTERS) => {
   const problem = findQueryProblem(query);
   const words = problem ? [] : parseQuery(query);
   const isFiltered = isFiltering(filters);
-  return { filters, problem, words, isFiltered, isNarrowed: isFiltered || words.length > 0 };
+  return {
+    text: query.trim(),
+    filters,
+    problem,
+    words,
+    isFiltered,
+    isNarrowed: isFiltered || words.length > 0,
+  };
 };

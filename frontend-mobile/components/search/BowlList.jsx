@@ -4,6 +4,7 @@ import { useCallback, useLayoutEffect, useRef } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 
 import { BowlRow } from "@/components/bowl/BowlRow";
+import { t } from "@/constants/i18n";
 import { LIST_END_SPACE, SPACE } from "@/constants/sizes";
 
 // Otherwise a bowl saved at the top would arrive above the screen's edge.
@@ -38,6 +39,10 @@ export const BowlList = ({ bowls, criteria, onOpen, onScrolledTo, ...props }) =>
     <FlashList
       ref={list}
       testID="bowl-list"
+      role="group"
+      aria-label={
+        words?.length > 0 ? t("search.resultsFor", { text: criteria.text }) : t("search.list")
+      }
       data={bowls}
       keyExtractor={keyOf}
       renderItem={renderBowl}
