@@ -51,6 +51,8 @@ const main = async (words) => {
     throw new OperatorError(`Usage: ramen-tasting-log ${usage}`);
   }
 
+  // The database holds private diaries, and DATA_DIR may be a folder that others can list.
+  process.umask(0o077);
   const { readSettings } = await import("./config/settings.js");
   await run({ settings: readSettings(process.env), operands: positionals, options: values });
 };

@@ -26,12 +26,13 @@ const RELATIONSHIPS = {
   "no token": (_owner, _other, url) => actAs(url, {}),
 };
 
-// Every route, aimed at the owner's data. Rows run in this order, and writes reach only the caller's.
+// Every route, aimed at the owner's data, in this order. A write reaches only the caller's own.
 // prettier-ignore
 const STATUSES = {
   //                                 owner friend asking asked declined removed stranger no token
   "GET /health":                     [200,  200,   200,   200,  200,     200,    200,     200],
   "GET /places?q=ramen":             [200,  200,   200,   200,  200,     200,    200,     401],
+  "GET /places/credits":             [200,  200,   200,   200,  200,     200,    200,     401],
   "GET /records":                    [200,  200,   200,   200,  200,     200,    200,     401],
   "GET /friends":                    [200,  200,   200,   200,  200,     200,    200,     401],
   "GET /friends/:owner/records":     [200,  200,   403,   403,  403,     403,    403,     401],

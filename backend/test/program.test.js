@@ -61,11 +61,12 @@ describe("the command", () => {
     assert.throws(() => checkSafeToServe(hosted), /needs Google/);
   });
 
-  it("makes a private secret of its own for each installation", async (t) => {
+  it("keeps its files private, with a secret of its own for each installation", async (t) => {
     const secrets = new Set();
-    for (const { env } of [await scratchInstallation(t), await scratchInstallation(t)]) {
-      const { secretFile } = await withStorage(readSettings(env), (storage) => storage);
-      assert.equal((await stat(secretFile)).mode & 0o077, 0);
+    for (const { env, serve } of [await scratchInstallation(t), await scratchInstallation(t)]) {
+      await serve();
+      const { secretFile, sqliteFile } = readSettings(env);
+      for (const file of [secretFile, sqliteFile]) assert.equal((await stat(file)).mode & 0o077, 0);
       secrets.add(await readFile(secretFile, "utf8"));
     }
     assert.equal(secrets.size, 2);
@@ -126,3 +127,22 @@ for (const database of DATABASES) {
     });
   });
 }
+
+describe("PostgreSQL", { skip: !DATABASES.includes("PostgreSQL") }, () => {
+  it("gets a one-line message when the database does not exist", async (t) => {
+    const { env } = await scratchInstallation(t, "PostgreSQL");
+    const DATABASE_URL = env.DATABASE_URL.replace("/test_", "/absent_");
+    assertOneLineFailure(await runCommand({ ...env, DATABASE_URL }), /Cannot open .* DATABASE_URL/);
+  });
+
+  it("may drop every connection without ending the server", async (t) => {
+    const { env, serve } = await scratchInstallation(t, "PostgreSQL");
+    const user = await join((await serve()).url);
+    await user.push(sampleRecord());
+    const dropOthers = sql`select pg_terminate_backend(pid, 30000) from pg_stat_activity
+      where datname = current_database() and pid <> pg_backend_pid()`;
+    await withStorage(readSettings(env), ({ db }) => dropOthers.execute(db));
+    while ((await user.call("GET", "/records")).status === 500);
+    assert.equal((await user.pullAll()).length, 1);
+  });
+});
