@@ -20,8 +20,11 @@ export const sampleRecord = (fields) => ({
 export const plainPicture = (size, background = "tan") =>
   sharp({ create: { ...size, channels: 3, background } });
 
-// Gives {photo, thumbnail}: valid JPEGs of one colour.
-export const samplePictures = async (colour) => ({
-  photo: await plainPicture(PHOTO_SIZES.photo, colour).jpeg().toBuffer(),
-  thumbnail: await plainPicture(PHOTO_SIZES.thumbnail, colour).jpeg().toBuffer(),
+// Gives {photo, thumbnail}: JPEGs of the two sizes that the server takes.
+export const picturesFrom = async (image) => ({
+  photo: await sharp(image).resize(PHOTO_SIZES.photo).jpeg().toBuffer(),
+  thumbnail: await sharp(image).resize(PHOTO_SIZES.thumbnail).jpeg().toBuffer(),
 });
+
+export const samplePictures = async (colour) =>
+  picturesFrom(await plainPicture(PHOTO_SIZES.thumbnail, colour).png().toBuffer());

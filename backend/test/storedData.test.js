@@ -1,0 +1,61 @@
+import assert from "node:assert/strict";
+import { cp, readFile, writeFile } from "node:fs/promises";
+import path from "node:path";
+import { it } from "node:test";
+import { DAY_MS } from "../src/config/limits.js";
+import { readSettings } from "../src/config/settings.js";
+import { withStorage } from "../src/repositories/storage.js";
+import { sweep } from "../src/services/sweepService.js";
+import { readEverything } from "./fixtures/readEverything.js";
+import { readFiles } from "./support/folders.js";
+import { scratchInstallation } from "./support/program.js";
+import { DATABASES } from "./support/testDatabase.js";
+
+const FIXTURE = path.join(import.meta.dirname, "fixtures/1.0");
+
+const installFixture = async (t, database) => {
+  const installation = await scratchInstallation(t, database);
+  await cp(path.join(FIXTURE, "data"), installation.env.DATA_DIR, { recursive: true });
+  return { ...installation, settings: readSettings(installation.env) };
+};
+
+const assertRefusedUntouched = async ({ run, settings }) => {
+  const before = await readFiles(settings.dataDir);
+  const { code, stderr } = await run("serve");
+  assert.equal(code, 1);
+  assert.match(stderr, /^Cannot open .*a newer version.*\n$/);
+  assert.deepEqual(await readFiles(settings.dataDir), before);
+};
+
+it("opens the database and photo folder that 1.0 wrote, whole", async (t) => {
+  const { url } = await (await installFixture(t)).serve();
+  const expected = JSON.parse(await readFile(path.join(FIXTURE, "expected.json")));
+  assert.deepEqual(await readEverything(url), expected);
+});
+
+it("refuses a photo folder of a newer format, and leaves it untouched", async (t) => {
+  const installation = await installFixture(t);
+  await writeFile(path.join(installation.settings.photoDir, "FORMAT"), "2\n");
+  await assertRefusedUntouched(installation);
+});
+
+for (const database of DATABASES) {
+  it(`refuses a newer ${database} database, and leaves it untouched`, async (t) => {
+    const installation = await installFixture(t, database);
+    const migration = { name: "999-future", timestamp: "2199-01-01T00:00:00.000Z" };
+    await withStorage(installation.settings, ({ db }) =>
+      db.insertInto("kyselyMigration").values(migration).execute(),
+    );
+    await assertRefusedUntouched(installation);
+  });
+}
+
+it("never sweeps the photos of another database that shares the folder", async (t) => {
+  const { settings } = await installFixture(t);
+  const before = await readFiles(settings.photoDir);
+  await withStorage({ ...settings, sqliteFile: ":memory:" }, (storage) => {
+    t.mock.timers.enable({ apis: ["Date"], now: Date.now() + 2 * DAY_MS });
+    return sweep(storage);
+  });
+  assert.deepEqual(await readFiles(settings.photoDir), before);
+});
