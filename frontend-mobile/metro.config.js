@@ -17,6 +17,10 @@ config.cacheVersion = JSON.stringify([
   appConfig.extra,
   process.env.EXPO_PUBLIC_API_URL ?? "",
 ]);
+// A module runs when it is first used, so start-up skips the screens and tools that it does not show.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 config.resolver.assetExts.push("wasm");
 config.resolver.resolveRequest = (context, moduleName, platform) =>
   UNUSED_SQLITE_WORKERS.test(moduleName)
