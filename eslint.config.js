@@ -1,6 +1,8 @@
 import expo from "eslint-config-expo/flat.js";
 import globals from "globals";
 
+import { BROWSER_GLOBALS, NEWER_METHODS } from "./scripts/lib/hermesGaps.js";
+
 // Within a package, a folder imports only from its own line and the lines above it.
 const BACKEND_LAYERS = [
   ["config", "errors", "utils"],
@@ -37,6 +39,15 @@ const forbidImports = (files, group, message) => ({
   ignores: ["domain/test/**"],
   rules: { "no-restricted-imports": ["error", { patterns: [{ group, message }] }] },
 });
+
+const NOT_ON_PHONES = "Phones lack this. Only a .web file may use it.";
+const missingProperties = Object.entries(NEWER_METHODS).flatMap(([owner, names]) =>
+  names.map((property) => ({
+    ...(!owner.endsWith(".prototype") && { object: owner }),
+    property,
+    message: NOT_ON_PHONES,
+  })),
+);
 
 const extensions = [".js", ".jsx", ".json"];
 
@@ -79,6 +90,23 @@ export default [
     files: ["{backend,bench,bin,e2e,scripts}/**", "**/test/**", "**/*.config.js"],
     languageOptions: { globals: globals.node },
     rules: { "expo/no-dynamic-env-var": "off", "expo/no-env-var-destructuring": "off" },
+  },
+  {
+    files: ["{domain,frontend-mobile}/**/*.{js,jsx}"],
+    ignores: ["**/test/**", "**/*.web.*", "frontend-mobile/{public,components/map/outline}/**"],
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        ...BROWSER_GLOBALS.map((name) => ({ name, message: NOT_ON_PHONES })),
+      ],
+      "no-restricted-properties": ["error", ...missingProperties],
+    },
+  },
+  // In a workspace every package's dependencies are in reach, but not in the published package.
+  {
+    files: ["{backend/src,domain,frontend-mobile}/**/*.{js,jsx}"],
+    ignores: ["**/test/**"],
+    rules: { "import/no-extraneous-dependencies": ["error", { devDependencies: false }] },
   },
   // Playwright calls its fixture callback "use".
   { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },

@@ -22,7 +22,9 @@ test("start-up loads no map, decoder, licence text or Sentry", async ({
   const scriptUrls = [...urls].filter((url) => url.endsWith(".js"));
   const scripts = await Promise.all(scriptUrls.map(async (url) => (await fetch(url)).text()));
   const loaded = (marker) => scripts.some((script) => script.includes(marker));
-  expect([...urls].filter((url) => url.endsWith(".wasm"))).toEqual([expect.stringContaining("sqlite3")]);
+  expect([...urls].filter((url) => url.endsWith(".wasm"))).toEqual([
+    expect.stringContaining("sqlite3"),
+  ]);
   expect(loaded("No bowls yet")).toBe(true);
   expect(Object.keys(LOADED_ON_DEMAND).filter((name) => loaded(LOADED_ON_DEMAND[name]))).toEqual(
     [],
