@@ -1,5 +1,5 @@
 import { useCallback } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard } from "react-native";
 
 import { Page } from "@/components/common/Page";
 import { DraftShelf } from "@/components/drafts/DraftShelf";
@@ -8,11 +8,10 @@ import { BowlList } from "@/components/search/BowlList";
 import { FilterBar } from "@/components/search/FilterBar";
 import { NoBowls } from "@/components/search/NoBowls";
 import { RecentSearches } from "@/components/search/RecentSearches";
+import { ResultCount } from "@/components/search/ResultCount";
 import { SearchField } from "@/components/search/SearchField";
 import { SyncProgress } from "@/components/sync/SyncProgress";
-import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
-import { SPACE } from "@/constants/sizes";
 import { useRecentSearches } from "@/hooks/queries/search/useRecentSearches";
 import { useYearsQuery } from "@/hooks/queries/search/useYearsQuery";
 import { useBowlFeed } from "@/hooks/search/useBowlFeed";
@@ -20,7 +19,7 @@ import { useSearchControls } from "@/hooks/search/useSearchControls";
 import { usePullToSync } from "@/hooks/sync/usePullToSync";
 
 export default function HomeScreen({ navigation }) {
-  const [{ criteria, bowls, count, hiddenByFilters, error }, feed] = useBowlFeed();
+  const [{ criteria, bowls, hiddenByFilters, error }, feed] = useBowlFeed();
   const [{ isOpen, hasText, filters, isFiltered, preset }, controls] = useSearchControls(feed);
   const { searches, remember, forget } = useRecentSearches();
   const { data: years } = useYearsQuery();
@@ -47,17 +46,7 @@ export default function HomeScreen({ navigation }) {
         </>
       )}
       {criteria?.isNarrowed && bowls.length > 0 && (
-        <AppText
-          testID="result-count"
-          role="status"
-          variant="label"
-          tone="muted"
-          style={styles.count}
-        >
-          {count === null
-            ? t("search.atLeast", { count: bowls.length })
-            : t("bowlCount", { count })}
-        </AppText>
+        <ResultCount store={feed.store} atLeast={bowls.length} />
       )}
     </>
   );
@@ -99,7 +88,3 @@ export default function HomeScreen({ navigation }) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  count: { paddingBottom: SPACE.sm },
-});

@@ -1,3 +1,4 @@
+import memoize from "lodash/memoize";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -17,6 +18,11 @@ import { eatenDayText } from "@/utils/dateText";
 
 const NO_WORDS = [];
 
+// Each keystroke draws a row again, but these parts seldom change.
+const Thumbnail = memo(BowlPhoto);
+const Rating = memo(Stars);
+const soupName = memoize((soupType) => t(`soups.${soupType}`));
+
 // A friend's bowl carries `friendId`. `onPress` gets the bowl. Matches of `words` are marked.
 const BowlRowView = ({ bowl, words = NO_WORDS, onPress, testID = "bowl-row" }) => {
   const colors = useColors();
@@ -28,7 +34,7 @@ const BowlRowView = ({ bowl, words = NO_WORDS, onPress, testID = "bowl-row" }) =
     >
       <Tappable onPress={() => onPress(bowl)} style={styles.row}>
         <View style={[styles.stripe, { backgroundColor: soupColor }]} />
-        <BowlPhoto
+        <Thumbnail
           photoKey={bowl.photoKey}
           friendId={bowl.friendId}
           kind="thumbnail"
@@ -39,7 +45,7 @@ const BowlRowView = ({ bowl, words = NO_WORDS, onPress, testID = "bowl-row" }) =
             <MarkedText
               variant="label"
               style={{ color: soupColor }}
-              runs={markedRuns(t(`soups.${bowl.soupType}`), words)}
+              runs={markedRuns(soupName(bowl.soupType), words)}
             />
             <AppText variant="caption" tone="muted">
               {eatenDayText(bowl)}
@@ -51,7 +57,7 @@ const BowlRowView = ({ bowl, words = NO_WORDS, onPress, testID = "bowl-row" }) =
             runs={markedRuns(bowl.shopName, words)}
           />
           <View style={styles.rating}>
-            <Stars count={bowl.stars} />
+            <Rating count={bowl.stars} />
             {bowl.isFavorite && (
               <View role="img" aria-label={t("favourite")}>
                 <Icon name="heart" size={14} tone="error" />

@@ -1,11 +1,12 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import { useCallback, useLayoutEffect, useRef } from "react";
+import { useCallback, useLayoutEffect, useRef, useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 
 import { BowlRow } from "@/components/bowl/BowlRow";
 import { t } from "@/constants/i18n";
 import { LIST_END_SPACE, SPACE } from "@/constants/sizes";
+import { useFirstScreenful } from "@/hooks/search/useFirstScreenful";
 
 // Otherwise a bowl saved at the top would arrive above the screen's edge.
 const KEEP_OFFSET = { disabled: true };
@@ -16,6 +17,8 @@ const keyOf = ({ id }) => id;
 export const BowlList = ({ bowls, criteria, onOpen, onScrolledTo, ...props }) => {
   const list = useRef(null);
   const isScrolled = useRef(false);
+  const [height, setHeight] = useState(Infinity);
+  const { rows, showAll } = useFirstScreenful(bowls, criteria, height);
   useScrollToTop(list);
 
   useLayoutEffect(() => {
@@ -25,6 +28,7 @@ export const BowlList = ({ bowls, criteria, onOpen, onScrolledTo, ...props }) =>
   const handleScroll = ({ nativeEvent }) => {
     isScrolled.current = nativeEvent.contentOffset.y > 0;
     if (bowls.length === 0) return;
+    if (isScrolled.current) showAll();
     const { startIndex, endIndex } = list.current.computeVisibleIndices();
     onScrolledTo(startIndex, endIndex);
   };
@@ -43,12 +47,13 @@ export const BowlList = ({ bowls, criteria, onOpen, onScrolledTo, ...props }) =>
       aria-label={
         words?.length > 0 ? t("search.resultsFor", { text: criteria.text }) : t("search.list")
       }
-      data={bowls}
+      data={rows}
       keyExtractor={keyOf}
       renderItem={renderBowl}
       maintainVisibleContentPosition={KEEP_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       onScroll={handleScroll}
       onScrollBeginDrag={Keyboard.dismiss}
       {...props}
