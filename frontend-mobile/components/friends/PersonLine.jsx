@@ -13,7 +13,7 @@ export const PersonLine = ({ person, detail, testID, children }) => (
         {person.displayName}
       </AppText>
       {detail && (
-        <AppText variant="small" tone="muted" numberOfLines={1}>
+        <AppText variant="small" tone="muted" numberOfLines={2}>
           {detail}
         </AppText>
       )}

@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { test } from "node:test";
 
-import { listLicences } from "../licenceList.js";
+import { listLicences } from "../../../scripts/licenceList.js";
 
 // `packages` maps a folder to its manifest, whose `text` becomes a licence file.
 const installIn = (context, packages) => {
