@@ -4,6 +4,7 @@ import ReactNativeEnvironment from "@react-native/jest-preset/jest/react-native-
 import loadSqlite from "@sqlite.org/sqlite-wasm";
 import sharp from "sharp";
 
+import { createBrowser } from "../../../../backend/test/support/browser.js";
 import { bowlPicture } from "../../../../e2e/support/bowlPicture.js";
 import * as pictures from "../../../../e2e/support/testPictures.js";
 
@@ -24,6 +25,12 @@ export default class PhoneEnvironment extends ReactNativeEnvironment {
       fetch,
       FormData,
       Blob,
+      appConfig: JSON.stringify(require("../../../app.config.js")),
+      answerSignInPage: async (url, name) => {
+        const browser = createBrowser();
+        const { returnTo, outcome } = await browser.visit((await browser.visit(url)).url, { name });
+        return `${returnTo}#${new URLSearchParams(outcome)}`;
+      },
       startServer: async (env) =>
         (await import("../../../../e2e/support/server.js")).startScratchServer(env),
       openApiAccount: async (url, name) =>

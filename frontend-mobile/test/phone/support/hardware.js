@@ -4,11 +4,17 @@ import "react-native-gesture-handler/jestSetup";
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () =>
   require("./fakes/listLayout"),
 );
 jest.mock("@shopify/react-native-skia", () => require("./fakes/skia"));
 jest.mock("expo-camera", () => require("./fakes/camera"));
+jest.mock("expo-constants", () => require("./fakes/constants"));
 jest.mock("expo-crypto", () => require("./fakes/crypto"));
 jest.mock("expo-file-system/legacy", () => require("./fakes/legacyFileSystem"));
 jest.mock("expo-image-manipulator", () => require("./fakes/imageManipulator"));

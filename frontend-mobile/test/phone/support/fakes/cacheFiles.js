@@ -1,3 +1,5 @@
+import { Buffer } from "node:buffer";
+
 import { File, Paths } from "expo-file-system";
 
 let fileCount = 0;

@@ -1,3 +1,4 @@
+import { Buffer } from "node:buffer";
 import { EventEmitter } from "node:events";
 
 import convertRequestBody from "react-native/Libraries/Network/convertRequestBody";

@@ -1,3 +1,5 @@
+export const openDatabases = new Set();
+
 let sqliteLoaded;
 const loadSqlite = () => (sqliteLoaded ??= host.loadSqlite());
 
@@ -5,9 +7,13 @@ const loadSqlite = () => (sqliteLoaded ??= host.loadSqlite());
 export const openDatabaseAsync = async (name) => {
   const { oo1, capi } = await loadSqlite();
   const database = new oo1.DB(`/${name}`);
+  openDatabases.add(database);
   return {
     execAsync: async (sql) => void database.exec(sql),
-    closeAsync: async () => database.close(),
+    closeAsync: async () => {
+      database.close();
+      openDatabases.delete(database);
+    },
     getAllAsync: async (sql, params) => {
       const statement = database.prepare(sql);
       try {
