@@ -1,5 +1,5 @@
 import { expect, screenshot, test } from "./support/fixtures.js";
-import { bowlRow, openTab } from "./support/screens.js";
+import { bowlRow, logBowl, openTab } from "./support/screens.js";
 
 const LOADED_ON_DEMAND = {
   map: "leaflet-container",
@@ -29,6 +29,21 @@ test("start-up loads no map, decoder, licence text or Sentry", async ({
   expect(Object.keys(LOADED_ON_DEMAND).filter((name) => loaded(LOADED_ON_DEMAND[name]))).toEqual(
     [],
   );
+});
+
+test("a reload while the journal is busy loses nothing", async ({ page, openApp, server }) => {
+  await openApp();
+  await page.context().route(`${server.url}/records*`, (route) => route.abort());
+  await logBowl(page, { shopName: "月影" });
+  const journalWorker = page.workers().find((worker) => worker.url().includes("sqliteWorker"));
+  await journalWorker.evaluate(() => {
+    setTimeout(() => {
+      for (;;);
+    });
+  });
+
+  await page.reload();
+  await expect(bowlRow(page, "月影")).toBeVisible();
 });
 
 test("in a wide window the app and its dialogs stay phone-shaped", async ({ page, openApp }) => {

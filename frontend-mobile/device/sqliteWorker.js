@@ -7,8 +7,13 @@ const FILES_PER_DATABASE = 3;
 const databases = new Map();
 const pathOf = (name) => `/${name}.db`;
 
-const poolReady = loadSqlite({ locateFile: () => wasmUrl }).then((sqlite) =>
-  sqlite.installOpfsSAHPoolVfs({ name: "journals" }),
+// After a reload, the last page's worker keeps the files for as long as it is still busy.
+const filesFree = new Promise((resolve) =>
+  navigator.locks.request("journal-files", () => new Promise(() => resolve())),
+);
+
+const poolReady = Promise.all([loadSqlite({ locateFile: () => wasmUrl }), filesFree]).then(
+  ([sqlite]) => sqlite.installOpfsSAHPoolVfs({ name: "journals" }),
 );
 
 const ACTIONS = {
