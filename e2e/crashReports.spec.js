@@ -78,7 +78,10 @@ test("a crash in the editor is reported without content, and the draft survives"
 }) => {
   const secrets = await openWithSecrets({ page, account, openApp });
   await startBowl(page);
+  const suggestion = onScreen(page, "shop-suggestion");
+  await expect(suggestion).toContainText([SHOP]);
   await fillBowl(page, { shopName: "zzz", memo: MEMO });
+  await expect(suggestion).toHaveCount(0);
   const repair = await failToDraw(page, SHOP, secrets);
   await fillBowl(page, { shopName: "Tsukika" });
 
