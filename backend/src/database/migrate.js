@@ -4,7 +4,7 @@ import * as places from "./migrations/002-places.js";
 
 const MIGRATIONS = { "001-accounts": accounts, "002-places": places };
 
-export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
+const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
 
 const migrateToLatest = async (db) => {
   const provider = { getMigrations: async () => MIGRATIONS };

@@ -8,7 +8,7 @@ export const scratchFolder = async (t) => {
   return folder;
 };
 
-export const listFiles = async (folder) =>
+const listFiles = async (folder) =>
   (await readdir(folder, { recursive: true, withFileTypes: true }))
     .filter((entry) => entry.isFile())
     .map((entry) => path.join(entry.parentPath, entry.name));
