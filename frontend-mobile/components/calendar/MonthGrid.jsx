@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
@@ -16,7 +16,8 @@ const SWIPE_DISTANCE = 48;
 // Cells are keyed by their place, so that paging redraws them instead of building new ones.
 const MonthGridView = ({ month, countByDay, today, chosenDay, onChoose, onPage }) => {
   const colors = useColors();
-  const weeks = weeksOf(month, firstWeekday());
+  const [weekStart] = useState(firstWeekday);
+  const weeks = weeksOf(month, weekStart);
   const swipe = Gesture.Pan()
     .withTestId("month-swipe")
     .runOnJS(true)
