@@ -132,6 +132,7 @@ test("a tag on a bowl starts a search, and searches are offered again", async ({
   await onScreen(page, "recent-search").last().click();
   await expect(onScreen(page, "match")).toHaveText(["煮干し"]);
   await onScreen(page, "search-leave").click();
+  await expect(onScreen(page, "search")).toHaveValue("");
   await expect(onScreen(page, "bowl-row")).toHaveCount(3);
 });
 

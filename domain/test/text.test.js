@@ -128,7 +128,7 @@ describe("highlights", () => {
     const memo = `${"あ".repeat(500)}🍜🍜\n煮干し${"い".repeat(400)}`;
     assert.equal(
       shown(excerptOf(runsFor(memo, "niboshi"))),
-      `…あああああ🍜🍜 [煮干し]${"い".repeat(77)}…`,
+      `…あああああ🍜🍜 [煮干し]${"い".repeat(42)}…`,
     );
     assert.equal(shown(excerptOf(runsFor("少し煮干し", "煮干"))), "少し[煮干]し");
   });

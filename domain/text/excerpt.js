@@ -1,7 +1,8 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 
 const CHARACTERS_BEFORE = 8;
-const CHARACTERS_AFTER = 80;
+// Two lines of a row hold about this many Latin letters, and half as many Japanese characters.
+const COLUMNS_AFTER = 90;
 
 // Text as runs of {text, isMatch}. `matches` are what findMatches gave for it.
 export const markMatches = (text, matches) => {
@@ -25,7 +26,7 @@ const lastCharacters = (text) => {
 // The runs from just before the first match, on one line, and about as many as a row can show.
 export const excerptOf = (runs) => {
   const excerpt = [];
-  let room = CHARACTERS_AFTER;
+  let room = COLUMNS_AFTER;
   for (const [index, { text, isMatch }] of runs.entries()) {
     const isLead = index === 0 && !isMatch;
     const line = text.replace(/\s+/g, " ");
@@ -33,13 +34,13 @@ export const excerptOf = (runs) => {
       excerpt.push({ text: lastCharacters(line), isMatch });
       continue;
     }
-    const characters = [...splitGraphemes(line)];
-    if (!isMatch && characters.length > room) {
-      excerpt.push({ text: `${characters.slice(0, Math.max(room, 0)).join("")}…`, isMatch });
-      break;
+    let shown = "";
+    for (const character of splitGraphemes(line)) {
+      if (room <= 0 && !isMatch) return [...excerpt, { text: `${shown}…`, isMatch }];
+      shown += character;
+      room -= character < "\u3000" ? 1 : 2;
     }
-    excerpt.push({ text: line, isMatch });
-    room -= characters.length;
+    excerpt.push({ text: shown, isMatch });
   }
   return excerpt;
 };

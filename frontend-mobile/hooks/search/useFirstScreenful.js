@@ -3,12 +3,13 @@ import { useEffect, useMemo, useState } from "react";
 const SHORTEST_ROW = 107;
 const TYPING_PAUSE_MS = 700;
 
-// While the user types, a keystroke draws only the rows that `height` has room for.
+// After the opening list, each new search draws only the rows that `height` has room for.
 // The rest follow after a pause, or at once on `showAll`.
 export const useFirstScreenful = (bowls, criteria, height) => {
   const [shownInFull, setShownInFull] = useState(null);
+  if (shownInFull === null && criteria) setShownInFull(criteria);
   const rowCount = Math.ceil(height / SHORTEST_ROW);
-  const isCut = Boolean(criteria?.text) && criteria !== shownInFull && bowls.length > rowCount;
+  const isCut = shownInFull !== null && criteria !== shownInFull && bowls.length > rowCount;
 
   useEffect(() => {
     if (!isCut) return undefined;
