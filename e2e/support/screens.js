@@ -16,6 +16,20 @@ export const signIn = async (page, name = DEFAULT_USER) => {
 
 export const openTab = (page, tab) => onScreen(page, `tab-${tab}`).click();
 
+// Out of airplane mode again, which starts a sync.
+export const reconnect = async (page) => {
+  await page.context().setOffline(true);
+  await page.waitForFunction(() => !navigator.onLine);
+  await page.context().setOffline(false);
+};
+
+export const signOut = async (page) => {
+  await openTab(page, "settings");
+  await onScreen(page, "sign-out").click();
+  await onScreen(page, "confirm").click();
+  await onScreen(page, "sign-in").waitFor();
+};
+
 // From a tab to the editor. `photo` is a file to pick in place of a shot.
 export const startBowl = async (page, { filter, photo } = {}) => {
   await onScreen(page, "open-camera").last().click();

@@ -1,0 +1,66 @@
+import { expect, expectAccessible, screenshot, test } from "./support/fixtures.js";
+import { onScreen, signIn, signOut } from "./support/screens.js";
+
+test("check 1: on a fresh install, signing in leads to an empty Home", async ({ page }) => {
+  await page.goto("/");
+  await expect(onScreen(page, "sign-in")).toHaveText("Sign in with Google");
+  await expectAccessible(page);
+  await screenshot(page, "sign-in");
+  await signIn(page);
+  await expect(page.getByText("No bowls yet")).toBeVisible();
+  await expect.poll(() => page.context().pages().length).toBe(1);
+
+  await page.reload();
+  await expect(page.getByText("No bowls yet")).toBeVisible();
+});
+
+const WAYS_TO_CANCEL = {
+  "closing the window": (popup) => popup.close(),
+  "the provider's Cancel": (popup) =>
+    popup.getByText("Cancel").evaluate((control) => setTimeout(() => control.click())),
+};
+for (const [way, cancel] of Object.entries(WAYS_TO_CANCEL)) {
+  test(`cancelling by ${way} changes nothing`, async ({ page }) => {
+    await page.goto("/");
+    const popupOpened = page.waitForEvent("popup");
+    await onScreen(page, "sign-in").click();
+    const popup = await popupOpened;
+    await popup.locator("input[name=name]").waitFor();
+    await cancel(popup);
+
+    await expect(onScreen(page, "sign-in")).toBeEnabled();
+    await expect(page.getByRole("alert")).toHaveCount(0);
+    await signIn(page);
+  });
+}
+
+test("a network failure shows the retry message, and the retry works", async ({ page, server }) => {
+  await page.goto("/");
+  await onScreen(page, "sign-in").waitFor();
+  await server.stop();
+  await onScreen(page, "sign-in").click();
+  await expect(page.getByRole("alert")).toContainText("Check your connection and try again");
+  await expect.poll(() => page.context().pages().length).toBe(1);
+  await expectAccessible(page);
+  await screenshot(page, "sign-in-offline");
+
+  await server.start();
+  await signIn(page);
+});
+
+test("the return page, opened by itself, signs nobody in", async ({ page, server }) => {
+  await page.goto("/signed-in#id_token=made-up&state=made-up", { waitUntil: "commit" });
+  await expect(onScreen(page, "sign-in")).toBeVisible();
+  expect(page.url()).toBe(`${server.url}/`);
+});
+
+test("a second tab waits for the first, and follows its sign-out", async ({ page, openApp }) => {
+  await openApp();
+  const secondTab = await page.context().newPage();
+  await secondTab.goto("/");
+  await expect(secondTab.getByText("Open in another tab")).toBeVisible();
+
+  await signOut(page);
+  await page.close();
+  await expect(onScreen(secondTab, "sign-in")).toBeVisible();
+});

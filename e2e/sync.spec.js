@@ -1,0 +1,86 @@
+import { expect, expectAccessible, screenshot, test } from "./support/fixtures.js";
+import { bowlRow, logBowl, onScreen, reconnect, searchFor } from "./support/screens.js";
+
+const API_CALLS = /\/(health|records|photos)/;
+
+const widestPictureIn = (area) =>
+  area.locator("img").evaluateAll((images) => Math.max(...images.map((img) => img.naturalWidth)));
+
+test("check 7: a bowl logged offline is Pending, then reaches a second device with its photo", async ({
+  page,
+  openApp,
+  otherDevice,
+}) => {
+  await openApp();
+  // A browser fetches the camera's code on first use; a phone has it installed.
+  await logBowl(page, { shopName: "凪" });
+  await expect(bowlRow(page, "凪")).toBeVisible();
+  await expect(onScreen(page, "pending-badge")).toHaveCount(0);
+
+  await page.context().setOffline(true);
+  await logBowl(page, { shopName: "月影", memo: "煮干し" });
+  await expect(bowlRow(page, "月影").getByTestId("pending-badge")).toHaveText(/Pending/);
+  await expectAccessible(page);
+  await screenshot(page, "pending");
+
+  await page.context().setOffline(false);
+  await expect(onScreen(page, "pending-badge")).toHaveCount(0);
+  await expect(onScreen(page, "failed-badge")).toHaveCount(0);
+
+  const tablet = await otherDevice();
+  await expect.poll(() => widestPictureIn(bowlRow(tablet, "月影"))).toBe(400);
+  await bowlRow(tablet, "月影").click();
+  await expect.poll(() => widestPictureIn(tablet.locator("body"))).toBe(1600);
+});
+
+test("with the API down the app starts and logs; after three tries the bowl offers Retry", async ({
+  page,
+  openApp,
+  account,
+}) => {
+  await openApp();
+  await page.route(API_CALLS, (route) => route.abort());
+  await page.reload();
+  await logBowl(page, { shopName: "月影" });
+  await expect(onScreen(page, "pending-badge").or(onScreen(page, "failed-badge"))).toBeVisible();
+
+  // Each reconnection is a try, with no wait for the back-off.
+  await expect(async () => {
+    await reconnect(page);
+    await expect(onScreen(page, "failed-badge")).toBeVisible({ timeout: 500 });
+  }).toPass();
+  await expectAccessible(page);
+  await screenshot(page, "failed");
+
+  await onScreen(page, "failed-badge").click();
+  await expect(page.getByText("Your bowls are safe on this device")).toBeVisible();
+  await page.unroute(API_CALLS);
+  const aiko = await account();
+  await expect.poll(async () => (await aiko.listBowls()).length).toBe(1);
+  await expect(bowlRow(page, "月影").getByTestId(/badge/)).toHaveCount(0);
+});
+
+test("a new phone lists and searches its bowls while more are on their way", async ({
+  page,
+  openApp,
+  account,
+}) => {
+  const aiko = await account();
+  await aiko.addBowls([{ shopName: "月影", memo: "煮干し" }, ...Array(1099).fill({})]);
+  let sendLastPage;
+  const mayFinish = new Promise((resolve) => (sendLastPage = resolve));
+  await page.route(/\/records\?since=/, (route) => mayFinish.then(() => route.continue()));
+
+  await openApp();
+  await expect(onScreen(page, "sync-progress")).toHaveText("Fetching your bowls: 1000 of 1100");
+  await expect(bowlRow(page, "Shop 2").first()).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, "first-pull");
+  await searchFor(page, "煮干");
+  await expect(onScreen(page, "bowl-row")).toHaveText([/月影/]);
+
+  sendLastPage();
+  await searchFor(page, "Shop 1100");
+  await expect(onScreen(page, "bowl-row")).toHaveText([/Shop 1100/]);
+  await expect(onScreen(page, "sync-progress")).toHaveCount(0);
+});
