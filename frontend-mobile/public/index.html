@@ -48,11 +48,6 @@
           box-shadow: 0 0 0 1px light-dark(#0002, #fff2);
         }
       }
-      @media (min-width: 560px) and (min-height: 980px) {
-        body {
-          border-radius: 28px;
-        }
-      }
     </style>
   </head>
   <body>
