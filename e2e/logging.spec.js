@@ -1,0 +1,258 @@
+import { PHONE } from "./support/browser.js";
+import { expect, test } from "./support/fixtures.js";
+import {
+  bowlRow,
+  fillBowl,
+  logBowl,
+  onScreen,
+  openTab,
+  saveBowl,
+  startBowl,
+} from "./support/screens.js";
+
+const HERE = { lat: PHONE.geolocation.latitude, lng: PHONE.geolocation.longitude };
+const NEXT_DOOR = { lat: HERE.lat + 0.0002, lng: HERE.lng };
+const NAGI = { shopName: "煮干ラーメン凪", soupType: "shoyu", soupTags: ["煮干し"], ...NEXT_DOOR };
+
+// Counts what really reaches the page from here on.
+const countInput = async (page) => {
+  await page.evaluate(() => {
+    window.inputCounts = { pointerdown: 0, keydown: 0, input: 0 };
+    for (const type of Object.keys(window.inputCounts)) {
+      addEventListener(type, () => (window.inputCounts[type] += 1), true);
+    }
+  });
+  return () => page.evaluate(() => window.inputCounts);
+};
+const tapsOnly = (count) => ({ pointerdown: count, keydown: 0, input: 0 });
+
+const syncedBowl = async (user, isWanted) => {
+  await expect.poll(async () => (await user.listBowls()).some(isWanted)).toBe(true);
+  return (await user.listBowls()).find(isWanted);
+};
+
+const holdBackFixes = (page) =>
+  page.addInitScript(() => {
+    const waiting = [];
+    navigator.geolocation.getCurrentPosition = (deliver) => waiting.push(deliver);
+    window.deliverFix = (coords) => waiting.splice(0).map((deliver) => deliver({ coords })).length;
+  });
+const deliverFix = (page) =>
+  expect
+    .poll(() =>
+      page.evaluate((fix) => window.deliverFix(fix), { latitude: 43, longitude: 141, accuracy: 5 }),
+    )
+    .toBeGreaterThan(0);
+
+test("a known shop with a fix takes 4 taps and no typing", async ({ page, openApp, account }) => {
+  const user = await account();
+  await user.addBowls([NAGI, { ...NAGI, stars: 2 }, { shopName: "遠い店", lat: 34.7, lng: 135.5 }]);
+  await openApp();
+  await expect(bowlRow(page, "凪")).toHaveCount(2);
+  const counts = await countInput(page);
+
+  await startBowl(page);
+  await expect(onScreen(page, "visit-note")).toHaveText("3rd visit, last time 4 stars");
+  await onScreen(page, "star-5").click();
+  await saveBowl(page);
+
+  expect(await counts()).toEqual(tapsOnly(4));
+  const bowl = await syncedBowl(user, ({ stars }) => stars === 5);
+  expect(bowl).toMatchObject({ ...NAGI, photoKey: expect.any(String) });
+});
+
+test.describe("without a fix", () => {
+  test.use({ permissions: ["camera"] });
+
+  test("a known shop takes 5 taps and no typing", async ({ page, openApp, account }) => {
+    const user = await account();
+    await user.addBowls([NAGI]);
+    await openApp();
+    await bowlRow(page, "凪").waitFor();
+    const counts = await countInput(page);
+
+    await startBowl(page);
+    await onScreen(page, "shop-suggestion").click();
+    await onScreen(page, "star-5").click();
+    await saveBowl(page);
+
+    expect(await counts()).toEqual(tapsOnly(5));
+    const bowl = await syncedBowl(user, ({ stars }) => stars === 5);
+    expect(bowl).toMatchObject({ ...NAGI, photoKey: expect.any(String) });
+  });
+});
+
+test("2 taps park a draft, which keeps its place and can be discarded", async ({
+  page,
+  context,
+  openApp,
+}) => {
+  await openApp();
+  const counts = await countInput(page);
+  await startBowl(page);
+  await expect(onScreen(page, "shot-summary")).toContainText("Location saved");
+  expect(await counts()).toEqual(tapsOnly(2));
+  await onScreen(page, "back").click();
+
+  await context.setGeolocation({ latitude: 43, longitude: 141 });
+  await expect(onScreen(page, "bowl-row")).toHaveCount(0);
+  await onScreen(page, "draft-row").click();
+  await expect(onScreen(page, "place-summary")).toContainText(HERE.lat.toFixed(5));
+
+  await onScreen(page, "discard-draft").click();
+  await onScreen(page, "confirm").click();
+  await expect(page.getByText("No bowls yet")).toBeVisible();
+  await expect(page.getByTestId("draft-row")).toHaveCount(0);
+});
+
+test("a new shop is typed with no tap, and Save returns to the tab", async ({
+  page,
+  openApp,
+  account,
+}) => {
+  await openApp();
+  await openTab(page, "calendar");
+  await startBowl(page);
+  await expect(onScreen(page, "shop-name")).toBeFocused();
+  await page.keyboard.type("Tsukikage");
+  await fillBowl(page, { stars: 3, soupType: "miso", memo: "ねぎ多め", isFavorite: true });
+  await onScreen(page, "tag").getByText("rich").click();
+  await onScreen(page, "new-tag").fill("海苔増し");
+  await onScreen(page, "add-tag").click();
+  await onScreen(page, "new-tag").fill("never added");
+  await onScreen(page, "eaten-at").fill("2026-04-01T00:30");
+  await saveBowl(page);
+
+  await expect(onScreen(page, "month-summary")).toBeVisible();
+  expect(await syncedBowl(await account(), Boolean)).toMatchObject({
+    shopName: "Tsukikage",
+    stars: 3,
+    soupType: "miso",
+    soupTags: ["rich", "海苔増し", "never added"],
+    memo: "ねぎ多め",
+    isFavorite: true,
+    eatenAt: "2026-03-31T15:30:00.000Z",
+    eatenOffset: 540,
+    ...HERE,
+  });
+});
+
+test("one tap clears a shop that was filled in", async ({ page, openApp, account }) => {
+  await (await account()).addBowls([NAGI]);
+  await openApp();
+  await bowlRow(page, "凪").waitFor();
+  await startBowl(page);
+  await onScreen(page, "clear-shop").click();
+
+  await expect(onScreen(page, "shop-name")).toHaveValue("");
+  await expect(onScreen(page, "shop-name")).toBeFocused();
+  await expect(onScreen(page, "soup-shoyu")).not.toBeChecked();
+  await expect(onScreen(page, "place-summary")).toContainText(HERE.lat.toFixed(5));
+});
+
+test("acceptance 3: Save without a shop name is blocked", async ({ page, openApp }) => {
+  await openApp();
+  await startBowl(page);
+  await onScreen(page, "save").click();
+  await expect(page.getByText("Shop name required")).toBeVisible();
+  await expect(page.getByText("Give it 1 to 5 stars")).toBeVisible();
+
+  await fillBowl(page, { shopName: "凪", stars: 4 });
+  await expect(page.getByRole("alert")).toHaveCount(0);
+  await saveBowl(page);
+  await expect(bowlRow(page, "凪")).toBeVisible();
+});
+
+test("text at its limit is accepted, and one character more is refused and kept", async ({
+  page,
+  openApp,
+  account,
+}) => {
+  const [memo, tag] = [`${"あ".repeat(999)}🍜`, "abcdefghijklmn👨‍👩‍👧"];
+  await openApp();
+  await startBowl(page);
+  await fillBowl(page, { shopName: "凪", stars: 4, memo: `${memo}。` });
+  await onScreen(page, "new-tag").fill(`${tag}x`);
+  await onScreen(page, "save").click();
+  await expect(page.getByText("A memo can have up to 1000 characters")).toBeInViewport();
+  await expect(page.getByText("A tag can have up to 15 characters")).toBeVisible();
+  await expect(onScreen(page, "memo")).toHaveValue(`${memo}。`);
+
+  await fillBowl(page, { memo });
+  await onScreen(page, "new-tag").fill(tag);
+  await saveBowl(page);
+  expect(await syncedBowl(await account(), Boolean)).toMatchObject({ memo, soupTags: [tag] });
+});
+
+test("photo, time and half a memo are back after a kill", async ({ page, server, openApp }) => {
+  await openApp();
+  await startBowl(page);
+  await onScreen(page, "memo").pressSequentially("煮干しが");
+  const eatenAt = await onScreen(page, "eaten-at").inputValue();
+  // The shelf under the editor shows a draft's name once the journal holds it.
+  await fillBowl(page, { shopName: "凪" });
+  await expect(page.getByTestId("draft-row")).toContainText("凪");
+  await page.goto(server.url);
+
+  await expect(onScreen(page, "draft-row").locator("img")).toHaveJSProperty("naturalWidth", 400);
+  await onScreen(page, "draft-row").click();
+  await expect(onScreen(page, "memo")).toHaveValue("煮干しが");
+  await expect(onScreen(page, "eaten-at")).toHaveValue(eatenAt);
+});
+
+test("Save never waits for a fix, and a late one still places the bowl", async ({
+  page,
+  openApp,
+  account,
+}) => {
+  const user = await account();
+  await holdBackFixes(page);
+  await openApp();
+  await logBowl(page, { shopName: "地下の店" });
+  expect((await syncedBowl(user, Boolean)).lat).toBeNull();
+  await deliverFix(page);
+  await syncedBowl(user, ({ lat }) => lat === 43);
+});
+
+test("a late fix never replaces a place that the user chose", async ({
+  page,
+  openApp,
+  account,
+}) => {
+  const user = await account();
+  await user.addBowls([NAGI]);
+  await holdBackFixes(page);
+  await openApp();
+  await startBowl(page);
+  await onScreen(page, "shop-suggestion").click();
+  await deliverFix(page);
+  await fillBowl(page, { stars: 1 });
+  await saveBowl(page);
+  expect(await syncedBowl(user, ({ stars }) => stars === 1)).toMatchObject(NEXT_DOOR);
+});
+
+test("Save tapped twice gives one bowl with its photo", async ({ page, openApp, account }) => {
+  await openApp();
+  await startBowl(page);
+  await fillBowl(page, { shopName: "凪", stars: 4 });
+  await onScreen(page, "save").evaluate((save) => [save.click(), save.click()]);
+
+  const user = await account();
+  const { photoKey } = await syncedBowl(user, Boolean);
+  expect((await user.readPhoto(photoKey)).length).toBeGreaterThan(0);
+  await expect(onScreen(page, "bowl-row")).toHaveCount(1);
+  await expect(page.getByTestId("draft-row")).toHaveCount(0);
+});
+
+test("the whole core job works with the backend down", async ({ page, server, openApp }) => {
+  await openApp();
+  await logBowl(page, { shopName: "一杯目" });
+  await server.stop();
+  await logBowl(page, { shopName: "凪", memo: "煮干しが強い" });
+  await onScreen(page, "search").fill("煮干");
+  await bowlRow(page, "凪").click();
+  await expect(onScreen(page, "bowl-photo").locator("img").last()).toHaveJSProperty(
+    "naturalWidth",
+    1600,
+  );
+});
