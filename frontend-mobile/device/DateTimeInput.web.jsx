@@ -16,6 +16,7 @@ export const DateTimeInput = ({ label, wallClock, colors, onChange }) => (
     onBlur={({ target }) => (target.value = wallClock)}
     style={{
       flex: 1,
+      minWidth: 0,
       minHeight: 48,
       boxSizing: "border-box",
       padding: `0 ${SPACE.lg}px`,

@@ -9,11 +9,10 @@ import { IconAction } from "@/components/button/IconAction";
 import { BlankSlate } from "@/components/common/BlankSlate";
 import { BottomBar } from "@/components/common/BottomBar";
 import { Page } from "@/components/common/Page";
-import { BowlPhoto } from "@/components/image/BowlPhoto";
+import { ZoomablePhoto } from "@/components/image/ZoomablePhoto";
 import { SyncBadge } from "@/components/sync/SyncBadge";
-import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
-import { PHOTO_RATIO, SPACE } from "@/constants/sizes";
+import { SPACE } from "@/constants/sizes";
 import { useBowlActions } from "@/hooks/bowl/useBowlActions";
 import { useSaveToLibrary } from "@/hooks/image/useSaveToLibrary";
 import { useBowlQuery } from "@/hooks/queries/bowls/useBowlQuery";
@@ -60,15 +59,7 @@ export default function BowlScreen({ navigation, route }) {
   return (
     <Page title={eatenDayText(bowl)} actions={actions}>
       <ScrollView testID="bowl-detail">
-        {photoKey && (
-          <Tappable
-            testID="bowl-photo"
-            label={t("bowl.zoom")}
-            onPress={() => navigation.navigate("PhotoZoom", { photoKey })}
-          >
-            <BowlPhoto photoKey={photoKey} kind="photo" style={styles.photo} />
-          </Tappable>
-        )}
+        {photoKey && <ZoomablePhoto photoKey={photoKey} />}
         <View style={styles.body}>
           <SyncBadge bowl={bowl} style={styles.badge} />
           <BowlFacts
@@ -108,7 +99,6 @@ export default function BowlScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: "100%", aspectRatio: PHOTO_RATIO },
   body: { padding: SPACE.lg, paddingTop: SPACE.sm },
   badge: { alignSelf: "flex-start" },
   action: { flex: 1 },

@@ -7,6 +7,7 @@ import { MonthGrid } from "@/components/calendar/MonthGrid";
 import { MonthPager } from "@/components/calendar/MonthPager";
 import { MonthSummary } from "@/components/calendar/MonthSummary";
 import { YearSheet } from "@/components/calendar/YearSheet";
+import { ListCell } from "@/components/common/ListCell";
 import { LoadFailure } from "@/components/common/LoadFailure";
 import { Page } from "@/components/common/Page";
 import { SectionLabel } from "@/components/common/SectionLabel";
@@ -57,6 +58,7 @@ export default function CalendarScreen({ navigation }) {
       {error && <LoadFailure error={error} onRetry={refetch} />}
       {summary && !error && (
         <FlashList
+          CellRendererComponent={ListCell}
           ref={list}
           data={bowls}
           keyExtractor={({ id }) => id}

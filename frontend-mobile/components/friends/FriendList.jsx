@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
 
+import { ListCell } from "@/components/common/ListCell";
 import { SectionLabel } from "@/components/common/SectionLabel";
 import { PersonLine } from "@/components/friends/PersonLine";
 import { RequestRow } from "@/components/friends/RequestRow";
@@ -39,6 +40,7 @@ const ROWS = {
 // `latestBowls` holds each friend's newest bowl, by friend id. Other props go to the list.
 export const FriendList = ({ list, latestBowls, onOpen, ...props }) => (
   <FlashList
+    CellRendererComponent={ListCell}
     data={rowsOf(list)}
     keyExtractor={({ key }) => key}
     getItemType={({ type }) => type}

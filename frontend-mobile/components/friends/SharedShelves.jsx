@@ -5,6 +5,7 @@ import { useCallback, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { BowlRow } from "@/components/bowl/BowlRow";
+import { ListCell } from "@/components/common/ListCell";
 import { Chip } from "@/components/input/Chip";
 import { ChipGroup } from "@/components/input/ChipGroup";
 import { BowlMap } from "@/components/map/BowlMap";
@@ -60,6 +61,7 @@ export const SharedShelves = ({ friend, shared, onOpen, ...props }) => {
         ))}
       </ChipGroup>
       <FlashList
+        CellRendererComponent={ListCell}
         key={chosen.shelf}
         data={shown[chosen.shelf]}
         keyExtractor={({ id }) => id}

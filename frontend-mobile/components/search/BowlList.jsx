@@ -4,6 +4,7 @@ import { useCallback, useLayoutEffect, useRef, useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 
 import { BowlRow } from "@/components/bowl/BowlRow";
+import { ListCell } from "@/components/common/ListCell";
 import { t } from "@/constants/i18n";
 import { LIST_END_SPACE, SPACE } from "@/constants/sizes";
 import { useFirstScreenful } from "@/hooks/search/useFirstScreenful";
@@ -41,6 +42,7 @@ export const BowlList = ({ bowls, criteria, onOpen, onScrolledTo, ...props }) =>
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={list}
       testID="bowl-list"
       role="group"
