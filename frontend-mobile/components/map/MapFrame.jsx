@@ -19,7 +19,12 @@ const WORDS = {
   zoomOut: t("map.zoomOut"),
   cluster: t("map.cluster", { count: "#" }),
 };
-const WEB_VIEW = { scrollEnabled: false, bounces: false, contentInsetAdjustmentBehavior: "never" };
+const WEB_VIEW = {
+  testID: "outline-map",
+  scrollEnabled: false,
+  bounces: false,
+  contentInsetAdjustmentBehavior: "never",
+};
 
 const describe = memoize(
   (kind, count) =>
