@@ -6,7 +6,7 @@ import { requireSession } from "../middlewares/requireSession.js";
 import { sendData } from "../utils/envelope.js";
 import { timestampNow } from "../utils/time.js";
 import { createAuthRoutes } from "./authRoutes.js";
-import { createFriendRoutes } from "./friendRoutes.js";
+import { createFriendshipRoutes } from "./friendshipRoutes.js";
 import { createPhotoRoutes } from "./photoRoutes.js";
 import { createPlaceRoutes } from "./placeRoutes.js";
 import { createRecordRoutes } from "./recordRoutes.js";
@@ -24,7 +24,7 @@ export const createApiRoutes = (context) => {
     "/account": [signedIn, Router().delete("/", deleteAccount)],
     "/records": [signedIn, createRecordRoutes()],
     "/photos": [signedIn, createPhotoRoutes()],
-    "/friends": [signedIn, createFriendRoutes()],
+    "/friends": [signedIn, createFriendshipRoutes()],
     "/places": [signedIn, createPlaceRoutes()],
   };
 

@@ -4,12 +4,17 @@ import {
   findFriendship,
   listConnections,
   reassignFriendship,
-} from "../repositories/friendRepository.js";
+} from "../repositories/friendshipRepository.js";
 import { reassignPhotos } from "../repositories/photoRepository.js";
 import { reassignRecords } from "../repositories/recordRepository.js";
-import { deleteUserRow, findUser, lockUser, updateUser } from "../repositories/userRepository.js";
+import {
+  deleteUserRow,
+  findUser,
+  lockUser,
+  changeAccount,
+} from "../repositories/accountRepository.js";
 import { isLocalSubject, localSubjectOf } from "../utils/localAccount.js";
-import { findUserByCode } from "./friendService.js";
+import { findUserByCode } from "./friendshipService.js";
 import { writeAsUser } from "./sessionService.js";
 
 const moveFriendships = async (transaction, fromId, toId) => {
@@ -39,7 +44,7 @@ export const moveToGoogleAccount = async ({ db }, localName, googleFriendCode) =
     await deleteUserRow(transaction, google.id);
     const { googleSub, displayName, avatarUrl } = google;
     const changeCount = localChanges + googleChanges;
-    await updateUser(transaction, local.id, { googleSub, displayName, avatarUrl, changeCount });
+    await changeAccount(transaction, local.id, { googleSub, displayName, avatarUrl, changeCount });
   });
   return google.displayName;
 };

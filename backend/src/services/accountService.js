@@ -8,9 +8,9 @@ import {
   deleteUserRow,
   insertUser,
   rememberDeletedUser,
-  updateProfile,
+  refreshProfile,
   wasUserDeleted,
-} from "../repositories/userRepository.js";
+} from "../repositories/accountRepository.js";
 import { timestampNow } from "../utils/time.js";
 import { deriveBytes } from "../utils/tokens.js";
 import { writeAsUser } from "./sessionService.js";
@@ -34,7 +34,7 @@ export const findOrCreateAccount = async ({ db, secret }, claims) => {
   const googleSub = claims.sub;
   const profile = profileFrom(claims);
   for (let attempt = 0; ; attempt += 1) {
-    const known = await updateProfile(db, googleSub, profile);
+    const known = await refreshProfile(db, googleSub, profile);
     if (known) return known;
 
     const id = deriveUserId(secret, googleSub, attempt);

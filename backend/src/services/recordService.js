@@ -10,7 +10,7 @@ import {
   readChanges,
   upsertRecords,
 } from "../repositories/recordRepository.js";
-import { updateUser } from "../repositories/userRepository.js";
+import { changeAccount } from "../repositories/accountRepository.js";
 import { timestampNow } from "../utils/time.js";
 import { mergeBatch } from "./batchMerge.js";
 import { findIdProblem } from "./incomingRecord.js";
@@ -46,7 +46,7 @@ const storeBatch = async (transaction, ownerId, byId) => {
   const after = before + changed.length;
   if (changed.length > 0) {
     await upsertRecords(transaction, ownerId, changed, before + 1);
-    await updateUser(transaction, ownerId, { changeCount: after });
+    await changeAccount(transaction, ownerId, { changeCount: after });
   }
   return {
     ...outcome,

@@ -7,7 +7,7 @@ import {
   hasSession,
   insertSession,
 } from "../repositories/sessionRepository.js";
-import { lockUser, wasUserDeleted } from "../repositories/userRepository.js";
+import { lockUser, wasUserDeleted } from "../repositories/accountRepository.js";
 import { timestampIn } from "../utils/time.js";
 import { readToken, signToken } from "../utils/tokens.js";
 

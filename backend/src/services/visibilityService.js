@@ -1,6 +1,6 @@
 import { LIMITS } from "@ramen-log/domain/records/fields";
 import { HttpError } from "../errors/errors.js";
-import { findFriendship } from "../repositories/friendRepository.js";
+import { findFriendship } from "../repositories/friendshipRepository.js";
 import {
   readSelection,
   selectFavouritesAndRecent,

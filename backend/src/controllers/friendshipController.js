@@ -3,7 +3,7 @@ import {
   listFriendships,
   requestFriendship,
   respondToRequest,
-} from "../services/friendService.js";
+} from "../services/friendshipService.js";
 import { readSharedRecords } from "../services/visibilityService.js";
 import { sendData } from "../utils/envelope.js";
 

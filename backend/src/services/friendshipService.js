@@ -6,8 +6,8 @@ import {
   findFriendship,
   insertRequest,
   listConnections,
-} from "../repositories/friendRepository.js";
-import { findUser } from "../repositories/userRepository.js";
+} from "../repositories/friendshipRepository.js";
+import { findUser } from "../repositories/accountRepository.js";
 import { timestampNow } from "../utils/time.js";
 
 const codeRefusal = (status, code, message) => new HttpError(status, code, message, "code");

@@ -7,7 +7,7 @@ export const findUser = (db, match) =>
     .where((eb) => eb.and(match))
     .executeTakeFirst();
 
-export const updateProfile = (db, googleSub, profile) =>
+export const refreshProfile = (db, googleSub, profile) =>
   db
     .updateTable("users")
     .set(profile)
@@ -24,7 +24,7 @@ export const insertUser = (db, user) =>
     .returning(OWN_FIELDS)
     .executeTakeFirst();
 
-export const updateUser = (db, id, fields) =>
+export const changeAccount = (db, id, fields) =>
   db.updateTable("users").set(fields).where("id", "=", id).execute();
 
 // Gives the user's change count. Writing the row takes its lock on both databases.

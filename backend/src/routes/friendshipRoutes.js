@@ -5,15 +5,15 @@ import {
   postRequest,
   respondWith,
   unfriend,
-} from "../controllers/friendController.js";
+} from "../controllers/friendshipController.js";
 import { checkInput, jsonBody } from "../middlewares/checkInput.js";
 import { limitCodeGuesses } from "../middlewares/rateLimits.js";
 import { idSchema } from "../validation/commonValidation.js";
-import { friendCodeSchema } from "../validation/friendValidation.js";
+import { friendCodeSchema } from "../validation/friendshipValidation.js";
 
 const checkId = checkInput("params", idSchema);
 
-export const createFriendRoutes = () =>
+export const createFriendshipRoutes = () =>
   Router()
     .get("/", getFriendships)
     .post("/request", limitCodeGuesses(), jsonBody(friendCodeSchema), postRequest)
