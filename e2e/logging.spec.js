@@ -1,5 +1,6 @@
 import { PHONE } from "./support/browser.js";
 import { expect, test } from "./support/fixtures.js";
+import { syncedBowl } from "./support/photos.js";
 import {
   bowlRow,
   fillBowl,
@@ -25,11 +26,6 @@ const countInput = async (page) => {
   return () => page.evaluate(() => window.inputCounts);
 };
 const tapsOnly = (count) => ({ pointerdown: count, keydown: 0, input: 0 });
-
-const syncedBowl = async (user, isWanted) => {
-  await expect.poll(async () => (await user.listBowls()).some(isWanted)).toBe(true);
-  return (await user.listBowls()).find(isWanted);
-};
 
 const holdBackFixes = (page) =>
   page.addInitScript(() => {

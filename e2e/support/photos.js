@@ -16,9 +16,10 @@ export const startBatch = async (page, files) => {
   await pickFiles(page, "pick-photo", files);
 };
 
-// The bowl as the server has it, with its two JPEGs.
-export const syncedBowl = async (account, shopName) => {
-  const find = async () => (await account.listBowls()).find((bowl) => bowl.shopName === shopName);
+// The bowl as the server has it, with its two JPEGs. `wanted` is its shop's name, or a test of it.
+export const syncedBowl = async (account, wanted) => {
+  const isWanted = typeof wanted === "string" ? (bowl) => bowl.shopName === wanted : wanted;
+  const find = async () => (await account.listBowls()).find(isWanted);
   await expect.poll(find, { intervals: [100] }).toBeDefined();
   const bowl = await find();
   const read = (kind) => bowl.photoKey && account.readPhoto(bowl.photoKey, kind);

@@ -28,13 +28,6 @@ const writeLocalEdit = async (tx, { before, bowl, now }) => {
 export const findBowl = async (db, id) =>
   (await selectBowls(db, "WHERE id = ? AND deleted_at IS NULL", [id]))[0] ?? null;
 
-// Newest first. `before` is the position of the last bowl of the page before.
-export const listBowls = (db, before = Number.MAX_SAFE_INTEGER, limit = PAGE_SIZE) =>
-  selectBowls(db, "WHERE position < ? AND deleted_at IS NULL ORDER BY position DESC LIMIT ?", [
-    before,
-    limit,
-  ]);
-
 export const addBowl = (tx, id, content, now = deviceTime()) =>
   writeLocalEdit(tx, { bowl: createRecord(id, validContent(content), now), now });
 

@@ -5,7 +5,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 
 import { eraseBowls } from "@/database/bowlRows";
-import { changeBowl, findBowl, listBowls } from "@/database/bowls";
+import { changeBowl, findBowl } from "@/database/bowls";
 import { addDraft, changeDraft, findDraft, listDrafts } from "@/database/drafts";
 import { beginEdit, beginRepeatVisit, placeLateFix, saveDraft } from "@/database/logging";
 import {
@@ -16,7 +16,7 @@ import {
   withShop,
 } from "@/utils/draftRules";
 
-import { openMemoryJournal } from "./memoryJournal.js";
+import { listBowls, openMemoryJournal } from "./memoryJournal.js";
 
 const FIX = { lat: 35.68, lng: 139.76, accuracy: 10 };
 const SHOP = {

@@ -1,5 +1,6 @@
 import loadSqlite from "@sqlite.org/sqlite-wasm";
 
+import { selectBowls } from "@/database/bowlRows";
 import { openJournal } from "@/database/journal";
 
 const sqlite = await loadSqlite();
@@ -14,3 +15,6 @@ export const openMemoryDriver = () => {
 };
 
 export const openMemoryJournal = () => openJournal(openMemoryDriver());
+
+// Every bowl, whole and newest first.
+export const listBowls = (db) => selectBowls(db, "WHERE deleted_at IS NULL ORDER BY position DESC");

@@ -3,21 +3,14 @@ import { randomUUID } from "node:crypto";
 import memoize from "lodash/memoize";
 
 import { downloadPhotoApi } from "@/api/photos";
-import {
-  addBowl,
-  changeBowl,
-  deleteBowl,
-  findBowl,
-  listBowls,
-  restoreBowl,
-} from "@/database/bowls";
+import { addBowl, changeBowl, deleteBowl, findBowl, restoreBowl } from "@/database/bowls";
 import { openJournal } from "@/database/journal";
 import { KINDS } from "@/photos/photoFiles";
 import { createPhotoKeeper } from "@/photos/photoKeeper";
 import { openSession } from "@/sync/session";
 import { createSyncEngine } from "@/sync/syncEngine";
 
-import { openMemoryDriver } from "../memoryJournal.js";
+import { listBowls, openMemoryDriver } from "../memoryJournal.js";
 import { createClock, createMemoryFolder, jpegFor } from "./hardware.js";
 import { createNetwork } from "./network.js";
 
@@ -131,6 +124,6 @@ export const startDevice = async (serverUrl, token, { clockOffsetMs = 0 } = {}) 
     remove: (id) => inJournal(deleteBowl, id),
     restore: (id) => inJournal(restoreBowl, id),
     bowl: (id) => findBowl(device.journal, id),
-    bowls: () => listBowls(device.journal, undefined, Number.MAX_SAFE_INTEGER),
+    bowls: () => listBowls(device.journal),
   });
 };
