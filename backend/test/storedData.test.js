@@ -33,6 +33,14 @@ it("opens the database and photo folder that 1.0 wrote, whole", async (t) => {
   assert.deepEqual(await readEverything(url), expected);
 });
 
+it("starts the accounts that 1.0 wrote with no wrong friend codes", async (t) => {
+  const { settings } = await installFixture(t);
+  const users = await withStorage(settings, ({ db }) =>
+    db.selectFrom("users").select(["wrongCodeCount", "wrongCodesLapseAt"]).distinct().execute(),
+  );
+  assert.deepEqual(users, [{ wrongCodeCount: 0, wrongCodesLapseAt: null }]);
+});
+
 it("refuses a photo folder of a newer format, and leaves it untouched", async (t) => {
   const installation = await installFixture(t);
   await writeFile(path.join(installation.settings.photoDir, "FORMAT"), "2\n");

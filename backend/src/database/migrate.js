@@ -1,8 +1,13 @@
 import { Migrator, SqliteAdapter, sql } from "kysely";
 import * as accounts from "./migrations/001-accounts.js";
 import * as places from "./migrations/002-places.js";
+import * as wrongCodes from "./migrations/003-wrong-codes.js";
 
-const MIGRATIONS = { "001-accounts": accounts, "002-places": places };
+const MIGRATIONS = {
+  "001-accounts": accounts,
+  "002-places": places,
+  "003-wrong-codes": wrongCodes,
+};
 
 const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
 
