@@ -1,8 +1,11 @@
 import assert from "node:assert/strict";
 import { it } from "node:test";
-import { befriend, join } from "./support/apiUser.js";
+import { HOUR_MS } from "../src/config/limits.js";
+import { actAs, befriend, join } from "./support/apiUser.js";
 import { describeOnEachDatabase } from "./support/eachDatabase.js";
+import { scratchInstallation } from "./support/program.js";
 import { minute, samplePictures, sampleRecord } from "./support/samples.js";
+import { DATABASES } from "./support/testDatabase.js";
 
 const pictures = await samplePictures();
 const NOBODY = { friends: [], incoming: [], outgoing: [] };
@@ -49,13 +52,24 @@ describeOnEachDatabase("friends", (server) => {
     }
   });
 
-  it("stops a user who guesses codes, and nobody else", async () => {
+  it("stops a user who guesses codes for an hour, and nobody else", async (t) => {
     const [guesser, other] = await twoPeople();
+    t.mock.timers.enable({ apis: ["Date"], now: Date.now() });
     for (let guess = 0; guess < 20; guess += 1) {
       assert.equal((await enterCode(guesser, `0000000${guess}`)).status, 404);
     }
-    assert.equal((await enterCode(guesser, other.friendCode)).code, "rate_limited");
+    const refusal = await fetch(`${server.url}/friends/request`, {
+      method: "POST",
+      headers: { Authorization: `Bearer ${guesser.token}`, "Content-Type": "application/json" },
+      body: JSON.stringify({ code: other.friendCode }),
+    });
+    assert.equal((await refusal.json()).code, "rate_limited");
+    assert.equal(refusal.headers.get("Retry-After"), "3600");
     assert.equal((await enterCode(other, guesser.friendCode)).status, 200);
+
+    t.mock.timers.tick(HOUR_MS);
+    assert.equal((await enterCode(guesser, "00000000")).status, 404);
+    assert.equal((await enterCode(guesser, other.friendCode)).status, 200);
   });
 
   it("lets either side ask again after a decline", async () => {
@@ -116,3 +130,22 @@ describeOnEachDatabase("friends", (server) => {
     assert.deepEqual(await photoStatuses(favourite), [403, 403]);
   });
 });
+
+for (const database of DATABASES) {
+  it(`counts wrong codes across processes and restarts on ${database}`, async (t) => {
+    const { serve } = await scratchInstallation(t, database);
+    const servers = await Promise.all([serve(), serve()]);
+    const session = await join(servers[0].url);
+    const guessAt = ({ url }) => enterCode(actAs(url, session), "00000000");
+
+    const replies = await Promise.all(
+      Array.from({ length: 30 }, (_, i) => guessAt(servers[i % 2])),
+    );
+    assert.deepEqual(replies.map(({ status }) => status).sort(), [
+      ...Array(20).fill(404),
+      ...Array(10).fill(429),
+    ]);
+    await Promise.all(servers.map((server) => server.stop()));
+    assert.equal((await guessAt(await serve())).status, 429);
+  });
+}

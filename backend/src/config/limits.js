@@ -9,3 +9,5 @@ export const MAX_BYTES = { body: 16 * KB, recordBatch: 8 * MB, photo: 5 * MB };
 export const RECORDS_PER_PAGE = 1000;
 export const SESSION_LIFE_MS = 90 * DAY_MS;
 export const SIGN_IN_LIFE_MS = 15 * MINUTE_MS;
+
+export const WRONG_FRIEND_CODES = { limit: 20, windowMs: HOUR_MS };

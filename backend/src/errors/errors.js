@@ -11,3 +11,8 @@ export class OperatorError extends Error {}
 
 export const tooLarge = (limit, field) =>
   new HttpError(413, "too_large", `The ${field ?? "body"} is larger than ${limit} bytes.`, field);
+
+export const tooManyRequests = (until) =>
+  Object.assign(new HttpError(429, "rate_limited", "Too many requests. Wait, then try again."), {
+    retryAfterSeconds: Math.max(1, Math.ceil((until - Date.now()) / 1000)),
+  });

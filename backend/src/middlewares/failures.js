@@ -21,5 +21,6 @@ export const answerFailure = (error, _req, res, _next) => {
   const refusal = toRefusal(error);
   if (res.headersSent) return res.destroy();
   if (refusal.status === 401) res.set("WWW-Authenticate", "Bearer");
+  if (refusal.retryAfterSeconds) res.set("Retry-After", refusal.retryAfterSeconds);
   sendRefusal(res, refusal);
 };

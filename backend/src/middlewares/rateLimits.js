@@ -1,31 +1,21 @@
 import { rateLimit } from "express-rate-limit";
-import { HOUR_MS, MINUTE_MS } from "../config/limits.js";
-import { HttpError } from "../errors/errors.js";
+import { MINUTE_MS } from "../config/limits.js";
+import { tooManyRequests } from "../errors/errors.js";
 
-const byUser = (req) => req.userId;
-
-const limiter = (options) =>
+// These guard a process against load, so each process counts for itself.
+const limitPerMinute = (options) =>
   rateLimit({
+    windowMs: MINUTE_MS,
     standardHeaders: true,
     legacyHeaders: false,
     validate: false,
-    handler: (_req, _res, next) =>
-      next(new HttpError(429, "rate_limited", "Too many requests. Wait, then try again.")),
+    handler: (req, _res, next) => next(tooManyRequests(req.rateLimit.resetTime)),
     ...options,
   });
 
 export const limitRequests = (limit) =>
-  limiter({ limit, windowMs: MINUTE_MS, keyGenerator: byUser });
+  limitPerMinute({ limit, keyGenerator: (req) => req.userId });
 
 // Nobody is signed in yet, so this one counts by address.
 export const limitFailedSignIns = () =>
-  limiter({ limit: 100, windowMs: MINUTE_MS, skipSuccessfulRequests: true });
-
-export const limitCodeGuesses = () =>
-  limiter({
-    limit: 20,
-    windowMs: HOUR_MS,
-    keyGenerator: byUser,
-    skipSuccessfulRequests: true,
-    requestWasSuccessful: (_req, res) => res.statusCode !== 404,
-  });
+  limitPerMinute({ limit: 100, skipSuccessfulRequests: true });

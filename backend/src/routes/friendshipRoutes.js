@@ -7,7 +7,6 @@ import {
   unfriend,
 } from "../controllers/friendshipController.js";
 import { checkInput, jsonBody } from "../middlewares/checkInput.js";
-import { limitCodeGuesses } from "../middlewares/rateLimits.js";
 import { idSchema } from "../validation/commonValidation.js";
 import { friendCodeSchema } from "../validation/friendshipValidation.js";
 
@@ -16,7 +15,7 @@ const checkId = checkInput("params", idSchema);
 export const createFriendshipRoutes = () =>
   Router()
     .get("/", getFriendships)
-    .post("/request", limitCodeGuesses(), jsonBody(friendCodeSchema), postRequest)
+    .post("/request", jsonBody(friendCodeSchema), postRequest)
     .post("/:id/accept", checkId, respondWith("accepted"))
     .post("/:id/decline", checkId, respondWith("declined"))
     .delete("/:id", checkId, unfriend)

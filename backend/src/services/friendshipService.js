@@ -1,5 +1,6 @@
 import { tidyFriendCode } from "@ramen-log/domain/friends/friendCode";
-import { HttpError } from "../errors/errors.js";
+import { WRONG_FRIEND_CODES } from "../config/limits.js";
+import { HttpError, tooManyRequests } from "../errors/errors.js";
 import {
   answerRequest,
   deleteFriendship,
@@ -7,8 +8,9 @@ import {
   insertRequest,
   listConnections,
 } from "../repositories/friendshipRepository.js";
-import { findUser } from "../repositories/accountRepository.js";
-import { timestampNow } from "../utils/time.js";
+import { changeAccount, findUser } from "../repositories/accountRepository.js";
+import { timestampIn, timestampNow } from "../utils/time.js";
+import { writeAsUser } from "./sessionService.js";
 
 const codeRefusal = (status, code, message) => new HttpError(status, code, message, "code");
 
@@ -17,9 +19,26 @@ export const findUserByCode = async (db, typed) => {
   return /^\w+$/.test(friendCode) ? findUser(db, { friendCode }) : undefined;
 };
 
+// Misses are counted under the user's lock, so more processes or parallel calls give no more tries.
+const tryCode = (db, userId, code) =>
+  writeAsUser(db, userId, async (transaction) => {
+    const { wrongCodeCount, wrongCodesLapseAt } = await findUser(transaction, { id: userId });
+    const lapseTime = Date.parse(wrongCodesLapseAt);
+    const misses = lapseTime > Date.now() ? wrongCodeCount : 0;
+    if (misses >= WRONG_FRIEND_CODES.limit) throw tooManyRequests(lapseTime);
+
+    const other = await findUserByCode(transaction, code);
+    if (other) return other;
+    await changeAccount(transaction, userId, {
+      wrongCodeCount: misses + 1,
+      ...(misses === 0 && { wrongCodesLapseAt: timestampIn(WRONG_FRIEND_CODES.windowMs) }),
+    });
+    return null;
+  });
+
 // Gives {status}. Entering the code of someone who has already asked accepts their request.
 export const requestFriendship = async ({ db }, userId, code) => {
-  const other = await findUserByCode(db, code);
+  const other = await tryCode(db, userId, code);
   if (!other) throw codeRefusal(404, "code_not_found", "Code not found");
   if (other.id === userId) throw codeRefusal(400, "own_code", "That is your own code.");
 
