@@ -2,12 +2,12 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
-import { listLicences } from "./licenceList.js";
+import { listLicences, shippedFolders } from "./lib/licenceList.js";
+import { APP_DIR } from "./lib/project.js";
 
-const APP_FOLDER = path.join(import.meta.dirname, "../frontend-mobile");
-const TARGET = path.join(APP_FOLDER, "generated/licences.json");
+const TARGET = path.join(APP_DIR, "generated/licences.json");
 
-const json = JSON.stringify(listLicences(APP_FOLDER));
+const json = JSON.stringify(listLicences(shippedFolders()));
 // An untouched file keeps Metro's cache, and the last build, fresh.
 if (!existsSync(TARGET) || readFileSync(TARGET, "utf8") !== json) {
   mkdirSync(path.dirname(TARGET), { recursive: true });

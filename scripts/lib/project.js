@@ -6,6 +6,7 @@ export const ROOT = path.resolve(import.meta.dirname, "../..");
 // npm runs scripts from the root, but a path on its command line is relative to the caller.
 export const CALLER_DIR = process.env.INIT_CWD ?? process.cwd();
 export const APP_DIR = path.join(ROOT, "frontend-mobile");
+export const SHIPPED_PACKAGES = path.join(APP_DIR, "shippedPackages.json");
 export const EXPO_CLI = path.join(ROOT, "node_modules/expo/bin/cli");
 export const EXPO_ENV = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 
-// Half a megabyte of text, so it is loaded only by the screen that shows it.
+// The texts are long, so they are loaded only by the screen that shows it.
 export const useLicences = () =>
   useQuery({
     queryKey: ["licences"],
