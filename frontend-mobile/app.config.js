@@ -72,6 +72,7 @@ module.exports = {
     },
     blockedPermissions: UNWANTED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
+  experiments: { reactCompiler: true },
   web: { output: "single", favicon: "./assets/mark.png" },
   plugins: [
     withServerAccess,

@@ -36,6 +36,7 @@ const projectFor = (platform) => {
         "babel-jest",
         {
           ...babelOptions,
+          caller: { ...babelOptions.caller, supportsReactCompiler: true },
           configFile: require.resolve("./babel.config.js"),
           plugins: [require.resolve("./test/phone/support/importAsRequire.js")],
         },
