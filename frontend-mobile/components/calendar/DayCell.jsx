@@ -1,4 +1,3 @@
-import memoize from "lodash/memoize";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 
@@ -12,11 +11,9 @@ import { dayText } from "@/utils/calendarText";
 // Seven cells share the width, so their figures stop growing sooner than other text.
 const MAX_FIGURE_SCALE = 1.6;
 
-const countText = memoize((count) => t("bowlCount", { count }));
-
 const DayCellView = ({ day, count, isToday, isChosen, onPress }) => {
   const colors = useColors();
-  const label = [isToday && t("calendar.today"), dayText(day), countText(count)];
+  const label = [isToday && t("calendar.today"), dayText(day), t("bowlCount", { count })];
   return (
     <Tappable
       testID={`day-${day}`}

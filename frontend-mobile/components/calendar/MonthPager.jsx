@@ -25,7 +25,7 @@ export const MonthPager = ({ month, onPage, onPressTitle }) => {
         onPress={onPressTitle}
         style={styles.title}
       >
-        <AppText aria-live="polite" variant="title" style={styles.text}>
+        <AppText aria-live="polite" variant="title" maxFontSizeMultiplier={1.4} style={styles.text}>
           {title}
         </AppText>
         <Icon name="menu-down" />

@@ -24,7 +24,7 @@ export const Chip = ({ text, label = text, icon, trailingIcon, isOn, style, ...p
         <AppText tone={tone} numberOfLines={1} style={styles.text}>
           {text}
         </AppText>
-        {trailingIcon && <Icon name={trailingIcon} size={16} tone={tone} />}
+        {trailingIcon && <Icon name={trailingIcon} size={16} tone={tone} style={styles.trailing} />}
       </View>
     </Tappable>
   );
@@ -41,5 +41,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: RADIUS.sheet,
   },
+  trailing: { marginRight: -6 },
   text: { flexShrink: 1, fontSize: 14, fontWeight: "500" },
 });

@@ -3,11 +3,12 @@ import { StyleSheet, TextInput as NativeInput, View } from "react-native";
 import { TextInput } from "react-native-paper";
 
 import { FieldError } from "@/components/input/FieldError";
+import { TYPEFACE } from "@/components/themed/AppText";
 
 // The native input owns its text, because writing it back would break an IME's composition.
-const FreeInput = ({ initialText, ...props }) => {
+const FreeInput = ({ initialText, style, ...props }) => {
   const [defaultValue] = useState(initialText);
-  return <NativeInput defaultValue={defaultValue} {...props} />;
+  return <NativeInput defaultValue={defaultValue} style={[style, TYPEFACE]} {...props} />;
 };
 
 // To put a `value` in the field that the user did not type, change `revision` as well.

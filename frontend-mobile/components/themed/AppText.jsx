@@ -1,11 +1,19 @@
-import { StyleSheet, Text } from "react-native";
+import { Platform, StyleSheet, Text } from "react-native";
 
 import { useColors } from "@/hooks/colors/useColors";
+
+// Left to itself, a browser searches its fonts for each new kanji, and may pick Chinese forms.
+export const { TYPEFACE } = StyleSheet.create({
+  TYPEFACE: Platform.select({
+    web: { fontFamily: 'System, "Hiragino Sans", "Noto Sans CJK JP", "Yu Gothic"' },
+    default: {},
+  }),
+});
 
 // `variant` names a style below; `tone` names a colour of the theme.
 export const AppText = ({ variant = "body", tone = "text", style, ...props }) => {
   const colors = useColors();
-  return <Text style={[styles[variant], { color: colors[tone] }, style]} {...props} />;
+  return <Text style={[TYPEFACE, styles[variant], { color: colors[tone] }, style]} {...props} />;
 };
 
 const styles = StyleSheet.create({
