@@ -1,4 +1,3 @@
-import { useCallback } from "react";
 import { Keyboard } from "react-native";
 
 import { Page } from "@/components/common/Page";
@@ -23,33 +22,14 @@ export default function HomeScreen({ navigation }) {
   const [{ isOpen, hasText, filters, isFiltered, preset }, controls] = useSearchControls(feed);
   const { searches, remember, forget } = useRecentSearches();
   const { data: years } = useYearsQuery();
-  const pullToSync = usePullToSync();
+  const { refreshControl } = usePullToSync();
 
-  const handleOpen = useCallback(
-    ({ id }) => {
-      Keyboard.dismiss();
-      navigation.navigate("Bowl", { id });
-      remember(controls.query());
-    },
-    [navigation, remember, controls],
-  );
-
-  const header = (
-    <>
-      {isOpen && !hasText && !isFiltered && (
-        <RecentSearches searches={searches} onPick={controls.fill} onForget={forget} />
-      )}
-      {!criteria?.isNarrowed && !criteria?.problem && (
-        <>
-          <ImportProgress />
-          <DraftShelf />
-        </>
-      )}
-      {criteria?.isNarrowed && bowls.length > 0 && (
-        <ResultCount store={feed.store} atLeast={bowls.length} />
-      )}
-    </>
-  );
+  const handleOpen = ({ id }) => {
+    Keyboard.dismiss();
+    navigation.navigate("Bowl", { id });
+    remember(controls.query());
+  };
+  const isBrowsing = !criteria?.isNarrowed && !criteria?.problem;
 
   return (
     <Page title={t("appName")} isTab>
@@ -72,8 +52,21 @@ export default function HomeScreen({ navigation }) {
         criteria={criteria}
         onOpen={handleOpen}
         onScrolledTo={feed.scrolledTo}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
+        refreshControl={refreshControl}
+      >
+        {isOpen && isBrowsing && (
+          <RecentSearches searches={searches} onPick={controls.fill} onForget={forget} />
+        )}
+        {isBrowsing && (
+          <>
+            <ImportProgress />
+            <DraftShelf />
+          </>
+        )}
+        {criteria?.isNarrowed && bowls.length > 0 && (
+          <ResultCount store={feed.store} atLeast={bowls.length} />
+        )}
+        {bowls.length === 0 && (
           <NoBowls
             criteria={criteria}
             hiddenByFilters={hiddenByFilters}
@@ -82,9 +75,8 @@ export default function HomeScreen({ navigation }) {
             onUnfilter={controls.unfilter}
             onCamera={() => navigation.navigate("Camera")}
           />
-        }
-        {...pullToSync}
-      />
+        )}
+      </BowlList>
     </Page>
   );
 }

@@ -48,7 +48,8 @@ export const createBowlFeed = (journal) => {
     fresh = { from: 0, changes: readAt };
     countedAt = isComplete ? readAt : null;
     const count = isComplete ? bowls.length : null;
-    store.setState({ criteria, bowls, isComplete, count, hiddenByFilters, error: null });
+    const kept = keepUnchanged(bowls, store.getState().bowls.slice(0, PAGE_SIZE));
+    store.setState({ criteria, bowls: kept, isComplete, count, hiddenByFilters, error: null });
   };
 
   const countHidden = ({ words, isFiltered, problem }, bowls) =>

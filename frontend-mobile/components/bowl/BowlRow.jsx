@@ -1,11 +1,9 @@
-import memoize from "lodash/memoize";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Stars } from "@/components/bowl/Stars";
 import { BowlPhoto } from "@/components/image/BowlPhoto";
-import { MarkedText } from "@/components/search/MarkedText";
-import { MemoExcerpt } from "@/components/search/MemoExcerpt";
+import { MatchedTags, MatchedText, MemoExcerpt } from "@/components/search/Matches";
 import { SyncBadge } from "@/components/sync/SyncBadge";
 import { AppText } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
@@ -13,28 +11,20 @@ import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
 import { PHOTO_RATIO, RADIUS, SPACE } from "@/constants/sizes";
 import { useColors } from "@/hooks/colors/useColors";
-import { markedRuns, markedTags } from "@/search/markedRuns";
 import { eatenDayText } from "@/utils/dateText";
 
-const NO_WORDS = [];
-
-// Each keystroke draws a row again, but these parts seldom change.
-const Thumbnail = memo(BowlPhoto);
-const Rating = memo(Stars);
-const soupName = memoize((soupType) => t(`soups.${soupType}`));
-
-// A friend's bowl carries `friendId`. `onPress` gets the bowl. Matches of `words` are marked.
-const BowlRowView = ({ bowl, words = NO_WORDS, onPress, testID = "bowl-row" }) => {
+// A friend's bowl carries `friendId`. `onPress` gets the bowl.
+const BowlRowView = ({ bowl, onPress, testID = "bowl-row" }) => {
   const colors = useColors();
   const soupColor = colors.soups[bowl.soupType];
+  const stars = <Stars count={bowl.stars} />;
   return (
     <View
       testID={testID}
       style={[styles.card, { backgroundColor: colors.card, borderColor: colors.divider }]}
     >
-      <Tappable onPress={() => onPress(bowl)} style={styles.row}>
-        <View style={[styles.stripe, { backgroundColor: soupColor }]} />
-        <Thumbnail
+      <Tappable onPress={() => onPress(bowl)} style={[styles.row, { borderLeftColor: soupColor }]}>
+        <BowlPhoto
           photoKey={bowl.photoKey}
           friendId={bowl.friendId}
           kind="thumbnail"
@@ -42,37 +32,28 @@ const BowlRowView = ({ bowl, words = NO_WORDS, onPress, testID = "bowl-row" }) =
         />
         <View style={styles.text}>
           <View style={styles.line}>
-            <MarkedText
+            <MatchedText
               variant="label"
               style={{ color: soupColor }}
-              runs={markedRuns(soupName(bowl.soupType), words)}
+              text={t(`soups.${bowl.soupType}`)}
             />
             <AppText variant="caption" tone="muted">
               {eatenDayText(bowl)}
             </AppText>
           </View>
-          <MarkedText
-            variant="strong"
-            numberOfLines={words.length > 0 ? undefined : 2}
-            runs={markedRuns(bowl.shopName, words)}
-          />
-          <View style={styles.rating}>
-            <Rating count={bowl.stars} />
-            {bowl.isFavorite && (
+          <MatchedText variant="strong" text={bowl.shopName} />
+          {bowl.isFavorite ? (
+            <View style={styles.rating}>
+              {stars}
               <View role="img" aria-label={t("favourite")}>
                 <Icon name="heart" size={14} tone="error" />
               </View>
-            )}
-          </View>
-          {bowl.soupTags.length > 0 && (
-            <MarkedText
-              variant="caption"
-              tone="muted"
-              numberOfLines={words.length > 0 ? 2 : 1}
-              runs={markedTags(bowl.soupTags, words)}
-            />
+            </View>
+          ) : (
+            stars
           )}
-          {words.length > 0 && <MemoExcerpt memo={bowl.memo} words={words} />}
+          {bowl.soupTags.length > 0 && <MatchedTags tags={bowl.soupTags} />}
+          <MemoExcerpt memo={bowl.memo} />
         </View>
       </Tappable>
       <SyncBadge bowl={bowl} style={styles.badge} />
@@ -84,10 +65,16 @@ export const BowlRow = memo(BowlRowView);
 
 const styles = StyleSheet.create({
   card: { marginBottom: 10, borderWidth: 1, borderRadius: RADIUS.card, overflow: "hidden" },
-  row: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
-  stripe: { width: 5, alignSelf: "stretch" },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+    paddingLeft: SPACE.sm,
+    borderLeftWidth: 5,
+  },
   photo: {
     width: 108,
+    alignSelf: "flex-start",
     aspectRatio: PHOTO_RATIO,
     marginVertical: SPACE.sm,
     borderRadius: RADIUS.card,
@@ -106,5 +93,5 @@ const styles = StyleSheet.create({
     columnGap: SPACE.sm,
   },
   rating: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
-  badge: { position: "absolute", left: SPACE.lg, bottom: SPACE.md },
+  badge: { position: "absolute", left: 17, top: SPACE.md },
 });

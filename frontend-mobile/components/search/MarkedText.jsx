@@ -1,10 +1,12 @@
+import isEqual from "lodash/isEqual";
+import { memo } from "react";
 import { Text } from "react-native";
 
 import { AppText } from "@/components/themed/AppText";
 import { useColors } from "@/hooks/colors/useColors";
 
 // `runs` are {text, isMatch}, in order.
-export const MarkedText = ({ runs, ...props }) => {
+const MarkedTextView = ({ runs, ...props }) => {
   const colors = useColors();
   const marked = { color: colors.text, backgroundColor: colors.highlight };
   return (
@@ -21,3 +23,6 @@ export const MarkedText = ({ runs, ...props }) => {
     </AppText>
   );
 };
+
+// Most keystrokes leave most texts as they were.
+export const MarkedText = memo(MarkedTextView, isEqual);

@@ -2,6 +2,7 @@ import { useRef } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
 import { IconAction } from "@/components/button/IconAction";
+import { TYPEFACE } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
 import { t } from "@/constants/i18n";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/constants/sizes";
@@ -46,6 +47,7 @@ export const SearchField = ({ startText, hasText, isOpen, onOpen, onType, onSubm
         aria-label={t("search.label")}
         placeholder={t("search.placeholder")}
         placeholderTextColor={colors.muted}
+        maxFontSizeMultiplier={1.5}
         defaultValue={startText}
         autoCapitalize="none"
         autoComplete="off"
@@ -54,7 +56,7 @@ export const SearchField = ({ startText, hasText, isOpen, onOpen, onType, onSubm
         onFocus={onOpen}
         onChangeText={onType}
         onSubmitEditing={onSubmit}
-        style={[styles.input, { color: colors.text }]}
+        style={[TYPEFACE, styles.input, { color: colors.text }]}
       />
       {hasText && (
         <IconAction
@@ -75,7 +77,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     marginHorizontal: SPACE.md,
-    marginVertical: SPACE.xs,
+    marginTop: SPACE.sm,
+    marginBottom: SPACE.xs,
     borderWidth: 1,
     borderRadius: RADIUS.card,
   },
