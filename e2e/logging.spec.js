@@ -180,14 +180,21 @@ test("text at its limit is accepted, and one character more is refused and kept"
   expect(await syncedBowl(await account(), Boolean)).toMatchObject({ memo, soupTags: [tag] });
 });
 
-test("photo, time and half a memo are back after a kill", async ({ page, server, openApp }) => {
+test("photo, time and half a memo are back after a kill", async ({
+  page,
+  server,
+  openApp,
+  account,
+}) => {
+  await (await account()).addBowls([{ shopName: "凪 本店" }, { shopName: "月影" }]);
   await openApp();
   await startBowl(page);
+  await expect(onScreen(page, "shop-suggestion")).toHaveCount(2);
   await onScreen(page, "memo").pressSequentially("煮干しが");
   const eatenAt = await onScreen(page, "eaten-at").inputValue();
-  // The shelf under the editor shows a draft's name once the journal holds it.
+  // The journal answers in order, so narrower suggestions mean that it holds what was typed.
   await fillBowl(page, { shopName: "凪" });
-  await expect(page.getByTestId("draft-row")).toContainText("凪");
+  await expect(onScreen(page, "shop-suggestion")).toHaveCount(1);
   await page.goto(server.url);
 
   await expect(onScreen(page, "draft-row").locator("img")).toHaveJSProperty("naturalWidth", 400);

@@ -1,4 +1,4 @@
-import { QueryClient } from "@tanstack/react-query";
+import { notifyManager, QueryClient } from "@tanstack/react-query";
 import throttle from "lodash/throttle";
 
 import { TOPICS } from "@/database/topics";
@@ -8,6 +8,9 @@ const REFRESH_DURING_SYNC_MS = 500;
 
 // Nothing is queued for later: a change either goes to the journal or fails at once.
 const DEFAULT_OPTIONS = { mutations: { networkMode: "always" } };
+
+// With the default timer, a frame could show a saved bowl together with its draft.
+notifyManager.setScheduler(queueMicrotask);
 
 export const openAccountQueries = async (journal, sync) => {
   const queryClient = new QueryClient({ defaultOptions: DEFAULT_OPTIONS });

@@ -35,6 +35,8 @@ export const createConnection = (driver) => {
   return {
     query: (sql, params) => inTurn(() => query(sql, params)),
     transaction: (work) => inTurn(() => transact(work)),
+    // Resolves once every call made so far has had its turn.
+    whenCaughtUp: () => inTurn(() => {}),
     // A long transaction asks this between its steps, and commits early to let others in.
     isAwaited: () => waitingCalls > 0,
     // The listener hears each topic that a transaction announced, once it has committed.

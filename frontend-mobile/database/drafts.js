@@ -51,14 +51,18 @@ export const addDraft = async (tx, { id, origin, content }) => {
   tx.announce(TOPICS.drafts);
 };
 
-// Does nothing once the draft has been saved or discarded.
-export const changeDraft = async (tx, id, changes) => {
+// Does nothing once the draft has been saved or discarded. Tells no screen of the change.
+export const changeDraftQuietly = async (tx, id, changes) => {
   const draft = await findDraft(tx, id);
   if (!draft) return;
   await tx.query("UPDATE drafts SET content = ? WHERE id = ?", [
     JSON.stringify({ ...draft.content, ...changes }),
     id,
   ]);
+};
+
+export const changeDraft = async (tx, id, changes) => {
+  await changeDraftQuietly(tx, id, changes);
   tx.announce(TOPICS.drafts);
 };
 

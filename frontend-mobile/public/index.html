@@ -27,7 +27,9 @@
       /* A covered screen keeps its size, as on a phone: a list measured at zero loses its place. */
       [aria-hidden="true"][style*="display: none"] {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
+        pointer-events: none !important;
+        opacity: 0;
       }
       [aria-modal]:focus,
       :has(> [aria-modal]):focus {

@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-import { useCallback } from "react";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useDeferredValue } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { DraftCard } from "@/components/drafts/DraftCard";
@@ -11,8 +11,11 @@ import { useDraftsQuery } from "@/hooks/queries/drafts/useDraftsQuery";
 // Several drafts scroll sideways, so that a hundred of them never bury the diary.
 export const DraftShelf = () => {
   const navigation = useNavigation();
-  const { data: drafts = [] } = useDraftsQuery();
-  const open = useCallback((draftId) => navigation.navigate("Editor", { draftId }), [navigation]);
+  const { data: latest } = useDraftsQuery();
+  // Behind the camera or the editor, the shelf waits until they have nothing to draw.
+  const lagging = useDeferredValue(latest);
+  const drafts = (useIsFocused() ? latest : lagging) ?? [];
+  const open = (draftId) => navigation.navigate("Editor", { draftId });
 
   if (drafts.length === 0) return null;
   if (drafts.length === 1)

@@ -13,7 +13,7 @@ import { StarPicker } from "@/components/editor/StarPicker";
 import { TagPicker } from "@/components/editor/TagPicker";
 import { TimeField } from "@/components/editor/TimeField";
 import { SPACE } from "@/constants/sizes";
-import { useDraftForm } from "@/hooks/editor/useDraftForm";
+import { submitForm, useDraftForm } from "@/hooks/editor/useDraftForm";
 import { useSectionScroll } from "@/hooks/editor/useSectionScroll";
 import { useShotPosition } from "@/hooks/editor/useShotPosition";
 
@@ -25,7 +25,7 @@ export const BowlForm = ({ draft, onSave }) => {
   const { control } = form;
   const position = useShotPosition(draft, form);
   const { scrollProps, ...scroll } = useSectionScroll();
-  // What lies below the first screenful is drawn after the form has begun to take input.
+  // What a quick bowl does without is drawn after the form has begun to take input.
   const isOpened = useDeferredValue(true, false);
 
   const revealFirstProblem = (errors) =>
@@ -46,11 +46,11 @@ export const BowlForm = ({ draft, onSave }) => {
           {() => <StarPicker control={control} />}
         </FormSection>
         <SoupPicker control={control} />
-        <FormSection name="memo" scroll={scroll}>
-          {(focus) => <MemoField control={control} {...focus} />}
-        </FormSection>
         {isOpened && (
           <>
+            <FormSection name="memo" scroll={scroll}>
+              {(focus) => <MemoField control={control} {...focus} />}
+            </FormSection>
             <TagPicker control={control} />
             <FormSection name="soupTags" scroll={scroll}>
               {(focus) => <NewTagField form={form} {...focus} />}
@@ -62,11 +62,11 @@ export const BowlForm = ({ draft, onSave }) => {
           </>
         )}
       </ScrollView>
-      <SaveBar control={control} onSave={form.handleSubmit(onSave, revealFirstProblem)} />
+      <SaveBar control={control} onSave={() => submitForm(form, onSave, revealFirstProblem)} />
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  form: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.xl },
+  form: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.xl },
 });

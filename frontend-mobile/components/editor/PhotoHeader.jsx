@@ -13,7 +13,7 @@ import { eatenMomentText } from "@/utils/dateText";
 import { withPickedPhoto } from "@/utils/draftRules";
 
 // What the header, shop, stars, soup and Save take. The photo gets the rest of the screen.
-const ESSENTIALS_HEIGHT = 468;
+const ESSENTIALS_HEIGHT = 472;
 const LEAST_HEIGHT = 96;
 
 export const PhotoHeader = ({ draft, form }) => {
@@ -21,6 +21,7 @@ export const PhotoHeader = ({ draft, form }) => {
   // Measured once, so that a keyboard does not resize the photo.
   const [screenHeight] = useState(() => Dimensions.get("window").height);
   const room = screenHeight - insets.top - insets.bottom - ESSENTIALS_HEIGHT;
+  const maxWidth = Math.max(room, LEAST_HEIGHT) * PHOTO_RATIO;
   const [eatenAt, eatenOffset, lat, lng] = useWatch({
     control: form.control,
     name: ["eatenAt", "eatenOffset", "lat", "lng"],
@@ -32,7 +33,7 @@ export const PhotoHeader = ({ draft, form }) => {
 
   return (
     <View style={styles.header}>
-      <View style={[styles.photo, { maxWidth: Math.max(room, LEAST_HEIGHT) * PHOTO_RATIO }]}>
+      <View style={[styles.photo, draft.content.photoKey && { maxWidth }]}>
         <DraftPhotoField draft={draft} onShot={handleShot} />
       </View>
       <AppText testID="shot-summary" variant="caption" tone="muted" style={styles.summary}>

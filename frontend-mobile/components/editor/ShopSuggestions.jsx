@@ -7,7 +7,9 @@ import { RADIUS, SPACE } from "@/constants/sizes";
 import { useColors } from "@/hooks/colors/useColors";
 
 const distanceText = (metres) =>
-  metres < 995 ? `${Math.round(metres / 10) * 10} m` : `${Number((metres / 1000).toFixed(1))} km`;
+  metres < 995
+    ? `${Math.max(Math.round(metres / 10), 1) * 10} m`
+    : `${Number((metres / 1000).toFixed(1))} km`;
 
 const detailOf = ({ visits, metres, district }) => {
   if (!visits) return district;

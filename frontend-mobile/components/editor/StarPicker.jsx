@@ -30,7 +30,7 @@ export const StarPicker = ({ control }) => {
             aria-checked={field.value === stars}
             label={t("starCount", { count: stars })}
             icon={stars <= field.value ? "star" : "star-outline"}
-            tone={stars <= field.value ? "starIcon" : "outline"}
+            tone={stars <= field.value ? "star" : "outline"}
             size={42}
             onPress={() => handlePick(stars)}
             style={styles.star}

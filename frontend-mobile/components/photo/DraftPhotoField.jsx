@@ -2,6 +2,7 @@ import { useRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 
+import { ActionButton } from "@/components/button/ActionButton";
 import { BowlPhoto } from "@/components/image/BowlPhoto";
 import { PhotoBadge } from "@/components/image/PhotoBadge";
 import { PhotoSheet } from "@/components/photo/PhotoSheet";
@@ -28,14 +29,20 @@ export const DraftPhotoField = ({ draft, onShot }) => {
 
   return (
     <>
-      <Tappable
-        testID="draft-photo"
-        label={t(photoKey ? "photo.change" : "photo.add")}
-        onPress={handlePress}
-      >
-        <BowlPhoto photoKey={photoKey} kind="photo" style={styles.photo} />
-        <PhotoBadge icon={photoKey ? "pencil" : "camera-plus"} />
-      </Tappable>
+      {photoKey ? (
+        <Tappable testID="draft-photo" label={t("photo.change")} onPress={handlePress}>
+          <BowlPhoto photoKey={photoKey} kind="photo" style={styles.photo} />
+          <PhotoBadge icon="pencil" />
+        </Tappable>
+      ) : (
+        <ActionButton
+          testID="draft-photo"
+          kind="quiet"
+          icon="camera-plus-outline"
+          label={t("photo.add")}
+          onPress={handlePress}
+        />
+      )}
       {isOpen && <PhotoSheet draft={draft} onShot={onShot} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -6,6 +6,7 @@ import { t } from "@/constants/i18n";
 import { useAccount } from "@/contexts/AccountContext";
 import { findDraft, isUntouched, listDrafts, removeDraft } from "@/database/drafts";
 import { saveDraft } from "@/database/logging";
+import { TOPICS } from "@/database/topics";
 import { feelSuccess } from "@/device/haptics";
 import { newId } from "@/device/ids";
 import { showError, showNotice } from "@/hooks/store/useNoticeStore";
@@ -27,6 +28,8 @@ export const useDraftExits = (draft) => {
         photoKeys: await work(tx),
         next: draft.origin === "library" && (await nextLibraryDraft(tx)),
       }));
+      // Home reads the change first, so that it comes back with the bowl already in place.
+      await journal.whenCaughtUp();
       Keyboard.dismiss();
       if (navigation.isFocused()) {
         if (next) navigation.replace("Editor", { draftId: next.id });
@@ -44,6 +47,7 @@ export const useDraftExits = (draft) => {
   const park = useEffectEvent(async () => {
     if (isEnding.current) return;
     const isKept = await journal.transaction(async (tx) => {
+      tx.announce(TOPICS.drafts);
       const left = await findDraft(tx, draft.id);
       if (!left || !isUntouched(left)) return Boolean(left);
       await removeDraft(tx, draft.id);

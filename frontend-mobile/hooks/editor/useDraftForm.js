@@ -1,13 +1,14 @@
 import { hasPosition } from "@ramen-log/domain/geo/distance";
 import { LIMITS, tidyContent } from "@ramen-log/domain/records/fields";
 import { findContentProblems } from "@ramen-log/domain/records/validation";
+import isEmpty from "lodash/isEmpty";
 import isEqual from "lodash/isEqual";
 import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 
 import { t } from "@/constants/i18n";
 import { useAccount } from "@/contexts/AccountContext";
-import { changeDraft } from "@/database/drafts";
+import { changeDraftQuietly } from "@/database/drafts";
 import { showError } from "@/hooks/store/useNoticeStore";
 import { fixOfPhoto, withFix } from "@/utils/draftRules";
 import { withTypedTag } from "@/utils/tagRules";
@@ -32,7 +33,8 @@ const firstValuesOf = ({ origin, content: { photoKey, filter, shotAt, ...content
   ...content,
 });
 
-// The editor's form. Every change goes to the stored draft as it is made.
+// The editor's form. Every change goes to the stored draft as it is made, and other screens hear
+// of it when the editor closes.
 export const useDraftForm = (draft) => {
   const { journal } = useAccount();
   const [defaultValues] = useState(() => firstValuesOf(draft));
@@ -50,7 +52,7 @@ export const useDraftForm = (draft) => {
         .transaction((tx) => {
           isQueued = false;
           stored = getValues();
-          return changeDraft(tx, draft.id, stored);
+          return changeDraftQuietly(tx, draft.id, stored);
         })
         .catch((error) => {
           isQueued = false;
@@ -62,6 +64,12 @@ export const useDraftForm = (draft) => {
   }, [defaultValues, draft.id, getValues, journal, subscribe]);
 
   return form;
+};
+
+// The form's own submit draws every field again, which only a problem calls for.
+export const submitForm = (form, onValid, onInvalid) => {
+  const { values, errors } = resolver(form.getValues());
+  return isEmpty(errors) ? onValid(values) : form.handleSubmit(onValid, onInvalid)();
 };
 
 export const applyChanges = (form, changes) => {

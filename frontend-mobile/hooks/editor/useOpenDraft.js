@@ -11,9 +11,10 @@ const isSamePhoto = (a, b) =>
 
 // The draft as it was opened, renewed only when its photo changes: the rest is the form's from then on.
 // It outlives its row, so the editor stays on screen while it fades out after Save.
-export const useOpenDraft = (id) => {
+// A caller that has just read the `draft` saves the editor an empty first frame.
+export const useOpenDraft = ({ draftId: id, draft: known = null }) => {
   const { journal } = useAccount();
-  const [state, setState] = useState({ draft: null, error: null });
+  const [state, setState] = useState({ draft: known, error: null });
 
   useEffect(() => {
     const read = () =>

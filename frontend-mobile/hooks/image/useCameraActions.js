@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useAccount } from "@/contexts/AccountContext";
-import { addDraft } from "@/database/drafts";
+import { addDraft, findDraft } from "@/database/drafts";
 import { feelThud } from "@/device/haptics";
 import { newId } from "@/device/ids";
 import { pickPhotos } from "@/device/photoLibrary";
@@ -16,17 +16,18 @@ export const useCameraActions = ({ draftId, filter, capture }) => {
   const { run, isBusy } = useSoleTask((error) => showError(error, "photo"));
 
   // Someone who has left the camera meanwhile finds the draft on Home.
-  const edit = (id, pickedShot) => {
+  const edit = async (id, pickedShot) => {
+    const draft = await findDraft(journal, id);
     if (!navigation.isFocused()) return;
     if (draftId) navigation.popTo("Editor", { pickedShot }, { merge: true });
-    else navigation.replace("Editor", { draftId: id });
+    else navigation.replace("Editor", { draftId: id, draft });
   };
 
   const shoot = () =>
     run(async () => {
       feelThud();
       const shot = await capture();
-      if (shot) edit(await photos.keepShot(shot, { draftId, filter }));
+      if (shot) await edit(await photos.keepShot(shot, { draftId, filter }));
     });
 
   const importPicks = async (picks) => {
@@ -35,7 +36,7 @@ export const useCameraActions = ({ draftId, filter, capture }) => {
       navigation.popTo("Tabs", { screen: "Home" });
     } else if (picks.length === 1) {
       const imported = await photos.importOne(picks[0], { draftId, filter });
-      edit(imported.draftId, imported.shot);
+      await edit(imported.draftId, imported.shot);
     }
   };
 
@@ -46,7 +47,7 @@ export const useCameraActions = ({ draftId, filter, capture }) => {
     run(async () => {
       const id = newId();
       await journal.transaction((tx) => addDraft(tx, { id, origin: "blank", content: {} }));
-      edit(id);
+      await edit(id);
     });
 
   return { shoot, pick, skipPhoto, isBusy };
