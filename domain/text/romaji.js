@@ -1,7 +1,7 @@
 import { toHiragana } from "wanakana";
 
 import { foldText } from "./fold.js";
-import { longVowelSpellings } from "./longVowels.js";
+import { combinations, longVowelSpellings } from "./longVowels.js";
 
 const ROMAJI = /^[a-z][a-z'ー]+$/;
 const KANA = /^[あ-ゖー]+$/;
@@ -9,13 +9,28 @@ const KANA = /^[あ-ゖー]+$/;
 const OPEN_SYLLABLE = /([b-df-hj-km-np-tw-z])\1?[hsy]?$/;
 // One kana is in nearly every memo, so "no" or "to" would find them all.
 const FEWEST_KANA = 2;
+const MOST_HOMOGRAPHS = 8;
 
-// Hepburn writes ん as m before b and p, and っち as tchi. In English l is no small kana.
+// Kana that romaji writes alike: zu, ji, and an n whose apostrophe was left out (shin'ya).
+const HOMOGRAPHS = new Map([
+  ["ず", "づ"],
+  ["じ", "ぢ"],
+  ["な", "んあ"],
+  ["に", "んい"],
+  ["ね", "んえ"],
+  ["の", "んお"],
+  ["にゃ", "んや"],
+  ["にゅ", "んゆ"],
+  ["にょ", "んよ"],
+]);
+
+// Hepburn writes ん as m before b and p, and っち as tchi. A keyboard's habit writes ん as nn.
+// In English l is no small kana.
 const kanaOf = (romaji) =>
   foldText(
     toHiragana(
       romaji
-        .replace(/m(?=[bp])/g, "n")
+        .replace(/m(?=[bp])|nn(?![aiueoy])/g, "n")
         .replace(/tch/g, "cch")
         .replace(/l/g, "r"),
       {
@@ -29,8 +44,15 @@ const isKanaWord = (kana) => kana.length >= FEWEST_KANA && KANA.test(kana);
 // Romaji usually drops the long vowel of しょう and りゅう.
 const withDroppedVowels = (kana) => kana.replace(/[ゅょ](?=[^うー])/g, "$&う");
 
-// Hepburn writes づ as zu and ぢ as ji, and neither begins a word.
-const withTwinKana = (kana) => kana[0] + kana.slice(1).replace(/ず/g, "づ").replace(/じ/g, "ぢ");
+// No word begins with ん.
+const waysToRead = (syllable, index) => {
+  const other = HOMOGRAPHS.get(syllable);
+  return other && (index > 0 || other[0] !== "ん") ? [syllable, other] : [syllable];
+};
+
+// The kana, then the others that have the same romaji.
+const homographsOf = (kana) =>
+  combinations(kana.match(/に[ゃゅょ]|./g).map(waysToRead), MOST_HOMOGRAPHS);
 
 const completions = (romaji) =>
   OPEN_SYLLABLE.test(romaji) && isKanaWord(kanaOf(romaji.replace(OPEN_SYLLABLE, "")))
@@ -41,10 +63,8 @@ const completions = (romaji) =>
 export const kanaReadings = (word) => {
   if (!ROMAJI.test(word)) return [];
   const kana = kanaOf(word);
-  const whole = isKanaWord(kana)
-    ? [...longVowelSpellings(kana), withDroppedVowels(kana), withTwinKana(kana)]
-    : [];
-  return [...whole, ...completions(word)];
+  const whole = isKanaWord(kana) ? [...longVowelSpellings(kana), withDroppedVowels(kana)] : [];
+  return [...new Set([...whole, ...completions(word)])].flatMap(homographsOf);
 };
 
 // While にぼし is being typed on a romaji keyboard, the field holds にぼs and then にぼsh.
