@@ -7,7 +7,7 @@ import { splitGraphemes } from "unicode-segmenter/grapheme";
 import { excerptOf, markMatches } from "../text/excerpt.js";
 import { foldText, nameKey } from "../text/fold.js";
 import { findMatches } from "../text/highlight.js";
-import { nameMatcher } from "../text/nameMatch.js";
+import { nameAlternatives } from "../text/nameMatch.js";
 import { findQueryProblem, parseQuery } from "../text/query.js";
 import { respell } from "../text/terms.js";
 import { VOCABULARY } from "../text/vocabulary.js";
@@ -74,18 +74,18 @@ describe("folding", () => {
 });
 
 describe("the vocabulary", () => {
-  test("has at least 100 terms, and each spelling leads to its own term", () => {
+  test("has at least 100 folded terms, and each spelling leads to its own term", () => {
     assert.ok(VOCABULARY.length >= 100);
     for (const line of VOCABULARY) {
-      const spellings = foldText(line)
-        .replace(/[()[\]]/g, "")
-        .split(", ");
+      assert.equal(line, foldText(line));
+      const spellings = line.replace(/[()[\]]/g, "").split(", ");
       for (const spelling of spellings) assert.equal(respell(spelling), spellings[0], spelling);
     }
   });
 
   test("matches shop names in other spellings", () => {
-    const matches = (query, name) => nameMatcher(query)(nameKey(name));
+    const matches = (query, name) =>
+      nameAlternatives(query).every((texts) => texts.some((text) => nameKey(name).includes(text)));
     assert.ok(matches("ramen jiro", "らぁ麺　二郎"));
     assert.ok(matches("一蘭", "Ichiran Shibuya"));
     assert.ok(matches("hanada", "麺屋 はなだ"));

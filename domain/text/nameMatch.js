@@ -16,8 +16,3 @@ const spellOut = ({ text, isRespelled }) => {
 // For each word of the query, the texts of which a matching nameKey holds at least one.
 export const nameAlternatives = (query) =>
   parseQuery(query).map(({ needles }) => [...new Set(needles.flatMap(spellOut))]);
-
-export const nameMatcher = (query) => {
-  const words = nameAlternatives(query);
-  return (key) => words.every((alternatives) => alternatives.some((text) => key.includes(text)));
-};

@@ -1,4 +1,3 @@
-import { foldText } from "./fold.js";
 import { longVowelSpellings } from "./longVowels.js";
 import { LOOKALIKES, VOCABULARY } from "./vocabulary.js";
 
@@ -18,40 +17,52 @@ const waysToWrite = (text) =>
     ? [" ", "ー", ""].map((gap) => text.replaceAll(" ", gap))
     : longVowelSpellings(text);
 
-const spellingsOfTerm = (line) => {
-  const entries = foldText(line).split(", ");
-  return entries.flatMap((entry) => {
+const entriesOfTerm = (line) =>
+  line.split(", ").map((entry, _, entries) => {
     const marked = SCOPE_BY_MARK[entry[0]];
     const scope = marked ?? (isLatin(entry[0]) ? AS_WORD : ANYWHERE);
-    const written = marked ? entry.slice(1, -1) : entry;
-    return waysToWrite(written).map((text) => ({ text, scope, usual: entries[0] }));
+    return { text: marked ? entry.slice(1, -1) : entry, scope, usual: entries[0] };
   });
+
+const spelledOut = (entry) =>
+  entry.usual ? waysToWrite(entry.text).map((text) => ({ ...entry, text })) : [entry];
+
+// The dictionary is a tree with one level for each character, so that a scan costs one look-up at
+// most places. A node's children are made at its first visit, so a first search builds few of them.
+const createNode = (depth, entries) => {
+  // The ways to write an entry all share its first character.
+  const spellings = depth === 1 ? entries.flatMap(spelledOut) : entries;
+  const spelling = spellings.find(({ text }) => text.length === depth);
+  return { depth, spellings, spelling, groups: null };
 };
 
-// A tree with one level for each character, so that a scan costs one look-up at most places.
-const buildDictionary = () => {
-  const spellings = VOCABULARY.flatMap(spellingsOfTerm);
-  const lookalikes = LOOKALIKES.map((text) => ({ text, scope: ANYWHERE, usual: null }));
-  const root = new Map();
-  for (const spelling of [...spellings, ...lookalikes]) {
-    let node = root;
-    for (const unit of spelling.text) {
-      if (!node.has(unit)) node.set(unit, new Map());
-      node = node.get(unit);
-    }
-    node.spelling ??= spelling;
+const groupByUnit = ({ depth, spellings }) => {
+  const groups = new Map();
+  for (const spelling of spellings.filter(({ text }) => text.length > depth)) {
+    const unit = spelling.text.charCodeAt(depth);
+    if (groups.has(unit)) groups.get(unit).push(spelling);
+    else groups.set(unit, [spelling]);
   }
-  return { spellings, root };
+  return groups;
 };
 
-let built;
-const dictionary = () => (built ??= buildDictionary());
+const childOf = (node, unit) => {
+  const group = (node.groups ??= groupByUnit(node)).get(unit);
+  return group && (group.node ??= createNode(node.depth + 1, group));
+};
+
+let root;
+const dictionary = () =>
+  (root ??= createNode(0, [
+    ...VOCABULARY.flatMap(entriesOfTerm),
+    ...LOOKALIKES.map((text) => ({ text, scope: ANYWHERE, usual: null })),
+  ]));
 
 // The longest spelling that begins at `start` and passes `fits`.
 const spellingAt = (text, start, fits) => {
   let longest = null;
-  let node = dictionary().root;
-  for (let index = start; (node = node.get(text[index])); index++) {
+  let node = dictionary();
+  for (let at = start; at < text.length && (node = childOf(node, text.charCodeAt(at))); at++) {
     if (node.spelling && fits(node.spelling)) longest = node.spelling;
   }
   return longest;
@@ -75,7 +86,6 @@ const endsWord = (text, end) => {
 
 // The terms in folded text, in order, as {start, end, usual}. Terms may touch: misoramen.
 export const findTerms = (text) => {
-  const { root } = dictionary();
   const terms = [];
   let start = 0;
   let lastEnd = 0;
@@ -85,7 +95,7 @@ export const findTerms = (text) => {
     return (start === lastEnd || beginsWord(text, start)) && endsWord(text, start + length);
   };
   while (start < text.length) {
-    const spelling = root.has(text[start]) ? spellingAt(text, start, fits) : null;
+    const spelling = spellingAt(text, start, fits);
     const end = start + (spelling?.text.length ?? 1);
     if (spelling?.usual) {
       terms.push({ start, end, usual: spelling.usual });
@@ -115,15 +125,12 @@ export const splitAtTerms = (text) => {
 export const respell = (text, pieces = splitAtTerms(text)) =>
   pieces.map(({ start, end, usual }) => usual ?? text.slice(start, end)).join("");
 
-const spellingsUnder = (node) => [
-  ...(node.spelling?.usual ? [node.spelling] : []),
-  ...[...node.values()].flatMap(spellingsUnder),
-];
-
 // The usual spellings of the terms that can be written beginning with this folded text.
 export const termsStartingWith = (text) => {
-  const node = text.split("").reduce((parent, unit) => parent?.get(unit), dictionary().root);
-  return node ? spellingsUnder(node).map(({ usual }) => usual) : [];
+  const node = text
+    .split("")
+    .reduce((parent, unit) => parent && childOf(parent, unit.charCodeAt(0)), dictionary());
+  return [...new Set(node?.spellings.map(({ usual }) => usual))].filter(Boolean);
 };
 
 // Shorter Latin spellings turn up inside other words: shio in Toshio.
@@ -133,6 +140,7 @@ const SHORTEST_SAFE_LATIN = 5;
 export const unmistakableSpellings = (usual) =>
   dictionary()
     .spellings.filter((spelling) => spelling.usual === usual)
+    .flatMap(spelledOut)
     .filter(({ text, scope }) =>
       isLatin(text[0]) ? scope !== ALONE && text.length >= SHORTEST_SAFE_LATIN : scope === ANYWHERE,
     )

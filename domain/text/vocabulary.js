@@ -1,5 +1,5 @@
-// Model-written. One term a line, with all its spellings. Case, kana, width, small vowels and
-// long vowels need no spelling of their own, and a space also stands for a hyphen or for nothing.
+// Model-written. One term a line, with all its spellings as foldText gives them. Long vowels need
+// no spelling of their own, and a space also stands for a hyphen or for nothing.
 //
 // The first spelling is the usual one. It is looked for anywhere, so it must not occur inside
 // unrelated words. Latin spellings count only as whole words. Two marks narrow a spelling:
