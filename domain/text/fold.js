@@ -2,7 +2,7 @@ import { splitGraphemes } from "unicode-segmenter/grapheme";
 
 // Raise this whenever foldText or the use of the vocabulary gives a different answer:
 // stored keys and indexes then rebuild.
-export const FOLDING_VERSION = 1;
+export const FOLDING_VERSION = 2;
 
 const KATAKANA_TO_HIRAGANA = -0x60;
 

@@ -1,4 +1,4 @@
-import { IN_DETAILS, IN_SHOP, matchAnyNeedle } from "@/database/searchIndex";
+import { matchInDetails, matchInShop } from "@/database/searchIndex";
 
 export const NO_FILTERS = { soupType: null, leastStars: null, favouritesOnly: false, year: null };
 
@@ -48,8 +48,8 @@ const filterConditions = ({ soupType, leastStars, favouritesOnly, year }) => {
 
 // FTS5 expressions. A shop hit has every word, and at least one of them in the shop's name.
 const expressionsFor = (words) => {
-  const inShop = words.map(({ needles }) => matchAnyNeedle(needles, IN_SHOP));
-  const inDetails = words.map(({ needles }) => matchAnyNeedle(needles, IN_DETAILS));
+  const inShop = words.map(matchInShop);
+  const inDetails = words.map(matchInDetails);
   const anyInShop = `(${inShop.join(" OR ")})`;
   const all = words.map((_, index) => `(${inShop[index]} OR ${inDetails[index]})`).join(" AND ");
   return {

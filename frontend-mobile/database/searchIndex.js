@@ -1,3 +1,4 @@
+import { SOUP_TYPES } from "@ramen-log/domain/records/fields";
 import { FOLDING_VERSION, foldText, nameKey } from "@ramen-log/domain/text/fold";
 import { respell } from "@ramen-log/domain/text/terms";
 import { LOOKALIKES, VOCABULARY } from "@ramen-log/domain/text/vocabulary";
@@ -6,24 +7,29 @@ import memoize from "lodash/memoize";
 import { selectJsonRows } from "@/database/jsonRows";
 
 // A trigram index cannot find a word of one or two characters, so a separator stands on both
-// sides of each character: 塩 is indexed as T塩T. Folded text has no capitals to confuse with it.
+// sides of each character. 味噌 is indexed as T味T噌T, whose trigrams are its characters, T味T and
+// T噌T, and its pair, 味T噌. Folded text has no capitals to confuse with a separator.
 // Shop names have their own separator, so hits in them are read without touching the others.
-export const IN_SHOP = "S";
-export const IN_DETAILS = "T";
+const IN_SHOP = "S";
+const IN_DETAILS = "T";
 
-const RULES = JSON.stringify([FOLDING_VERSION, VOCABULARY, LOOKALIKES]);
+const RULES = JSON.stringify([FOLDING_VERSION, VOCABULARY, LOOKALIKES, SOUP_TYPES]);
 const REBUILD_BATCH = 1000;
 
 const separated = (text, separator) =>
   text && `${separator}${Array.from(text).join(separator)}${separator}`;
 
-// No needle holds a line break, so none can match across two fields.
+// No needle holds white space, so none can match across two fields.
 const joinFields = (fields, separator) => separated(fields.filter(Boolean).join("\n"), separator);
 
-const respelledIfDifferent = (folded) => {
+// The stretches between spaces that read differently with terms in their usual spelling.
+const respelledStretches = (folded) => {
   const respelled = respell(folded);
-  return respelled === folded ? "" : respelled;
+  return respelled === folded ? [] : respelled.split(/\s/).filter((run) => !folded.includes(run));
 };
+
+// A soup type is one trigram, and a query works out which soups its word is part of.
+const soupMark = (soupType) => `U${SOUP_TYPES.indexOf(soupType)}U`;
 
 // The respelled soup type is its Japanese name, which is on screen and so counts as plain text.
 const soupText = memoize((soupType) => `${soupType}\n${respell(soupType)}`);
@@ -34,19 +40,41 @@ const indexRow = ({ position, shopName, soupType, soupTags, memo }) => {
   const details = [...soupTags, memo].map(foldText);
   return [
     -position,
-    separated(shop, IN_SHOP) + joinFields([soupText(soupType), ...details], IN_DETAILS),
-    separated(respelledIfDifferent(shop), IN_SHOP) +
-      joinFields(details.map(respelledIfDifferent), IN_DETAILS),
+    separated(shop, IN_SHOP) + soupMark(soupType) + joinFields(details, IN_DETAILS),
+    joinFields(respelledStretches(shop), IN_SHOP) +
+      joinFields(details.flatMap(respelledStretches), IN_DETAILS),
   ];
 };
 
-// The FTS5 expression for rows that hold one of a word's needles, in the shop or in the details.
-export const matchAnyNeedle = (needles, separator) => {
-  const phrases = needles.map(({ text, isRespelled }) => {
-    const phrase = `"${separated(text, separator).replaceAll('"', '""')}"`;
-    return isRespelled ? phrase : `folded:${phrase}`;
-  });
-  return `(${phrases.join(" OR ")})`;
+const quoted = (text) => `"${text.replaceAll('"', '""')}"`;
+
+// Single characters have the longest lists in the index, so longer text is sought by its pairs.
+// Pairs that lie as close together as they can must spell the text, unless a character repeats.
+const matchText = (text, separator) => {
+  const characters = Array.from(text);
+  if (characters.length === 1) return quoted(separated(text, separator));
+  if (characters.length === 2 || new Set(characters).size < characters.length) {
+    return quoted(characters.join(separator));
+  }
+  const pairs = characters.slice(1).map((next, at) => quoted(characters[at] + separator + next));
+  return `NEAR(${pairs.join(" ")}, ${2 * pairs.length - 3})`;
+};
+
+const matchNeedles = (needles, separator) =>
+  needles.map(
+    ({ text, isRespelled }) => (isRespelled ? "" : "folded:") + matchText(text, separator),
+  );
+
+const anyOf = (expressions) => `(${expressions.join(" OR ")})`;
+
+// FTS5 expressions for the rows that hold one of a word's needles.
+export const matchInShop = ({ needles }) => anyOf(matchNeedles(needles, IN_SHOP));
+
+export const matchInDetails = ({ needles }) => {
+  const soups = SOUP_TYPES.filter((soup) =>
+    needles.some(({ text }) => soupText(soup).includes(text)),
+  );
+  return anyOf([...matchNeedles(needles, IN_DETAILS), ...soups.map(soupMark)]);
 };
 
 export const addToIndex = async (tx, bowls) => {

@@ -84,6 +84,27 @@ const CASES = [
     { hanada: [0], shota: [1], shimbashi: [2], matcha: [3], yokozuna: [4] },
   ],
   [
+    "romaji finds every kana that it may stand for",
+    shops("よこづな", "すずづき", "ヅケ丼", "ちぢみ", "しんや", "きんえん", "らんち"),
+    {
+      yokozuna: [0],
+      yokoz: [0],
+      yokozun: [0],
+      zuna: [0],
+      suzuzuki: [1],
+      zuke: [2],
+      chijimi: [3],
+      shinya: [4],
+      kinen: [5],
+      rannchi: [6],
+    },
+  ],
+  [
+    "a word's characters count only in their order",
+    memos("月見山", "見山月見", "月見と見山", "山見月", "見山見", "山見山"),
+    { 月見山: [0], 見山見: [4], 山見山: [5] },
+  ],
+  [
     "a word that is still being typed",
     [{ memo: "煮干しの香り" }, { shopName: "はなだ" }],
     {
