@@ -2,10 +2,11 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import fc from "fast-check";
+import { countGraphemes } from "unicode-segmenter/grapheme";
 
 import { tidyContent } from "../records/fields.js";
 import { findContentProblems } from "../records/validation.js";
-import { countCharacters, cutToLength } from "../text/length.js";
+import { cutToLength } from "../text/length.js";
 
 const problemsOf = (changes) =>
   findContentProblems(
@@ -66,7 +67,7 @@ test("cutting text keeps its start and whole characters", () => {
     fc.property(fc.string({ unit: "grapheme" }), fc.integer({ min: 1, max: 8 }), (text, limit) => {
       const cut = cutToLength(text, limit);
       assert.ok(text.startsWith(cut));
-      assert.equal(countCharacters(cut), Math.min(limit, countCharacters(text)));
+      assert.equal(countGraphemes(cut), Math.min(limit, countGraphemes(text)));
     }),
     { seed: 1 },
   );
