@@ -60,26 +60,36 @@ const foldCharacter = (character) =>
       .normalize("NFC"),
   );
 
-const knownCharacters = new Map();
-const foldKnownCharacter = (character) => {
-  let folded = knownCharacters.get(character);
-  if (folded === undefined) knownCharacters.set(character, (folded = foldCharacter(character)));
-  return folded;
+const remembered = (compute) => {
+  const known = new Map();
+  return (character) => {
+    let answer = known.get(character);
+    if (answer === undefined) known.set(character, (answer = compute(character)));
+    return answer;
+  };
 };
+
+const foldKnownCharacter = remembered(foldCharacter);
 
 // A character folds the same way whatever stands beside it, so folding never hides any text.
 export const foldText = (text) => text.replace(UNFOLDED, foldKnownCharacter);
 
-// For each UTF-16 unit of foldText(text), the {start, end} of the whole character it came from.
-export const foldedOrigins = (text) => {
-  const origins = [];
-  let start = 0;
-  for (const character of splitGraphemes(text)) {
-    const origin = { start, end: start + character.length };
-    for (let left = foldText(character).length; left > 0; left--) origins.push(origin);
-    start = origin.end;
-  }
-  return origins;
+const foldedLengthOf = remembered((character) => foldText(character).length);
+
+// Gives a function from a UTF-16 index of foldText(text) to the {start, end} of the whole character
+// that it came from. It reads on through the text as it is asked, so indexes must not fall.
+export const traceFolding = (text) => {
+  const characters = splitGraphemes(text);
+  let [start, end, foldedEnd] = [0, 0, 0];
+  return (index) => {
+    while (foldedEnd <= index) {
+      const character = characters.next().value;
+      start = end;
+      end += character.length;
+      foldedEnd += foldedLengthOf(character);
+    }
+    return { start, end };
+  };
 };
 
 // Two spellings with one key are one shop, or one tag.

@@ -1,4 +1,4 @@
-import { foldedOrigins, foldText } from "./fold.js";
+import { foldText, traceFolding } from "./fold.js";
 import { respell, splitAtTerms } from "./terms.js";
 
 const occurrences = (text, needles) =>
@@ -10,26 +10,28 @@ const occurrences = (text, needles) =>
     return ranges;
   });
 
-// `origins` says, for each unit of a derived text, which stretch of its source it came from.
-const traceBack = (ranges, origins) =>
-  ranges.map(({ start, end }) => ({ start: origins[start].start, end: origins[end - 1].end }));
+// `originOf` says which stretch of its source a unit of a derived text came from.
+const traceBack = (ranges, originOf) =>
+  ranges.map(({ start, end }) => ({ start: originOf(start).start, end: originOf(end - 1).end }));
 
-const respelledOrigins = (folded, pieces) =>
-  pieces.flatMap((piece) => {
+const traceRespelling = (folded, pieces) => (index) => {
+  let rest = index;
+  for (const piece of pieces) {
     const { start, end, usual } = piece;
-    return usual && usual !== folded.slice(start, end)
-      ? Array(usual.length).fill(piece)
-      : Array.from({ length: end - start }, (_, at) => ({
-          start: start + at,
-          end: start + at + 1,
-        }));
-  });
+    const length = usual?.length ?? end - start;
+    if (rest < length) {
+      const isRespelled = usual && usual !== folded.slice(start, end);
+      return isRespelled ? piece : { start: start + rest, end: start + rest + 1 };
+    }
+    rest -= length;
+  }
+};
 
 const respelledOccurrences = (folded, needles) => {
   if (needles.length === 0) return [];
   const pieces = splitAtTerms(folded);
   const ranges = occurrences(respell(folded, pieces), needles);
-  return ranges.length > 0 ? traceBack(ranges, respelledOrigins(folded, pieces)) : [];
+  return traceBack(ranges, traceRespelling(folded, pieces));
 };
 
 const merged = (ranges) => {
@@ -57,5 +59,5 @@ export const findMatches = (text, words) => {
   if (words.length === 0) return [];
   const folded = foldText(text);
   const ranges = words.flatMap((word) => wordOccurrences(folded, word));
-  return ranges.length > 0 ? merged(traceBack(ranges, foldedOrigins(text))) : [];
+  return ranges.length > 0 ? merged(traceBack(merged(ranges), traceFolding(text))) : [];
 };
