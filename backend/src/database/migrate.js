@@ -2,11 +2,13 @@ import { Migrator, SqliteAdapter, sql } from "kysely";
 import * as accounts from "./migrations/001-accounts.js";
 import * as places from "./migrations/002-places.js";
 import * as wrongCodes from "./migrations/003-wrong-codes.js";
+import * as briefRecords from "./migrations/004-brief-records.js";
 
 const MIGRATIONS = {
   "001-accounts": accounts,
   "002-places": places,
   "003-wrong-codes": wrongCodes,
+  "004-brief-records": briefRecords,
 };
 
 const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
