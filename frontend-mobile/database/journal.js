@@ -4,11 +4,21 @@ import { DRAFTS_SCHEMA } from "@/database/migrations/002-drafts";
 import { SEARCH_SCHEMA } from "@/database/migrations/003-search";
 import { PHOTOS_SCHEMA } from "@/database/migrations/004-photos";
 import { SYNC_SCHEMA } from "@/database/migrations/005-sync";
+import { BRIEF_STAMPS_SCHEMA } from "@/database/migrations/006-briefStamps";
+import { INDEX_SEGMENTS_SCHEMA } from "@/database/migrations/007-indexSegments";
 import { refreshIndex } from "@/database/searchIndex";
 import { NewerDataError } from "@/utils/errors";
 
 // A journal's format version is the number of these that it has run. Only ever append.
-const MIGRATIONS = [BOWLS_SCHEMA, DRAFTS_SCHEMA, SEARCH_SCHEMA, PHOTOS_SCHEMA, SYNC_SCHEMA];
+const MIGRATIONS = [
+  BOWLS_SCHEMA,
+  DRAFTS_SCHEMA,
+  SEARCH_SCHEMA,
+  PHOTOS_SCHEMA,
+  SYNC_SCHEMA,
+  BRIEF_STAMPS_SCHEMA,
+  INDEX_SEGMENTS_SCHEMA,
+];
 
 const migrate = async (journal) => {
   const [{ user_version: version }] = await journal.query("PRAGMA user_version");
@@ -24,6 +34,8 @@ const migrate = async (journal) => {
 export const openJournal = async (driver) => {
   const journal = createConnection(driver);
   try {
+    // In KiB. A phone's default of 2 MB would spill a pulled page of bowls before its commit.
+    await journal.query("PRAGMA cache_size = -16000");
     await migrate(journal);
     await refreshIndex(journal);
   } catch (error) {

@@ -7,6 +7,8 @@ import Database from "better-sqlite3";
 import { findBowl } from "@/database/bowls";
 import { listDrafts } from "@/database/drafts";
 import { openJournal } from "@/database/journal";
+import { countBowls } from "@/database/search";
+import { criteriaFor } from "@/search/criteria";
 
 const JOURNAL_1_0 = readFileSync(new URL("../fixtures/1.0/journal.db", import.meta.url));
 
@@ -45,6 +47,13 @@ test("a journal as 1.0 wrote it opens whole", async () => {
     (await listDrafts(journal)).map(({ content }) => content.memo),
     ["書きかけ"],
   );
+});
+
+test("a journal as 1.0 wrote it keeps its stamps, and is found by every field", async () => {
+  const { edited_at: stamps, id } = new Database(JOURNAL_1_0).prepare("SELECT * FROM bowls").get();
+  const journal = await openJournal(openCopy());
+  assert.deepEqual((await findBowl(journal, id)).editedAt, JSON.parse(stamps));
+  assert.equal(await countBowls(journal, criteriaFor("ramen 月影 醤油 細麺 niboshi")), 1);
 });
 
 test("a journal from a newer version is refused and left untouched", async () => {
