@@ -15,6 +15,9 @@ const IN_DETAILS = "T";
 
 const RULES = JSON.stringify([FOLDING_VERSION, VOCABULARY, LOOKALIKES, SOUP_TYPES]);
 const REBUILD_BATCH = 1000;
+// A bowl fills a page or two of the index, and is merged again each time that the journal doubles.
+const MERGED_PAGES_PER_BOWL = 32;
+const MERGED_PAGES_PER_STEP = 500;
 
 const separated = (text, separator) =>
   text && `${separator}${Array.from(text).join(separator)}${separator}`;
@@ -77,13 +80,51 @@ export const matchInDetails = ({ needles }) => {
   return anyOf([...matchNeedles(needles, IN_DETAILS), ...soups.map(soupMark)]);
 };
 
-export const addToIndex = async (tx, bowls) => {
-  if (bowls.length === 0) return;
+const insertRows = async (tx, rows) => {
+  if (rows.length === 0) return;
   // FTS5 writes a new segment each time that a row id falls.
-  const rows = bowls.map(indexRow).sort(([a], [b]) => a - b);
   await tx.query(`INSERT INTO bowl_text (rowid, folded, respelled) ${selectJsonRows(3)}`, [
-    JSON.stringify(rows),
+    JSON.stringify(rows.sort(([a], [b]) => a - b)),
   ]);
+};
+
+// Each write leaves a segment, and a search looks in every segment for every pair that it seeks.
+const mergeSegments = (tx, pages) =>
+  tx.query(`INSERT INTO bowl_text (bowl_text, rank) VALUES ('merge', ${pages})`);
+
+export const addToIndex = async (tx, bowls) => {
+  const rows = bowls.map(indexRow);
+  if (tx.rowsToIndex) {
+    tx.rowsToIndex.push(...rows);
+  } else if (rows.length > 0) {
+    await insertRows(tx, rows);
+    await mergeSegments(tx, rows.length * MERGED_PAGES_PER_BOWL);
+  }
+};
+
+// The bowls that `work(tx)` writes, each only once, are indexed at its end as one segment.
+// Follow a run of these with mergeIndex.
+export const indexingAtEnd = async (tx, work) => {
+  const rowsToIndex = [];
+  const result = await work({ ...tx, rowsToIndex });
+  await insertRows(tx, rowsToIndex);
+  return result;
+};
+
+const countChanges = async (tx) => (await tx.query("SELECT total_changes() AS count"))[0].count;
+
+// Merges until nothing is left to merge, and commits whenever another call is waiting.
+export const mergeIndex = async (journal) => {
+  let isDone = false;
+  const takeSteps = async (tx) => {
+    do {
+      const before = await countChanges(tx);
+      await mergeSegments(tx, MERGED_PAGES_PER_STEP);
+      // The command itself counts as one change.
+      isDone = (await countChanges(tx)) - before < 2;
+    } while (!isDone && !journal.isAwaited());
+  };
+  while (!isDone) await journal.transaction(takeSteps);
 };
 
 export const removeFromIndex = async (tx, bowls) => {
@@ -104,11 +145,11 @@ const rebuildBatch = async (tx, before) => {
     "UPDATE bowls SET shop_key = value ->> 1 FROM json_each(?) WHERE position = value ->> 0",
     [JSON.stringify(rows.map(({ position, shopName }) => [position, nameKey(shopName)]))],
   );
-  await addToIndex(
+  await insertRows(
     tx,
     rows
       .filter(({ deletedAt }) => !deletedAt)
-      .map((row) => ({ ...row, soupTags: JSON.parse(row.soupTags) })),
+      .map((row) => indexRow({ ...row, soupTags: JSON.parse(row.soupTags) })),
   );
   if (rows.length === REBUILD_BATCH) await rebuildBatch(tx, rows[rows.length - 1].position);
 };
@@ -122,4 +163,5 @@ export const refreshIndex = async (journal) => {
     await rebuildBatch(tx, Number.MAX_SAFE_INTEGER);
     await tx.query("UPDATE index_rules SET rules = ?", [RULES]);
   });
+  await mergeIndex(journal);
 };

@@ -1,5 +1,6 @@
 import chunk from "lodash/chunk";
 
+import { indexingAtEnd } from "@/database/searchIndex";
 import { applyServerVersions } from "@/database/serverVersions";
 
 // A save or a search waits for at most one step of this size, and a commit.
@@ -17,7 +18,7 @@ export const storeRecords = async ({ journal, photos, serverClock }, records, { 
   };
 
   while (steps.length > 0) {
-    const freedKeys = await journal.transaction(takeSteps);
+    const freedKeys = await journal.transaction((tx) => indexingAtEnd(tx, takeSteps));
     if (freedKeys.length > 0) await photos.release(freedKeys);
   }
 };

@@ -16,7 +16,7 @@ import { countBowls, searchBowls } from "@/database/search";
 import { criteriaFor } from "@/search/criteria";
 
 import { openMemoryDriver, openMemoryJournal } from "./memoryJournal.js";
-import { daysBack, journalWith, saveBowl } from "./searchSupport.js";
+import { countSegments, daysBack, journalWith, saveBowl } from "./searchSupport.js";
 
 const SEED = 4;
 const PIECES = [
@@ -145,6 +145,14 @@ test("no query throws", async () => {
     fc.asyncProperty(query, async (text) => assert.ok((await find(text)).length <= 1)),
     { seed: SEED, numRuns: 500, examples: longest.map((text) => [text]) },
   );
+});
+
+test("bowls saved one by one leave few segments in the index", async () => {
+  const journal = await openMemoryJournal();
+  for (let saved = 1; saved <= 64; saved++) {
+    await journal.transaction((tx) => saveBowl(tx, { memo: `煮干し ${saved}` }));
+    assert.ok((await countSegments(journal)) <= 1 + Math.log2(saved), `after ${saved}`);
+  }
 });
 
 test("a failed transaction leaves the index as it was", async () => {

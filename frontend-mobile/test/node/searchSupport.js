@@ -33,3 +33,7 @@ export const journalWith = async (contents) => {
   };
   return { journal, ids, find };
 };
+
+// A search looks in each of them.
+export const countSegments = async (journal) =>
+  (await journal.query("SELECT count(DISTINCT segid) AS count FROM bowl_text_idx"))[0].count;
