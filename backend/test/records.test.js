@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { it } from "node:test";
-import { CONTENT_FIELDS } from "@ramen-log/domain/records/fields";
-import { editRecord, stampEveryField } from "@ramen-log/domain/records/versions";
+import { CONTENT_FIELDS, tidyContent } from "@ramen-log/domain/records/fields";
+import { createRecord, editRecord, stampEveryField } from "@ramen-log/domain/records/versions";
 import { join } from "./support/apiUser.js";
 import { describeOnEachDatabase } from "./support/eachDatabase.js";
 import { minute, sampleRecord } from "./support/samples.js";
@@ -185,6 +185,25 @@ describeOnEachDatabase("records", (server) => {
       second.records.map(({ id }) => id),
       [...records.slice(1000), records[0]].map(({ id }) => id),
     );
+  });
+
+  it("in brief, repeats only what the sender does not have, and no implied stamps", async () => {
+    const user = await join(server.url);
+    const whole = () => createRecord(randomUUID(), tidyContent(sampleRecord()), minute(0));
+    const [fresh, untidy, stale] = [whole(), { ...whole(), memo: " 塩 " }, whole()];
+    const newer = edit(stale, { stars: 1 }, minute(9));
+    await user.push(newer);
+    const withoutStamps = ({ editedAt, ...record }) => record;
+    const tidied = withoutStamps({ ...untidy, memo: "塩" });
+
+    const sent = [fresh, untidy, stale, sampleRecord({ stars: 9 })];
+    const receipt = await user.succeed("PUT", "/records", { records: sent, brief: true });
+    assert.deepEqual([receipt.storedAsSent, receipt.records], [[fresh.id], [tidied, newer]]);
+    assert.equal(receipt.rejected[0].field, "stars");
+
+    const page = await user.succeed("GET", "/records?brief=true");
+    assert.deepEqual(page.records, [newer, withoutStamps(fresh), tidied]);
+    assert.deepEqual((await user.pullAll())[1], { ...fresh, ownerId: user.id });
   });
 
   it("starts again from a cursor that this database cannot have given", async () => {

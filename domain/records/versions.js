@@ -24,6 +24,19 @@ export const createRecord = (id, content, now) => ({
   editedAt: stampEveryField(now),
 });
 
+// Most bowls are never edited, and their stamps would double their size. So where a record is
+// stored or sent, an `editedAt` that only repeats `updatedAt` is left out.
+export const briefStamps = ({ editedAt, updatedAt }) =>
+  editedAt && CONTENT_FIELDS.some((field) => editedAt[field] !== updatedAt) ? editedAt : undefined;
+
+export const briefRecord = (record) => ({ ...record, editedAt: briefStamps(record) });
+
+export const wholeStamps = ({ editedAt, updatedAt }) => editedAt ?? stampEveryField(updatedAt);
+
+// A deletion marker has no stamps.
+export const wholeRecord = (record) =>
+  record.deletedAt ? record : { ...record, editedAt: wholeStamps(record) };
+
 // Stamps only the groups that differ, and returns the same record when none does.
 export const editRecord = (record, content, now) => {
   const changedFields = FIELD_GROUPS.filter(

@@ -5,12 +5,14 @@ import fc from "fast-check";
 
 import { FIELD_GROUPS, tidyContent } from "../records/fields.js";
 import {
+  briefRecord,
   correctStamps,
   createRecord,
   deletionMarker,
   editRecord,
   isSameVersion,
   mergeRecords,
+  wholeRecord,
   withoutClaimOnPhoto,
 } from "../records/versions.js";
 
@@ -119,4 +121,14 @@ test("a new record's stamps are all corrected, createdAt too", () => {
   const made = createRecord(ID, tidyContent(FIRST), at(YEAR_MS));
   const clock = { skewMs: -YEAR_MS, serverNow: START };
   assert.deepEqual(correctStamps(made, { madeAt: {} }, clock), FIRST);
+});
+
+test("a brief record leaves out only stamps that can be made again", () => {
+  const fresh = createRecord(ID, tidyContent({ shopName: "凪", stars: 3, eatenAt: at(0) }), at(0));
+  const edited = editRecord(fresh, { ...fresh, stars: 4 }, at(1));
+  const travelled = (record) => JSON.parse(JSON.stringify(briefRecord(record)));
+  assert.equal("editedAt" in travelled(fresh), false);
+  for (const record of [fresh, edited, { ...fresh, updatedAt: at(2) }, deletionMarker(ID, at(3))]) {
+    assert.deepEqual(wholeRecord(travelled(record)), record);
+  }
 });

@@ -1,4 +1,5 @@
 import { localDayOf } from "@ramen-log/domain/records/localTime";
+import { briefStamps, wholeStamps } from "@ramen-log/domain/records/versions";
 import { nameKey } from "@ramen-log/domain/text/fold";
 
 import { selectJsonRows } from "@/database/jsonRows";
@@ -33,15 +34,18 @@ const WRITTEN_COLUMNS = [...Object.values(COLUMN_BY_FIELD), "shop_key", "local_d
 // Positions are eaten_at in seconds, times this, plus a turn among the bowls of that second.
 const POSITIONS_PER_SECOND = 2 ** 18;
 
-export const BOWL_COLUMNS = FIELDS.map(
-  (field) => `bowls.${COLUMN_BY_FIELD[field]} AS ${field}`,
-).join(", ");
+const BOWL_COLUMNS = FIELDS.map((field) => `bowls.${COLUMN_BY_FIELD[field]} AS ${field}`).join(
+  ", ",
+);
 
-export const bowlFromRow = (row) => ({
+// Empty where every stamp is updated_at.
+export const stampsCell = (bowl) => briefStamps(bowl) ?? "";
+
+const bowlFromRow = (row) => ({
   ...row,
   soupTags: JSON.parse(row.soupTags),
   isFavorite: row.isFavorite === 1,
-  editedAt: JSON.parse(row.editedAt),
+  editedAt: wholeStamps({ editedAt: JSON.parse(row.editedAt || null), updatedAt: row.updatedAt }),
 });
 
 // `db` is the journal or a transaction; `clauses` is all that follows "FROM bowls".
@@ -85,7 +89,7 @@ export const writeBowls = async (tx, bowls) => {
   );
   const placed = await withPositions(tx, bowls, replaced);
   const rows = placed.map((bowl) => [
-    ...FIELDS.map((field) => bowl[field]),
+    ...FIELDS.map((field) => (field === "editedAt" ? stampsCell(bowl) : bowl[field])),
     nameKey(bowl.shopName),
     localDayOf(bowl),
   ]);

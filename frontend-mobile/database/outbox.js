@@ -1,6 +1,8 @@
 import { CONTENT_FIELDS } from "@ramen-log/domain/records/fields";
 import { correctStamps, isSameVersion } from "@ramen-log/domain/records/versions";
+import difference from "lodash/difference";
 
+import { stampsCell } from "@/database/bowlRows";
 import { TOPICS } from "@/database/topics";
 
 const TRIES_BEFORE_FAILED = 3;
@@ -44,9 +46,10 @@ export const listUnsent = (db, { includesFailed }) =>
 // Puts the bowls' unsent stamps on the server's clock, once. Gives for each bowl
 // {bowl, wasEdited, hasNewPhoto}, where wasEdited means since its stamps were last settled.
 export const settleStamps = async (tx, bowls, serverClock) => {
-  const rows = await tx.query(`SELECT * FROM outbox WHERE ${AMONG_IDS}`, [
-    JSON.stringify(bowls.map(({ id }) => id)),
-  ]);
+  const rows = await tx.query(
+    `SELECT id, made_at, made_after, photo_key FROM outbox WHERE ${AMONG_IDS}`,
+    [JSON.stringify(bowls.map(({ id }) => id))],
+  );
   const notes = new Map(rows.map((row) => [row.id, row]));
   const clock = { skewMs: serverClock.skewMs, serverNow: serverClock.now() };
   const restamped = [];
@@ -56,7 +59,7 @@ export const settleStamps = async (tx, bowls, serverClock) => {
       ? correctStamps(stored, { madeAt: JSON.parse(madeAt), after }, clock)
       : stored;
     if (madeAt && !isSameVersion(bowl, stored)) {
-      restamped.push([bowl.id, bowl.createdAt, bowl.updatedAt, bowl.editedAt]);
+      restamped.push([bowl.id, bowl.createdAt, bowl.updatedAt, stampsCell(bowl)]);
     }
     return {
       bowl,
@@ -93,6 +96,22 @@ export const markSynced = async (tx, ids) => {
   ]);
   await leaveOutbox(tx, ids);
   tx.announce(TOPICS.bowls);
+};
+
+// The server holds these bowls as they were sent. One that has changed since stays unsent.
+export const confirmUntouched = async (tx, ids) => {
+  const rows = await tx.query(
+    `SELECT id FROM outbox CROSS JOIN bowls USING (id)
+     WHERE ${AMONG_IDS} AND (made_at IS NOT NULL OR deleted_at IS NOT NULL)`,
+    [JSON.stringify(ids)],
+  );
+  await markSynced(
+    tx,
+    difference(
+      ids,
+      rows.map(({ id }) => id),
+    ),
+  );
 };
 
 export const countFailedTry = async (tx, ids) => {

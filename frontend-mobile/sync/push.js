@@ -7,7 +7,7 @@ import times from "lodash/times";
 import { pushRecordsApi } from "@/api/records";
 import { selectBowlsById } from "@/database/bowlRows";
 import { listDeletionsToResend } from "@/database/deletedBowls";
-import { settleStamps } from "@/database/outbox";
+import { confirmUntouched, settleStamps } from "@/database/outbox";
 import { hasWholePhoto, uploadPhoto } from "@/sync/photoUpload";
 import { storeRecords } from "@/sync/storeRecords";
 
@@ -16,16 +16,23 @@ const PHOTOS_PER_BATCH = 5;
 // The device reads one batch and stores the answer to another while the server writes a third.
 const TEXT_BATCHES_AT_ONCE = 3;
 
-// Stores the server's answer, and resolves to its list of rejected records.
-const sendRecords = async (round, records) => {
+// Stores the server's answer, and resolves to its list of rejected records. A `brief` answer is
+// enough for records that are sent just as the journal holds them.
+const sendRecords = async (round, records, { brief } = {}) => {
   if (records.length === 0) return [];
   let receipt;
   try {
-    receipt = await pushRecordsApi(round.client, records);
+    receipt = await pushRecordsApi(round.client, records, { brief });
   } catch (error) {
     if (error.status !== 413 || records.length === 1) throw error;
     const [first, second] = chunk(records, Math.ceil(records.length / 2));
-    return [...(await sendRecords(round, first)), ...(await sendRecords(round, second))];
+    return [
+      ...(await sendRecords(round, first, { brief })),
+      ...(await sendRecords(round, second, { brief })),
+    ];
+  }
+  if (receipt.storedAsSent?.length) {
+    await round.journal.transaction((tx) => confirmUntouched(tx, receipt.storedAsSent));
   }
   await storeRecords(round, receipt.records, { isReceipt: true });
   const { before, after } = receipt.cursors;
@@ -68,7 +75,7 @@ const pushBatch = async (round, ids, refusedIds) => {
     }
   }
 
-  const [lackingPhoto, rejected] = partition(await sendRecords(round, records), {
+  const [lackingPhoto, rejected] = partition(await sendRecords(round, records, { brief: true }), {
     code: "photo_missing",
   });
   const toResend = records.filter(({ id }) => lackingPhoto.some((entry) => entry.id === id));

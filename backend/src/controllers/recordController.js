@@ -2,10 +2,10 @@ import { eraseRecord, pullChanges, saveRecords } from "../services/recordService
 import { sendData } from "../utils/envelope.js";
 
 export const getRecords = async (req, res) =>
-  sendData(res, "Changes listed.", await pullChanges(req.context, req.userId, req.input.since));
+  sendData(res, "Changes listed.", await pullChanges(req.context, req.userId, req.input));
 
 export const putRecords = async (req, res) =>
-  sendData(res, "Batch stored.", await saveRecords(req.context, req.userId, req.input.records));
+  sendData(res, "Batch stored.", await saveRecords(req.context, req.userId, req.input));
 
 export const deleteRecord = async (req, res) =>
   sendData(res, "Record deleted.", await eraseRecord(req.context, req.userId, req.input.id));

@@ -1,3 +1,4 @@
+import { briefRecord, wholeRecord } from "@ramen-log/domain/records/versions";
 import { sql } from "kysely";
 
 const CHANGING_COLUMNS = ["changeNumber", "eatenAt", "isFavorite", "photoKey", "document"];
@@ -6,6 +7,7 @@ const recordsOf = (db, ownerId) => db.selectFrom("records").where("ownerId", "="
 
 const newestFirst = (query) => query.orderBy("eatenAt", "desc").orderBy("id", "desc");
 
+// Documents hold records in their brief form.
 const parseAll = (rows) => rows.map((row) => JSON.parse(row.document));
 
 // A deletion marker has no eatenAt, which keeps it out of this list and the next.
@@ -34,7 +36,9 @@ export const selectionNamesPhoto = async (db, selection, photoKey) =>
   );
 
 export const findRecords = async (db, ownerId, ids) =>
-  ids.length === 0 ? [] : readSelection(recordsOf(db, ownerId).where("id", "in", ids));
+  ids.length === 0
+    ? []
+    : (await readSelection(recordsOf(db, ownerId).where("id", "in", ids))).map(wholeRecord);
 
 export const upsertRecords = (db, ownerId, records, firstChangeNumber) =>
   db
@@ -47,7 +51,7 @@ export const upsertRecords = (db, ownerId, records, firstChangeNumber) =>
         eatenAt: record.eatenAt ?? null,
         isFavorite: record.isFavorite ? 1 : 0,
         photoKey: record.photoKey ?? null,
-        document: JSON.stringify(record),
+        document: JSON.stringify(briefRecord(record)),
       })),
     )
     .onConflict((conflict) =>

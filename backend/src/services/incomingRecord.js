@@ -1,11 +1,13 @@
 import { FIELD_GROUPS, tidyContent } from "@ramen-log/domain/records/fields";
 import { checkTimestamp, findContentProblems, isUuid } from "@ramen-log/domain/records/validation";
-import { deletionMarker } from "@ramen-log/domain/records/versions";
+import { deletionMarker, stampEveryField } from "@ramen-log/domain/records/versions";
 
 const isAbsent = (value) => value === undefined || value === null;
 const isObject = (value) => typeof value === "object" && value !== null && !Array.isArray(value);
 
-const inUtc = (timestamp) => new Date(timestamp).toISOString();
+// The app sends this form, and writing a date out costs far more than recognising one.
+const STORED_FORM = /^.{10}T([01]\d|2[0-3]):\d\d:\d\d\.\d{3}Z$/;
+const inUtc = (time) => (STORED_FORM.test(time) ? time : new Date(time).toISOString());
 
 // A record's stamps are mostly one and the same, so each distinct one is read once.
 const createStampReader = (problems, latestAllowed) => {
@@ -26,15 +28,17 @@ const readStamps = (input, readStamp) => {
   const sentAt = readStamp("updatedAt", input.updatedAt);
   const createdAt = isAbsent(input.createdAt) ? sentAt : readStamp("createdAt", input.createdAt);
   const stamps = { createdAt, updatedAt: sentAt, deletedAt: null, editedAt: {} };
-  const hasOwnStamps = Object.keys(input.editedAt ?? {}).length > 0;
+  if (Object.keys(input.editedAt ?? {}).length === 0) {
+    return { ...stamps, editedAt: stampEveryField(sentAt) };
+  }
 
   for (const group of FIELD_GROUPS) {
-    const sent = group.map((field) => input.editedAt?.[field]).filter((each) => !isAbsent(each));
+    const sent = group.map((field) => input.editedAt[field]).filter((each) => !isAbsent(each));
     const latest = sent
       .map((each) => readStamp("editedAt", each))
       .sort()
       .at(-1);
-    const stamp = latest ?? (hasOwnStamps ? createdAt : sentAt);
+    const stamp = latest ?? createdAt;
     for (const field of group) stamps.editedAt[field] = stamp;
     if (stamp > stamps.updatedAt) stamps.updatedAt = stamp;
   }

@@ -1,5 +1,10 @@
 import { isUuid } from "@ramen-log/domain/records/validation";
-import { deletionMarker } from "@ramen-log/domain/records/versions";
+import {
+  briefRecord,
+  deletionMarker,
+  isSameVersion,
+  wholeRecord,
+} from "@ramen-log/domain/records/versions";
 import { RECORDS_PER_PAGE } from "../config/limits.js";
 import { readSyncPosition } from "../repositories/identityRepository.js";
 import { removePhotoFiles } from "../repositories/photoFileRepository.js";
@@ -16,8 +21,20 @@ import { mergeBatch } from "./batchMerge.js";
 import { findIdProblem } from "./incomingRecord.js";
 import { refusalFor, writeAsUser } from "./sessionService.js";
 
-const withOwner = (records, ownerId) =>
-  records.map((record) => (record.deletedAt ? record : { ...record, ownerId }));
+const inFull = (records, ownerId) =>
+  records.map((record) => (record.deletedAt ? record : { ...wholeRecord(record), ownerId }));
+
+// The sender already has each record that is stored just as it came, so its id is enough.
+const briefReceipt = (stored, sentById) => {
+  const receipt = { records: [], storedAsSent: [] };
+  for (const record of stored) {
+    const isAsSent =
+      !record.deletedAt && isSameVersion(record, wholeRecord(sentById.get(record.id)));
+    if (isAsSent) receipt.storedAsSent.push(record.id);
+    else receipt.records.push(briefRecord(record));
+  }
+  return receipt;
+};
 
 const sortOutIds = (inputs) => {
   const [byId, rejected] = [new Map(), []];
@@ -55,14 +72,16 @@ const storeBatch = async (transaction, ownerId, byId) => {
   };
 };
 
-export const saveRecords = async ({ db, photoFolder }, ownerId, inputs) => {
-  const { byId, rejected } = sortOutIds(inputs);
+export const saveRecords = async ({ db, photoFolder }, ownerId, { records, brief }) => {
+  const { byId, rejected } = sortOutIds(records);
   const outcome = await writeAsUser(db, ownerId, (transaction) =>
     storeBatch(transaction, ownerId, byId),
   );
   await removePhotoFiles(photoFolder, outcome.displacedPhotos);
   return {
-    records: withOwner(outcome.records, ownerId),
+    ...(brief
+      ? briefReceipt(outcome.records, byId)
+      : { records: inFull(outcome.records, ownerId) }),
     rejected: [...rejected, ...outcome.rejected],
     cursors: outcome.cursors,
   };
@@ -70,9 +89,10 @@ export const saveRecords = async ({ db, photoFolder }, ownerId, inputs) => {
 
 // An id never seen gets its marker too, so an upload that arrives late cannot bring the bowl back.
 export const eraseRecord = async (context, ownerId, id) =>
-  (await saveRecords(context, ownerId, [deletionMarker(id, timestampNow())])).records[0];
+  (await saveRecords(context, ownerId, { records: [deletionMarker(id, timestampNow())] }))
+    .records[0];
 
-export const pullChanges = async ({ db }, ownerId, since) => {
+export const pullChanges = async ({ db }, ownerId, { since, brief }) => {
   const position = await readSyncPosition(db, ownerId);
   if (!position) throw await refusalFor(db, ownerId);
 
@@ -84,7 +104,7 @@ export const pullChanges = async ({ db }, ownerId, since) => {
   const { records, last } = await readChanges(db, ownerId, after, RECORDS_PER_PAGE);
   const remaining = records.length < RECORDS_PER_PAGE ? 0 : await countChanges(db, ownerId, last);
   return {
-    records: withOwner(records, ownerId),
+    records: brief ? records : inFull(records, ownerId),
     cursor: cursorAt(position.epoch, last),
     more: remaining > 0,
     remaining,
