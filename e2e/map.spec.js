@@ -85,11 +85,15 @@ test.describe("with location denied", () => {
       await account()
     ).addBowls([
       { shopName: "Upstairs", ...SAPPORO },
-      { shopName: "Downstairs", ...SAPPORO },
+      { shopName: "Downstairs", isFavorite: true, ...SAPPORO },
       { shopName: "Down the road", ...offset(0.003) },
     ]);
     await openMapWith(page, openApp, "Upstairs");
-    await page.getByRole("button", { name: "3 pins" }).click();
+    const cluster = page.getByRole("button", { name: "3 pins" });
+    const ring = cluster.locator("circle[fill=none]");
+    await expect(ring.first()).toHaveCSS("stroke", "rgb(201, 48, 44)");
+    await expect(ring.last()).toHaveCSS("stroke", "rgb(245, 185, 21)");
+    await cluster.click();
     await expect(onScreen(page, "pin-own")).toHaveAccessibleName("Down the road, 1 bowl");
     await page.getByRole("button", { name: "2 pins" }).click();
     await expect(onScreen(page, "pin-bowl")).toHaveText([/Upstairs/, /Downstairs/]);

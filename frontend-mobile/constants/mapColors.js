@@ -7,8 +7,8 @@ export const MAP_COLORS = {
     town: "#62676C",
     text: "#11181C",
     control: "#FFFFFF",
-    cluster: "#33393E",
-    onCluster: "#FFFFFF",
+    count: "#33393E",
+    onCount: "#FFFFFF",
   },
   dark: {
     sea: "#101C25",
@@ -18,7 +18,7 @@ export const MAP_COLORS = {
     town: "#A3A9AE",
     text: "#F0F0F0",
     control: "#3A3E42",
-    cluster: "#525A61",
-    onCluster: "#FFFFFF",
+    count: "#525A61",
+    onCount: "#FFFFFF",
   },
 };

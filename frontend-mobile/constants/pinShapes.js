@@ -39,3 +39,25 @@ export const pinSvgOf = (kind) => {
     <path d="${emblem}" fill="${ink}"/>
   </svg>`;
 };
+
+const RING_RADIUS = 17.5;
+const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
+
+// In a fixed order, so that equal clusters look alike.
+export const kindsOf = (pins) =>
+  Object.keys(PIN_SHAPES).filter((kind) => pins.some((pin) => pin.kind === kind));
+
+// A disc whose ring has an arc for each kind, so that one favourite among many pins still shows.
+export const clusterSvgOf = (kinds, palette) => {
+  const circle = (radius, paint) => `<circle cx="22" cy="22" r="${radius}" ${paint}/>`;
+  const arcs = kinds.map((kind, index) =>
+    circle(
+      RING_RADIUS,
+      `fill="none" stroke="${PIN_SHAPES[kind].fill}" stroke-width="5" transform="rotate(-90 22 22)"
+        stroke-dasharray="${RING_LENGTH * (1 - index / kinds.length)} ${RING_LENGTH}"`,
+    ),
+  );
+  return `<svg viewBox="0 0 44 44" width="${CLUSTER_SIZE}" height="${CLUSTER_SIZE}">
+    ${circle(20.75, `fill="${palette.control}" stroke="${PIN_RIM}" stroke-width="1.5"`)}${arcs.join("")}
+  </svg>`;
+};

@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 import MapView, { Marker } from "react-native-maps";
+import { SvgXml } from "react-native-svg";
 
 import { BowlMap } from "@/components/map/BowlMap";
 import { MiniMap } from "@/components/map/MiniMap";
@@ -104,6 +105,15 @@ describe("with a Google key", () => {
     expect(screen.queryByTestId("pin-cluster")).toBeNull();
     expect(mountedMarkers().length).toBeGreaterThan(0);
     expect(mountedMarkers().length).toBeLessThan(30);
+  });
+
+  test("rings a cluster in the colours of its pins", async () => {
+    const bowls = bowlsOf([SHIBUYA, { ...SHIBUYA, friendId: "ben" }]);
+    await showReady(<BowlMap bowls={bowls} onPressPin={() => {}} />);
+    await screen.findByTestId("pin-cluster");
+
+    const { xml } = screen.UNSAFE_getByType(SvgXml).props;
+    expect(xml.match(/(?<=fill="none" stroke=")#\w+/g)).toEqual(["#C9302C", "#1F66D0"]);
   });
 
   test("gives the bowls of shops that share a building", async () => {

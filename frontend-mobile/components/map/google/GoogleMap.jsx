@@ -5,7 +5,7 @@ import { PROVIDER_GOOGLE } from "react-native-maps";
 
 import { ClusterMarker, PinMarker } from "@/components/map/google/markers";
 import { MAP_COLORS } from "@/constants/mapColors";
-import { CLUSTER_RADIUS } from "@/constants/pinShapes";
+import { CLUSTER_RADIUS, kindsOf } from "@/constants/pinShapes";
 import { areaAround, openCluster } from "@/utils/mapAreas";
 import { pinDrawingKeyOf } from "@/utils/pins";
 
@@ -22,8 +22,20 @@ const regionOf = (area) => ({
   longitudeDelta: area.lngSpan,
 });
 
+const pinsOf = (leaves) => leaves.map(({ properties }) => properties.pin);
+
+// When pins change as a move ends, the library can draw a cluster of its previous index once more.
+const kindsInCluster = (clusters, id) => {
+  try {
+    return kindsOf(pinsOf(clusters.getLeaves(id, Infinity)));
+  } catch {
+    return [];
+  }
+};
+
 export default function GoogleMap({ pins, focus, scale, isDark, words, onPressPins, onPick }) {
   const map = useRef(null);
+  const clusters = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const isMovable = Boolean(onPressPins ?? onPick);
   const scheme = isDark ? "dark" : "light";
@@ -54,21 +66,25 @@ export default function GoogleMap({ pins, focus, scale, isDark, words, onPressPi
   );
 
   const handleClusterPress = (_cluster, leaves) =>
-    openCluster(
-      leaves.map(({ properties }) => properties.pin),
-      { onPressPins, showArea: (area) => map.current.animateToRegion(regionOf(area)) },
-    );
+    openCluster(pinsOf(leaves), {
+      onPressPins,
+      showArea: (area) => map.current.animateToRegion(regionOf(area)),
+    });
 
-  const renderCluster = ({ geometry: { coordinates }, properties, onPress }) => (
-    <ClusterMarker
-      key={`${coordinates} ${properties.point_count}`}
-      coordinate={{ latitude: coordinates[1], longitude: coordinates[0] }}
-      count={properties.point_count}
-      label={words.cluster.replace("#", properties.point_count)}
-      palette={MAP_COLORS[scheme]}
-      onPress={onPress}
-    />
-  );
+  const renderCluster = ({ id, geometry: { coordinates }, properties, onPress }) => {
+    const kinds = kindsInCluster(clusters.current, id);
+    return (
+      <ClusterMarker
+        key={`${coordinates} ${properties.point_count} ${kinds}`}
+        coordinate={{ latitude: coordinates[1], longitude: coordinates[0] }}
+        count={properties.point_count}
+        kinds={kinds}
+        label={words.cluster.replace("#", properties.point_count)}
+        palette={MAP_COLORS[scheme]}
+        onPress={onPress}
+      />
+    );
+  };
 
   return (
     <ClusteredMap
@@ -89,6 +105,7 @@ export default function GoogleMap({ pins, focus, scale, isDark, words, onPressPi
       onPress={onPick && ((event) => onPick(pointOf(event)))}
       onPoiClick={onPick && ((event) => onPick(pointOf(event)))}
       clusteringEnabled={Boolean(onPressPins)}
+      superClusterRef={clusters}
       radius={CLUSTER_RADIUS}
       spiralEnabled={false}
       animationEnabled={false}

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from "react-native";
 import { Marker } from "react-native-maps";
 import { SvgXml } from "react-native-svg";
 
-import { CLUSTER_SIZE, PIN_HEIGHT, PIN_RIM, PIN_WIDTH, pinSvgOf } from "@/constants/pinShapes";
+import { CLUSTER_SIZE, clusterSvgOf, PIN_HEIGHT, PIN_WIDTH, pinSvgOf } from "@/constants/pinShapes";
 import { pinLabelOf } from "@/utils/pins";
 
 const DRAWING_MS = 500;
@@ -37,23 +37,18 @@ export const PinMarker = ({ pin, onDragEnd, ...props }) => (
   </DrawnMarker>
 );
 
-export const ClusterMarker = ({ count, label, palette, ...props }) => (
+export const ClusterMarker = ({ count, kinds, label, palette, ...props }) => (
   <DrawnMarker testID="pin-cluster" label={label} anchor={CENTRE} {...props}>
-    <View style={[styles.cluster, { backgroundColor: palette.cluster }]}>
-      <Text style={[styles.count, { color: palette.onCluster }]}>{count}</Text>
+    <SvgXml xml={clusterSvgOf(kinds, palette)} width={CLUSTER_SIZE} height={CLUSTER_SIZE} />
+    <View style={[StyleSheet.absoluteFill, styles.centre]}>
+      <Text allowFontScaling={false} style={[styles.count, { color: palette.text }]}>
+        {count}
+      </Text>
     </View>
   </DrawnMarker>
 );
 
 const styles = StyleSheet.create({
-  cluster: {
-    minWidth: CLUSTER_SIZE,
-    minHeight: CLUSTER_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-    borderWidth: 2,
-    borderColor: PIN_RIM,
-    borderRadius: CLUSTER_SIZE,
-  },
-  count: { fontSize: 14, fontWeight: "700" },
+  centre: { alignItems: "center", justifyContent: "center" },
+  count: { fontSize: 12, fontWeight: "700" },
 });

@@ -90,12 +90,13 @@ export default function OutlineMap({ pins, focus, scale, isDark, words, onPressP
     if (!canBrowse) return undefined;
     const showArea = (area) => map.current.fitBounds(boundsOf(area));
     return showClustered(map.current, pins, {
+      palette,
       clusterLabel,
       onPressPin: ({ id }) => pressPins([id]),
       onPressCluster: (held) =>
         openCluster(held, { onPressPins: (ids) => pressPins(ids), showArea }),
     });
-  }, [pins, canBrowse, clusterLabel]);
+  }, [pins, canBrowse, palette, clusterLabel]);
 
   useEffect(() => {
     if (canBrowse || pins.length === 0) return undefined;

@@ -3,7 +3,7 @@ import Supercluster from "supercluster";
 
 import { createClusterMarker, createPinMarker } from "@/components/map/outline/markers";
 import { spotsWithRoomForName } from "@/components/map/outline/pinNames";
-import { CLUSTER_RADIUS } from "@/constants/pinShapes";
+import { CLUSTER_RADIUS, kindsOf } from "@/constants/pinShapes";
 import { pinDrawingKeyOf } from "@/utils/pins";
 
 const BEYOND_THE_VIEW = 0.2;
@@ -21,7 +21,7 @@ const clustersAt = (features, zoom) =>
   );
 
 // Keeps markers on `map` for the pins and clusters in view. Gives the function that removes them.
-export const showClustered = (map, pins, { clusterLabel, onPressPin, onPressCluster }) => {
+export const showClustered = (map, pins, { palette, clusterLabel, onPressPin, onPressCluster }) => {
   const features = pins.map(featureOf);
   const layer = layerGroup();
   let clusters = null;
@@ -45,11 +45,12 @@ export const showClustered = (map, pins, { clusterLabel, onPressPin, onPressClus
       const options = { showsName, onPress: () => onPressPin(pin) };
       return [`${pinDrawingKeyOf(pin)} ${showsName}`, () => createPinMarker(pin, options)];
     }
-    const source = clusters;
+    const held = clusters.getLeaves(id, Infinity).map(({ properties }) => properties.pin);
     const options = {
       label: clusterLabel.replace("#", count),
-      onPress: () =>
-        onPressCluster(source.getLeaves(id, Infinity).map(({ properties }) => properties.pin)),
+      kinds: kindsOf(held),
+      palette,
+      onPress: () => onPressCluster(held),
     };
     return [`${point.lat} ${point.lng} ${count}`, () => createClusterMarker(point, count, options)];
   };

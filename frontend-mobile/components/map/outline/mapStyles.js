@@ -38,9 +38,7 @@ export const mapStylesFor = (palette) => `${MECHANICS}
   transform: translateX(-50%); box-sizing: border-box; max-width: ${NAME_WIDTH}px; padding: 1px 6px;
   overflow: hidden; text-overflow: ellipsis; white-space: nowrap;
   border-radius: ${RADIUS.card}px; background: ${palette.control}; box-shadow: ${SHADOW}; }
-.pin-count, .cluster div { box-sizing: border-box; display: grid; place-items: center;
-  border-radius: 99px; background: ${palette.cluster}; color: ${palette.onCluster}; }
 .pin-count { position: absolute; top: 0; left: 28px; min-width: 18px; padding: 1px 4px;
-  font-size: 11px; box-shadow: 0 0 0 1.5px ${PIN_RIM}; }
-.cluster div { position: absolute; inset: 2px; font-size: 13px; border: 2px solid ${PIN_RIM};
-  box-shadow: ${SHADOW}; }`;
+  box-sizing: border-box; border-radius: 99px; background: ${palette.count}; color: ${palette.onCount};
+  text-align: center; font-size: 11px; box-shadow: 0 0 0 1.5px ${PIN_RIM}; }
+.cluster-count { position: absolute; inset: 0; display: grid; place-items: center; }`;

@@ -1,6 +1,6 @@
 import { divIcon, DomUtil, marker } from "leaflet";
 
-import { CLUSTER_SIZE, PIN_HEIGHT, PIN_WIDTH, pinSvgOf } from "@/constants/pinShapes";
+import { CLUSTER_SIZE, clusterSvgOf, PIN_HEIGHT, PIN_WIDTH, pinSvgOf } from "@/constants/pinShapes";
 import { pinLabelOf } from "@/utils/pins";
 
 const PRESS_KEYS = ["Enter", " "];
@@ -37,9 +37,10 @@ export const createPinMarker = (pin, { showsName, ...options }) => {
   return createMarker(pin, icon, { testID: `pin-${pin.kind}`, label: pinLabelOf(pin), ...options });
 };
 
-export const createClusterMarker = (point, count, options) => {
+export const createClusterMarker = (point, count, { kinds, palette, ...options }) => {
   const html = DomUtil.create("div");
-  html.textContent = count;
-  const icon = { html, className: "cluster", iconSize: [CLUSTER_SIZE, CLUSTER_SIZE] };
+  html.innerHTML = clusterSvgOf(kinds, palette);
+  addText(html, "cluster-count", count);
+  const icon = { html, className: "pin", iconSize: [CLUSTER_SIZE, CLUSTER_SIZE] };
   return createMarker(point, icon, { testID: "pin-cluster", ...options });
 };
