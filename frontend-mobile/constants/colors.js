@@ -11,7 +11,7 @@ export const PALETTES = {
     error: "#BF2F18",
     errorWash: "#FCECE9",
     onError: "#FFFFFF",
-    star: "#A86A00",
+    star: "#CC8400",
     starIcon: "#CC8400",
     highlight: "#FFE58A",
     scrim: "rgba(0, 0, 0, 0.35)",

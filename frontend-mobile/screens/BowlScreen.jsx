@@ -10,7 +10,6 @@ import { BlankSlate } from "@/components/common/BlankSlate";
 import { BottomBar } from "@/components/common/BottomBar";
 import { Page } from "@/components/common/Page";
 import { ZoomablePhoto } from "@/components/image/ZoomablePhoto";
-import { SyncBadge } from "@/components/sync/SyncBadge";
 import { t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
 import { useBowlActions } from "@/hooks/bowl/useBowlActions";
@@ -61,7 +60,6 @@ export default function BowlScreen({ navigation, route }) {
       <ScrollView testID="bowl-detail">
         {photoKey && <ZoomablePhoto photoKey={photoKey} />}
         <View style={styles.body}>
-          <SyncBadge bowl={bowl} style={styles.badge} />
           <BowlFacts
             bowl={bowl}
             onSearch={search}
@@ -100,6 +98,5 @@ export default function BowlScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   body: { padding: SPACE.lg, paddingTop: SPACE.sm },
-  badge: { alignSelf: "flex-start" },
-  action: { flex: 1 },
+  action: { flexGrow: 1, flexShrink: 1, minWidth: "36%" },
 });

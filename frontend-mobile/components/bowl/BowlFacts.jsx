@@ -2,11 +2,12 @@ import { hasPosition } from "@ramen-log/domain/geo/distance";
 import { StyleSheet, View } from "react-native";
 
 import { FavouriteToggle } from "@/components/bowl/FavouriteToggle";
-import { Stars } from "@/components/bowl/Stars";
+import { Verdict } from "@/components/bowl/Verdict";
 import { InfoCard, InfoLine } from "@/components/card/InfoCard";
 import { Chip } from "@/components/input/Chip";
 import { ChipGroup } from "@/components/input/ChipGroup";
 import { MiniMap } from "@/components/map/MiniMap";
+import { SyncBadge } from "@/components/sync/SyncBadge";
 import { AppText } from "@/components/themed/AppText";
 import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
@@ -16,22 +17,25 @@ import { distinctTags } from "@/utils/tagRules";
 
 export const BowlFacts = ({ bowl, onSearch, onToggleFavourite }) => (
   <View style={styles.facts}>
-    <View style={styles.headline}>
-      <View style={styles.naming}>
+    <View>
+      <View style={styles.headline}>
         <Tappable
           testID="bowl-shop"
           label={t("bowl.searchFor", { text: bowl.shopName })}
           onPress={() => onSearch(bowl.shopName)}
+          style={styles.shop}
         >
           <AppText variant="title">{bowl.shopName}</AppText>
         </Tappable>
-        <Stars count={bowl.stars} size={22} />
+        <FavouriteToggle
+          testID="bowl-favourite"
+          isOn={bowl.isFavorite}
+          onToggle={onToggleFavourite}
+        />
       </View>
-      <FavouriteToggle
-        testID="bowl-favourite"
-        isOn={bowl.isFavorite}
-        onToggle={onToggleFavourite}
-      />
+      <Verdict bowl={bowl}>
+        <SyncBadge bowl={bowl} />
+      </Verdict>
     </View>
     {bowl.soupTags.length > 0 && (
       <ChipGroup>
@@ -52,7 +56,6 @@ export const BowlFacts = ({ bowl, onSearch, onToggleFavourite }) => (
       </AppText>
     )}
     <InfoCard>
-      <InfoLine icon="noodles" label={t("bowl.soup")} value={t(`soups.${bowl.soupType}`)} />
       <InfoLine icon="calendar-outline" label={t("bowl.eaten")} value={eatenMomentText(bowl)} />
       {hasPosition(bowl) ? (
         <MiniMap lat={bowl.lat} lng={bowl.lng} isFavorite={bowl.isFavorite} />
@@ -69,6 +72,11 @@ export const BowlFacts = ({ bowl, onSearch, onToggleFavourite }) => (
 
 const styles = StyleSheet.create({
   facts: { gap: SPACE.md },
-  headline: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
-  naming: { flex: 1, alignItems: "flex-start" },
+  headline: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    justifyContent: "space-between",
+    gap: SPACE.md,
+  },
+  shop: { flexShrink: 1, alignSelf: "stretch" },
 });

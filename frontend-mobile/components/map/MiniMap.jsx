@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 
 import { MapFrame } from "@/components/map/MapFrame";
 import { t } from "@/constants/i18n";
-import { RADIUS } from "@/constants/sizes";
 import { useColors } from "@/hooks/colors/useColors";
 import { pinKindOf } from "@/utils/pins";
 
@@ -37,6 +36,6 @@ export const MiniMap = ({ lat, lng, isFavorite }) => {
 };
 
 const styles = StyleSheet.create({
-  box: { height: 160, borderRadius: RADIUS.panel, overflow: "hidden", pointerEvents: "none" },
+  box: { height: 160, overflow: "hidden", pointerEvents: "none" },
   map: { flex: 1 },
 });
