@@ -6,7 +6,7 @@ import { Noren } from "@/components/account/Noren";
 import { BowlMark } from "@/components/common/BowlMark";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
-import { RADIUS, SPACE } from "@/constants/sizes";
+import { MAX_TEXT_SCALE, RADIUS, SPACE } from "@/constants/sizes";
 import { useAccountState } from "@/contexts/AccountContext";
 import { useSignIn } from "@/hooks/account/useSignIn";
 import { useColors } from "@/hooks/colors/useColors";
@@ -19,17 +19,27 @@ export default function SignInScreen() {
   const problem = error ?? sessionEnd;
   return (
     <SafeAreaView style={[styles.page, { backgroundColor: colors.page }]}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <Noren />
         <View style={styles.welcome}>
           <BowlMark size={136} />
-          <AppText role="heading" variant="display" style={styles.centred}>
+          <AppText
+            role="heading"
+            variant="display"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE.header}
+            style={styles.centred}
+          >
             {t("appName")}
           </AppText>
           <AppText variant="prose" tone="muted" style={styles.centred}>
             {t("account.tagline")}
           </AppText>
         </View>
+        <AppText variant="caption" tone="muted" style={styles.centred}>
+          {t("account.privacy")}
+        </AppText>
+      </ScrollView>
+      <View style={styles.footer}>
         {problem && (
           <View
             testID="sign-in-problem"
@@ -42,17 +52,15 @@ export default function SignInScreen() {
           </View>
         )}
         <GoogleButton isBusy={isBusy} onPress={signIn} />
-        <AppText variant="caption" tone="muted" style={styles.centred}>
-          {t("account.privacy")}
-        </AppText>
-      </ScrollView>
+      </View>
     </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  content: { flexGrow: 1, gap: SPACE.md, padding: SPACE.xl },
+  content: { flexGrow: 1, gap: SPACE.md, padding: SPACE.xl, paddingBottom: 0 },
+  footer: { gap: SPACE.md, padding: SPACE.xl, paddingTop: SPACE.md },
   welcome: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: SPACE.md },
   centred: { textAlign: "center" },
   problem: { padding: SPACE.md, borderRadius: RADIUS.panel },

@@ -4,7 +4,7 @@ import Svg, { Path } from "react-native-svg";
 import { AppText } from "@/components/themed/AppText";
 import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
-import { RADIUS, SPACE } from "@/constants/sizes";
+import { MAX_TEXT_SCALE, RADIUS, SPACE } from "@/constants/sizes";
 import { useColors } from "@/hooks/colors/useColors";
 
 const MARK_SIZE = 20;
@@ -40,7 +40,7 @@ export const GoogleButton = ({ isBusy, onPress }) => {
           ))}
         </Svg>
       )}
-      <AppText variant="strong" style={styles.label}>
+      <AppText variant="strong" maxFontSizeMultiplier={MAX_TEXT_SCALE.caption} style={styles.label}>
         {t("account.signIn")}
       </AppText>
     </Tappable>

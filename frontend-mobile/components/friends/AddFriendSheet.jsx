@@ -1,6 +1,6 @@
 import { FRIEND_CODE_LENGTH, tidyFriendCode } from "@ramen-log/domain/friends/friendCode";
 import { useController, useForm } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { ActionButton } from "@/components/button/ActionButton";
 import { OwnCode } from "@/components/friends/OwnCode";
@@ -46,34 +46,37 @@ export const AddFriendSheet = ({ ownCode, onClose }) => {
       title={t("friends.add")}
       onClose={onClose}
       footer={
-        <ActionButton
-          testID="send-request"
-          label={t("friends.send")}
-          isBusy={isPending}
-          onPress={submit}
-        />
+        <View style={styles.form}>
+          <TextField
+            testID="friend-code"
+            label={t("friends.theirCode")}
+            value={field.value}
+            error={fieldState.error?.message}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="send"
+            onChangeText={handleType}
+            onSubmitEditing={isPending ? undefined : submit}
+          />
+          <ActionButton
+            testID="send-request"
+            label={t("friends.send")}
+            isBusy={isPending}
+            onPress={submit}
+          />
+        </View>
       }
     >
       <OwnCode code={ownCode} />
       <AppText variant="small" tone="muted" style={styles.note}>
         {t("friends.whatIsShared")}
       </AppText>
-      <TextField
-        testID="friend-code"
-        label={t("friends.theirCode")}
-        value={field.value}
-        error={fieldState.error?.message}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="send"
-        onChangeText={handleType}
-        onSubmitEditing={isPending ? undefined : submit}
-      />
     </Sheet>
   );
 };
 
 const styles = StyleSheet.create({
-  note: { paddingVertical: SPACE.md },
+  note: { paddingTop: SPACE.md },
+  form: { gap: SPACE.md },
 });

@@ -6,12 +6,12 @@ import { Overlay } from "@/components/modals/Overlay";
 import { AppText } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
 import { t } from "@/constants/i18n";
-import { RADIUS, SPACE } from "@/constants/sizes";
+import { MAX_TEXT_SCALE, RADIUS, SPACE } from "@/constants/sizes";
 import { useColors } from "@/hooks/colors/useColors";
 
 const DISC = 60;
 
-// Open for as long as it is rendered. `children` are further buttons, above Cancel and confirm.
+// Open for as long as it is rendered. The message scrolls; the error and the buttons stay in view.
 export const ConfirmDialog = ({
   icon = "trash-can-outline",
   title,
@@ -21,26 +21,28 @@ export const ConfirmDialog = ({
   isBusy,
   onConfirm,
   onCancel,
-  children,
 }) => {
   const colors = useColors();
   return (
     <Overlay label={title} onClose={onCancel} style={styles.overlay}>
-      <ScrollView
-        style={[styles.dialog, { backgroundColor: colors.card }]}
-        contentContainerStyle={styles.content}
-      >
-        <View style={[styles.disc, { backgroundColor: colors.errorWash }]}>
-          <Icon name={icon} size={28} tone="error" />
-        </View>
-        <AppText role="heading" variant="strong" style={styles.centred}>
-          {title}
-        </AppText>
-        <AppText variant="prose" tone="muted" style={styles.centred}>
-          {message}
-        </AppText>
+      <View style={[styles.dialog, { backgroundColor: colors.card }]}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          <View style={[styles.disc, { backgroundColor: colors.errorWash }]}>
+            <Icon name={icon} size={28} tone="error" />
+          </View>
+          <AppText
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE.header}
+            style={styles.centred}
+          >
+            {title}
+          </AppText>
+          <AppText variant="prose" tone="muted" style={styles.centred}>
+            {message}
+          </AppText>
+        </ScrollView>
         <FieldError message={error} />
-        {children}
         <View style={styles.buttons}>
           <ActionButton
             testID="confirm-cancel"
@@ -58,7 +60,7 @@ export const ConfirmDialog = ({
             style={styles.button}
           />
         </View>
-      </ScrollView>
+      </View>
     </Overlay>
   );
 };
@@ -66,13 +68,14 @@ export const ConfirmDialog = ({
 const styles = StyleSheet.create({
   overlay: { justifyContent: "center" },
   dialog: {
-    flexGrow: 0,
+    gap: SPACE.md,
+    padding: SPACE.lg,
     width: "86%",
     maxWidth: 400,
     maxHeight: "86%",
     borderRadius: RADIUS.dialog,
   },
-  content: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.xl },
+  content: { gap: SPACE.md, paddingVertical: SPACE.xs },
   disc: {
     width: DISC,
     height: DISC,

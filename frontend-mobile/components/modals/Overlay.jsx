@@ -19,7 +19,7 @@ export const Overlay = ({ label, onClose, style, children }) => {
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+          style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.scrim }]}
         />
         {children}
       </KeyboardAvoidingView>
@@ -29,4 +29,6 @@ export const Overlay = ({ label, onClose, style, children }) => {
 
 const styles = StyleSheet.create({
   overlay: { flex: 1, alignItems: "center" },
+  // A browser gives it the focus first, and would draw a ring around the whole screen.
+  scrim: { outlineStyle: "solid", outlineWidth: 0 },
 });

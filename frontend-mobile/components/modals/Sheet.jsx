@@ -5,7 +5,7 @@ import { IconAction } from "@/components/button/IconAction";
 import { Overlay } from "@/components/modals/Overlay";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
-import { PHONE_WIDTH, RADIUS, SPACE } from "@/constants/sizes";
+import { MAX_TEXT_SCALE, PHONE_WIDTH, RADIUS, SPACE } from "@/constants/sizes";
 import { useColors } from "@/hooks/colors/useColors";
 
 // Open for as long as it is rendered. Its content scrolls; `footer` stays in view.
@@ -26,7 +26,13 @@ export const Sheet = ({ title, onClose, footer, children }) => {
         ]}
       >
         <View style={styles.header}>
-          <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+          <AppText
+            role="heading"
+            variant="heading"
+            numberOfLines={4}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE.header}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <IconAction icon="close" tone="muted" label={t("close")} onPress={onClose} />

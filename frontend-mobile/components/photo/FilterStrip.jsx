@@ -5,7 +5,7 @@ import { FilterSwatch } from "@/components/photo/FilterSwatch";
 import { AppText } from "@/components/themed/AppText";
 import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
-import { SPACE } from "@/constants/sizes";
+import { MAX_TEXT_SCALE, SPACE } from "@/constants/sizes";
 import { feelTick } from "@/device/haptics";
 import { useColors } from "@/hooks/colors/useColors";
 
@@ -34,7 +34,12 @@ export const FilterStrip = ({ value, onChange }) => {
             <View style={[styles.ring, { borderColor: isOn ? colors.accent : "transparent" }]}>
               <FilterSwatch filter={filter} />
             </View>
-            <AppText variant="caption" tone={isOn ? "text" : "muted"} style={styles.name}>
+            <AppText
+              variant="caption"
+              maxFontSizeMultiplier={MAX_TEXT_SCALE.caption}
+              tone={isOn ? "text" : "muted"}
+              style={styles.name}
+            >
               {t(`photo.filters.${filter}`)}
             </AppText>
           </Tappable>

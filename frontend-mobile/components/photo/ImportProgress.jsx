@@ -40,40 +40,40 @@ export const ImportProgress = () => {
 
   return (
     <View testID="import-progress" style={[styles.card, { backgroundColor: colors.accentWash }]}>
-      <View style={styles.text}>
-        <AppText role={isRunning ? undefined : "alert"} variant="strong">
+      <View style={styles.headline}>
+        <AppText role={isRunning ? undefined : "alert"} variant="strong" style={styles.heading}>
           {heading}
         </AppText>
-        {isRunning ? (
-          <View aria-hidden style={[styles.track, { backgroundColor: colors.divider }]}>
-            <View style={{ flex: done / total, backgroundColor: colors.accent }} />
-          </View>
-        ) : (
-          reportOf(batch).map((line) => (
-            <AppText key={line} variant="small">
-              {line}
-            </AppText>
-          ))
-        )}
+        <ActionButton
+          testID={isRunning ? "import-cancel" : "import-dismiss"}
+          kind="plain"
+          label={t(isRunning ? "cancel" : "close")}
+          onPress={isRunning ? cancel : dismiss}
+        />
       </View>
-      <ActionButton
-        testID={isRunning ? "import-cancel" : "import-dismiss"}
-        kind="plain"
-        label={t(isRunning ? "cancel" : "close")}
-        onPress={isRunning ? cancel : dismiss}
-      />
+      {isRunning ? (
+        <View aria-hidden style={[styles.detail, styles.track, { backgroundColor: colors.page }]}>
+          <View style={{ flex: done / total, backgroundColor: colors.accent }} />
+        </View>
+      ) : (
+        reportOf(batch).map((line) => (
+          <AppText key={line} variant="small" style={styles.detail}>
+            {line}
+          </AppText>
+        ))
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: "row",
-    alignItems: "center",
     marginBottom: SPACE.sm,
     paddingLeft: SPACE.md,
     borderRadius: RADIUS.panel,
   },
-  text: { flex: 1, gap: SPACE.xs, paddingVertical: SPACE.md },
+  headline: { flexDirection: "row", alignItems: "center" },
+  heading: { flex: 1 },
+  detail: { marginRight: SPACE.lg, marginBottom: SPACE.md },
   track: { flexDirection: "row", height: 4, borderRadius: 2, overflow: "hidden" },
 });

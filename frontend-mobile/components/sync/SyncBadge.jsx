@@ -4,10 +4,15 @@ import { AppText } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
 import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
-import { RADIUS, SPACE } from "@/constants/sizes";
+import { MAX_TEXT_SCALE, RADIUS, SPACE } from "@/constants/sizes";
 import { useAccount } from "@/contexts/AccountContext";
 import { useColors } from "@/hooks/colors/useColors";
 import { showError } from "@/hooks/store/useNoticeStore";
+
+// On a row the badge lies over the thumbnail, which does not grow with the text.
+const BadgeText = (props) => (
+  <AppText variant="label" maxFontSizeMultiplier={MAX_TEXT_SCALE.header} {...props} />
+);
 
 const FailedBadge = ({ bowl, style }) => {
   const colors = useColors();
@@ -25,12 +30,10 @@ const FailedBadge = ({ bowl, style }) => {
     >
       <Icon name="refresh" size={18} tone="error" />
       <View>
-        <AppText variant="caption" tone="error">
+        <BadgeText variant="caption" tone="error">
           {t("sync.failed")}
-        </AppText>
-        <AppText variant="label" tone="error">
-          {t("retry")}
-        </AppText>
+        </BadgeText>
+        <BadgeText tone="error">{t("retry")}</BadgeText>
       </View>
     </Tappable>
   );
@@ -44,7 +47,7 @@ const PendingBadge = ({ style }) => {
       style={[styles.badge, styles.inert, { backgroundColor: colors.fill }, style]}
     >
       <Icon name="cloud-upload-outline" size={14} tone="text" />
-      <AppText variant="label">{t("sync.pending")}</AppText>
+      <BadgeText>{t("sync.pending")}</BadgeText>
     </View>
   );
 };
@@ -56,7 +59,6 @@ export const SyncBadge = ({ bowl, style }) => {
 
 const styles = StyleSheet.create({
   badge: {
-    alignSelf: "flex-start",
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.xs,
