@@ -1,7 +1,6 @@
 import keyBy from "lodash/keyBy";
 import uniqBy from "lodash/uniqBy";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { ActionButton } from "@/components/button/ActionButton";
 import { IconAction } from "@/components/button/IconAction";
@@ -38,15 +37,13 @@ export default function FriendsScreen({ navigation }) {
           latestBowls={keyBy(uniqBy(bowls, "friendId"), "friendId")}
           onOpen={({ id }) => navigation.navigate("Friend", { id })}
           ListEmptyComponent={
-            <View style={styles.empty}>
-              <BlankSlate
-                icon="account-multiple-outline"
-                title={t("friends.emptyTitle")}
-                hint={t("friends.emptyHint")}
-              >
-                <ActionButton {...adding} />
-              </BlankSlate>
-            </View>
+            <BlankSlate
+              icon="account-multiple-outline"
+              title={t("friends.emptyTitle")}
+              hint={t("friends.emptyHint")}
+            >
+              <ActionButton {...adding} />
+            </BlankSlate>
           }
           {...pull}
         />
@@ -55,7 +52,3 @@ export default function FriendsScreen({ navigation }) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  empty: { marginTop: "22%" },
-});

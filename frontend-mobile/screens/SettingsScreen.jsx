@@ -46,5 +46,5 @@ export default function SettingsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.xl, paddingVertical: SPACE.sm },
+  content: { paddingHorizontal: SPACE.xl, paddingVertical: SPACE.md },
 });

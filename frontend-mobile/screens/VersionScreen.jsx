@@ -15,6 +15,9 @@ import { useColors } from "@/hooks/colors/useColors";
 import { usePlaceCredits } from "@/hooks/queries/places/usePlaceCredits";
 import { useLicences } from "@/hooks/queries/useLicences";
 
+// Licences come wrapped for a terminal, which leaves every other line short on a phone.
+const unwrapped = (text) => text.replace(/(.{60})\r?\n *(?=\S)/g, "$1 ");
+
 export default function VersionScreen() {
   const colors = useColors();
   const credits = usePlaceCredits();
@@ -53,7 +56,7 @@ export default function VersionScreen() {
         <Sheet title={open.name} onClose={() => setOpen(null)}>
           {/* Focusable, so that a keyboard can scroll it. */}
           <AppText selectable tabIndex={0} variant="small">
-            {open.text || t("settings.noLicenceText")}
+            {unwrapped(open.text) || t("settings.noLicenceText")}
           </AppText>
         </Sheet>
       )}

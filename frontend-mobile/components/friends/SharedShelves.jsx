@@ -5,11 +5,11 @@ import { useCallback, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { BowlRow } from "@/components/bowl/BowlRow";
+import { BlankSlate } from "@/components/common/BlankSlate";
 import { ListCell } from "@/components/common/ListCell";
 import { Chip } from "@/components/input/Chip";
 import { ChipGroup } from "@/components/input/ChipGroup";
 import { BowlMap } from "@/components/map/BowlMap";
-import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
 import { bowlsOfFriend, distinctBowlsOf } from "@/hooks/queries/friends/friendQueries";
@@ -69,9 +69,11 @@ export const SharedShelves = ({ friend, shared, onOpen, ...props }) => {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListEmptyComponent={
-          <AppText tone="muted" style={styles.empty}>
-            {t("friends.emptyShelf")}
-          </AppText>
+          <BlankSlate
+            {...t(
+              `friends.emptyShelves.${chosen.shelf === "favourites" ? "favourites" : "recent"}`,
+            )}
+          />
         }
         {...props}
       />
@@ -80,8 +82,7 @@ export const SharedShelves = ({ friend, shared, onOpen, ...props }) => {
 };
 
 const styles = StyleSheet.create({
-  map: { height: "28%", marginHorizontal: SPACE.md, marginTop: SPACE.xs },
+  map: { height: "28%", marginHorizontal: SPACE.md, marginTop: SPACE.sm },
   chips: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
   list: { paddingHorizontal: SPACE.md },
-  empty: { padding: SPACE.xxl, textAlign: "center" },
 });
