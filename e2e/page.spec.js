@@ -3,6 +3,7 @@ import { bowlRow, logBowl, openTab } from "./support/screens.js";
 
 const LOADED_ON_DEMAND = {
   map: "leaflet-container",
+  decoder: "heif_context_alloc",
   licences: "Permission is hereby granted",
   Sentry: "sentry_key",
 };
@@ -18,6 +19,7 @@ test("start-up loads no map, decoder, licence text or Sentry", async ({
   context.on("request", (request) => urls.add(request.url()));
   await openApp();
   await expect(bowlRow(page, "月影").locator("img").first()).toBeVisible();
+  await expect.poll(() => [...urls].some((url) => url.includes("imagingWorker"))).toBe(true);
 
   const scriptUrls = [...urls].filter((url) => url.endsWith(".js"));
   const scripts = await Promise.all(scriptUrls.map(async (url) => (await fetch(url)).text()));

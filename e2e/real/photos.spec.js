@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
+import libheif from "libheif-js/wasm-bundle.js";
 import sharp from "sharp";
 
 import { expect, test } from "../support/fixtures.js";
@@ -10,8 +11,8 @@ import { formatOf, SAVED_FORMATS } from "../support/testPictures.js";
 
 const DATA = process.env.REAL_DATA_DIR;
 const PICTURE = /\.(jpe?g|heic|png|webp)$/i;
-// Out of 255. Decoders differ in how they convert CMYK.
-const largestMeanError = (file) => (file.includes("cmyk") ? 15 : 3);
+// Out of 255. Decoders differ in how they convert CMYK. Unconverted, the HEIC would be off by under 3.
+const largestMeanError = (file) => (file.includes("cmyk") ? 15 : /heic$/i.test(file) ? 1.5 : 3);
 const OFFSETS = {
   "HMD_Nokia_8.3_5G.jpg": 180,
   "IMG_5195.HEIC": -300,
@@ -34,13 +35,26 @@ const meanError = async (...images) => {
   return first.reduce((sum, value, at) => sum + Math.abs(value - second[at]), 0) / first.length;
 };
 
+// sharp reads a HEIC's colour profile but not its pixels, so the two are put together in a JPEG.
+const heicAsJpeg = async (file) => {
+  const { icc, width, height } = await sharp(file).metadata();
+  const [image] = new libheif.HeifDecoder().decode(readFileSync(file));
+  const data = new Uint8ClampedArray(width * height * 4);
+  await new Promise((resolve) => image.display({ data }, resolve));
+  const jpeg = await sharp(data, { raw: { width, height, channels: 4 } })
+    .jpeg()
+    .toBuffer();
+  const segment = Buffer.concat([Buffer.from("\xff\xe2\0\0ICC_PROFILE\0\x01\x01", "latin1"), icc]);
+  segment.writeUInt16BE(segment.length - 2, 2);
+  return Buffer.concat([jpeg.subarray(0, 2), segment, jpeg.subarray(2)]);
+};
+
 const expectFaithful = async (saved, file) => {
   for (const kind of ["photo", "thumbnail"]) {
     expect(await formatOf(saved[kind]), file).toEqual(SAVED_FORMATS[kind]);
   }
-  // sharp reads no HEIC, so that one is only required to be a picture of something.
-  if (/heic$/i.test(file)) expect((await sharp(saved.photo).stats()).entropy).toBeGreaterThan(5);
-  else expect(await meanError(saved.photo, file), file).toBeLessThan(largestMeanError(file));
+  const reference = /heic$/i.test(file) ? await heicAsJpeg(file) : file;
+  expect(await meanError(saved.photo, reference), file).toBeLessThan(largestMeanError(file));
 
   const eatenOffset = OFFSETS[path.basename(file)];
   if (eatenOffset) expect(saved).toMatchObject({ eatenOffset, lat: expect.any(Number) });

@@ -32,6 +32,7 @@ export const quartersPicture = async ({
   orientation = 1,
   exif = {},
   format = "jpeg",
+  icc = "srgb",
 } = {}) => {
   const quarters = UPRIGHT.map(
     (name, index) =>
@@ -43,7 +44,7 @@ export const quartersPicture = async ({
     .png()
     .toBuffer();
   return sharp(stored)
-    .withMetadata({ orientation })
+    .withMetadata({ orientation, icc })
     .withExifMerge(exif)
     .toFormat(format)
     .toBuffer();
@@ -102,6 +103,16 @@ export const layoutOf = async (jpeg) => {
     corners: [colorAt(10, 10), colorAt(190, 10), colorAt(10, 140), colorAt(190, 140)],
     isRound: across > 0 && Math.abs(across - down) <= 2,
   };
+};
+
+// How far the quarters' colours are from those drawn, at worst, out of 255.
+export const colorErrorOf = async (jpeg) => {
+  const data = await sharp(jpeg).resize(20, 20, { fit: "fill" }).raw().toBuffer();
+  const errors = UPRIGHT.flatMap((name, index) => {
+    const at = ((index < 2 ? 3 : 16) * 20 + (index % 2 === 0 ? 3 : 16)) * 3;
+    return COLORS[name].map((value, channel) => Math.abs(value - data[at + channel]));
+  });
+  return Math.max(...errors);
 };
 
 // Averages over the picture, each from 0 to 255.

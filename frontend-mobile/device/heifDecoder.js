@@ -1,30 +1,15 @@
-import loadLibheif from "libheif-js/libheif-wasm/libheif";
-import wasmUrl from "libheif-js/libheif-wasm/libheif.wasm";
-
 import { AppError } from "@/utils/errors";
-
-let decoder;
-
-// Most browsers cannot read HEIC, and the decoder is large, so it is fetched at the first such photo.
-const loadDecoder = async () => {
-  try {
-    const wasmBinary = await (await fetch(wasmUrl)).arrayBuffer();
-    return new (loadLibheif({ wasmBinary }).HeifDecoder)();
-  } catch (cause) {
-    throw new AppError("photo_tools_missing", { cause });
-  }
-};
 
 export const isHeif = async (blob) => (await blob.slice(4, 8).text()) === "ftyp";
 
-export const decodeHeif = async (blob) => {
-  decoder ??= await loadDecoder();
-  const images = decoder.decode(new Uint8Array(await blob.arrayBuffer()));
-  try {
-    const image = images.find((each) => each.is_primary()) ?? images[0];
-    const blank = new ImageData(image.get_width(), image.get_height());
-    return await createImageBitmap(await new Promise((resolve) => image.display(blank, resolve)));
-  } finally {
-    images.forEach((image) => image.free());
-  }
+// Most browsers cannot read HEIC. The decoder is large and never gives memory back, so it is
+// fetched only for such a photo, and runs in a worker that ends with it.
+export const decodeHeif = (blob) => {
+  const worker = new Worker(new URL("./heifWorker", self.location.href));
+  return new Promise((resolve, reject) => {
+    worker.onmessage = ({ data: { bitmap, code } }) =>
+      code ? reject(new AppError(code)) : resolve(bitmap);
+    worker.onerror = () => reject(new AppError("photo_tools_missing"));
+    worker.postMessage(blob);
+  }).finally(() => worker.terminate());
 };
