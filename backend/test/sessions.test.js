@@ -34,6 +34,19 @@ describeOnEachDatabase("sessions and accounts", (server) => {
     assert.equal(await refusalOf(tablet.token), undefined);
   });
 
+  it("ends a session by its id alone, which is good for nothing else", async () => {
+    const [phone, tablet] = [await join(server.url, "Eri"), await join(server.url, "Eri")];
+    const sessionId = decodeJwt(phone.token).sid;
+    const nobody = actAs(server.url, {});
+    assert.equal(await refusalOf(sessionId), "unauthorized");
+    assert.equal((await nobody.call("POST", "/auth/end-session", {})).field, "sessionId");
+
+    await nobody.succeed("POST", "/auth/end-session", { sessionId });
+    assert.equal(await refusalOf(phone.token), "unauthorized");
+    assert.equal(await refusalOf(tablet.token), undefined);
+    await nobody.succeed("POST", "/auth/end-session", { sessionId });
+  });
+
   it("deletes an account whole, tells its other sessions, and lets the person start afresh", async () => {
     const [phone, tablet] = [await join(server.url, "Dai"), await join(server.url, "Dai")];
     const friend = await join(server.url);

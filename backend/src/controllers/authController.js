@@ -21,3 +21,9 @@ export const signOut = async (req, res) => {
   await endSession(req.context, req.session);
   sendData(res, "Signed out.");
 };
+
+// For a device that signed out offline and kept no token. An unknown id gets the same reply.
+export const endNamedSession = async (req, res) => {
+  await endSession(req.context, { id: req.input.sessionId });
+  sendData(res, "Session ended.");
+};

@@ -19,3 +19,6 @@ export const limitRequests = (limit) =>
 // Nobody is signed in yet, so this one counts by address.
 export const limitFailedSignIns = () =>
   limitPerMinute({ limit: 100, skipSuccessfulRequests: true });
+
+// Nobody is signed in any more, so this one counts by address too.
+export const limitSessionEndings = () => limitPerMinute({ limit: 100 });

@@ -1,6 +1,7 @@
 import { Router } from "express";
 import {
   continueSignIn,
+  endNamedSession,
   finishSignIn,
   renewSession,
   signOut,
@@ -8,10 +9,11 @@ import {
 } from "../controllers/authController.js";
 import { checkInput, jsonBody } from "../middlewares/checkInput.js";
 import { requireOwnOrigin } from "../middlewares/ownOrigin.js";
-import { limitFailedSignIns } from "../middlewares/rateLimits.js";
+import { limitFailedSignIns, limitSessionEndings } from "../middlewares/rateLimits.js";
 import {
   idTokenSchema,
   providerReturnSchema,
+  sessionIdSchema,
   signInStartSchema,
 } from "../validation/authValidation.js";
 
@@ -22,4 +24,5 @@ export const createAuthRoutes = (signedIn) =>
     .get("/google/callback", checkInput("query", providerReturnSchema), continueSignIn)
     .post("/google", jsonBody(idTokenSchema), finishSignIn)
     .post("/renew", signedIn, renewSession)
-    .post("/sign-out", signedIn, signOut);
+    .post("/sign-out", signedIn, signOut)
+    .post("/end-session", limitSessionEndings(), jsonBody(sessionIdSchema), endNamedSession);
