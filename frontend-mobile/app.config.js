@@ -8,6 +8,10 @@ const MAPS_KEYS = {
   android: process.env.GOOGLE_MAPS_ANDROID_KEY,
   ios: process.env.GOOGLE_MAPS_IOS_KEY,
 };
+const IS_PLAIN_HTTP = /^http:/.test(process.env.EXPO_PUBLIC_API_URL);
+
+// iOS asks before an app may reach the local network, the only place where it allows plain HTTP.
+const localNetworkText = (text) => IS_PLAIN_HTTP && { NSLocalNetworkUsageDescription: text };
 
 const PERMISSION_TEXTS = {
   en: {
@@ -15,12 +19,14 @@ const PERMISSION_TEXTS = {
     NSLocationWhenInUseUsageDescription: "Your location marks the shop of each bowl on your map.",
     NSPhotoLibraryUsageDescription: "Pick a photo of a bowl to add it to your diary.",
     NSPhotoLibraryAddUsageDescription: "Save a bowl's photo to your library.",
+    ...localNetworkText("Your diary syncs with your own server on this network."),
   },
   ja: {
     NSCameraUsageDescription: "記録するラーメンの撮影にカメラを使用します。",
     NSLocationWhenInUseUsageDescription: "お店の場所を地図に残すために位置情報を使用します。",
     NSPhotoLibraryUsageDescription: "記録に使うラーメンの写真を選ぶために使用します。",
     NSPhotoLibraryAddUsageDescription: "ラーメンの写真をライブラリに保存するために使用します。",
+    ...localNetworkText("同じネットワークにあるサーバーと記録を同期するために使用します。"),
   },
 };
 
@@ -36,8 +42,7 @@ const UNWANTED_ANDROID_PERMISSIONS = [
 const withServerAccess = (config) =>
   withAndroidManifest(config, (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
-    const isPlainHttp = /^http:/.test(process.env.EXPO_PUBLIC_API_URL);
-    application.$["android:usesCleartextTraffic"] = String(isPlainHttp);
+    application.$["android:usesCleartextTraffic"] = String(IS_PLAIN_HTTP);
     return mod;
   });
 

@@ -84,6 +84,8 @@ test("plain HTTP and Google's map are off until a setting asks for them", () => 
   assert.equal(allowsHttp(manifest), "false");
   assert.deepEqual(asked.config.extra.hasGoogleMaps, { android: true, ios: false });
   assert.equal(allowsHttp(asked.manifest), "true");
+  assert.match(asked.infoPlist.NSLocalNetworkUsageDescription, /server/);
+  assert.match(asked.config.locales.ja.ios.NSLocalNetworkUsageDescription, /サーバー/);
   assert.deepEqual(
     asked.manifest.application[0]["meta-data"].find(({ $ }) => $["android:value"] === "key").$,
     { "android:name": "com.google.android.geo.API_KEY", "android:value": "key" },
