@@ -4,6 +4,8 @@ import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { createWorkletRuntime, runOnRuntimeAsync } from "react-native-worklets";
 
+import { isDisplayP3 } from "@/device/colorProfile";
+import { requireDiskSpace } from "@/device/diskSpace";
 import { paintJpegs } from "@/device/skiaPainter";
 import { AppError } from "@/utils/errors";
 
@@ -42,10 +44,12 @@ const cropAndShrink = (context, { x, y, width, height }, size) => {
 };
 
 const cutOut = async (upright, { crop, turns, sizes: [{ width, height }] }, format) => {
+  requireDiskSpace();
   const size = turns % 2 === 0 ? { width, height } : { width: height, height: width };
   const cut = await render(upright, (context) => cropAndShrink(context, crop, size));
   const { uri } = await cut.saveAsync({ format, compress: 1 }).finally(() => cut.release());
-  return Skia.Data.fromURI(uri).finally(() => new File(uri).delete());
+  const file = new File(uri);
+  return file.bytes().finally(() => file.delete());
 };
 
 // The manipulator orients, crops and resizes; it has no colour operation, so Skia does the rest.
@@ -54,13 +58,15 @@ export const openPicture = async (uri, pixels) => {
     throw new AppError("photo_unreadable", { cause });
   });
   // PNG keeps transparency, but is slow to write.
-  const format = /\.(jpg|heic)$/.test(uri) ? SaveFormat.JPEG : SaveFormat.PNG;
+  const format = /\.(jpg|heic|heif)$/.test(uri) ? SaveFormat.JPEG : SaveFormat.PNG;
   return {
     width: upright.width,
     height: upright.height,
     draw: async (order) => {
-      const data = await cutOut(upright, order, format);
-      return runOnRuntimeAsync(prepareImaging(), paintJpegs, data, order).finally(() =>
+      const bytes = await cutOut(upright, order, format);
+      const isWide = await isDisplayP3(bytes);
+      const data = Skia.Data.fromBytes(bytes);
+      return runOnRuntimeAsync(prepareImaging(), paintJpegs, data, isWide, order).finally(() =>
         data.dispose(),
       );
     },

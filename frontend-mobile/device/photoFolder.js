@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { readDirectoryAsync } from "expo-file-system/legacy";
-import { Image } from "expo-image";
+
+import { requireDiskSpace } from "@/device/diskSpace";
 
 const REPLACE = { overwrite: true };
 
@@ -17,6 +18,7 @@ export const openPhotoFolder = (accountKey, folderName) => {
   return {
     // A file has its name only once it is whole.
     write: async (name, bytes) => {
+      requireDiskSpace();
       create();
       partOf(name).write(bytes);
       await partOf(name).move(fileAt(name), REPLACE);
@@ -33,9 +35,6 @@ export const openPhotoFolder = (accountKey, folderName) => {
     remove: async (name) => [fileAt(name), partOf(name)].forEach(discard),
     // Directory.list() would hold up the screen for thousands of files.
     names: async () => (folder().exists ? readDirectoryAsync(folder().uri) : []),
-    erase: async () => {
-      discard(folder());
-      await Image.clearMemoryCache();
-    },
+    erase: async () => discard(folder()),
   };
 };

@@ -34,7 +34,8 @@ export const pickPhotos = async (limit) =>
 export const takeInterruptedPicks = async () => picksOf(await getPendingResultAsync());
 
 export const saveToLibrary = async (uri) => {
-  const { granted } = await requestPermissionsAsync(true, ["photo"]);
+  // Writing needs no right to read any kind of media, and Android's Expo Go refuses a call naming one.
+  const { granted } = await requestPermissionsAsync(true, []);
   if (!granted) throw new AppError("library_denied");
   await Asset.create(uri);
 };

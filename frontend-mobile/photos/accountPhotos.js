@@ -2,6 +2,7 @@ import { downloadPhotoApi } from "@/api/photos";
 import { fingerprintOf } from "@/device/fingerprint";
 import { newId } from "@/device/ids";
 import { openPicture, prepareImaging } from "@/device/imaging";
+import { clearPhotoCaches } from "@/device/photoCaches";
 import { openPhotoFolder } from "@/device/photoFolder";
 import { createPhotoKeeper } from "@/photos/photoKeeper";
 
@@ -24,5 +25,9 @@ export const openAccountPhotos = ({ accountKey, journal, client }) => {
     return end();
   };
 
-  return { ...photos, close: afterStopping(photos.close), erase: afterStopping(photos.erase) };
+  return {
+    ...photos,
+    close: afterStopping(photos.close),
+    erase: afterStopping(() => photos.erase().then(clearPhotoCaches)),
+  };
 };

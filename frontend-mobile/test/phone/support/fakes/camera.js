@@ -17,7 +17,7 @@ export class CameraView extends Component {
   }
 
   async takePictureAsync() {
-    const uri = writeCacheFile(await host.bowlPicture());
+    const uri = writeCacheFile("Camera", await host.bowlPicture());
     return { uri, width: 1600, height: 1200, format: "jpg" };
   }
 

@@ -1,8 +1,7 @@
-import { createHash, randomBytes, randomFillSync } from "node:crypto";
+import { createHash, randomFillSync } from "node:crypto";
 
 export { randomUUID } from "node:crypto";
 export const CryptoDigestAlgorithm = { SHA256: "SHA-256" };
-export const getRandomBytes = (count) => new Uint8Array(randomBytes(count));
 export const getRandomValues = randomFillSync;
 export const digestStringAsync = async (algorithm, text) =>
   createHash(algorithm).update(text).digest("hex");

@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 import { readFile, writeCacheFile } from "./cacheFiles";
 
 export const SaveFormat = { JPEG: "jpeg", PNG: "png", WEBP: "webp" };
@@ -12,9 +14,12 @@ const createImage = (pixels) => ({
   release() {},
   async saveAsync({ format = "jpeg", compress = 1, base64 } = {}) {
     const options = format === "png" ? {} : { quality: Math.round(compress * 100) };
-    const bytes = await fromPixels(pixels).toFormat(format, options).toBuffer();
+    const image = fromPixels(pixels).toFormat(format, options);
+    // An iPhone draws in its screen's wide gamut, and says so in the file.
+    if (Platform.OS === "ios" && format === "jpeg") image.withIccProfile("p3");
+    const bytes = await image.toBuffer();
     const { width, height } = this;
-    const uri = writeCacheFile(bytes, format);
+    const uri = writeCacheFile("ImageManipulator", bytes, format);
     return { uri, width, height, base64: base64 ? bytes.toString("base64") : undefined };
   },
 });

@@ -1,0 +1,2 @@
+// A browser hands pictures over in memory.
+export const clearPhotoCaches = async () => {};
