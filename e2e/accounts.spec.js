@@ -64,16 +64,26 @@ test("nothing crosses to the next account, and unsynced bowls wait for their own
   await expect(onScreen(page, "bowl-row")).toHaveText([/Unsent/, /In flight/]);
 });
 
-test("signing out ends the server's session, and works offline too", async ({ page, openApp }) => {
+test("signing out ends the server's session, at the next contact if offline", async ({
+  page,
+  openApp,
+  server,
+}) => {
   await openApp();
   const ended = page.waitForResponse(/\/auth\/sign-out/);
   await signOut(page);
   expect((await ended).status()).toBe(200);
 
+  const firstPull = page.waitForRequest(/\/records/);
   await signIn(page);
+  const { authorization } = (await firstPull).headers();
+  const statusOfToken = async () =>
+    (await fetch(`${server.url}/records`, { headers: { authorization } })).status;
   await page.context().setOffline(true);
   await signOut(page);
+  expect(await statusOfToken()).toBe(200);
   await page.context().setOffline(false);
+  await expect.poll(statusOfToken).toBe(401);
   await page.reload();
   await expect(onScreen(page, "sign-in")).toBeVisible();
 });

@@ -10,4 +10,6 @@ export const renewSessionApi = (client) => client.post("/auth/renew");
 
 export const signOutApi = (client) => client.post("/auth/sign-out");
 
+export const endSessionApi = (client, sessionId) => client.post("/auth/end-session", { sessionId });
+
 export const deleteAccountApi = (client) => client.delete("/account");

@@ -1,22 +1,21 @@
 import { focusManager, onlineManager, QueryClientProvider } from "@tanstack/react-query";
-import { createContext, use, useEffect, useState } from "react";
-import { AppState } from "react-native";
+import { createContext, use, useEffect } from "react";
 import { useStore } from "zustand";
 
 import { createAccountStore } from "@/contexts/accountStore";
+import { nowAndWhenBack } from "@/contexts/nowAndWhenBack";
+import { endNotedSessions } from "@/contexts/sessionEndings";
+import { watchForeground } from "@/device/foreground";
 import { watchConnection } from "@/device/network";
 import { handBackFromPopup } from "@/device/signInBrowser";
 
 const StateContext = createContext(null);
-const ActionsContext = createContext(null);
 
-const watchForeground = (onChange) => {
-  const subscription = AppState.addEventListener("change", (state) => onChange(state === "active"));
-  return () => subscription.remove();
-};
+// One for the whole process. Android can replace the screens while a sign-in or a closing journal
+// is still at work, and the new ones must wait for it and see its result.
+const actions = createAccountStore();
 
 export const AccountProvider = ({ children }) => {
-  const [actions] = useState(createAccountStore);
   const state = useStore(actions.store);
   const { opened } = state;
 
@@ -25,22 +24,24 @@ export const AccountProvider = ({ children }) => {
     onlineManager.setEventListener(watchConnection);
     focusManager.setEventListener(watchForeground);
     actions.start();
-    return () => void actions.stop();
-  }, [actions]);
+    const stopEnding = nowAndWhenBack(endNotedSessions);
+    return () => {
+      stopEnding();
+      actions.stop();
+    };
+  }, []);
 
   // Everything below is mounted anew for each account, so no screen's state crosses over.
   return (
-    <ActionsContext value={actions}>
-      <StateContext value={state}>
-        {opened ? (
-          <QueryClientProvider key={opened.account.key} client={opened.queryClient}>
-            {children}
-          </QueryClientProvider>
-        ) : (
-          children
-        )}
-      </StateContext>
-    </ActionsContext>
+    <StateContext value={state}>
+      {opened ? (
+        <QueryClientProvider key={opened.account.key} client={opened.queryClient}>
+          {children}
+        </QueryClientProvider>
+      ) : (
+        children
+      )}
+    </StateContext>
   );
 };
 
@@ -54,4 +55,4 @@ export const useAccountState = () => {
 export const useAccount = () => use(StateContext).opened.account;
 
 // {enter(session), signOut(), deleteAccount()}
-export const useAccountActions = () => use(ActionsContext);
+export const useAccountActions = () => actions;

@@ -1,10 +1,14 @@
 import { createStore } from "zustand/vanilla";
 
-import { deleteAccountApi, signOutApi } from "@/api/auth";
-import { createClient } from "@/api/client";
-import { SERVER_URL } from "@/config/server";
+import { deleteAccountApi } from "@/api/auth";
 import { openAccount } from "@/contexts/openAccount";
-import { forgetSession, readSavedSession, saveSession } from "@/hooks/store/savedSession";
+import { endNotedSessions, endSession, noteSessionToEnd } from "@/contexts/sessionEndings";
+import {
+  forgetSession,
+  readSavedSession,
+  readStrayToken,
+  saveSession,
+} from "@/hooks/store/savedSession";
 
 const stateOf = (status, rest) => ({ status, error: null, opened: null, ...rest });
 
@@ -30,9 +34,21 @@ export const createAccountStore = () => {
       show("signedOut", { error });
     });
 
+  const dropStrayToken = async () => {
+    const token = await readStrayToken();
+    if (!token) return;
+    await noteSessionToEnd(token);
+    await forgetSession();
+    endNotedSessions();
+  };
+
   const openSaved = async () => {
+    if (store.getState().opened) return;
     const session = await readSavedSession();
-    if (!session) return show("signedOut");
+    if (!session) {
+      await dropStrayToken();
+      return show("signedOut");
+    }
     const opened = await openAccount(session, {
       onWait: () => show("waiting"),
       onUnauthorized: (error) => leave(opened, { error, erases: error.code === "account_deleted" }),
@@ -65,11 +81,8 @@ export const createAccountStore = () => {
       }),
     signOut: async () => {
       const { opened } = store.getState();
+      endSession(opened.getToken());
       await leave(opened);
-      // Offline, the token is only forgotten, and the server's session runs out by itself.
-      signOutApi(createClient({ serverUrl: SERVER_URL, getToken: opened.getToken })).catch(
-        () => {},
-      );
     },
     deleteAccount: async () => {
       const { opened } = store.getState();

@@ -1,7 +1,8 @@
-import { focusManager, onlineManager } from "@tanstack/react-query";
+import { onlineManager } from "@tanstack/react-query";
 
 import { SERVER_URL } from "@/config/server";
 import { openAccountQueries } from "@/contexts/accountQueries";
+import { nowAndWhenBack } from "@/contexts/nowAndWhenBack";
 import { openJournal } from "@/database/journal";
 import { deleteSqlite, openSqlite } from "@/device/sqlite";
 import { saveToken } from "@/hooks/store/savedSession";
@@ -39,20 +40,17 @@ export const openAccount = async ({ token, user }, { onWait, onUnauthorized }) =
     onError: (error) => console.error(error),
   });
   const queries = await openAccountQueries(journal, sync);
-  let subscriptions = [];
+  let stopWaking;
 
   return {
     account: { key, user, client, journal, photos, sync },
     queryClient: queries.queryClient,
     getToken: session.getToken,
     start: () => {
-      subscriptions = [onlineManager, focusManager].map((manager) =>
-        manager.subscribe((isBack) => isBack && sync.now()),
-      );
-      sync.now();
+      stopWaking = nowAndWhenBack(sync.now);
     },
     close: async ({ erases } = {}) => {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
+      stopWaking?.();
       const stopped = sync.stop();
       session.hangUp();
       await stopped;

@@ -23,7 +23,7 @@ export const reserveSignInBrowser = () => {
   };
 };
 
-export const findReturnAtLaunch = async () => null;
+export const useReturnLink = () => null;
 
 // Says whether this window is only the popup's last page, which must not open the journal.
 export const handBackFromPopup = () => {

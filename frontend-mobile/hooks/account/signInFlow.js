@@ -4,10 +4,10 @@ import { checkHealthApi, signInApi, signInPageUrl } from "@/api/auth";
 import { createClient } from "@/api/client";
 import { SERVER_URL } from "@/config/server";
 import { forgetSecret, readSecret, saveSecret } from "@/device/secrets";
-import { findReturnAtLaunch, reserveSignInBrowser, returnAddress } from "@/device/signInBrowser";
+import { reserveSignInBrowser, returnAddress } from "@/device/signInBrowser";
 import { AppError } from "@/utils/errors";
 
-// Stored, because the app may be ended while the browser is in front.
+// Stored until its reply comes, which can be after the browser has closed or the app has ended.
 const ATTEMPT = "signInAttempt";
 
 const client = createClient({ serverUrl: SERVER_URL });
@@ -15,6 +15,7 @@ const client = createClient({ serverUrl: SERVER_URL });
 const replyIn = (returnUrl) => new URLSearchParams(returnUrl.split("#")[1]);
 
 const redeem = async (reply, { verifier, state }) => {
+  await forgetSecret(ATTEMPT);
   if (reply.get("state") !== state) throw new AppError("sign_in_failed");
   if (reply.get("error") === "access_denied") return null;
   if (!reply.has("id_token")) throw new AppError("sign_in_failed");
@@ -40,16 +41,13 @@ export const signInThroughBrowser = async () => {
     return returnUrl && (await redeem(replyIn(returnUrl), attempt));
   } finally {
     browser.close();
-    await forgetSecret(ATTEMPT);
   }
 };
 
-// When a return link started the app, resolves to the function that finishes that sign-in.
-export const findInterruptedSignIn = async () => {
-  const returnUrl = await findReturnAtLaunch();
-  const attempt = returnUrl && JSON.parse(await readSecret(ATTEMPT));
-  // The launch link stays the same all run, so it may belong to an attempt long finished.
-  if (!attempt || replyIn(returnUrl).get("state") !== attempt.state) return null;
-  await forgetSecret(ATTEMPT);
-  return () => redeem(replyIn(returnUrl), attempt);
+// Resolves to the function that finishes the sign-in which waits for this link, if one does.
+export const findWaitingSignIn = async (returnUrl) => {
+  const attempt = JSON.parse(await readSecret(ATTEMPT));
+  const reply = replyIn(returnUrl);
+  // The latest link is kept all run, so it may belong to an attempt long finished.
+  return attempt?.state === reply.get("state") ? () => redeem(reply, attempt) : null;
 };

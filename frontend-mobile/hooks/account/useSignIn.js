@@ -1,11 +1,13 @@
 import { useCallback, useEffect, useState } from "react";
 
 import { useAccountActions } from "@/contexts/AccountContext";
-import { findInterruptedSignIn, signInThroughBrowser } from "@/hooks/account/signInFlow";
+import { useReturnLink } from "@/device/signInBrowser";
+import { findWaitingSignIn, signInThroughBrowser } from "@/hooks/account/signInFlow";
 
 export const useSignIn = () => {
   const { enter } = useAccountActions();
   const [{ isBusy, error }, setState] = useState({ isBusy: false, error: null });
+  const link = useReturnLink();
 
   const follow = useCallback(
     async (flow) => {
@@ -21,9 +23,10 @@ export const useSignIn = () => {
     [enter],
   );
 
+  // While the browser is open, the link is left to the flow that opened it.
   useEffect(() => {
-    findInterruptedSignIn().then((finish) => finish && follow(finish));
-  }, [follow]);
+    if (link && !isBusy) findWaitingSignIn(link).then((finish) => finish && follow(finish));
+  }, [link, isBusy, follow]);
 
   return { signIn: () => follow(signInThroughBrowser), isBusy, error };
 };

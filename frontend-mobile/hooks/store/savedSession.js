@@ -20,6 +20,10 @@ export const readSavedSession = async () => {
     : null;
 };
 
+// The token that an earlier install left in the keychain, if any.
+export const readStrayToken = async () =>
+  (await AsyncStorage.getItem(PROFILE)) ? null : readSecret(TOKEN);
+
 export const saveToken = (token) => saveSecret(TOKEN, token);
 
 // In this order, an interruption cannot pair one account's token with another's profile.
