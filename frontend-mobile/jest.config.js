@@ -52,6 +52,4 @@ const projectFor = (platform) => {
 module.exports = {
   projects: ["ios", "android"].map(projectFor),
   maxWorkers: 1,
-  // An app never exits, so it leaves timers running, such as the query cache's.
-  forceExit: true,
 };

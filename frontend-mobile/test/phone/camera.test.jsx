@@ -1,12 +1,13 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { AppState, Linking, Text } from "react-native";
+import { Linking, Text } from "react-native";
 
 import { ImportProgress } from "@/components/photo/ImportProgress";
 import { listDrafts } from "@/database/drafts";
 import CameraScreen from "@/screens/CameraScreen";
 
+import { setAppState } from "./support/fakes/appState";
 import { cameraPermission } from "./support/fakes/camera";
 import {
   getPendingResultAsync,
@@ -65,13 +66,12 @@ test("without permission the library still works", async () => {
 test("the camera starts on coming back from the settings with permission", async () => {
   cameraPermission.grants = false;
   const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
-  AppState.addEventListener.mockClear();
   openCamera();
   fireEvent.press(await screen.findByText("Open settings"));
   expect(openSettings).toHaveBeenCalled();
 
   cameraPermission.status = "granted";
-  await act(async () => AppState.addEventListener.mock.calls.forEach(([, hear]) => hear("active")));
+  await act(async () => setAppState("active"));
   expect(await screen.findByTestId("torch")).toBeOnTheScreen();
 });
 

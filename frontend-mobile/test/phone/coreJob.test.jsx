@@ -1,65 +1,21 @@
 import "./support/hermes";
 
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  userEvent,
-  waitFor,
-  within,
-} from "@testing-library/react-native";
-import { openAuthSessionAsync } from "expo-web-browser";
+import { act, screen, userEvent, within } from "@testing-library/react-native";
 import { DeviceEventEmitter, Platform } from "react-native";
 
+import { gone, launch, restart, setUpWholeApp, signIn, tap, type } from "./support/app";
 import { setConnected } from "./support/fakes/network";
-import { openDatabases } from "./support/fakes/sqlite";
 
-jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }));
-
-const user = userEvent.setup();
-const tap = async (testID) => user.press(await screen.findByTestId(testID));
-const type = async (testID, text) => fireEvent.changeText(await screen.findByTestId(testID), text);
-const gone = (testID) => waitFor(() => expect(screen.queryAllByTestId(testID)).toHaveLength(0));
-
-let server;
-let App;
-
-beforeAll(async () => {
-  server = await host.startServer();
-  process.env.EXPO_PUBLIC_API_URL = server.url;
-  App = require("@/App").default;
-});
-afterAll(() => server.stop());
-
-// The system's browser, in which the user gives a name to the real sign-in page.
-const signIn = async (name) => {
-  openAuthSessionAsync.mockImplementationOnce(async (url) => ({
-    type: "success",
-    url: await host.answerSignInPage(url, name),
-  }));
-  await tap("sign-in");
-  await screen.findByText("No bowls yet");
-};
+const server = setUpWholeApp();
 
 const goBack = () =>
   Platform.OS === "android" ? act(() => DeviceEventEmitter.emit("hardwareBackPress")) : tap("back");
-
-const quit = async () => {
-  screen.unmount();
-  await waitFor(() => expect(openDatabases.size).toBe(0));
-};
-
-const restart = async () => {
-  await quit();
-  render(<App />);
-};
 
 test("sign in, shoot a bowl offline, finish it after a restart, find it, and see it reach the server", async () => {
   expect([typeof crypto, typeof Intl.Segmenter, typeof [].toSorted]).toEqual(
     Array(3).fill("undefined"),
   );
-  render(<App />);
+  launch();
   await signIn("Aiko");
   act(() => setConnected(false));
 
@@ -89,7 +45,7 @@ test("sign in, shoot a bowl offline, finish it after a restart, find it, and see
 
   act(() => setConnected(true));
   await gone("pending-badge");
-  const aiko = await host.openApiAccount(server.url, "Aiko");
+  const aiko = await server.account("Aiko");
   const [bowl, ...others] = await aiko.listBowls();
   expect(others).toEqual([]);
   expect(bowl).toMatchObject({
@@ -106,7 +62,6 @@ test("sign in, shoot a bowl offline, finish it after a restart, find it, and see
   const [red, , blue] = (await photo.stats()).channels;
   expect(Math.abs(red.mean - blue.mean)).toBeLessThan(2);
 
-  await user.press(within(screen.getByTestId("bowl-row")).getByRole("button"));
+  await userEvent.press(within(screen.getByTestId("bowl-row")).getByRole("button"));
   await screen.findByText("煮干しが強い🍜");
-  await quit();
 });

@@ -13,8 +13,11 @@ let canvasKitLoaded;
 
 // `host` gives tests and fakes the real things that cannot load inside Jest's sandbox.
 export default class PhoneEnvironment extends ReactNativeEnvironment {
+  #timers = [];
+
   async setup() {
     await super.setup();
+    this.#noteTimers();
     canvasKitLoaded ??= require("canvaskit-wasm/bin/full/canvaskit")();
     this.global.CanvasKit = await canvasKitLoaded;
     this.global.host = {
@@ -36,5 +39,19 @@ export default class PhoneEnvironment extends ReactNativeEnvironment {
       openApiAccount: async (url, name) =>
         (await import("../../../../e2e/support/account.js")).openApiAccount(url, name),
     };
+  }
+
+  // An app never exits, so it leaves timers running, such as the query cache's.
+  #noteTimers() {
+    this.global.setTimeout = (...args) => {
+      const timer = setTimeout(...args);
+      this.#timers.push(timer);
+      return timer;
+    };
+  }
+
+  async teardown() {
+    this.#timers.forEach(clearTimeout);
+    await super.teardown();
   }
 }

@@ -1,4 +1,4 @@
-const secrets = new Map();
+export const secrets = new Map();
 
 const checked = (key) => {
   if (!/^[\w.-]+$/.test(key)) throw new Error("Invalid key provided to SecureStore");

@@ -38,3 +38,6 @@ export const deleteDatabaseAsync = async (name) => {
   capi.sqlite3_db_config(database, capi.SQLITE_DBCONFIG_RESET_DATABASE, 1, 0);
   database.exec("VACUUM").close();
 };
+
+export const putDatabaseFile = async (name, bytes) =>
+  (await loadSqlite()).capi.sqlite3_js_posix_create_file(`/${name}`, bytes);

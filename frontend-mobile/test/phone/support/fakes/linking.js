@@ -1,0 +1,17 @@
+const listeners = new Set();
+let latestUrl = null;
+
+// The system hands the app a link, whether or not its JavaScript is running yet.
+export const deliverLink = (url) => {
+  latestUrl = url;
+  listeners.forEach((listener) => listener({ url }));
+};
+
+// The native half of expo-linking.
+export default {
+  getLinkingURL: () => latestUrl,
+  addListener: (_type, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  },
+};
