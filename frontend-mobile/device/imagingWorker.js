@@ -1,5 +1,5 @@
 import { encodeWhole, paintJpegs } from "@/device/canvasPainter";
-import { decodeHeif, isHeif } from "@/device/heifDecoder";
+import { decodeHeif, isHeif } from "@/device/heifDecoder.web";
 import { AppError } from "@/utils/errors";
 
 const ORIGINAL_QUALITY = 0.95;
