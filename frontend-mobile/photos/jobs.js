@@ -1,20 +1,19 @@
 import { detachPhoto, findRecipe, listUnmadeKeys, markMade } from "@/database/photoRecipes";
 import { AppError, errorCodeOf } from "@/utils/errors";
 
-// Nothing is wrong with the photo itself, so its job waits for another try.
-const PASSING_TROUBLES = ["disk_full", "photo_tools_missing", "account_closed"];
-
-const isPassing = (error) => PASSING_TROUBLES.includes(errorCodeOf(error));
-
 // A job is a recipe in the journal whose photo is not made yet, so it outlives the app.
-export const createJobs = ({ journal, darkroom, cleanUp, onProblem }) => {
+export const createJobs = ({ journal, folders, darkroom, cleanUp, onProblem }) => {
   const running = new Map();
+
+  // Giving up deletes the only copy of a shot, so after any other failure the job waits.
+  const isHopeless = async ({ original }, error) =>
+    errorCodeOf(error) === "photo_unreadable" || !(await folders.originals.has(original));
 
   const makeOrGiveUp = async (recipe) => {
     try {
       await darkroom.make(recipe).catch(() => darkroom.make(recipe));
     } catch (cause) {
-      if (isPassing(cause)) throw cause;
+      if (!(await isHopeless(recipe, cause))) throw cause;
       // A draft that was discarded meanwhile took its original with it, and nothing is lost.
       if (!(await findRecipe(journal, recipe.key))) return;
       await journal.transaction((tx) => detachPhoto(tx, recipe.key));

@@ -21,7 +21,7 @@ export const createPhotoKeeper = ({ journal, download, device }) => {
 
   const cleanUp = createCleanUp({ journal, folders, files, newId });
   const darkroom = createDarkroom({ folders, files, cleanUp, openPicture });
-  const jobs = createJobs({ journal, darkroom, cleanUp, onProblem });
+  const jobs = createJobs({ journal, folders, darkroom, cleanUp, onProblem });
   const draftPhotos = createDraftPhotos({ journal, folders, darkroom, jobs, cleanUp, newId });
 
   return {

@@ -96,6 +96,28 @@ test("a photo that can never be made is taken off its bowl, with a message", asy
   assert.equal(rig.disk.size, 0);
 });
 
+test("a shot survives a failure that is not its own, and is made at the next start", async () => {
+  const rig = await openPhotoRig();
+  const photos = rig.start({ before: failing("decode", new Error("Out of memory")) });
+  const { id, key } = await shoot(rig, photos);
+  await assert.rejects(photos.whenPrepared(key), /Out of memory/);
+  await rig.save(id);
+  await rig.start().sweep();
+
+  await rig.start().resumeJobs();
+  assert.equal((await findBowl(rig.journal, id)).photoKey, key);
+  assert.deepEqual(rig.namesIn("own"), filesOf(key));
+});
+
+test("a job whose original is gone does not wait for ever", async () => {
+  const rig = await openPhotoRig();
+  const { id, key } = await shoot(rig, rig.start({ before: holding("decode", { passed: NEVER }) }));
+  rig.disk.clear();
+
+  await rig.start({ before: failing("decode", new Error("No such file")) }).whenPrepared(key);
+  assert.equal((await rig.contentOf(id)).photoKey, null);
+});
+
 test("on a full disk the job says so and waits, and finishes once there is room", async () => {
   const rig = await openPhotoRig();
   let before = failing("write", new Error("ENOSPC"));
