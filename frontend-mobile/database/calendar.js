@@ -46,16 +46,3 @@ export const listBowlsOfDay = async (db, day) =>
   (await selectBowls(db, `${AROUND_DAYS} ORDER BY +position`, around(day, day))).filter(
     (bowl) => localDayOf(bowl) === day,
   );
-
-// Newest first. Each step seeks the next year in the index, so the number of bowls does not matter.
-export const listYearsWithBowls = async (db) => {
-  const lastYearBefore = (year) =>
-    `(SELECT substr(max(local_day), 1, 4) FROM bowls WHERE local_day < ${year} AND deleted_at IS NULL)`;
-  const rows = await db.query(
-    `WITH RECURSIVE years (year) AS (
-       SELECT ${lastYearBefore("'9999'")}
-       UNION ALL SELECT ${lastYearBefore("year")} FROM years WHERE year IS NOT NULL
-     ) SELECT year FROM years WHERE year IS NOT NULL`,
-  );
-  return rows.map(({ year }) => year);
-};

@@ -8,7 +8,7 @@ import isEqual from "lodash/isEqual";
 
 // Visits to one name that lie further apart than this are different branches.
 export const BRANCH_METRES = 300;
-export const AT_THE_SHOP_METRES = 50;
+const AT_THE_SHOP_METRES = 50;
 // A rougher fix is only good for centring the map.
 const SAVED_ACCURACY_METRES = 200;
 

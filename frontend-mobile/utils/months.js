@@ -3,7 +3,7 @@ import chunk from "lodash/chunk";
 // A month is "2026-03" and a day "2026-03-05": dates on a wall calendar, in no time zone.
 // The sums run in UTC, where every day is equally long.
 const DAY_MS = 86_400_000;
-export const DAYS_IN_WEEK = 7;
+const DAYS_IN_WEEK = 7;
 
 export const monthOf = (day) => day.slice(0, 7);
 

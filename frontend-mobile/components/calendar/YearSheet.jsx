@@ -6,13 +6,13 @@ import { Chip } from "@/components/input/Chip";
 import { ChipGroup } from "@/components/input/ChipGroup";
 import { Sheet } from "@/components/modals/Sheet";
 import { t } from "@/constants/i18n";
-import { useYearsWithBowls } from "@/hooks/queries/calendar/useCalendarQueries";
+import { useYearsQuery } from "@/hooks/queries/search/useYearsQuery";
 import { yearText } from "@/utils/calendarText";
 
 // `onJump` gets the month on show, in the year that was picked.
 export const YearSheet = ({ month, onJump, onToday, onClose }) => {
   const [shownYear, monthOfYear] = month.split("-");
-  const years = union(useYearsWithBowls().data, [shownYear]).sort().reverse();
+  const years = union(useYearsQuery().data, [shownYear]).sort().reverse();
   return (
     <Sheet
       title={t("calendar.jump")}

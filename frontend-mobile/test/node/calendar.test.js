@@ -6,7 +6,8 @@ import { SOUP_TYPES } from "@ramen-log/domain/records/fields";
 import fc from "fast-check";
 
 import { addBowl, deleteBowl } from "@/database/bowls";
-import { listBowlsOfDay, listYearsWithBowls, summariseMonth } from "@/database/calendar";
+import { listBowlsOfDay, summariseMonth } from "@/database/calendar";
+import { listYears } from "@/database/search";
 import { addMonths, weeksOf } from "@/utils/months";
 
 import { openMemoryJournal } from "./memoryJournal.js";
@@ -103,10 +104,10 @@ test("every bowl is counted once, on the day that lists it, whatever the zones",
 });
 
 test("the years with bowls come newest first, once each", async () => {
-  assert.deepEqual(await listYearsWithBowls(await journalWith([])), []);
+  assert.deepEqual(await listYears(await journalWith([])), []);
   const days = ["1996-01-01", "2026-03-01", "2026-12-31", "2025-12-31"];
   const journal = await journalWith(days.map((day) => ({ eatenAt: `${day}T03:00:00.000Z` })));
-  assert.deepEqual(await listYearsWithBowls(journal), ["2026", "2025", "1996"]);
+  assert.deepEqual(await listYears(journal), ["2026", "2025", "1996"]);
 });
 
 test("the grid holds each day of any month once, under its weekday", () => {

@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery, useQueryClient } from "@tanstack/react-quer
 import { useCallback, useEffect } from "react";
 
 import { useAccount } from "@/contexts/AccountContext";
-import { listBowlsOfDay, listYearsWithBowls, summariseMonth } from "@/database/calendar";
+import { listBowlsOfDay, summariseMonth } from "@/database/calendar";
 import { TOPICS } from "@/database/topics";
 import { JOURNAL_QUERY_OPTIONS, useJournalQuery } from "@/hooks/queries/useJournalQuery";
 import { addMonths } from "@/utils/months";
@@ -32,5 +32,3 @@ export const useBowlsOfDay = (day, zoneOffset) =>
     (journal) => listBowlsOfDay(journal, day),
     { enabled: Boolean(day), placeholderData: day ? keepPreviousData : undefined },
   );
-
-export const useYearsWithBowls = () => useJournalQuery([TOPICS.bowls, "years"], listYearsWithBowls);

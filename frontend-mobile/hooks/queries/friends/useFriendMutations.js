@@ -4,15 +4,11 @@ import { deleteFriendship, postFriendRequest, postRequestAnswer } from "@/api/fr
 import { useAccount } from "@/contexts/AccountContext";
 import { forgetFriend, FRIEND_LIST_KEY } from "@/hooks/queries/friends/friendQueries";
 
-// Offline, a change fails at once instead of waiting unseen.
-const useChange = (mutationFn, options) =>
-  useMutation({ networkMode: "always", mutationFn, ...options });
-
 // Stays pending until the list shows the change. A refusal may mean that the list is out of date.
 const useListChange = (mutationFn) => {
   const queryClient = useQueryClient();
   const reload = () => queryClient.invalidateQueries({ queryKey: FRIEND_LIST_KEY });
-  return useChange(mutationFn, { onSuccess: reload, onError: () => void reload() });
+  return useMutation({ mutationFn, onSuccess: reload, onError: () => void reload() });
 };
 
 export const useSendRequest = () => {
@@ -28,9 +24,10 @@ export const useAnswerRequest = (userId) => {
 export const useEndFriendship = (friendId) => {
   const account = useAccount();
   const queryClient = useQueryClient();
-  return useChange(async () => {
+  const mutationFn = async () => {
     await deleteFriendship(account.client, friendId);
     await queryClient.cancelQueries({ queryKey: FRIEND_LIST_KEY });
     await forgetFriend(queryClient, account, friendId);
-  });
+  };
+  return useMutation({ mutationFn });
 };
