@@ -26,6 +26,12 @@ describe("the served app", () => {
     return start(t, { APP_DIR, ...env });
   };
 
+  it("answers a request for a part of the page that does not exist", async (t) => {
+    const { url } = await startWithApp(t);
+    const response = await fetch(`${url}/signed-in`, { headers: { Range: "bytes=99999-" } });
+    assert.equal(response.status, 416);
+  });
+
   it("is at the root and at its own routes, but never at an API path", async (t) => {
     const { url } = await startWithApp(t);
     for (const path of ["/", "/signed-in"]) {
