@@ -44,6 +44,12 @@ for (const database of DATABASES) {
       });
     });
 
+    it("knows a shop again after a spreadsheet has changed its spaces, quotes or width", async () => {
+      await importFile("name,lat,lng\nJoe's ラーメン 2,34,135");
+      const resaved = "name,lat,lng\nJoe’s\u00a0ﾗｰﾒﾝ　２,34,135\nJoe’s ラーメン 2,34.1,135";
+      assert.match((await importFile(resaved)).output, /Added: 1\. Already known: 1\./);
+    });
+
     it("refuses text in another encoding until the option names it", async () => {
       const refused = await importFile(SHIFT_JIS);
       assert.equal(refused.status, 1);

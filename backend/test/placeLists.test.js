@@ -92,7 +92,8 @@ describe("a CSV list", () => {
 
   it("is refused whole when it cannot be read", () => {
     assert.throws(() => readPlaceList(" \n"), /is empty/);
-    assert.throws(() => readPlaceList("name,address\na,b"), /columns name, lat and lng/);
+    assert.throws(() => readPlaceList("a,b\nc,d"), /columns name, lat and lng/);
+    assert.throws(() => readPlaceList("Shops\n店名;緯度;住所"), /line 2 has no column for lng /);
     assert.throws(() => readPlaceList('name,lat,lng\na,1,1\n"b,2,2\nc,3,3'), /line 3 has a quote/);
   });
 });

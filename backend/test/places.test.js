@@ -40,7 +40,8 @@ describeOnEachDatabase("place search", (server) => {
 
   it("folds as the diary's search does, and wants every word", async () => {
     const spellings = ["ラ－メン雲", "らぁ麺 雲", "ﾗｰﾒﾝ　雲", "ら～めん雲"];
-    const user = await joinWithShops(...[...spellings, "うどん雲"].map((name) => `${name},35,139`));
+    const rows = [...spellings, "うどん雲"].map((name, index) => `${name},35.${index},139`);
+    const user = await joinWithShops(...rows);
     for (const q of ["ラーメン 雲", "雲　らーめん", "ramen 雲"]) {
       assert.deepEqual((await findNames(user, { q })).sort(), spellings.toSorted(), q);
     }

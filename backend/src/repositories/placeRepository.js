@@ -1,4 +1,5 @@
 import { readFile, stat } from "node:fs/promises";
+import { countRows, readInPages } from "./tableCopy.js";
 
 const ROWS_PER_INSERT = 1000;
 const STARTER_FILE = new URL("../config/starterPlaces.csv", import.meta.url);
@@ -26,26 +27,18 @@ export const insertPlaces = async (tx, places) => {
   return added;
 };
 
-export const selectPlacesAfter = async (db, id, limit) => {
-  const rows = await db
-    .selectFrom("places")
-    .selectAll()
-    .where("id", ">", id)
-    .orderBy("id")
-    .limit(limit)
-    .execute();
-  return rows.map(({ isApproximate, ...place }) => ({
-    ...place,
-    approximate: isApproximate === 1,
-  }));
-};
+export async function* readPlacesInPages(db) {
+  for await (const rows of readInPages(db, "places")) {
+    yield rows.map(({ isApproximate, ...place }) => ({
+      ...place,
+      approximate: isApproximate === 1,
+    }));
+  }
+}
 
 export const insertImport = (tx, row) => tx.insertInto("placeImports").values(row).execute();
 
-export const countImports = async (db) => {
-  const query = db.selectFrom("placeImports").select(db.fn.countAll().as("count"));
-  return (await query.executeTakeFirst()).count;
-};
+export const countImports = (db) => countRows(db, "placeImports");
 
 export const selectCredits = async (db) => {
   const rows = await db

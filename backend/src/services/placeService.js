@@ -3,14 +3,13 @@ import { nameKey } from "@ramen-log/domain/text/fold";
 import { nameAlternatives } from "@ramen-log/domain/text/nameMatch";
 import {
   countImports,
+  readPlacesInPages,
   readStarterList,
   selectCredits,
-  selectPlacesAfter,
 } from "../repositories/placeRepository.js";
 import { readPlaceList } from "./placeLists/placeList.js";
 
 const MOST_RESULTS = 10;
-const PLACES_PER_READ = 1000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 // The straight line through the globe orders places as the way over it does, and costs less.
@@ -30,11 +29,9 @@ const entryOf = (place) => {
 const loadEntries = async (db) => {
   const { places: starters } = readPlaceList(await readStarterList());
   const entries = starters.map((place) => entryOf({ ...place, approximate: true }));
-  let page = await selectPlacesAfter(db, "", PLACES_PER_READ);
-  while (page.length > 0) {
+  for await (const page of readPlacesInPages(db)) {
     entries.push(...page.map(entryOf));
     await letOthersRun();
-    page = await selectPlacesAfter(db, page.at(-1).id, PLACES_PER_READ);
   }
   return entries;
 };

@@ -3,6 +3,7 @@ import { OperatorError } from "../../errors/errors.js";
 import { findColumns, pickFields } from "./columns.js";
 
 const SEPARATORS = [",", "\t", ";", "|"];
+const REQUIRED = { name: "店名", lat: "緯度", lng: "経度" };
 const LINES_TO_SEARCH = 30;
 
 const LENIENT = { relax_column_count: true, relax_quotes: true, ltrim: true };
@@ -14,18 +15,23 @@ const cellsOfLine = (line, delimiter) =>
 
 // Titles and notes may stand above the header, which also shows what the separator is.
 const findHeader = (lines) => {
-  for (const [index, line] of lines.entries()) {
-    for (const delimiter of SEPARATORS) {
+  const candidates = lines.flatMap((line, index) =>
+    SEPARATORS.map((delimiter) => {
       const headings = cellsOfLine(line, delimiter);
       const columns = findColumns(headings);
-      if (["name", "lat", "lng"].every((field) => field in columns)) {
-        return { index, delimiter, columns, width: headings.length };
-      }
-    }
-  }
+      const missing = Object.keys(REQUIRED).filter((field) => !(field in columns));
+      return { index, delimiter, columns, width: headings.length, missing };
+    }),
+  );
+  const [header] = candidates.sort((a, b) => a.missing.length - b.missing.length);
+  if (header.missing.length === 0) return header;
+
+  const wanted = header.missing.map((field) => `${field} (or ${REQUIRED[field]})`).join(" and ");
   throw new OperatorError(
-    "The file is not GeoJSON, and no header row names the columns name, lat and lng " +
-      "(or 店名, 緯度 and 経度). If it has such a row, check --encoding",
+    header.missing.length < Object.keys(REQUIRED).length
+      ? `The header at line ${header.index + 1} has no column for ${wanted}`
+      : "The file is not GeoJSON, and no header row names the columns name, lat and lng " +
+          "(or 店名, 緯度 and 経度). If it has such a row, check --encoding",
   );
 };
 

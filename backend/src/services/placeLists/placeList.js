@@ -41,10 +41,12 @@ const findProblem = (cells) => {
 const districtOf = ({ district, prefecture, city, address }) =>
   district || (!city && address) || [prefecture, city].filter(Boolean).join(" ");
 
+export const positionKey = ({ lat, lng }) => `${lat.toFixed(6)} ${lng.toFixed(6)}`;
+
 // The same name at the same position is the same place, in whichever list or server it turns up.
 const idOf = (name, lat, lng) =>
   createHash("sha256")
-    .update(`${lat.toFixed(6)} ${lng.toFixed(6)} ${name}`)
+    .update(`${positionKey({ lat, lng })} ${name}`)
     .digest("hex")
     .slice(0, 24);
 
