@@ -23,7 +23,7 @@ const expectCentredOn = (page, pin) =>
     expect(Math.hypot(tip.middleX - map.middleX, tip.y + tip.height - map.middleY)).toBeLessThan(4);
   }).toPass();
 
-test("check 4: a favourite with a location is a gold pin that opens its record", async ({
+test("acceptance 4: a favourite with a location is a gold pin that opens its record", async ({
   page,
   openApp,
 }) => {

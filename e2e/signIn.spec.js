@@ -1,7 +1,7 @@
 import { expect, expectAccessible, screenshot, test } from "./support/fixtures.js";
 import { onScreen, signIn, signOut } from "./support/screens.js";
 
-test("check 1: on a fresh install, signing in leads to an empty Home", async ({ page }) => {
+test("acceptance 1: on a fresh install, signing in leads to an empty Home", async ({ page }) => {
   await page.goto("/");
   await expect(onScreen(page, "sign-in")).toHaveText("Sign in with Google");
   await expectAccessible(page);

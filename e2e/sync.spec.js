@@ -6,7 +6,7 @@ const API_CALLS = /\/(health|records|photos)/;
 const widestPictureIn = (area) =>
   area.locator("img").evaluateAll((images) => Math.max(...images.map((img) => img.naturalWidth)));
 
-test("check 7: a bowl logged offline is Pending, then reaches a second device with its photo", async ({
+test("acceptance 7: a bowl logged offline is Pending, then reaches a second device with its photo", async ({
   page,
   openApp,
   otherDevice,
