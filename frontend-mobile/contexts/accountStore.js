@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
-import { deleteAccountApi } from "@/api/auth";
+import { deleteAccountApi } from "@/api/account";
 import { openAccount } from "@/contexts/openAccount";
 import { endNotedSessions, endSession, noteSessionToEnd } from "@/contexts/sessionEndings";
 import {

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { jwtDecode } from "jwt-decode";
 
-import { endSessionApi, signOutApi } from "@/api/auth";
+import { endSessionApi, signOutApi } from "@/api/account";
 import { createClient } from "@/api/client";
 import { SERVER_URL } from "@/config/server";
 

@@ -1,4 +1,4 @@
-import { checkHealthApi } from "@/api/auth";
+import { checkHealthApi } from "@/api/account";
 
 // The server's clock as this device can tell it: {skewMs, now()}.
 export const measureServerClock = async (client, deviceNow) => {

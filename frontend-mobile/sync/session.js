@@ -1,6 +1,6 @@
 import { jwtDecode } from "jwt-decode";
 
-import { renewSessionApi } from "@/api/auth";
+import { renewSessionApi } from "@/api/account";
 import { createClient } from "@/api/client";
 
 // Of a session's 90 days. Whoever opens the app once in 83 days is never asked to sign in.

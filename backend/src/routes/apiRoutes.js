@@ -5,11 +5,11 @@ import { limitRequests } from "../middlewares/rateLimits.js";
 import { requireSession } from "../middlewares/requireSession.js";
 import { sendData } from "../utils/envelope.js";
 import { timestampNow } from "../utils/time.js";
-import { createAuthRoutes } from "./authRoutes.js";
 import { createFriendshipRoutes } from "./friendshipRoutes.js";
 import { createPhotoRoutes } from "./photoRoutes.js";
 import { createPlaceRoutes } from "./placeRoutes.js";
 import { createRecordRoutes } from "./recordRoutes.js";
+import { createSessionRoutes } from "./sessionRoutes.js";
 
 const forbidCaching = (_req, res, next) => {
   res.set("Cache-Control", "no-store");
@@ -20,7 +20,7 @@ export const createApiRoutes = (context) => {
   const signedIn = [requireSession, limitRequests(context.settings.requestsPerMinute)];
   const resources = {
     "/health": Router().get("/", (_req, res) => sendData(res, "Ready.", { time: timestampNow() })),
-    "/auth": createAuthRoutes(signedIn),
+    "/auth": createSessionRoutes(signedIn),
     "/account": [signedIn, Router().delete("/", deleteAccount)],
     "/records": [signedIn, createRecordRoutes()],
     "/photos": [signedIn, createPhotoRoutes()],

@@ -1,6 +1,6 @@
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from "expo-crypto";
 
-import { checkHealthApi, signInApi, signInPageUrl } from "@/api/auth";
+import { checkHealthApi, signInApi, signInPageUrl } from "@/api/account";
 import { createClient } from "@/api/client";
 import { SERVER_URL } from "@/config/server";
 import { forgetSecret, readSecret, saveSecret } from "@/device/secrets";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { deleteAccountApi, signOutApi } from "@/api/auth";
+import { deleteAccountApi, signOutApi } from "@/api/account";
 import { countUnsyncedBowls } from "@/database/outbox";
 
 import { jpegFor } from "./syncSupport/hardware.js";

@@ -4,7 +4,7 @@ import { CONTENT_FIELDS } from "@ramen-log/domain/records/fields";
 import pick from "lodash/pick";
 import sortBy from "lodash/sortBy";
 
-import { deleteAccountApi, signOutApi } from "@/api/auth";
+import { deleteAccountApi, signOutApi } from "@/api/account";
 import { pullRecordsApi } from "@/api/records";
 
 import { restoreBackup, writeBackup } from "../../../../backend/src/services/backupService.js";

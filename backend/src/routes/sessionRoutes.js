@@ -6,7 +6,7 @@ import {
   renewSession,
   signOut,
   startSignIn,
-} from "../controllers/authController.js";
+} from "../controllers/sessionController.js";
 import { checkInput, jsonBody } from "../middlewares/checkInput.js";
 import { requireOwnOrigin } from "../middlewares/ownOrigin.js";
 import { limitFailedSignIns, limitSessionEndings } from "../middlewares/rateLimits.js";
@@ -15,9 +15,9 @@ import {
   providerReturnSchema,
   sessionIdSchema,
   signInStartSchema,
-} from "../validation/authValidation.js";
+} from "../validation/sessionValidation.js";
 
-export const createAuthRoutes = (signedIn) =>
+export const createSessionRoutes = (signedIn) =>
   Router()
     .use("/google", limitFailedSignIns())
     .get("/google/start", requireOwnOrigin, checkInput("query", signInStartSchema), startSignIn)
