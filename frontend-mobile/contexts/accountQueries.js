@@ -1,4 +1,5 @@
 import { notifyManager, QueryClient } from "@tanstack/react-query";
+import defer from "lodash/defer";
 import throttle from "lodash/throttle";
 
 import { TOPICS } from "@/database/topics";
@@ -17,13 +18,14 @@ export const openAccountQueries = async (journal, sync) => {
   const stopSaving = await persistFriendsQueries(queryClient, journal);
 
   const refresh = (topic) => queryClient.invalidateQueries({ queryKey: [topic] });
-  const refreshBowls = throttle(() => refresh(TOPICS.bowls), REFRESH_DURING_SYNC_MS);
+  // A moment later, so that Home's list, which reads by itself, is not queued behind them.
+  const refreshBowls = throttle(() => defer(refresh, TOPICS.bowls), REFRESH_DURING_SYNC_MS);
 
   // A long sync commits many times a second. The user's own change still shows at once.
   const stopListening = journal.subscribe((topic) => {
-    if (topic === TOPICS.bowls && sync.status.getState().isBusy) refreshBowls();
+    if (topic === TOPICS.bowls) refreshBowls();
     else refresh(topic);
-    if (topic === TOPICS.localEdit) refreshBowls.flush();
+    if (topic === TOPICS.localEdit || !sync.status.getState().isBusy) refreshBowls.flush();
   });
   const stopFollowingSync = sync.status.subscribe(({ isBusy }) => isBusy || refreshBowls.flush());
 
