@@ -1,5 +1,4 @@
-import { FlashList } from "@shopify/flash-list";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { BowlRow } from "@/components/bowl/BowlRow";
@@ -7,9 +6,9 @@ import { MonthGrid } from "@/components/calendar/MonthGrid";
 import { MonthPager } from "@/components/calendar/MonthPager";
 import { MonthSummary } from "@/components/calendar/MonthSummary";
 import { YearSheet } from "@/components/calendar/YearSheet";
-import { ListCell } from "@/components/common/ListCell";
 import { LoadFailure } from "@/components/common/LoadFailure";
 import { Page } from "@/components/common/Page";
+import { RowList } from "@/components/common/RowList";
 import { SectionLabel } from "@/components/common/SectionLabel";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
@@ -32,14 +31,9 @@ export default function CalendarScreen({ navigation }) {
   const { data: bowls, isPlaceholderData } = useBowlsOfDay(day, zoneOffset);
   const hasBowls = !isPlaceholderData && bowls?.length > 0;
 
-  const handlePage = useCallback(
-    (step) => setView((shown) => ({ month: addMonths(shown?.month ?? monthOf(today), step) })),
-    [today],
-  );
-  const handleChoose = useCallback(
-    (chosen) => setView({ month: monthOf(chosen), day: chosen }),
-    [],
-  );
+  const handlePage = (step) =>
+    setView((shown) => ({ month: addMonths(shown?.month ?? monthOf(today), step) }));
+  const handleChoose = (chosen) => setView({ month: monthOf(chosen), day: chosen });
   // On a short screen the bowls of a tapped day lie below the fold, or under the camera button.
   useEffect(() => {
     if (!list.current || !view?.day || !hasBowls) return;
@@ -47,7 +41,8 @@ export default function CalendarScreen({ navigation }) {
       list.current.getFirstItemOffset() + ROOM_FOR_BOWLS - list.current.getWindowSize().height;
     if (offset > 0) list.current.scrollToOffset({ offset, animated: true });
   }, [view, hasBowls]);
-  const handleOpen = useCallback(({ id }) => navigation.navigate("Bowl", { id }), [navigation]);
+  const handleOpen = ({ id }) => navigation.navigate("Bowl", { id });
+  const renderBowl = ({ item }) => <BowlRow bowl={item} onPress={handleOpen} />;
   const jumpTo = (next) => {
     setView(next);
     setIsJumping(false);
@@ -57,39 +52,34 @@ export default function CalendarScreen({ navigation }) {
     <Page isTab title={t("tabs.calendar")}>
       {error && <LoadFailure error={error} onRetry={refetch} />}
       {summary && !error && (
-        <FlashList
-          CellRendererComponent={ListCell}
+        <RowList
           ref={list}
           data={bowls}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <BowlRow bowl={item} onPress={handleOpen} />}
+          renderItem={renderBowl}
           contentContainerStyle={styles.list}
-          maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={
-            <>
-              <MonthPager
-                month={summary.month}
-                onPage={handlePage}
-                onPressTitle={() => setIsJumping(true)}
-              />
-              <MonthSummary total={summary.total} topSoups={summary.topSoups} />
-              <MonthGrid
-                month={summary.month}
-                countByDay={summary.countByDay}
-                today={today}
-                chosenDay={day}
-                onChoose={handleChoose}
-                onPage={handlePage}
-              />
-              {day && <SectionLabel>{dayText(day)}</SectionLabel>}
-            </>
-          }
-          ListEmptyComponent={
+        >
+          <MonthPager
+            month={summary.month}
+            onPage={handlePage}
+            onPressTitle={() => setIsJumping(true)}
+          />
+          <MonthSummary total={summary.total} topSoups={summary.topSoups} />
+          <MonthGrid
+            month={summary.month}
+            countByDay={summary.countByDay}
+            today={today}
+            chosenDay={day}
+            onChoose={handleChoose}
+            onPage={handlePage}
+          />
+          {day && <SectionLabel>{dayText(day)}</SectionLabel>}
+          {!bowls?.length && (
             <AppText variant="small" tone="muted" style={!day && styles.hint}>
               {day ? bowls && t("calendar.emptyDay") : t("calendar.hint")}
             </AppText>
-          }
-        />
+          )}
+        </RowList>
       )}
       {isJumping && (
         <YearSheet
