@@ -2,6 +2,8 @@ import { CameraView, useCameraPermissions } from "expo-camera";
 import { useEffect, useImperativeHandle, useLayoutEffect, useRef } from "react";
 import { AppState, StyleSheet } from "react-native";
 
+import { requireDiskSpace } from "@/device/diskSpace";
+
 const ORIGINAL_QUALITY = 0.92;
 
 // Fills its parent. `onStatus` hears "starting", "ready", "denied" or "unavailable", and
@@ -29,7 +31,12 @@ export const Viewfinder = ({ ref, isTorchOn, onStatus }) => {
 
   useImperativeHandle(ref, () => ({
     capture: async () => {
-      const shot = await camera.current.takePictureAsync({ quality: ORIGINAL_QUALITY });
+      const shot = await camera.current
+        .takePictureAsync({ quality: ORIGINAL_QUALITY })
+        .catch((error) => {
+          requireDiskSpace();
+          throw error;
+        });
       return { file: shot.uri, pixels: shot.width * shot.height };
     },
   }));
