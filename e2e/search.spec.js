@@ -164,6 +164,35 @@ test("pages in more results, and keeps query and place while a bowl is open", as
   await expect(bowlRow(page, "店0号")).toBeInViewport();
 });
 
+test("a list longer than the screen shows each bowl once, in order, as bowls come and go", async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const names = Array.from({ length: 10 }, (_, n) => `店${n}号`);
+  await openWith(
+    { page, account, openApp },
+    names.map((shopName) => ({ shopName })),
+  );
+  const namesFromTop = async () => {
+    await onScreen(page, "bowl-list").evaluate((list) => (list.scrollTop = list.scrollHeight));
+    return onScreen(page, "bowl-row").evaluateAll((rows) =>
+      rows
+        .toSorted((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((row) => /店.号/.exec(row.textContent)[0]),
+    );
+  };
+  await expect.poll(namesFromTop).toEqual(names);
+
+  await logBowl(page, { shopName: "店新号" });
+  await expect.poll(namesFromTop).toEqual(["店新号", ...names]);
+
+  await bowlRow(page, "店3号").click();
+  await onScreen(page, "delete-bowl").click();
+  await onScreen(page, "confirm").click();
+  await expect.poll(namesFromTop).toEqual(["店新号", ...names.toSpliced(3, 1)]);
+});
+
 test("results follow an IME without disturbing it", async ({ page, account, openApp }) => {
   await openWith({ page, account, openApp }, DIARY);
   const ime = await page.context().newCDPSession(page);
