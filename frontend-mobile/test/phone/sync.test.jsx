@@ -1,7 +1,8 @@
 import "./support/hermes";
 
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Directory, Paths } from "expo-file-system";
+import { RefreshControl } from "react-native";
 
 import {
   comeToFront,
@@ -54,6 +55,11 @@ beforeAll(() => {
 test.each([
   ["coming to the front", "Aiko", comeToFront],
   ["reconnecting", "Ben", () => act(async () => [false, true].forEach(setConnected))],
+  [
+    "pulling the list down",
+    "Gin",
+    () => fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh"),
+  ],
 ])("%s brings another device's bowl", async (_event, name, happen) => {
   const account = await signInWithBowl(name);
   await account.addBowls([{ shopName: "星空" }]);

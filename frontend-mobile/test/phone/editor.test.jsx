@@ -1,0 +1,102 @@
+import "./support/hermes";
+
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, fireEvent, screen, userEvent, waitFor, within } from "@testing-library/react-native";
+import { Paths } from "expo-file-system";
+import { impactAsync, notificationAsync, selectionAsync } from "expo-haptics";
+import { Platform } from "react-native";
+
+import { launch, setUpWholeApp, shownThumbnail, signIn, tap, type } from "./support/app";
+import { filesUnder } from "./support/fakes/cacheFiles";
+import { locationPermission } from "./support/fakes/location";
+
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  impactAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+  selectionAsync: jest.fn(async () => {}),
+}));
+
+const server = setUpWholeApp();
+
+const expectOnServer = (account, bowl) =>
+  waitFor(async () => expect(await account.listBowls()).toMatchObject([bowl]));
+
+const editBowl = async (name, bowl) => {
+  const account = await server.account(name);
+  await account.addBowls([{ shopName: "月影", photo: true, ...bowl }]);
+  launch();
+  await signIn(name);
+  await shownThumbnail();
+  await userEvent.press(within(screen.getByTestId("bowl-row")).getByRole("button"));
+  await tap("edit-bowl");
+  return account;
+};
+
+// Resolves to the time that the system's picker opened at.
+const pickTime = async (date) => {
+  let picker;
+  if (Platform.OS === "android") {
+    await tap("eaten-time");
+    [picker] = DateTimePickerAndroid.open.mock.lastCall;
+  } else {
+    picker = (await screen.findByTestId("eaten-at")).props;
+  }
+  expect(picker.timeZoneName).toBe("UTC");
+  await act(async () => picker.onValueChange({}, date));
+  return picker.value;
+};
+
+test("location is asked for once, as the editor opens, and a refusal holds nothing up", async () => {
+  Object.assign(locationPermission, { grants: false, status: "undetermined" });
+  locationPermission.request.mockClear();
+  launch();
+  await signIn("Aiko");
+  await tap("open-camera");
+  await screen.findByTestId("torch");
+  expect(locationPermission.request).not.toHaveBeenCalled();
+
+  for (const control of ["shutter", "back", "draft-row", "star-4"]) await tap(control);
+  await type("shop-name", "月影");
+  await tap("save");
+  await expectOnServer(await server.account("Aiko"), { shopName: "月影", lat: null });
+  expect(locationPermission.request).toHaveBeenCalledTimes(1);
+});
+
+test("the shutter, the stars and Save are felt", async () => {
+  launch();
+  await signIn("Ben");
+  await tap("open-camera");
+  for (const [control, haptic] of [
+    ["shutter", impactAsync],
+    ["star-4", selectionAsync],
+    ["save", notificationAsync],
+  ]) {
+    if (control === "save") await type("shop-name", "月影");
+    haptic.mockClear();
+    await tap(control);
+    await waitFor(() => expect(haptic).toHaveBeenCalledTimes(1));
+  }
+});
+
+test("the system's picker shows and changes a bowl's time in the bowl's own zone", async () => {
+  const account = await editBowl("Cho", { eatenAt: "2026-03-31T15:30:00.000Z", eatenOffset: 345 });
+  const shown = await pickTime(new Date("2026-03-31T12:00:00Z"));
+  expect(shown.toISOString()).toBe("2026-03-31T21:15:00.000Z");
+  await tap("save");
+  await expectOnServer(account, { eatenAt: "2026-03-31T06:15:00.000Z", eatenOffset: 345 });
+});
+
+test("a saved bowl gains a tag by tap and loses its photo, here and on the server", async () => {
+  const account = await editBowl("Dai");
+  const [{ photoKey }] = await account.listBowls();
+  fireEvent.press(await screen.findByText("spicy"));
+  await tap("draft-photo");
+  await tap("photo-remove");
+  await screen.findByLabelText("Add a photo");
+  await tap("save");
+
+  await expectOnServer(account, { soupTags: ["spicy"], photoKey: null });
+  await expect(account.readPhoto(photoKey)).rejects.toThrow();
+  await waitFor(() => expect(filesUnder(Paths.document).join()).not.toContain(photoKey));
+});
