@@ -7,9 +7,12 @@ import { readSettings } from "../src/config/settings.js";
 import { withStorage } from "../src/repositories/storage.js";
 import { sweep } from "../src/services/sweepService.js";
 import { readEverything } from "./fixtures/readEverything.js";
-import { readFiles } from "./support/folders.js";
+import { join } from "./support/apiUser.js";
+import { readFiles, scratchFolder } from "./support/folders.js";
 import { scratchInstallation } from "./support/program.js";
+import { sampleRecord } from "./support/samples.js";
 import { DATABASES } from "./support/testDatabase.js";
+import { startTestServer } from "./support/testServer.js";
 
 const FIXTURE = path.join(import.meta.dirname, "fixtures/1.0");
 
@@ -66,4 +69,24 @@ it("never sweeps the photos of another database that shares the folder", async (
     return sweep(storage);
   });
   assert.deepEqual(await readFiles(settings.photoDir), before);
+});
+
+it("leaves a deleted bowl's and a deleted account's memos in no file after a sweep", async (t) => {
+  const DATA_DIR = await scratchFolder(t);
+  const server = await startTestServer({ DATA_DIR });
+  t.after(server.close);
+  const memos = ["a kept bowl", "a deleted bowl", "a deleted account"];
+  const [kept, deleted, leavers] = memos.map((memo) => sampleRecord({ memo }));
+  const [aki, ben] = [await join(server.url), await join(server.url)];
+  await aki.push(kept, deleted);
+  await ben.push(leavers);
+  await aki.succeed("DELETE", `/records/${deleted.id}`);
+  await ben.succeed("DELETE", "/account");
+
+  await sweep(server.context);
+  const stored = Buffer.concat([...(await readFiles(DATA_DIR)).values()]);
+  assert.deepEqual(
+    memos.filter((memo) => stored.includes(memo)),
+    ["a kept bowl"],
+  );
 });

@@ -2,7 +2,7 @@ import { setTimeout as pause } from "node:timers/promises";
 import { CamelCasePlugin, Kysely, PostgresDialect, SqliteDialect, sql } from "kysely";
 import { OperatorError } from "../errors/errors.js";
 import { logFailure } from "../utils/log.js";
-import { migrate } from "./migrate.js";
+import { isSqlite, migrate } from "./migrate.js";
 
 const WAIT_MS = 10_000;
 
@@ -13,6 +13,8 @@ const sqliteDialect = async (file) => {
   database.pragma("foreign_keys = ON");
   // Otherwise a deleted memo would stay readable in the file's free pages.
   database.pragma("secure_delete = ON");
+  // A batch's statement journal would otherwise spill into a temporary file.
+  database.pragma("temp_store = MEMORY");
   return new SqliteDialect({ database });
 };
 
@@ -23,6 +25,17 @@ const switchToWal = (db, deadline = Date.now() + WAIT_MS) =>
     await pause(10);
     return switchToWal(db, deadline);
   });
+
+// SQLite's log keeps old pages, deleted memos included, until it is cut. Waiting for a reader such
+// as a backup would hold up every request, so then the log is left for the next time.
+export const cutLog = async (db) => {
+  if (!isSqlite(db)) return;
+  await db.connection().execute(async (connection) => {
+    const pragma = (text) => sql.raw(`pragma ${text}`).execute(connection);
+    await pragma("busy_timeout = 0");
+    await pragma("wal_checkpoint(TRUNCATE)").finally(() => pragma(`busy_timeout = ${WAIT_MS}`));
+  });
+};
 
 const postgresDialect = async (connectionString) => {
   const { default: pg } = await import("pg");

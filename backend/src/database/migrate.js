@@ -11,7 +11,7 @@ const MIGRATIONS = {
   "004-brief-records": briefRecords,
 };
 
-const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
+export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
 
 const migrateToLatest = async (db) => {
   const provider = { getMigrations: async () => MIGRATIONS };

@@ -1,4 +1,5 @@
 import { DAY_MS } from "../config/limits.js";
+import { cutLog } from "../database/connection.js";
 import {
   removePhotoFiles,
   walkPhotoFiles,
@@ -45,4 +46,5 @@ export const sweep = async (context) => {
   await deleteExpiredSignIns(context.db, timestampNow());
   await sweepAbandonedPhotos(context);
   await sweepStrayFiles(context);
+  await cutLog(context.db);
 };
