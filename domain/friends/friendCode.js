@@ -1,5 +1,5 @@
 // No 0/O or 1/I/L, which people misread when they copy a code by eye.
-export const FRIEND_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
+const FRIEND_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
 export const FRIEND_CODE_LENGTH = 8;
 
 // `randomBelow(n)` gives a whole number from 0 to n - 1.

@@ -32,7 +32,7 @@ export const checkTimestamp = required((value) => {
     : null;
 });
 
-export const checkTag = required(textUpTo(LIMITS.tag));
+const checkTag = required(textUpTo(LIMITS.tag));
 
 const checkTags = (tags) => {
   if (!Array.isArray(tags)) return "invalid";

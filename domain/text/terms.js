@@ -85,7 +85,7 @@ const endsWord = (text, end) => {
 };
 
 // The terms in folded text, in order, as {start, end, usual}. Terms may touch: misoramen.
-export const findTerms = (text) => {
+const findTerms = (text) => {
   const terms = [];
   let start = 0;
   let lastEnd = 0;

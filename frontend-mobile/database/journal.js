@@ -22,7 +22,7 @@ const MIGRATIONS = [
 
 const migrate = async (journal) => {
   const [{ user_version: version }] = await journal.query("PRAGMA user_version");
-  if (version > MIGRATIONS.length) throw new NewerDataError("journal");
+  if (version > MIGRATIONS.length) throw new NewerDataError();
   if (version === MIGRATIONS.length) return;
   await journal.transaction(async (tx) => {
     for (const statement of MIGRATIONS.slice(version).flat()) await tx.query(statement);

@@ -8,9 +8,8 @@ export class AppError extends Error {
 }
 
 export class NewerDataError extends AppError {
-  constructor(format) {
+  constructor() {
     super("newer_data");
-    this.format = format;
   }
 }
 

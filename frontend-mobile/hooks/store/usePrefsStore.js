@@ -23,7 +23,7 @@ export const usePrefsStore = create(
     version: FORMAT_VERSION,
     storage: createJSONStorage(() => AsyncStorage),
     migrate: () => {
-      throw new NewerDataError("preferences");
+      throw new NewerDataError();
     },
     // Unreadable preferences fall back to the defaults; newer ones must not be overwritten.
     onRehydrateStorage: () => (_prefs, error) =>
