@@ -5,7 +5,7 @@ import pick from "lodash/pick";
 
 import { TOPICS } from "@/database/topics";
 
-const EMPTY_CONTENT = { ...FIELD_DEFAULTS, shopName: "", stars: null, soupType: null };
+export const EMPTY_CONTENT = { ...FIELD_DEFAULTS, shopName: "", stars: null, soupType: null };
 const ORIGINS_WITH_A_PHOTO = ["camera", "library"];
 
 const draftFromRow = ({ id, origin, content, base, created_at: createdAt }) => ({

@@ -16,7 +16,7 @@ export const DraftPhotoField = ({ draft, onShot }) => {
   const [isOpen, setIsOpen] = useState(false);
 
   // A photo picked on the camera screen comes back with the route.
-  const { pickedShot } = useRoute().params;
+  const pickedShot = useRoute().params?.pickedShot;
   const passOn = useEffectEvent(onShot);
   useEffect(() => {
     if (pickedShot) passOn(pickedShot);

@@ -1,5 +1,6 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Linking, Text } from "react-native";
 
@@ -24,12 +25,16 @@ const Editor = ({ route }) => <Text>Editing {route.params.draftId}</Text>;
 
 const openCamera = () =>
   render(
-    <NavigationContainer>
-      <Stack.Navigator>
-        <Stack.Screen name="Camera" component={CameraScreen} />
-        <Stack.Screen name="Editor" component={Editor} />
-      </Stack.Navigator>
-    </NavigationContainer>,
+    <QueryClientProvider
+      client={new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } })}
+    >
+      <NavigationContainer>
+        <Stack.Navigator>
+          <Stack.Screen name="Camera" component={CameraScreen} />
+          <Stack.Screen name="Editor" component={Editor} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </QueryClientProvider>,
   );
 
 beforeEach(async () => {
