@@ -8,6 +8,10 @@ const VIDEO_STYLE = { position: "absolute", width: "100%", height: "100%", objec
 
 const stop = (stream) => stream.getTracks().forEach((track) => track.stop());
 
+// Chromium can announce a first frame that it cannot hand over yet.
+const whenMoving = (video, then) =>
+  video.requestVideoFrameCallback(() => (video.currentTime > 0 ? then() : whenMoving(video, then)));
+
 // Rises whenever the user changes the camera's permission in the browser's own settings.
 const usePermissionChanges = () => {
   const [changes, setChanges] = useState(0);
@@ -60,7 +64,7 @@ export const Viewfinder = ({ ref, isTorchOn, onStatus }) => {
       autoPlay
       muted
       playsInline
-      onLoadedData={({ target }) => target.requestVideoFrameCallback(() => onStatus("ready"))}
+      onLoadedData={({ target }) => whenMoving(target, () => onStatus("ready"))}
       style={VIDEO_STYLE}
     />
   );
