@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
 
 import { LIST_END_SPACE, SPACE, TOUCH_TARGET } from "@/constants/sizes";
@@ -7,7 +7,7 @@ import { dismissNotice, useNoticeStore } from "@/hooks/store/useNoticeStore";
 const READING_MS = 4000;
 const DECIDING_MS = 7000;
 
-export const NoticeBar = () => {
+const Notice = () => {
   const notice = useNoticeStore((store) => store.notice);
   if (!notice) return null;
   return (
@@ -25,7 +25,17 @@ export const NoticeBar = () => {
   );
 };
 
+// Always mounted: one that came with the notice would have missed the keyboard's opening.
+export const NoticeBar = () => (
+  <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+    <View style={styles.layer}>
+      <Notice />
+    </View>
+  </KeyboardAvoidingView>
+);
+
 const styles = StyleSheet.create({
+  layer: { flex: 1, pointerEvents: "box-none" },
   // Clear of the tab bar, the camera button and Save.
   lifted: { bottom: LIST_END_SPACE + SPACE.xl },
   action: { minHeight: TOUCH_TARGET },

@@ -26,7 +26,11 @@ export const ConfirmDialog = ({
   return (
     <Overlay label={title} onClose={onCancel} style={styles.overlay}>
       <View style={[styles.dialog, { backgroundColor: colors.card }]}>
-        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          contentContainerStyle={styles.content}
+        >
           <View style={[styles.disc, { backgroundColor: colors.errorWash }]}>
             <Icon name={icon} size={28} tone="error" />
           </View>
