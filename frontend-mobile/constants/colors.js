@@ -12,7 +12,6 @@ export const PALETTES = {
     errorWash: "#FCECE9",
     onError: "#FFFFFF",
     star: "#CC8400",
-    starIcon: "#CC8400",
     highlight: "#FFE58A",
     scrim: "rgba(0, 0, 0, 0.35)",
     soups: {
@@ -37,7 +36,6 @@ export const PALETTES = {
     errorWash: "#3D201C",
     onError: "#11181C",
     star: "#F5BC3C",
-    starIcon: "#F5BC3C",
     highlight: "#66520F",
     scrim: "rgba(0, 0, 0, 0.6)",
     soups: {

@@ -9,7 +9,7 @@ export const CAMERA_BUTTON_SIZE = 56;
 export const LIST_END_SPACE = CAMERA_BUTTON_SIZE + SPACE.xxl;
 
 // How far text may follow the system's size where it shares one line with fixed things.
-export const MAX_TEXT_SCALE = { header: 1.3, caption: 1.4 };
+export const MAX_TEXT_SCALE = { header: 1.3, caption: 1.4, field: 1.5 };
 
 export const PHOTO_RATIO = 4 / 3;
 export const PHONE_WIDTH = 480;

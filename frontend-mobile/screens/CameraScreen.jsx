@@ -11,7 +11,7 @@ import { DarkPage } from "@/components/photo/DarkPage";
 import { FilterStrip } from "@/components/photo/FilterStrip";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
-import { PHOTO_RATIO, SPACE } from "@/constants/sizes";
+import { MAX_TEXT_SCALE, PHOTO_RATIO, SPACE } from "@/constants/sizes";
 import { Viewfinder } from "@/device/Viewfinder";
 import { useCameraActions } from "@/hooks/image/useCameraActions";
 import { useViewfinder } from "@/hooks/image/useViewfinder";
@@ -44,7 +44,12 @@ export default function CameraScreen({ route }) {
           <Viewfinder ref={viewfinder} isTorchOn={isTorchOn} onStatus={onStatus} />
           <BowlGuide filter={filter} />
         </View>
-        <AppText variant="small" tone="muted" style={styles.hint}>
+        <AppText
+          variant="small"
+          tone="muted"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.caption}
+          style={styles.hint}
+        >
           {t("camera.hint")}
         </AppText>
       </ScrollView>

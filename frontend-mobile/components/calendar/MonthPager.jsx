@@ -5,6 +5,7 @@ import { AppText } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
 import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
+import { MAX_TEXT_SCALE } from "@/constants/sizes";
 import { monthText } from "@/utils/calendarText";
 
 // `onPage` gets -1 or 1.
@@ -25,7 +26,12 @@ export const MonthPager = ({ month, onPage, onPressTitle }) => {
         onPress={onPressTitle}
         style={styles.title}
       >
-        <AppText aria-live="polite" variant="title" maxFontSizeMultiplier={1.4} style={styles.text}>
+        <AppText
+          aria-live="polite"
+          variant="title"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.header}
+          style={styles.text}
+        >
           {title}
         </AppText>
         <Icon name="menu-down" />

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconAction } from "@/components/button/IconAction";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
-import { SPACE, TOUCH_TARGET } from "@/constants/sizes";
+import { MAX_TEXT_SCALE, SPACE, TOUCH_TARGET } from "@/constants/sizes";
 import { useColors } from "@/hooks/colors/useColors";
 
 // A screen's ground and header. A tab has no Back button, and the tab bar keeps it off the home bar.
@@ -29,7 +29,13 @@ export const Page = ({ title, isTab = false, ownsBottom = isTab, actions, childr
               />
             )}
           </View>
-          <AppText role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+          <AppText
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE.header}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <View style={[styles.side, styles.actions]}>{actions}</View>

@@ -8,13 +8,13 @@ import { t } from "@/constants/i18n";
 import { useZoom } from "@/hooks/image/useZoom";
 
 // Fills its parent's width. It zooms in place, and a tap opens it on the whole screen.
-export const ZoomablePhoto = ({ photoKey, friendId }) => {
+export const ZoomablePhoto = ({ photoKey }) => {
   const navigation = useNavigation();
-  const open = () => navigation.navigate("PhotoZoom", { photoKey, friendId });
+  const open = () => navigation.navigate("PhotoZoom", { photoKey });
   const zoom = useZoom(open);
   return (
     <View testID="bowl-photo">
-      <PinchBox zoom={zoom} photoKey={photoKey} friendId={friendId} />
+      <PinchBox zoom={zoom} photoKey={photoKey} />
       <Tappable
         testID="open-photo"
         label={t("photo.fullScreen")}

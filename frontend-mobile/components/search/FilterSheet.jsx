@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+
 import { Chip } from "@/components/input/Chip";
 import { ChipGroup } from "@/components/input/ChipGroup";
 import { Sheet } from "@/components/modals/Sheet";
@@ -17,9 +19,14 @@ export const FilterSheet = ({ choice: { name, values, textOf }, chosen, onChoose
             text={value ? textOf(value) : t("search.any")}
             isOn={value === chosen}
             onPress={() => onChoose(value)}
+            style={styles.choice}
           />
         ))}
       </ChipGroup>
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({
+  choice: { minWidth: "23%" },
+});

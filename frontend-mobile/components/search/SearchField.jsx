@@ -5,7 +5,7 @@ import { IconAction } from "@/components/button/IconAction";
 import { TYPEFACE } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
 import { t } from "@/constants/i18n";
-import { RADIUS, SPACE, TOUCH_TARGET } from "@/constants/sizes";
+import { MAX_TEXT_SCALE, RADIUS, SPACE, TOUCH_TARGET } from "@/constants/sizes";
 import { useColors } from "@/hooks/colors/useColors";
 
 // Uncontrolled, since writing text back would end an IME's composition.
@@ -47,7 +47,7 @@ export const SearchField = ({ startText, hasText, isOpen, onOpen, onType, onSubm
         aria-label={t("search.label")}
         placeholder={t("search.placeholder")}
         placeholderTextColor={colors.muted}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.field}
         defaultValue={startText}
         autoCapitalize="none"
         autoComplete="off"
