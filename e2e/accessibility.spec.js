@@ -1,7 +1,12 @@
 import { audit } from "./support/audit.js";
-import { test } from "./support/fixtures.js";
+import { bowlPicture } from "./support/bowlPicture.js";
+import { failToDraw } from "./support/crash.js";
+import { expect, test } from "./support/fixtures.js";
+import { doubleText } from "./support/largeText.js";
+import { findLayoutFaults } from "./support/layoutFaults.js";
+import { fileOf, startBatch } from "./support/photos.js";
 import { relaunchWithPrefs } from "./support/prefs.js";
-import { onScreen, searchFor, signIn } from "./support/screens.js";
+import { logBowl, onScreen, reconnect, searchFor, signIn } from "./support/screens.js";
 
 test.use({ viewport: { width: 360, height: 640 } });
 
@@ -36,6 +41,23 @@ const tourOf = (page) => {
   };
   return { first, tap, visit, peek };
 };
+
+test("the audit finds text that outgrows a fixed height", async ({ page }) => {
+  await page.goto("/");
+  const fixHeight = (element) => {
+    element.style.flex = "none";
+    element.style.height = `${element.offsetHeight}px`;
+  };
+  await page.getByText("Your diary is private").evaluate(fixHeight);
+  await page.getByRole("heading").locator("..").evaluate(fixHeight);
+  expect(await page.evaluate(findLayoutFaults)).toEqual([]);
+
+  await page.evaluate(doubleText);
+  expect(await page.evaluate(findLayoutFaults)).toEqual([
+    expect.stringContaining("Taller than what holds it: Remember every bowl"),
+    expect.stringContaining("Too low for its lines: Your diary is private"),
+  ]);
+});
 
 test("sign-in, the empty tabs and settings are accessible", async ({ page }) => {
   const { first, tap, visit, peek } = tourOf(page);
@@ -116,6 +138,51 @@ test("Home, a bowl, the map and the calendar are accessible", async ({
   await peek("pin-favourite");
   await visit("tab-calendar", "month-summary");
   await peek("month-title");
+});
+
+test("a failed upload and a crash are accessible", async ({ page, openApp }) => {
+  const { first, tap } = tourOf(page);
+  await openApp();
+  await page.route(/\/(records|photos)/, (route) => route.abort());
+  await logBowl(page, { shopName: "月影" });
+  await expect(async () => {
+    await reconnect(page);
+    await expect(first("failed-badge")).toBeVisible({ timeout: 500 });
+  }).toPass();
+  await audit(page, "failed row");
+  await first("bowl-row").getByText("月影").click();
+  await first("bowl-detail").getByTestId("failed-badge").waitFor();
+  await audit(page, "failed bowl");
+  await tap("back");
+
+  await failToDraw(page, "Usage guide");
+  await tap("tab-settings");
+  await page.getByText("Something spilled").waitFor();
+  await audit(page, "crash");
+});
+
+test("an import's progress and report are accessible", async ({ page, openApp }) => {
+  const { first } = tourOf(page);
+  await openApp();
+  // Each photo's fingerprint waits until the test lets it go.
+  const hold = await page.evaluateHandle(() => {
+    const { promise, resolve } = Promise.withResolvers();
+    const digest = crypto.subtle.digest.bind(crypto.subtle);
+    crypto.subtle.digest = (...input) => promise.then(() => digest(...input));
+    return { release: resolve };
+  });
+  const photos = await Promise.all([0, 1, 1].map((variant) => bowlPicture({ variant })));
+  await startBatch(
+    page,
+    [...photos, Buffer.from("text")].map((bytes) => fileOf(bytes)),
+  );
+  await first("import-cancel").waitFor();
+  await audit(page, "import running");
+  await expect(first("import-progress")).toContainText("0 of 4");
+
+  await hold.evaluate(({ release }) => release());
+  await expect(first("import-progress")).toContainText("2 drafts added");
+  await audit(page, "import report");
 });
 
 test("the friend screens are accessible", async ({ page, context, openApp, account }) => {
