@@ -113,15 +113,15 @@ export const indexingAtEnd = async (tx, work) => {
 
 const countChanges = async (tx) => (await tx.query("SELECT total_changes() AS count"))[0].count;
 
-// Merges until nothing is left to merge, and commits whenever another call is waiting.
-export const mergeIndex = async (journal) => {
+// Merges until nothing is left to merge or `shouldPause()`, and commits whenever another call waits.
+export const mergeIndex = async (journal, shouldPause = () => false) => {
   let isDone = false;
   const takeSteps = async (tx) => {
     do {
       const before = await countChanges(tx);
       await mergeSegments(tx, MERGED_PAGES_PER_STEP);
       // The command itself counts as one change.
-      isDone = (await countChanges(tx)) - before < 2;
+      isDone = (await countChanges(tx)) - before < 2 || shouldPause();
     } while (!isDone && !journal.isAwaited());
   };
   while (!isDone) await journal.transaction(takeSteps);
