@@ -1,7 +1,6 @@
 import { pullRecordsApi } from "@/api/records";
 import { markEverythingUnsent } from "@/database/outbox";
 import { readPullCursor, savePullCursor } from "@/database/pullCursor";
-import { mergeIndex } from "@/database/searchIndex";
 import { storeRecords } from "@/sync/storeRecords";
 
 // `ownWrites` maps the cursor before each upload to the one after it. Where they join up with
@@ -27,7 +26,6 @@ export const pullRecords = async (round, shouldPause) => {
     await storeRecords(round, page.records, { isReceipt: false });
     await savePullCursor(journal, page.cursor);
     onPage(page);
-    if (!page.more) await mergeIndex(journal);
     if (!goesOn) return Boolean(page.more || page.reset);
   }
 };

@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { ApiError } from "@/api/client";
 import { countFailedTry, forgetFailedTries, listUnsent } from "@/database/outbox";
 import { readPullCursor } from "@/database/pullCursor";
+import { mergeIndex } from "@/database/searchIndex";
 import { TOPICS } from "@/database/topics";
 import { watchPreparation } from "@/sync/photoUpload";
 import { pullRecords, skipOwnWrites } from "@/sync/pull";
@@ -99,6 +100,7 @@ export const createSyncEngine = ({
       if (!isOnline()) throw new ApiError({ code: "offline" });
       const tookEverything = await exchangeRecords();
       answer(null);
+      await mergeIndex(journal, scheduler.isInterrupted);
       await fetchThumbnails({ journal, photos }, scheduler.isInterrupted);
       return nextRound(tookEverything);
     } catch (error) {
