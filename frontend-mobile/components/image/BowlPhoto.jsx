@@ -6,30 +6,39 @@ import { PHOTO_RATIO } from "@/constants/sizes";
 import { useColors } from "@/hooks/colors/useColors";
 import { usePhotoUri } from "@/hooks/image/usePhotoUri";
 
-// A 4:3 picture, or a quiet stand-in. The thumbnail serves until the full photo is at hand.
-// Without a `label` it is decoration.
+const StandIn = ({ icon = "noodles" }) => <Icon name={icon} size={28} tone="outline" />;
+
+const Thumbnail = ({ photoKey, friendId, label, betterUri }) => {
+  const { data, isError } = usePhotoUri(photoKey, "thumbnail", friendId);
+  const uri = betterUri ?? data;
+  if (!uri) return <StandIn icon={isError ? "cloud-off-outline" : undefined} />;
+  // The files are ours to erase, so expo-image must keep no copy on disk.
+  return (
+    <Image
+      source={{ uri }}
+      recyclingKey={photoKey}
+      cachePolicy="memory"
+      accessible={Boolean(label)}
+      accessibilityLabel={label}
+      draggable={false}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+};
+
+// The thumbnail serves until the full photo is at hand.
+const FullPhoto = (props) => {
+  const { data } = usePhotoUri(props.photoKey, "photo", props.friendId);
+  return <Thumbnail {...props} betterUri={data} />;
+};
+
+// A 4:3 picture, or a quiet stand-in. Without a `label` it is decoration.
 export const BowlPhoto = ({ photoKey, kind, friendId, label = "", style }) => {
   const colors = useColors();
-  const thumbnail = usePhotoUri(photoKey, "thumbnail", friendId);
-  const full = usePhotoUri(kind === "photo" ? photoKey : null, "photo", friendId);
-  const uri = full.data ?? thumbnail.data;
-
+  const Picture = kind === "photo" ? FullPhoto : Thumbnail;
   return (
     <View style={[styles.frame, { backgroundColor: colors.fill }, style]}>
-      {uri ? (
-        // The files are ours to erase, so expo-image must keep no copy on disk.
-        <Image
-          source={{ uri }}
-          recyclingKey={photoKey}
-          cachePolicy="memory"
-          accessible={Boolean(label)}
-          accessibilityLabel={label}
-          draggable={false}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
-        <Icon name={thumbnail.isError ? "cloud-off-outline" : "noodles"} size={28} tone="outline" />
-      )}
+      {photoKey ? <Picture photoKey={photoKey} friendId={friendId} label={label} /> : <StandIn />}
     </View>
   );
 };

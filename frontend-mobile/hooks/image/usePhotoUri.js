@@ -1,4 +1,4 @@
-import { skipToken, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 
 import { useAccount } from "@/contexts/AccountContext";
 
@@ -9,7 +9,7 @@ export const usePhotoUri = (photoKey, kind, friendId) => {
   const { photos } = useAccount();
   return useQuery({
     queryKey: ["photoUri", photoKey, kind, friendId],
-    queryFn: photoKey ? () => photos.uriOf(photoKey, kind, friendId) : skipToken,
+    queryFn: () => photos.uriOf(photoKey, kind, friendId),
     networkMode: "always",
     retry: false,
     // Only a photo that failed is ever asked for again. A friend's file may be removed once unseen.
