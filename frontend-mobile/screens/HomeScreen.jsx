@@ -19,7 +19,7 @@ import { usePullToSync } from "@/hooks/sync/usePullToSync";
 
 export default function HomeScreen({ navigation }) {
   const [{ criteria, bowls, hiddenByFilters, error }, feed] = useBowlFeed();
-  const [{ isOpen, hasText, filters, isFiltered, preset }, controls] = useSearchControls(feed);
+  const [{ isOpen, filters, isFiltered, preset }, controls] = useSearchControls(feed);
   const { searches, remember, forget } = useRecentSearches();
   const { data: years } = useYearsQuery();
   const { refreshControl } = usePullToSync();
@@ -36,7 +36,7 @@ export default function HomeScreen({ navigation }) {
       <SearchField
         key={preset.turn}
         startText={preset.text}
-        hasText={hasText}
+        hasText={Boolean(criteria?.text)}
         isOpen={isOpen}
         onOpen={controls.open}
         onType={controls.type}

@@ -1,14 +1,14 @@
+import defer from "lodash/defer";
 import { createStore } from "zustand/vanilla";
 
 import { NO_FILTERS } from "@/database/search";
-import { isFiltering } from "@/search/criteria";
+import { criteriaFor, isFiltering } from "@/search/criteria";
 
 // What the user has typed and chosen. The text stays out of the store, so that a keystroke draws
 // nothing until its results are in. `preset` is text put into the field from outside.
 export const createSearchControls = (feed) => {
   const store = createStore(() => ({
     isOpen: false,
-    hasText: false,
     filters: NO_FILTERS,
     isFiltered: false,
     preset: { turn: 0, text: "" },
@@ -17,8 +17,7 @@ export const createSearchControls = (feed) => {
 
   const update = (text, changes) => {
     query = text;
-    const hasText = text !== "";
-    if (changes || hasText !== store.getState().hasText) store.setState({ hasText, ...changes });
+    if (changes) store.setState(changes);
     feed.search(query, store.getState().filters);
   };
   const withFilters = (filters) => ({ filters, isFiltered: isFiltering(filters) });
@@ -31,7 +30,11 @@ export const createSearchControls = (feed) => {
   return {
     store,
     query: () => query,
-    open: () => store.setState({ isOpen: true }),
+    open: () => {
+      store.setState({ isOpen: true });
+      // The first query loads the vocabulary and the romaji tables, while the keyboard rises.
+      defer(criteriaFor, "ramen");
+    },
     type: (text) => update(text),
     fill: (text) => update(text, withPreset(text)),
     filter: (filters) => update(query, withFilters(filters)),
