@@ -1,5 +1,6 @@
 // Newest first. A feature's words are under "features" in the settings locale files.
 export const RELEASES = [
+  { version: "1.0.1", features: [{ id: "speed", icon: "lightning-bolt-outline" }] },
   {
     version: "1.0.0",
     features: [
