@@ -72,6 +72,7 @@ test("preferences of 1.0 open, and newer ones are refused untouched", async ({ p
   };
   await openApp();
   await relaunchWith(PREFS_1_0);
+  await onScreen(page, "got-it").click();
   await openTab(page, "settings");
   await expect(onScreen(page, "settings-appearance")).toContainText("Dark · Negi");
 
