@@ -205,3 +205,15 @@ test("results follow an IME without disturbing it", async ({ page, account, open
   await ime.send("Input.insertText", { text: "煮干し" });
   await expect(onScreen(page, "search")).toHaveValue("煮干し");
 });
+
+test("a long diary scrolls to its first bowl at full speed", async ({ page, account, openApp }) => {
+  const bowls = Array.from({ length: 2500 }, (_, age) => ({ shopName: `Shop ${age}` }));
+  await openWith({ page, account, openApp }, bowls);
+  await onScreen(page, "bowl-list").evaluate(async (list, lastShop) => {
+    while (list.isConnected && !list.textContent.includes(lastShop)) {
+      list.scrollTop += list.clientHeight;
+      await new Promise(requestAnimationFrame);
+    }
+  }, bowls.at(-1).shopName);
+  await expect(bowlRow(page, bowls.at(-1).shopName)).toBeVisible();
+});

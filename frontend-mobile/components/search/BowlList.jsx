@@ -22,7 +22,7 @@ export const BowlList = ({ bowls, criteria, onOpen, onScrolledTo, refreshControl
   const list = useRef(null);
   const isScrolled = useRef(false);
   const [frame, setFrame] = useState(UNMEASURED);
-  const { top, rest, showAll } = useListParts(bowls, criteria, frame);
+  const { top, rest, gap, showAll } = useListParts(bowls, criteria, frame);
   useScrollToTop(list);
 
   useLayoutEffect(() => {
@@ -35,7 +35,8 @@ export const BowlList = ({ bowls, criteria, onOpen, onScrolledTo, refreshControl
     noteScroll.current = (offset) => {
       isScrolled.current = offset > 0;
       if (isScrolled.current) showAll();
-      if (rest.length === 0) return;
+      // A browser reports the end of a scroll by a timer, which can outlive the list.
+      if (rest.length === 0 || !list.current) return;
       const { startIndex, endIndex } = list.current.computeVisibleIndices();
       onScrolledTo(top.length + startIndex, top.length + endIndex);
     };
@@ -68,6 +69,7 @@ export const BowlList = ({ bowls, criteria, onOpen, onScrolledTo, refreshControl
         >
           {children}
           <TopRows bowls={top} onOpen={onOpen} />
+          {gap > 0 && <View style={{ height: gap }} />}
         </RowList>
       </SearchWords>
     </View>

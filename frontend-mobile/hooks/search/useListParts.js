@@ -1,6 +1,7 @@
-import { useDeferredValue, useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { Dimensions } from "react-native";
 
+import { useAfterPaint } from "@/hooks/search/useAfterPaint";
 import { useKeyboardTop } from "@/hooks/search/useKeyboardTop";
 
 const SHORTEST_ROW = 109;
@@ -13,6 +14,7 @@ const rowsIn = (height) => Math.max(Math.ceil(height / SHORTEST_ROW), 1);
 
 // Splits `bowls` into `top`, the first screenful, and the `rest`, which follows a moment later.
 // A new search draws only the rows in sight until typing pauses, or until `showAll`.
+// A rest that is about to go waits out of sight, below a `gap` of that many points.
 // `frame` is the list's {y, height} on the screen.
 export const useListParts = (bowls, criteria, frame) => {
   const [topCount] = useState(() => rowsIn(Dimensions.get("window").height));
@@ -30,10 +32,12 @@ export const useListParts = (bowls, criteria, frame) => {
   }, [isCut, criteria]);
 
   const hasRest = !isCut && bowls.length > topCount;
-  const rest = useDeferredValue(hasRest ? bowls.slice(topCount) : NO_BOWLS);
+  const painted = useAfterPaint(hasRest ? bowls : NO_BOWLS);
+  const rest = useMemo(() => painted.slice(topCount), [painted, topCount]);
   return {
     top: bowls.slice(0, isCut ? inSight : topCount),
-    rest: hasRest ? rest : NO_BOWLS,
+    rest,
+    gap: !hasRest && rest.length > 0 ? topCount * SHORTEST_ROW : 0,
     showAll: () => setShownInFull(criteria),
   };
 };
