@@ -1,30 +1,16 @@
-import { keepPreviousData, useQuery, useQueryClient } from "@tanstack/react-query";
-import { useCallback, useEffect } from "react";
+import { keepPreviousData } from "@tanstack/react-query";
 
-import { useAccount } from "@/contexts/AccountContext";
 import { listBowlsOfDay, summariseMonth } from "@/database/calendar";
 import { TOPICS } from "@/database/topics";
-import { JOURNAL_QUERY_OPTIONS, useJournalQuery } from "@/hooks/queries/useJournalQuery";
-import { addMonths } from "@/utils/months";
+import { useJournalQuery } from "@/hooks/queries/useJournalQuery";
 
 // The zone is in the keys because bowls with no offset of their own move with it.
-// The months either side are read ahead, so that turning a page takes one render.
-export const useMonthSummary = (month, zoneOffset) => {
-  const { journal } = useAccount();
-  const queryClient = useQueryClient();
-  const queryFor = useCallback(
-    (shown) => ({
-      ...JOURNAL_QUERY_OPTIONS,
-      queryKey: [TOPICS.bowls, "month", shown, zoneOffset],
-      queryFn: () => summariseMonth(journal, shown),
-    }),
-    [journal, zoneOffset],
+export const useMonthSummary = (month, zoneOffset) =>
+  useJournalQuery(
+    [TOPICS.bowls, "month", month, zoneOffset],
+    (journal) => summariseMonth(journal, month),
+    { placeholderData: keepPreviousData },
   );
-  useEffect(() => {
-    for (const step of [-1, 1]) queryClient.prefetchQuery(queryFor(addMonths(month, step)));
-  }, [month, queryClient, queryFor]);
-  return useQuery({ ...queryFor(month), placeholderData: keepPreviousData });
-};
 
 export const useBowlsOfDay = (day, zoneOffset) =>
   useJournalQuery(
