@@ -3,11 +3,9 @@ import { Keyboard } from "react-native";
 import { Page } from "@/components/common/Page";
 import { DraftShelf } from "@/components/drafts/DraftShelf";
 import { ImportProgress } from "@/components/photo/ImportProgress";
-import { BowlList } from "@/components/search/BowlList";
+import { FeedView } from "@/components/search/FeedView";
 import { FilterBar } from "@/components/search/FilterBar";
-import { NoBowls } from "@/components/search/NoBowls";
 import { RecentSearches } from "@/components/search/RecentSearches";
-import { ResultCount } from "@/components/search/ResultCount";
 import { SearchField } from "@/components/search/SearchField";
 import { SyncProgress } from "@/components/sync/SyncProgress";
 import { t } from "@/constants/i18n";
@@ -18,7 +16,7 @@ import { useSearchControls } from "@/hooks/search/useSearchControls";
 import { usePullToSync } from "@/hooks/sync/usePullToSync";
 
 export default function HomeScreen({ navigation }) {
-  const [{ criteria, bowls, hiddenByFilters, error }, feed] = useBowlFeed();
+  const feed = useBowlFeed();
   const [{ isOpen, filters, isFiltered, preset }, controls] = useSearchControls(feed);
   const { searches, remember, forget } = useRecentSearches();
   const { data: years } = useYearsQuery();
@@ -29,14 +27,12 @@ export default function HomeScreen({ navigation }) {
     navigation.navigate("Bowl", { id });
     remember(controls.query());
   };
-  const isBrowsing = !criteria?.isNarrowed && !criteria?.problem;
 
   return (
     <Page title={t("appName")} isTab>
       <SearchField
         key={preset.turn}
         startText={preset.text}
-        hasText={Boolean(criteria?.text)}
         isOpen={isOpen}
         onOpen={controls.open}
         onType={controls.type}
@@ -47,36 +43,17 @@ export default function HomeScreen({ navigation }) {
         <FilterBar filters={filters} years={years} onChange={controls.filter} />
       )}
       <SyncProgress />
-      <BowlList
-        bowls={bowls}
-        criteria={criteria}
-        onOpen={handleOpen}
-        onScrolledTo={feed.scrolledTo}
+      <FeedView
+        feed={feed}
         refreshControl={refreshControl}
+        onOpen={handleOpen}
+        onUnfilter={controls.unfilter}
+        onCamera={() => navigation.navigate("Camera")}
       >
-        {isOpen && isBrowsing && (
-          <RecentSearches searches={searches} onPick={controls.fill} onForget={forget} />
-        )}
-        {isBrowsing && (
-          <>
-            <ImportProgress />
-            <DraftShelf />
-          </>
-        )}
-        {criteria?.isNarrowed && bowls.length > 0 && (
-          <ResultCount store={feed.store} atLeast={bowls.length} />
-        )}
-        {bowls.length === 0 && (
-          <NoBowls
-            criteria={criteria}
-            hiddenByFilters={hiddenByFilters}
-            error={error}
-            onRetry={feed.refresh}
-            onUnfilter={controls.unfilter}
-            onCamera={() => navigation.navigate("Camera")}
-          />
-        )}
-      </BowlList>
+        {isOpen && <RecentSearches searches={searches} onPick={controls.fill} onForget={forget} />}
+        <ImportProgress />
+        <DraftShelf />
+      </FeedView>
     </Page>
   );
 }

@@ -1,8 +1,13 @@
+import { excerptOf } from "@ramen-log/domain/text/excerpt";
 import defer from "lodash/defer";
 import { createStore } from "zustand/vanilla";
 
 import { NO_FILTERS } from "@/database/search";
 import { criteriaFor, isFiltering } from "@/search/criteria";
+import { markedRuns } from "@/search/markedRuns";
+
+// The first search loads the vocabulary, the romaji tables and the rules for splitting characters.
+const rehearseSearch = () => excerptOf(markedRuns("味噌ラーメン", criteriaFor("ramen 噌ら").words));
 
 // What the user has typed and chosen. The text stays out of the store, so that a keystroke draws
 // nothing until its results are in. `preset` is text put into the field from outside.
@@ -32,8 +37,8 @@ export const createSearchControls = (feed) => {
     query: () => query,
     open: () => {
       store.setState({ isOpen: true });
-      // The first query loads the vocabulary and the romaji tables, while the keyboard rises.
-      defer(criteriaFor, "ramen");
+      // While the keyboard rises.
+      defer(rehearseSearch);
     },
     type: (text) => update(text),
     fill: (text) => update(text, withPreset(text)),

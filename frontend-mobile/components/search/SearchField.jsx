@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { startTransition, useRef, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
 import { IconAction } from "@/components/button/IconAction";
@@ -10,14 +10,20 @@ import { useColors } from "@/hooks/colors/useColors";
 
 // Uncontrolled, since writing text back would end an IME's composition.
 // To show other text, give it a new `key` and `startText`.
-export const SearchField = ({ startText, hasText, isOpen, onOpen, onType, onSubmit, onLeave }) => {
+export const SearchField = ({ startText, isOpen, onOpen, onType, onSubmit, onLeave }) => {
   const colors = useColors();
   const input = useRef(null);
+  const [hasText, setHasText] = useState(startText !== "");
 
+  const handleType = (text) => {
+    onType(text);
+    // The first character's results come before the button that clears it.
+    startTransition(() => setHasText(text !== ""));
+  };
   const handleClear = () => {
     input.current.clear();
     input.current.focus();
-    onType("");
+    handleType("");
   };
 
   return (
@@ -54,7 +60,7 @@ export const SearchField = ({ startText, hasText, isOpen, onOpen, onType, onSubm
         autoCorrect={false}
         enterKeyHint="search"
         onFocus={onOpen}
-        onChangeText={onType}
+        onChangeText={handleType}
         onSubmitEditing={onSubmit}
         style={[TYPEFACE, styles.input, { color: colors.text }]}
       />
