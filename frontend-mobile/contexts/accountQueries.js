@@ -18,8 +18,11 @@ export const openAccountQueries = async (journal, sync) => {
   const stopSaving = await persistFriendsQueries(queryClient, journal);
 
   const refresh = (topic) => queryClient.invalidateQueries({ queryKey: [topic] });
-  // A moment later, so that Home's list, which reads by itself, is not queued behind them.
-  const refreshBowls = throttle(() => defer(refresh, TOPICS.bowls), REFRESH_DURING_SYNC_MS);
+  // Home's list, which reads by itself, goes first, and an editor that saved has closed by then.
+  const refreshBowls = throttle(
+    () => defer(() => journal.whenCaughtUp().then(() => refresh(TOPICS.bowls))),
+    REFRESH_DURING_SYNC_MS,
+  );
 
   // A long sync commits many times a second. The user's own change still shows at once.
   const stopListening = journal.subscribe((topic) => {

@@ -66,12 +66,15 @@ export const changeDraft = async (tx, id, changes) => {
   tx.announce(TOPICS.drafts);
 };
 
-// Gives the photo keys that the draft named, for the caller to release.
-export const removeDraft = async (tx, id) => {
-  const removed = await tx.query("DELETE FROM drafts WHERE id = ? RETURNING *", [id]);
+// Removes the draft and gives it, or null.
+export const takeDraft = async (tx, id) => {
+  const [row] = await tx.query("DELETE FROM drafts WHERE id = ? RETURNING *", [id]);
   tx.announce(TOPICS.drafts);
-  return removed
-    .map(draftFromRow)
-    .flatMap(({ content, base }) => [content.photoKey, base?.photoKey])
-    .filter(Boolean);
+  return row ? draftFromRow(row) : null;
 };
+
+export const photoKeysOf = (draft) =>
+  [draft?.content.photoKey, draft?.base?.photoKey].filter(Boolean);
+
+// Gives the photo keys that the draft named, for the caller to release.
+export const removeDraft = async (tx, id) => photoKeysOf(await takeDraft(tx, id));

@@ -10,7 +10,8 @@ import {
   changesIn,
   findDraft,
   isUntouched,
-  removeDraft,
+  photoKeysOf,
+  takeDraft,
 } from "@/database/drafts";
 import { isUsableFix, placeOf, withFix, withShop } from "@/utils/draftRules";
 
@@ -31,14 +32,14 @@ export const beginRepeatVisit = (tx, id, bowl) =>
 // Gives the photo keys that may now be unused. A second call for one draft does nothing.
 // `spareId` is for an edit whose bowl was deleted on another device: it is saved as a new bowl.
 export const saveDraft = async (tx, id, { values, spareId }) => {
-  const stored = await findDraft(tx, id);
+  const stored = await takeDraft(tx, id);
   if (!stored) return [];
   const draft = { ...stored, content: { ...stored.content, ...values } };
   if (draft.origin !== "edit") await addBowl(tx, id, draft.content);
   // Only what the user changed, so that what a sync brought in the meantime stays.
   else if (await findBowl(tx, id)) await changeBowl(tx, id, changesIn(draft));
   else await addBowl(tx, spareId, draft.content);
-  return removeDraft(tx, id);
+  return photoKeysOf(stored);
 };
 
 // For a fix that arrives after the editor has closed, whether the bowl was parked or saved.

@@ -1,3 +1,4 @@
+import defer from "lodash/defer";
 import { useEffect, useState } from "react";
 
 import { useAccount } from "@/contexts/AccountContext";
@@ -24,7 +25,8 @@ export const useOpenDraft = ({ draftId: id, draft: known = null }) => {
         (error) => setState((last) => ({ ...last, error })),
       );
     read();
-    return journal.subscribe((topic) => topic === TOPICS.drafts && read());
+    // Deferred, so that Save does not wait for it.
+    return journal.subscribe((topic) => topic === TOPICS.drafts && defer(read));
   }, [id, journal]);
 
   return state;
