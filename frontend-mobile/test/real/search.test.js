@@ -33,6 +33,7 @@ test("in real memos, a term finds its spellings and nothing else", async () => {
     ["shoyu", /[醤醬正]油|しょうゆ/, /[醤醬正]油|しょう[ゆ油]|ショウユ|しょーゆ/],
     ["miso", /味噌/, /味噌|みそ(?!う)|ミソ/],
     ["shio", /塩/, /塩|(?<![少だ])しお|シオ/],
+    ["soba", /蕎麦|そば/, /蕎麦|そば|ソバ/],
     ["gyoza", /餃子|ギョーザ/, /餃子|ギョ[ーウ]ザ|ぎょ[ーう]ざ/],
   ]) {
     const found = new Set((await find(query)).map((place) => japanese[place]));
