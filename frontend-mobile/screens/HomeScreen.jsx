@@ -17,7 +17,7 @@ import { usePullToSync } from "@/hooks/sync/usePullToSync";
 
 export default function HomeScreen({ navigation }) {
   const feed = useBowlFeed();
-  const [{ isOpen, filters, isFiltered, preset }, controls] = useSearchControls(feed);
+  const [{ isOpen, filters, isFiltered, revision }, controls] = useSearchControls(feed);
   const { searches, remember, forget } = useRecentSearches();
   const { data: years } = useYearsQuery();
   const { refreshControl } = usePullToSync();
@@ -31,8 +31,8 @@ export default function HomeScreen({ navigation }) {
   return (
     <Page title={t("appName")} isTab>
       <SearchField
-        key={preset.turn}
-        startText={preset.text}
+        key={revision}
+        readText={controls.query}
         isOpen={isOpen}
         onOpen={controls.open}
         onType={controls.type}

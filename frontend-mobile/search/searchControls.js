@@ -10,13 +10,13 @@ import { markedRuns } from "@/search/markedRuns";
 const rehearseSearch = () => excerptOf(markedRuns("味噌ラーメン", criteriaFor("ramen 噌ら").words));
 
 // What the user has typed and chosen. The text stays out of the store, so that a keystroke draws
-// nothing until its results are in. `preset` is text put into the field from outside.
+// nothing until its results are in. `revision` rises when the text changes without typing.
 export const createSearchControls = (feed) => {
   const store = createStore(() => ({
     isOpen: false,
     filters: NO_FILTERS,
     isFiltered: false,
-    preset: { turn: 0, text: "" },
+    revision: 0,
   }));
   let query = "";
 
@@ -26,10 +26,7 @@ export const createSearchControls = (feed) => {
     feed.search(query, store.getState().filters);
   };
   const withFilters = (filters) => ({ filters, isFiltered: isFiltering(filters) });
-  const withPreset = (text) => ({
-    isOpen: text !== "",
-    preset: { turn: store.getState().preset.turn + 1, text },
-  });
+  const withPreset = (text) => ({ isOpen: text !== "", revision: store.getState().revision + 1 });
   const startOver = (text) => update(text, { ...withPreset(text), ...withFilters(NO_FILTERS) });
 
   return {

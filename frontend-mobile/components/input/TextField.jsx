@@ -1,13 +1,13 @@
-import { useState } from "react";
 import { StyleSheet, TextInput as NativeInput, View } from "react-native";
 import { TextInput } from "react-native-paper";
 
 import { FieldError } from "@/components/input/FieldError";
 import { TYPEFACE } from "@/components/themed/AppText";
+import { useDefaultText } from "@/hooks/input/useDefaultText";
 
 // The native input owns its text, because writing it back would break an IME's composition.
-const FreeInput = ({ initialText, style, ...props }) => {
-  const [defaultValue] = useState(initialText);
+const FreeInput = ({ text, style, ...props }) => {
+  const defaultValue = useDefaultText(() => text);
   return <NativeInput defaultValue={defaultValue} style={[style, TYPEFACE]} {...props} />;
 };
 
@@ -22,9 +22,7 @@ export const TextField = ({ label, value, revision, error, style, ...props }) =>
       value={value}
       error={Boolean(error)}
       style={[styles.input, props.multiline ? styles.manyLines : styles.oneLine]}
-      render={({ value: _value, ...input }) => (
-        <FreeInput key={revision} {...input} initialText={value} />
-      )}
+      render={({ value: _value, ...input }) => <FreeInput key={revision} {...input} text={value} />}
       {...props}
     />
     <FieldError message={error} />

@@ -7,13 +7,15 @@ import { Icon } from "@/components/themed/Icon";
 import { t } from "@/constants/i18n";
 import { MAX_TEXT_SCALE, RADIUS, SPACE, TOUCH_TARGET } from "@/constants/sizes";
 import { useColors } from "@/hooks/colors/useColors";
+import { useDefaultText } from "@/hooks/input/useDefaultText";
 
 // Uncontrolled, since writing text back would end an IME's composition.
-// To show other text, give it a new `key` and `startText`.
-export const SearchField = ({ startText, isOpen, onOpen, onType, onSubmit, onLeave }) => {
+// To show a `readText()` that the user did not type, give it a new `key`.
+export const SearchField = ({ readText, isOpen, onOpen, onType, onSubmit, onLeave }) => {
   const colors = useColors();
   const input = useRef(null);
-  const [hasText, setHasText] = useState(startText !== "");
+  const defaultText = useDefaultText(readText);
+  const [hasText, setHasText] = useState(defaultText !== "");
 
   const handleType = (text) => {
     onType(text);
@@ -54,7 +56,7 @@ export const SearchField = ({ startText, isOpen, onOpen, onType, onSubmit, onLea
         placeholder={t("search.placeholder")}
         placeholderTextColor={colors.muted}
         maxFontSizeMultiplier={MAX_TEXT_SCALE.field}
-        defaultValue={startText}
+        defaultValue={defaultText}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

@@ -6,6 +6,8 @@ import { Paths } from "expo-file-system";
 import { impactAsync, notificationAsync, selectionAsync } from "expo-haptics";
 import { Platform } from "react-native";
 
+import { usePrefsStore } from "@/hooks/store/usePrefsStore";
+
 import { launch, setUpWholeApp, shownThumbnail, signIn, tap, type } from "./support/app";
 import { filesUnder } from "./support/fakes/cacheFiles";
 import { locationPermission } from "./support/fakes/location";
@@ -99,4 +101,12 @@ test("a saved bowl gains a tag by tap and loses its photo, here and on the serve
   await expectOnServer(account, { soupTags: ["spicy"], photoKey: null });
   await expect(account.readPhoto(photoKey)).rejects.toThrow();
   await waitFor(() => expect(filesUnder(Paths.document).join()).not.toContain(photoKey));
+});
+
+test("typing is never written back, and is what a change of theme restores", async () => {
+  await editBowl("Emi", { memo: "細麺" });
+  await type("memo", "細麺、替え玉");
+  expect(screen.getByTestId("memo").props.defaultValue).toBe("細麺");
+  await act(async () => usePrefsStore.setState({ theme: "dark" }));
+  expect(screen.getByTestId("memo").props.defaultValue).toBe("細麺、替え玉");
 });

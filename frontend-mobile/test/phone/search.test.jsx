@@ -74,10 +74,11 @@ testOnAndroid("Back leaves a search", async () => {
       </Stack.Navigator>
     </NavigationContainer>
   );
-  const { result } = renderHook(() => useSearchControls(feed)[0], { wrapper });
+  const { result } = renderHook(() => useSearchControls(feed), { wrapper });
   await waitFor(() => expect(shops()).toEqual(["店59"]));
 
   act(() => DeviceEventEmitter.emit("hardwareBackPress"));
   await waitFor(() => expect(shops()).toHaveLength(50));
-  expect(result.current).toMatchObject({ isOpen: false, preset: { text: "" } });
+  const [{ isOpen }, controls] = result.current;
+  expect([isOpen, controls.query()]).toEqual([false, ""]);
 });
