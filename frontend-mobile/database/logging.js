@@ -13,16 +13,20 @@ import {
   photoKeysOf,
   takeDraft,
 } from "@/database/drafts";
+import { sharesPlace } from "@/database/shops";
 import { isUsableFix, placeOf, withFix, withShop } from "@/utils/draftRules";
+
+// A listing's place, or the very place of another visit, goes with the shop if that is corrected.
+const placeSourceOf = async (tx, bowl) => {
+  if (!hasPosition(bowl)) return null;
+  return bowl.placeId || (await sharesPlace(tx, bowl)) ? "shop" : "user";
+};
 
 // An edit that was left unfinished carries on where it stopped.
 export const beginEdit = async (tx, bowl) => {
   const draft = await findDraft(tx, bowl.id);
   if (draft && !isUntouched(draft)) return;
-  const content = {
-    ...pick(bowl, CONTENT_FIELDS),
-    placeSource: hasPosition(bowl) ? "user" : null,
-  };
+  const content = { ...pick(bowl, CONTENT_FIELDS), placeSource: await placeSourceOf(tx, bowl) };
   await addDraft(tx, { id: bowl.id, origin: "edit", content });
 };
 
@@ -45,7 +49,7 @@ export const saveDraft = async (tx, id, { values, spareId }) => {
 // For a fix that arrives after the editor has closed, whether the bowl was parked or saved.
 export const placeLateFix = async (tx, id, fix) => {
   const draft = await findDraft(tx, id);
-  if (draft) return changeDraft(tx, id, withFix(draft.content, fix));
+  if (draft && draft.origin !== "edit") return changeDraft(tx, id, withFix(draft.content, fix));
   const bowl = await findBowl(tx, id);
   if (bowl && !hasPosition(bowl) && isUsableFix(fix)) await changeBowl(tx, id, placeOf(fix));
 };

@@ -94,3 +94,8 @@ export const listOtherVisits = (db, bowl, limit) =>
     "WHERE deleted_at IS NULL AND shop_key = ? AND id <> ? ORDER BY position DESC LIMIT ?",
     [nameKey(bowl.shopName), bowl.id, limit],
   );
+
+export const sharesPlace = async (db, { id, lat, lng }) => {
+  const sql = "SELECT 1 FROM bowls WHERE deleted_at IS NULL AND lat = ? AND lng = ? AND id <> ?";
+  return (await db.query(`${sql} LIMIT 1`, [lat, lng, id])).length > 0;
+};

@@ -107,6 +107,29 @@ test("a fix that arrives after Save places only a bowl that has no place", async
   }
 });
 
+test("a fix that arrives while the saved bowl is being edited places the bowl", async () => {
+  const { journal, run, id, bowl } = await withSavedBowl();
+  await run(beginEdit, bowl);
+  await run(placeLateFix, id, FIX);
+  assert.deepEqual(await listDrafts(journal), []);
+  await run(saveDraft, id, { values: { memo: "edited", lat: null, lng: null } });
+  assert.equal((await findBowl(journal, id)).lat, FIX.lat);
+});
+
+test("correcting a bowl's shop replaces a place that the wrong shop lent, and no other", async () => {
+  const { journal, run, bowl } = await withSavedBowl(SHOP);
+  const repeatId = randomUUID();
+  await run(beginRepeatVisit, repeatId, bowl);
+  const latOnceCorrected = async (id) => {
+    await run(beginEdit, await findBowl(journal, id));
+    const { content } = await findDraft(journal, id);
+    return after(content, (now) => withShop(now, { ...SHOP, shopName: "月影", lat: 43 })).lat;
+  };
+  assert.equal(await latOnceCorrected(bowl.id), SHOP.lat);
+  await run(saveDraft, repeatId, { values: { stars: 4 } });
+  assert.equal(await latOnceCorrected(repeatId), 43);
+});
+
 test("a rough fix and an approximate listing never become the place", () => {
   const listed = { shopName: "凪", lat: 35, lng: 139, placeId: "p", approximate: true };
   const values = after(
