@@ -234,6 +234,52 @@ test("a late fix never replaces a place that the user chose", async ({
   expect(await syncedBowl(user, ({ stars }) => stars === 1)).toMatchObject(NEXT_DOOR);
 });
 
+test("a late fix fills in the shop and leaves the memo in use", async ({
+  page,
+  openApp,
+  account,
+}) => {
+  await (await account()).addBowls([{ ...NAGI, lat: 43, lng: 141 }]);
+  await holdBackFixes(page);
+  await openApp();
+  await bowlRow(page, "凪").waitFor();
+  await startBowl(page);
+  await onScreen(page, "memo").pressSequentially("にぼ");
+  await deliverFix(page);
+  await expect(onScreen(page, "shop-name")).toHaveValue(NAGI.shopName);
+  await expect(onScreen(page, "memo")).toBeFocused();
+});
+
+test("a fix found while the user aims goes with the shot", async ({ page, openApp }) => {
+  await holdBackFixes(page);
+  await openApp();
+  await onScreen(page, "open-camera").last().click();
+  await deliverFix(page);
+  await onScreen(page, "shutter").click();
+  await expect(onScreen(page, "place-summary")).toContainText("43.00000");
+});
+
+test("a draft with no fix that is finished elsewhere stays without a place", async ({
+  page,
+  openApp,
+  account,
+}) => {
+  await (await account()).addBowls([NAGI, { shopName: "家の隣", lat: 43, lng: 141 }]);
+  await holdBackFixes(page);
+  await page.clock.install();
+  await openApp();
+  await bowlRow(page, "凪").waitFor();
+  await startBowl(page);
+  await onScreen(page, "back").click();
+  await page.clock.fastForward("05:00");
+  await onScreen(page, "draft-row").click();
+  const suggestions = onScreen(page, "shop-suggestion");
+  await expect(suggestions).toHaveText([/凪/, /家の隣/]);
+  await deliverFix(page);
+  await expect(suggestions).toHaveText([/家の隣/, /凪/]);
+  await expect(onScreen(page, "place-summary")).toHaveText("No location");
+});
+
 test("Save tapped twice gives one bowl with its photo", async ({ page, openApp, account }) => {
   await openApp();
   await startBowl(page);

@@ -1,5 +1,7 @@
 import * as Location from "expo-location";
 
+const HEAD_START_MS = 60_000;
+
 const positionOf = (fix) =>
   fix && {
     lat: fix.coords.latitude,
@@ -29,13 +31,26 @@ const askOnce = async () => {
     : permission;
 };
 
+const locate = () =>
+  Location.getCurrentPositionAsync({
+    accuracy: Location.Accuracy.High,
+    mayShowUserSettingsDialog: false,
+    // For browsers, where the library would otherwise accept a fix of any age.
+    maximumAge: 0,
+  });
+
+let headStart = null;
+
+// A fix takes seconds, so the next call of currentPosition is begun early. Never prompts.
+export const beginLocating = () => {
+  const position = positionIf(Location.getForegroundPermissionsAsync(), locate);
+  headStart = { position, endsAt: Date.now() + HEAD_START_MS };
+};
+
 // Prompts if the user has never been asked, or again with `insist`. Underground it may never settle.
-export const currentPosition = ({ insist = false } = {}) =>
-  positionIf(insist ? Location.requestForegroundPermissionsAsync() : askOnce(), () =>
-    Location.getCurrentPositionAsync({
-      accuracy: Location.Accuracy.High,
-      mayShowUserSettingsDialog: false,
-      // For browsers, where the library would otherwise accept a fix of any age.
-      maximumAge: 0,
-    }),
-  );
+export const currentPosition = async ({ insist = false } = {}) => {
+  if (insist) return positionIf(Location.requestForegroundPermissionsAsync(), locate);
+  const early = Date.now() < headStart?.endsAt ? headStart.position : null;
+  headStart = null;
+  return (await early) ?? positionIf(askOnce(), locate);
+};

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { IconAction } from "@/components/button/IconAction";
@@ -12,6 +12,7 @@ import { FilterStrip } from "@/components/photo/FilterStrip";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
 import { MAX_TEXT_SCALE, PHOTO_RATIO, SPACE } from "@/constants/sizes";
+import { beginLocating } from "@/device/location";
 import { Viewfinder } from "@/device/Viewfinder";
 import { useCameraActions } from "@/hooks/image/useCameraActions";
 import { useViewfinder } from "@/hooks/image/useViewfinder";
@@ -23,6 +24,7 @@ export default function CameraScreen({ route }) {
   const { viewfinder, status, onStatus, capture } = useViewfinder();
   const { shoot, pick, skipPhoto, isBusy } = useCameraActions({ draftId, filter, capture });
   const hasTrouble = status === "denied" || status === "unavailable";
+  useEffect(() => beginLocating(), []);
 
   const torch = status === "ready" && (
     <IconAction

@@ -19,16 +19,14 @@ export const useShopChoice = (form) => {
     setRevision((last) => last + 1);
   };
 
-  const choose = (shop) => {
-    Keyboard.dismiss();
-    replaceShop(withShop(form.getValues(), shop));
-  };
+  const fill = (shop) => replaceShop(withShop(form.getValues(), shop));
 
   // Only into an empty field, and never again once the user has had their say.
+  // The keyboard is left alone, since a memo may be half composed.
   const fillShopAtFix = useEffectEvent((shops) => {
     const { shopName, hasChosenShop } = form.getValues();
     const shop = shopAtFix(shops, fix);
-    if (shop && !shopName && !hasChosenShop) choose(shop);
+    if (shop && !shopName && !hasChosenShop) fill(shop);
   });
 
   useEffect(() => {
@@ -38,7 +36,10 @@ export const useShopChoice = (form) => {
 
   return {
     revision,
-    choose,
+    choose: (shop) => {
+      Keyboard.dismiss();
+      fill(shop);
+    },
     clear: () => replaceShop({ ...withoutShopFill(form.getValues()), shopName: "" }),
     noteTyping: () => {
       const values = form.getValues();
