@@ -1,5 +1,5 @@
 import { expect, expectAccessible, screenshot, test } from "./support/fixtures.js";
-import { bowlRow, logBowl, onScreen, openTab, searchFor } from "./support/screens.js";
+import { bowlRow, logBowl, onScreen, openTab, searchFor, startBowl } from "./support/screens.js";
 
 const DAY_MS = 86_400_000;
 const daysBefore = (days) =>
@@ -134,6 +134,22 @@ test("a tag on a bowl starts a search, and searches are offered again", async ({
   await onScreen(page, "search-leave").click();
   await expect(onScreen(page, "search")).toHaveValue("");
   await expect(onScreen(page, "bowl-row")).toHaveCount(3);
+});
+
+test("a shop on a bowl starts a search, which hides no new draft", async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await openWith({ page, account, openApp }, DIARY);
+  await bowlRow(page, "月影").click();
+  await onScreen(page, "bowl-shop").click();
+  await expect(onScreen(page, "match")).toHaveText(["月影"]);
+
+  await startBowl(page);
+  await onScreen(page, "back").click();
+  await expect(onScreen(page, "draft-row")).toBeVisible();
+  await expect(onScreen(page, "search")).toHaveValue("");
 });
 
 test("pages in more results, and keeps query and place while a bowl is open", async ({

@@ -9,6 +9,7 @@ import { RecentSearches } from "@/components/search/RecentSearches";
 import { SearchField } from "@/components/search/SearchField";
 import { SyncProgress } from "@/components/sync/SyncProgress";
 import { t } from "@/constants/i18n";
+import { useBackgroundPhotoWork } from "@/hooks/image/useBackgroundPhotoWork";
 import { useRecentSearches } from "@/hooks/queries/search/useRecentSearches";
 import { useYearsQuery } from "@/hooks/queries/search/useYearsQuery";
 import { useBowlFeed } from "@/hooks/search/useBowlFeed";
@@ -21,6 +22,7 @@ export default function HomeScreen({ navigation }) {
   const { searches, remember, forget } = useRecentSearches();
   const { data: years } = useYearsQuery();
   const { refreshControl } = usePullToSync();
+  useBackgroundPhotoWork();
 
   const handleOpen = ({ id }) => {
     Keyboard.dismiss();

@@ -1,12 +1,13 @@
 import groupBy from "lodash/groupBy";
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 
 import { ActionButton } from "@/components/button/ActionButton";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
 import { RADIUS, SPACE } from "@/constants/sizes";
+import { useAccount } from "@/contexts/AccountContext";
 import { useColors } from "@/hooks/colors/useColors";
-import { useBackgroundPhotoWork } from "@/hooks/image/useBackgroundPhotoWork";
 import { errorText } from "@/utils/errorText";
 
 const NAMES_SHOWN = 3;
@@ -30,7 +31,8 @@ const reportOf = ({ total, done, repeats, refused }) =>
 // A batch of library photos: how far it is, and afterwards what was left out and why.
 export const ImportProgress = () => {
   const colors = useColors();
-  const { batch, cancel, dismiss } = useBackgroundPhotoWork();
+  const { photos } = useAccount();
+  const { batch } = useStore(photos.progress);
   if (!batch) return null;
 
   const { total, done, added, isRunning } = batch;
@@ -48,7 +50,7 @@ export const ImportProgress = () => {
           testID={isRunning ? "import-cancel" : "import-dismiss"}
           kind="plain"
           label={t(isRunning ? "cancel" : "close")}
-          onPress={isRunning ? cancel : dismiss}
+          onPress={isRunning ? photos.cancelBatch : photos.dismissBatch}
         />
       </View>
       {isRunning ? (

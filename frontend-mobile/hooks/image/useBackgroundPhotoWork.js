@@ -7,11 +7,10 @@ import { showError } from "@/hooks/store/useNoticeStore";
 
 const showPhotoError = (error) => showError(error, "photo");
 
-// Gives the batch being imported, takes up one that Android interrupted, and shows failed jobs.
+// Takes up a batch that Android interrupted, and shows failed jobs.
 export const useBackgroundPhotoWork = () => {
   const { photos } = useAccount();
   const { error } = useStore(photos.problems);
-  const { batch } = useStore(photos.progress);
 
   useEffect(() => {
     takeInterruptedPicks()
@@ -24,6 +23,4 @@ export const useBackgroundPhotoWork = () => {
     showPhotoError(error);
     photos.problems.setState({ error: null });
   }, [photos, error]);
-
-  return { batch, cancel: photos.cancelBatch, dismiss: photos.dismissBatch };
 };

@@ -20,6 +20,15 @@ export const useSearchControls = (feed) => {
   }, [asked, controls, navigation]);
 
   const isSearching = state.isOpen || state.isFiltered;
+
+  // A search would hide the draft, the batch or the bowl that comes of opening the camera.
+  useEffect(() => {
+    if (!isSearching) return undefined;
+    return navigation.getParent()?.addListener("state", ({ data }) => {
+      if (data.state.routes[1]?.name === "Camera") controls.leave();
+    });
+  }, [isSearching, controls, navigation]);
+
   useFocusEffect(
     useCallback(() => {
       if (!isSearching || Platform.OS !== "android") return undefined;
