@@ -1,2 +1,3 @@
 // A browser hands pictures over in memory.
+export const clearHandovers = () => {};
 export const clearPhotoCaches = async () => {};

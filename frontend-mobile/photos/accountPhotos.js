@@ -2,7 +2,7 @@ import { downloadPhotoApi } from "@/api/photos";
 import { fingerprintOf } from "@/device/fingerprint";
 import { newId } from "@/device/ids";
 import { openPicture, prepareImaging } from "@/device/imaging";
-import { clearPhotoCaches } from "@/device/photoCaches";
+import { clearHandovers, clearPhotoCaches } from "@/device/photoCaches";
 import { openPhotoFolder } from "@/device/photoFolder";
 import { createPhotoKeeper } from "@/photos/photoKeeper";
 
@@ -17,6 +17,7 @@ export const openAccountPhotos = ({ accountKey, journal, client }) => {
     device: { openFolder, openPicture, fingerprintOf, newId },
   });
 
+  clearHandovers();
   prepareImaging();
   photos.resumeJobs();
   const sweepTimer = setTimeout(photos.sweep, SWEEP_DELAY_MS);

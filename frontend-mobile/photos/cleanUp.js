@@ -16,6 +16,7 @@ export const createCleanUp = ({ journal, folders, files, newId }) => {
   };
 
   return {
+    isFromBefore,
     newFileId: () => {
       const id = newId();
       idsOfThisRun.add(id);

@@ -5,9 +5,11 @@ import { AppError, errorCodeOf } from "@/utils/errors";
 export const createJobs = ({ journal, folders, darkroom, cleanUp, onProblem }) => {
   const running = new Map();
 
-  // Giving up deletes the only copy of a shot, so after any other failure the job waits.
+  // Giving up deletes the only copy of a shot. Decoding also fails while memory is short, so a
+  // shot of this run waits for the next.
   const isHopeless = async ({ original }, error) =>
-    errorCodeOf(error) === "photo_unreadable" || !(await folders.originals.has(original));
+    (errorCodeOf(error) === "photo_unreadable" && cleanUp.isFromBefore(original)) ||
+    !(await folders.originals.has(original));
 
   const makeOrGiveUp = async (recipe) => {
     try {

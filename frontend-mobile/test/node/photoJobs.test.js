@@ -96,18 +96,20 @@ test("a photo that can never be made is taken off its bowl, with a message", asy
   assert.equal(rig.disk.size, 0);
 });
 
-test("a shot survives a failure that is not its own, and is made at the next start", async () => {
-  const rig = await openPhotoRig();
-  const photos = rig.start({ before: failing("decode", new Error("Out of memory")) });
-  const { id, key } = await shoot(rig, photos);
-  await assert.rejects(photos.whenPrepared(key), /Out of memory/);
-  await rig.save(id);
-  await rig.start().sweep();
+for (const error of [new Error("Out of memory"), new AppError("photo_unreadable")]) {
+  test(`a shot survives a passing "${error.message}", and is made at the next start`, async () => {
+    const rig = await openPhotoRig();
+    const photos = rig.start({ before: failing("decode", error) });
+    const { id, key } = await shoot(rig, photos);
+    await assert.rejects(photos.whenPrepared(key), error);
+    await rig.save(id);
+    await rig.start().sweep();
 
-  await rig.start().resumeJobs();
-  assert.equal((await findBowl(rig.journal, id)).photoKey, key);
-  assert.deepEqual(rig.namesIn("own"), filesOf(key));
-});
+    await rig.start().resumeJobs();
+    assert.equal((await findBowl(rig.journal, id)).photoKey, key);
+    assert.deepEqual(rig.namesIn("own"), filesOf(key));
+  });
+}
 
 test("a job whose original is gone does not wait for ever", async () => {
   const rig = await openPhotoRig();

@@ -112,6 +112,13 @@ test("nothing is left in the cache, and an erase leaves no picture anywhere", as
   expect(Image.clearMemoryCache).toHaveBeenCalled();
 });
 
+test("picks that a kill left in the cache go at the next start", async () => {
+  writeCacheFile("ImagePicker", await quartersPicture());
+  await account.photos.close();
+  account = await openPhotoAccount();
+  expect(filesUnder(Paths.cache)).toEqual([]);
+});
+
 test("saving to the library asks only to write, and names a refusal", async () => {
   libraryPermission.grants = false;
   await expect(saveToLibrary("file:///a.jpg")).rejects.toMatchObject({ code: "library_denied" });
