@@ -1,12 +1,9 @@
+import { checkHealthApi } from "@/api/account";
 import { uploadPhotoApi } from "@/api/photos";
 import { notePhotoSent } from "@/database/outbox";
 
 export const hasWholePhoto = async ({ files }, key) =>
   (await files.has(key, "photo")) && (await files.has(key, "thumbnail"));
-
-// No reply, a lost session and a rate limit would meet every other bowl too.
-const concernsThisPhotoOnly = ({ code, status }) =>
-  code !== "offline" && ![401, 429].includes(status);
 
 // Resolves to whether the server has taken the bowl's photo.
 export const uploadPhoto = async ({ journal, client, photos }, bowl) => {
@@ -16,7 +13,9 @@ export const uploadPhoto = async ({ journal, client, photos }, bowl) => {
       thumbnail: await photos.files.formPart(bowl.photoKey, "thumbnail"),
     });
   } catch (error) {
-    if (!concernsThisPhotoOnly(error)) throw error;
+    // A lost session, a rate limit and a server that is away would meet every other bowl too.
+    if ([401, 429].includes(error.status)) throw error;
+    if (error.code === "offline") await checkHealthApi(client);
     // A photo that was made again after a crash can differ by a byte from the one already there.
     if (error.code !== "photo_exists") return false;
   }

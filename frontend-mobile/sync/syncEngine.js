@@ -75,8 +75,6 @@ export const createSyncEngine = ({
     includesFailed = false;
     const unsent = (await listing).filter(({ id }) => !isHeld(id));
     const { round, refusedIds } = await reachAndPush(unsent).catch(async (error) => {
-      // Bowls that failed in an outage go again, with no tap, once the server is back.
-      includesFailed = true;
       if (countsAsTry(error)) await countTry(unsent.map(({ id }) => id));
       throw error;
     });
@@ -105,6 +103,8 @@ export const createSyncEngine = ({
       return nextRound(tookEverything);
     } catch (error) {
       answer(error);
+      // Bowls that failed in an outage go again, with no tap, once the server is back.
+      includesFailed = true;
       if (!(error instanceof ApiError || isStopped)) onError(error);
       return error.status === 429
         ? { delayMs: error.retryAfterMs, isFirm: true }

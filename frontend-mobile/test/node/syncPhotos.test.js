@@ -108,6 +108,20 @@ test("a photo that the server refuses fails its own bowl only", async (t) => {
   assert.deepEqual(await statesOn(phone), ["failed", "synced"]);
 });
 
+test("a photo that never gets through holds up neither other bowls nor the pull", async (t) => {
+  const { phone, tablet } = await setUpOwner(t);
+  await tablet.log();
+  await tablet.syncNow();
+  await phone.log({ photoKey: await phone.takePhoto() });
+  const photoKey = await phone.takePhoto();
+  const stuckId = await phone.log({ photoKey });
+  phone.network.meddle = (call) =>
+    call.config.url.includes(photoKey) ? FAULTS.dropRequest() : call.send();
+  for (let round = 0; round < 3; round++) await phone.waitForTimer();
+  assert.deepEqual((await statesOn(phone)).sort(), ["failed", "synced", "synced"]);
+  assert.equal((await phone.bowl(stuckId)).syncState, "failed");
+});
+
 test("a photo replaced on one device is released on the other", async (t) => {
   const { phone, tablet, shareBowl, syncBoth } = await setUpOwner(t);
   const id = await shareBowl({ photoKey: await phone.takePhoto() });
