@@ -19,6 +19,7 @@ export const Avatar = ({ person }) => {
         <Image
           source={person.avatarUrl}
           recyclingKey={person.id}
+          cachePolicy="memory"
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />

@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { jwtDecode } from "jwt-decode";
 
 import { SERVER_URL } from "@/config/server";
 import { forgetSecret, readSecret, saveSecret } from "@/device/secrets";
@@ -15,9 +16,9 @@ export const readSavedSession = async () => {
   ]);
   const profile = JSON.parse(profileText);
   // A token is never shown to a server that did not issue it.
-  return token && profile && profile.serverUrl === SERVER_URL
-    ? { token, user: profile.user }
-    : null;
+  if (!token || !profile || profile.serverUrl !== SERVER_URL) return null;
+  // One tab may have renewed its token after another signed in as someone else.
+  return jwtDecode(token).sub === profile.user.id ? { token, user: profile.user } : null;
 };
 
 // The token that an earlier install left in the keychain, if any.

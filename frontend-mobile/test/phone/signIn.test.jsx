@@ -107,6 +107,16 @@ test("a token that an earlier install left in the keychain is erased and ended",
   await waitFor(async () => expect(await statusOf(token)).toBe(401));
 });
 
+test("one account's token never opens another's journal", async () => {
+  launch();
+  await signIn("Aiko");
+  await quit();
+  secrets.set("token", (await server.account("Ben")).token);
+  launch();
+  await isIdle();
+  expect(screen.queryByTestId("tab-home")).toBeNull();
+});
+
 test("signing out offline keeps no token, and ends the session at the next contact", async () => {
   launch();
   await signIn("Aiko");
