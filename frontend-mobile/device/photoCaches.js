@@ -4,12 +4,12 @@ import { Image } from "expo-image";
 // Where Expo's modules put a picture before the app takes it. A kill can leave one there.
 const HANDOVER_FOLDERS = ["Camera", "ImageManipulator", "ImagePicker"];
 
-export const clearHandovers = () =>
+export const clearHandovers = async () =>
   HANDOVER_FOLDERS.map((name) => new Directory(Paths.cache, name))
     .filter((folder) => folder.exists)
     .forEach((folder) => folder.delete());
 
 export const clearPhotoCaches = async () => {
-  clearHandovers();
+  await clearHandovers();
   await Image.clearMemoryCache();
 };

@@ -1,3 +1,3 @@
 // A browser hands pictures over in memory.
-export const clearHandovers = () => {};
+export const clearHandovers = async () => {};
 export const clearPhotoCaches = async () => {};

@@ -17,7 +17,8 @@ export const openAccountPhotos = ({ accountKey, journal, client }) => {
     device: { openFolder, openPicture, fingerprintOf, newId },
   });
 
-  clearHandovers();
+  // What cannot be removed now goes at a later start.
+  clearHandovers().catch(() => {});
   prepareImaging();
   photos.resumeJobs();
   const sweepTimer = setTimeout(photos.sweep, SWEEP_DELAY_MS);
