@@ -94,6 +94,21 @@ describe("a backup", () => {
     assert.equal((await aki.push(record)).rejected[0].code, "photo_missing");
   });
 
+  it("brings back a deleted account, and deleting that again leads to its successor", async (t) => {
+    const server = await startTestServer();
+    t.after(server.close);
+    const rejoin = async () => {
+      await (await join(server.url, "Aki")).succeed("DELETE", "/account");
+      return (await join(server.url, "Aki")).id;
+    };
+    const folder = await scratchFolder(t);
+    await join(server.url, "Aki");
+    await writeBackup(server.context, folder);
+    const successorId = await rejoin();
+    await restoreBackup(server.context, folder, { replace: true });
+    assert.equal(await rejoin(), successorId);
+  });
+
   it("is never made of a wrong folder, written over another, or restored unfinished", async (t) => {
     const { serve, run } = await scratchInstallation(t);
     const folder = await scratchFolder(t);

@@ -53,5 +53,9 @@ for (const database of DATABASES) {
       friends.map(({ displayName }) => displayName),
       ["Ben", "Cho"],
     );
+
+    // A phone would open its old journal, and upload it, under either id.
+    await moved.succeed("DELETE", "/account");
+    assert.ok(![local.id, fresh.id].includes((await join(url, "1001")).id));
   });
 }

@@ -6,6 +6,7 @@ import { removePhotoFiles } from "../repositories/photoFileRepository.js";
 import { listPhotoFiles } from "../repositories/photoRepository.js";
 import {
   deleteUserRow,
+  findUser,
   insertUser,
   rememberDeletedUser,
   refreshProfile,
@@ -50,11 +51,21 @@ export const findOrCreateAccount = async ({ db, secret }, claims) => {
   }
 };
 
-export const eraseAccount = async ({ db, photoFolder }, userId) => {
+const firstLiveId = async (db, secret, googleSub) => {
+  for (let attempt = 0; ; attempt += 1) {
+    const id = deriveUserId(secret, googleSub, attempt);
+    if (!(await wasUserDeleted(db, id))) return id;
+  }
+};
+
+export const eraseAccount = async ({ db, photoFolder, secret }, userId) => {
   const photos = await writeAsUser(db, userId, async (transaction) => {
     const files = await listPhotoFiles(transaction, userId);
+    const { googleSub } = await findUser(transaction, { id: userId });
+    // An account that was moved to Google had a second id, whose journal must not come back.
+    const ids = new Set([userId, await firstLiveId(transaction, secret, googleSub)]);
     await deleteUserRow(transaction, userId);
-    await rememberDeletedUser(transaction, userId);
+    for (const id of ids) await rememberDeletedUser(transaction, id);
     return files;
   });
   await removePhotoFiles(photoFolder, photos);
