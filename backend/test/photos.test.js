@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { utimes } from "node:fs/promises";
+import { rm, utimes } from "node:fs/promises";
 import { it } from "node:test";
 import { PHOTO_SIZES } from "@ramen-log/domain/photos/sizes";
 import { editRecord } from "@ramen-log/domain/records/versions";
@@ -35,6 +35,14 @@ describeOnEachDatabase("photos", (server) => {
     const small = await user.call("GET", `/photos/${key}?size=thumbnail`);
     assert.deepEqual(small.bytes, red.thumbnail);
     assert.equal(await countFiles(key), 2);
+  });
+
+  it("keeps a repeated upload whose first files were lost", async () => {
+    const user = await join(server.url);
+    const key = await user.upload(red);
+    for (const file of await filesOfPhoto(server, key)) await rm(file);
+    await user.upload(red, key);
+    assert.deepEqual((await user.call("GET", `/photos/${key}`)).bytes, red.photo);
   });
 
   it("refuses whatever is not a whole JPEG of the right size", async () => {

@@ -37,6 +37,8 @@ const readPictures = async (folder, photo) => {
   return entries.every(([, bytes]) => bytes) ? Object.fromEntries(entries) : null;
 };
 
+export const hasPhotoFiles = async (folder, photo) => Boolean(await readPictures(folder, photo));
+
 // Gives false when neither folder has the photo's files.
 export const copyPhotoFiles = async (source, target, photo) => {
   const [wanted, present] = [await readPictures(source, photo), await readPictures(target, photo)];

@@ -21,6 +21,9 @@ export const claimPhotoKey = (db, photo) =>
     .returning(FILE_FIELDS)
     .executeTakeFirst();
 
+export const pointPhotoAtFiles = (db, { key, fileId }) =>
+  db.updateTable("photos").set({ fileId }).where("key", "=", key).execute();
+
 // Of these keys, those that the owner has uploaded, each with the id of its record or null.
 export const findPhotoUses = async (db, ownerId, keys) => {
   if (keys.length === 0) return new Map();

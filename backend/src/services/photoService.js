@@ -1,11 +1,12 @@
 import { createHash, randomBytes } from "node:crypto";
 import { HttpError } from "../errors/errors.js";
 import {
+  hasPhotoFiles,
   readPhotoFile,
   removePhotoFiles,
   writePhotoFiles,
 } from "../repositories/photoFileRepository.js";
-import { claimPhotoKey, findPhoto } from "../repositories/photoRepository.js";
+import { claimPhotoKey, findPhoto, pointPhotoAtFiles } from "../repositories/photoRepository.js";
 import { timestampNow } from "../utils/time.js";
 import { requireJpeg } from "./jpegCheck.js";
 import { writeAsUser } from "./sessionService.js";
@@ -30,7 +31,13 @@ export const storePhoto = async ({ db, photoFolder }, ownerId, key, pictures) =>
   await writePhotoFiles(photoFolder, upload, pictures);
 
   // If this throws, the row may still have been committed, so the files are left to the sweep.
-  const kept = await writeAsUser(db, ownerId, (transaction) => claimPhotoKey(transaction, upload));
+  const kept = await writeAsUser(db, ownerId, async (transaction) => {
+    const holder = await claimPhotoKey(transaction, upload);
+    const isRepeat = holder && holder.fileId !== upload.fileId;
+    if (!isRepeat || (await hasPhotoFiles(photoFolder, holder))) return holder;
+    await pointPhotoAtFiles(transaction, upload);
+    return upload;
+  });
   if (kept?.fileId !== upload.fileId) await removePhotoFiles(photoFolder, [upload]);
   if (!kept) throw refusalForTakenKey(await findPhoto(db, key), ownerId);
 };
