@@ -1,7 +1,8 @@
-import { readFileSync } from "node:fs";
+import { readFileSync, writeFileSync } from "node:fs";
 
 import sharp from "sharp";
 
+import { runImport } from "../backend/test/support/placeImports.js";
 import { expect, test } from "./support/fixtures.js";
 import { readPrefs, relaunchWithPrefs } from "./support/prefs.js";
 import { onScreen, openTab } from "./support/screens.js";
@@ -90,6 +91,15 @@ test("the guide has a page for each tab", async ({ page, openApp }) => {
     await page.getByRole("button", { name: /^Next/ }).click();
   }
   await expect(onScreen(page, "guide-settings")).toHaveAttribute("aria-selected", "true");
+});
+
+test("Version info credits an imported shop list", async ({ page, server, openApp }) => {
+  const list = `${server.dataDir}/shops.csv`;
+  writeFileSync(list, "name,lat,lng\n月影,35.68,139.76\n");
+  await runImport({ DATA_DIR: server.dataDir }, list, "--credit", "City open data, CC BY 4.0");
+  await openApp();
+  await openSetting(page, "version");
+  await expect(page.getByText("City open data, CC BY 4.0")).toBeVisible();
 });
 
 test("Version info loads the licences only when it opens", async ({ page, openApp }) => {

@@ -1,5 +1,5 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, render, renderHook, screen, waitFor } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 import MapView, { Marker } from "react-native-maps";
@@ -8,6 +8,10 @@ import { SvgXml } from "react-native-svg";
 import { BowlMap } from "@/components/map/BowlMap";
 import { MiniMap } from "@/components/map/MiniMap";
 import { PlacePicker } from "@/components/map/PlacePicker";
+import { useMapFocus } from "@/hooks/map/useMapFocus";
+import { areaAround, JAPAN } from "@/utils/mapAreas";
+
+import { getLastKnownPositionAsync, locationPermission } from "./support/fakes/location";
 
 jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({}));
 // An iOS build with a key links Google's map views, which the library looks for as it loads.
@@ -168,4 +172,16 @@ describe.each([
     fireEvent(webView, "message", { nativeEvent: { data } });
     expect(onPressPin.mock.calls).toEqual([[bowls]]);
   });
+});
+
+test.each([
+  ["the phone's position", "granted", [north(1)], 43],
+  ["the newest pin", "denied", [north(1), north(2)], north(1).lat],
+  ["Japan", "denied", [], JAPAN.lat],
+])("the Map tab opens on %s", async (_where, status, pins, lat) => {
+  locationPermission.status = status;
+  getLastKnownPositionAsync.mockResolvedValue({ coords: { latitude: 43, longitude: 141 } });
+  const { result } = renderHook(() => useMapFocus(pins));
+  await waitFor(() => expect(result.current).toBeDefined());
+  expect(areaAround(result.current, 1000).lat).toBe(lat);
 });
