@@ -6,7 +6,8 @@ export const hasWholePhoto = async ({ files }, key) =>
   (await files.has(key, "photo")) && (await files.has(key, "thumbnail"));
 
 // Resolves to whether the server has taken the bowl's photo.
-export const uploadPhoto = async ({ journal, client, photos }, bowl) => {
+export const uploadPhoto = async (round, bowl) => {
+  const { journal, client, photos } = round;
   try {
     await uploadPhotoApi(client, bowl.photoKey, {
       photo: await photos.files.formPart(bowl.photoKey, "photo"),
@@ -15,7 +16,10 @@ export const uploadPhoto = async ({ journal, client, photos }, bowl) => {
   } catch (error) {
     // A lost session, a rate limit and a server that is away would meet every other bowl too.
     if ([401, 429].includes(error.status)) throw error;
-    if (error.code === "offline") await checkHealthApi(client);
+    if (error.code === "offline") {
+      await checkHealthApi(client);
+      round.unansweredUpload = error;
+    }
     // A photo that was made again after a crash can differ by a byte from the one already there.
     if (error.code !== "photo_exists") return false;
   }

@@ -63,6 +63,7 @@ export const createSyncEngine = ({
       isPrepared,
       onPage,
       ownWrites: new Map(),
+      unansweredUpload: null,
     };
     // Only a cursor from before a write can reveal that a restore has undone the write.
     if (unsent.length > 0 && !(await readPullCursor(journal))) await pullRecords(round, () => true);
@@ -81,6 +82,7 @@ export const createSyncEngine = ({
     await countTry(refusedIds);
     await skipOwnWrites(journal, round.ownWrites);
     if (await pullRecords(round, scheduler.isInterrupted)) scheduler.run();
+    if (round.unansweredUpload) throw round.unansweredUpload;
     return refusedIds.length === 0;
   };
 
