@@ -40,7 +40,7 @@ test("nothing crosses to the next account, and unsynced bowls wait for their own
     await pullMayArrive;
     await route.fulfill({ response });
   };
-  await page.route(/\/records$/, holdPull, { times: 1 });
+  await page.route(/\/records\?/, holdPull, { times: 1 });
   await openApp();
   await logBowl(page, { shopName: "Unsent" });
 

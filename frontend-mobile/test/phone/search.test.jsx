@@ -57,10 +57,11 @@ test("a new search draws the rows above the keyboard, and the others once typing
   expect(drawn()).toHaveLength(50);
 
   await search("煮");
-  expect(drawn()).toHaveLength(6);
+  expect(result.current.top).toHaveLength(6);
+  expect(result.current.gap).toBeGreaterThan(frame.height);
   act(() => DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates: { screenY: 500 } }));
   await search("煮干");
-  expect(drawn()).toHaveLength(3);
+  expect(result.current.top).toHaveLength(3);
   await waitFor(() => expect(drawn()).toEqual(feed.store.getState().bowls));
 });
 
