@@ -6,6 +6,9 @@ import { securityHeaders } from "./middlewares/securityHeaders.js";
 import { createApiRoutes } from "./routes/apiRoutes.js";
 import { createWebAppRoutes } from "./routes/webAppRoutes.js";
 
+// A compressed reply leaves only after the next request's work, which stalls a sync's receipts.
+const COMPRESSION = { level: 1, threshold: "16kb" };
+
 // `context` is what services work with: {settings, db, photoFolder, secretFile, secret, openId}.
 export const createApp = (context, localSignInRoutes) => {
   const { settings } = context;
@@ -13,7 +16,7 @@ export const createApp = (context, localSignInRoutes) => {
   app.request.context = context;
 
   if (settings.logsRequests) app.use(logRequest);
-  app.use(securityHeaders(settings), compression({ level: 1 }));
+  app.use(securityHeaders(settings), compression(COMPRESSION));
   app.use(createApiRoutes(context));
   if (localSignInRoutes) app.use(localSignInRoutes);
   return app.use(createWebAppRoutes(settings), refuseUnknownPath, answerFailure);

@@ -22,7 +22,7 @@ describe("the served app", () => {
     const APP_DIR = `${await scratchFolder(t)}/.hidden`;
     await mkdir(`${APP_DIR}/_expo/static`, { recursive: true });
     await writeFile(`${APP_DIR}/index.html`, PAGE);
-    await writeFile(APP_DIR + SCRIPT, "0;".repeat(2000));
+    await writeFile(APP_DIR + SCRIPT, "0;".repeat(20_000));
     return start(t, { APP_DIR, ...env });
   };
 

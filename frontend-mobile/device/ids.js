@@ -1,6 +1,11 @@
 import { getRandomValues } from "expo-crypto";
-import { v4 } from "uuid";
+import { v4, v7 } from "uuid";
 
 // uuid would look for a global `crypto`, which phones lack. In Expo Go, getRandomBytes would
 // fall back on Math.random.
-export const newId = () => v4({ random: getRandomValues(new Uint8Array(16)) });
+const randomBytes = () => getRandomValues(new Uint8Array(16));
+
+export const newId = () => v4({ random: randomBytes() });
+
+// These rise with time, so a batch of bowls rewrites few pages of each index of ids.
+export const newBowlId = () => v7({ random: randomBytes() });

@@ -1,6 +1,6 @@
 import { downloadPhotoApi } from "@/api/photos";
 import { fingerprintOf } from "@/device/fingerprint";
-import { newId } from "@/device/ids";
+import { newBowlId, newId } from "@/device/ids";
 import { openPicture, prepareImaging } from "@/device/imaging";
 import { clearHandovers, clearPhotoCaches } from "@/device/photoCaches";
 import { openPhotoFolder } from "@/device/photoFolder";
@@ -14,7 +14,7 @@ export const openAccountPhotos = ({ accountKey, journal, client }) => {
   const photos = createPhotoKeeper({
     journal,
     download: (key, kind) => downloadPhotoApi(client, key, kind),
-    device: { openFolder, openPicture, fingerprintOf, newId },
+    device: { openFolder, openPicture, fingerprintOf, newId, newBowlId },
   });
 
   // What cannot be removed now goes at a later start.

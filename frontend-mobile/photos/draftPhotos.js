@@ -6,7 +6,7 @@ import { CENTRED } from "@/photos/framing";
 
 // The ways in which a draft gets its photo. Without a `draftId`, a new draft is started.
 // Each resolves to the draft's id once both the draft and its original are durable.
-export const createDraftPhotos = ({ journal, folders, darkroom, jobs, cleanUp, newId }) => {
+export const createDraftPhotos = ({ journal, folders, darkroom, jobs, cleanUp, newBowlId }) => {
   const giveToDraft = async (tx, draftId, photo) => {
     const replaced = (await findDraft(tx, draftId))?.content.photoKey;
     await changeDraft(tx, draftId, photo);
@@ -17,7 +17,7 @@ export const createDraftPhotos = ({ journal, folders, darkroom, jobs, cleanUp, n
   const attach = async (ingredients, { draftId, origin, details, changes }) => {
     const recipe = { ...ingredients, key: cleanUp.newFileId() };
     const photo = { photoKey: recipe.key, filter: recipe.filter };
-    const id = draftId ?? newId();
+    const id = draftId ?? newBowlId();
     try {
       if (recipe.isMade) await darkroom.make(recipe);
       const replaced = await journal.transaction(async (tx) => {

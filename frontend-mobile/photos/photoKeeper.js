@@ -11,7 +11,7 @@ import { photoFilesIn } from "@/photos/photoFiles";
 
 // All that one account does with photos, on whichever device services it is given.
 export const createPhotoKeeper = ({ journal, download, device }) => {
-  const { openFolder, openPicture, fingerprintOf, newId } = device;
+  const { openFolder, openPicture, fingerprintOf, newId, newBowlId } = device;
   const folders = openAccountFolders(openFolder);
   const files = photoFilesIn(folders.own);
 
@@ -22,7 +22,7 @@ export const createPhotoKeeper = ({ journal, download, device }) => {
   const cleanUp = createCleanUp({ journal, folders, files, newId });
   const darkroom = createDarkroom({ folders, files, cleanUp, openPicture });
   const jobs = createJobs({ journal, folders, darkroom, cleanUp, onProblem });
-  const draftPhotos = createDraftPhotos({ journal, folders, darkroom, jobs, cleanUp, newId });
+  const draftPhotos = createDraftPhotos({ journal, folders, darkroom, jobs, cleanUp, newBowlId });
 
   return {
     files,

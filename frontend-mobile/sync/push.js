@@ -13,8 +13,8 @@ import { storeRecords } from "@/sync/storeRecords";
 
 // Few enough that badges clear steadily on a slow line.
 const PHOTOS_PER_BATCH = 5;
-// The device reads one batch and stores the answer to another while the server writes a third.
-const TEXT_BATCHES_AT_ONCE = 3;
+// The device reads some batches and stores the answers to others while the server writes one.
+const TEXT_BATCHES_AT_ONCE = 4;
 
 // Stores the server's answer, and resolves to its list of rejected records. A `brief` answer is
 // enough for records that are sent just as the journal holds them.

@@ -5,7 +5,7 @@ import { useAccount } from "@/contexts/AccountContext";
 import { changeBowl, deleteBowl, restoreBowl } from "@/database/bowls";
 import { removeDraft } from "@/database/drafts";
 import { beginEdit, beginRepeatVisit } from "@/database/logging";
-import { newId } from "@/device/ids";
+import { newBowlId } from "@/device/ids";
 import { showError, showNotice } from "@/hooks/store/useNoticeStore";
 
 export const useBowlActions = () => {
@@ -41,7 +41,7 @@ export const useBowlActions = () => {
     remove,
     edit: (bowl) => openDraft(bowl.id, (tx) => beginEdit(tx, bowl)),
     logAgain: (bowl) => {
-      const id = newId();
+      const id = newBowlId();
       return openDraft(id, (tx) => beginRepeatVisit(tx, id, bowl));
     },
     toggleFavourite: ({ id, isFavorite }) =>

@@ -8,7 +8,7 @@ import { findDraft, isUntouched, listDrafts, removeDraft } from "@/database/draf
 import { saveDraft } from "@/database/logging";
 import { TOPICS } from "@/database/topics";
 import { feelSuccess } from "@/device/haptics";
-import { newId } from "@/device/ids";
+import { newBowlId } from "@/device/ids";
 import { showError, showNotice } from "@/hooks/store/useNoticeStore";
 
 const nextLibraryDraft = async (tx) =>
@@ -63,7 +63,8 @@ export const useDraftExits = (draft) => {
 
   return {
     save: async (values) => {
-      if (await end((tx) => saveDraft(tx, draft.id, { values, spareId: newId() }))) feelSuccess();
+      if (await end((tx) => saveDraft(tx, draft.id, { values, spareId: newBowlId() })))
+        feelSuccess();
     },
     discard: () => end((tx) => removeDraft(tx, draft.id)),
   };

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useAccount } from "@/contexts/AccountContext";
 import { addDraft, findDraft } from "@/database/drafts";
 import { feelThud } from "@/device/haptics";
-import { newId } from "@/device/ids";
+import { newBowlId } from "@/device/ids";
 import { pickPhotos } from "@/device/photoLibrary";
 import { useSoleTask } from "@/hooks/image/useSoleTask";
 import { showError } from "@/hooks/store/useNoticeStore";
@@ -45,7 +45,7 @@ export const useCameraActions = ({ draftId, filter, capture }) => {
 
   const skipPhoto = () =>
     run(async () => {
-      const id = newId();
+      const id = newBowlId();
       await journal.transaction((tx) => addDraft(tx, { id, origin: "blank", content: {} }));
       await edit(id);
     });

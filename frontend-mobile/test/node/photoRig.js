@@ -63,7 +63,7 @@ export const openPhotoRig = async () => {
     return createPhotoKeeper({
       journal: { ...journal, transaction: step("transaction", journal.transaction) },
       download,
-      device: { openFolder, openPicture, fingerprintOf, newId: randomUUID },
+      device: { openFolder, openPicture, fingerprintOf, newId: randomUUID, newBowlId: randomUUID },
     });
   };
 

@@ -8,7 +8,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import { createClient } from "@/api/client";
 import { addBowl } from "@/database/bowls";
-import { newId } from "@/device/ids";
+import { newBowlId } from "@/device/ids";
 import CalendarScreen from "@/screens/CalendarScreen";
 import FriendScreen from "@/screens/FriendScreen";
 import FriendsScreen from "@/screens/FriendsScreen";
@@ -55,7 +55,7 @@ test("the calendar starts its week as the phone does, pages by swipe and lists a
   const month = "2020-03";
   const bowl = { shopName: "月影", stars: 4, soupType: "miso", eatenOffset: 540 };
   await mockAccount.journal.transaction((tx) =>
-    addBowl(tx, newId(), { ...bowl, eatenAt: `${month}-15T03:00:00.000Z` }),
+    addBowl(tx, newBowlId(), { ...bowl, eatenAt: `${month}-15T03:00:00.000Z` }),
   );
   open(CalendarScreen);
   await tap("month-title");
