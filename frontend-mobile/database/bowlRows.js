@@ -34,23 +34,35 @@ const WRITTEN_COLUMNS = [...Object.values(COLUMN_BY_FIELD), "shop_key", "local_d
 // Positions are eaten_at in seconds, times this, plus a turn among the bowls of that second.
 const POSITIONS_PER_SECOND = 2 ** 18;
 
-const BOWL_COLUMNS = FIELDS.map((field) => `bowls.${COLUMN_BY_FIELD[field]} AS ${field}`).join(
-  ", ",
-);
+// JSON would keep only 15 digits of a real number.
+const exactly = (column) => `json(lower(quote(${column})))`;
+const CELL_BY_FIELD = { ...COLUMN_BY_FIELD, lat: exactly("lat"), lng: exactly("lng") };
+const BOWL_AS_JSON = `json_array(${Object.values(CELL_BY_FIELD).join(", ")})`;
 
 // Empty where every stamp is updated_at.
 export const stampsCell = (bowl) => briefStamps(bowl) ?? "";
 
-const bowlFromRow = (row) => ({
-  ...row,
-  soupTags: JSON.parse(row.soupTags),
-  isFavorite: row.isFavorite === 1,
-  editedAt: wholeStamps({ editedAt: JSON.parse(row.editedAt || null), updatedAt: row.updatedAt }),
-});
+const bowlFromCells = (cells) => {
+  const bowl = { ...CELL_BY_FIELD };
+  FIELDS.forEach((field, at) => (bowl[field] = cells[at]));
+  bowl.soupTags = JSON.parse(bowl.soupTags);
+  bowl.isFavorite = bowl.isFavorite === 1;
+  bowl.editedAt = wholeStamps({
+    editedAt: JSON.parse(bowl.editedAt || null),
+    updatedAt: bowl.updatedAt,
+  });
+  return bowl;
+};
 
 // `db` is the journal or a transaction; `clauses` is all that follows "FROM bowls".
-export const selectBowls = async (db, clauses, params) =>
-  (await db.query(`SELECT ${BOWL_COLUMNS} FROM bowls ${clauses}`, params)).map(bowlFromRow);
+// The rows cross to JavaScript as one JSON text, which costs far less than a value for each cell.
+export const selectBowls = async (db, clauses, params) => {
+  const [{ rows }] = await db.query(
+    `SELECT json_group_array(${BOWL_AS_JSON}) AS rows FROM (SELECT bowls.* FROM bowls ${clauses})`,
+    params,
+  );
+  return JSON.parse(rows).map(bowlFromCells);
+};
 
 // Deleted bowls that still wait to be sent are included.
 export const selectBowlsById = (db, ids) =>

@@ -3,6 +3,8 @@ import "./sqliteWorkerGlobals";
 import loadSqlite from "@sqlite.org/sqlite-wasm";
 import wasmUrl from "@sqlite.org/sqlite-wasm/sqlite3.wasm";
 
+import { JOURNAL_PRAGMAS } from "@/config/journal";
+
 const FILES_PER_DATABASE = 3;
 const databases = new Map();
 const pathOf = (name) => `/${name}.db`;
@@ -21,8 +23,7 @@ const ACTIONS = {
     await pool.reserveMinimumCapacity(pool.getFileCount() + FILES_PER_DATABASE);
     const database = new pool.OpfsSAHPoolDb(pathOf(name));
     // This file system offers WAL only under an exclusive lock.
-    database.exec(`PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL;
-      PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY`);
+    database.exec(`PRAGMA locking_mode = EXCLUSIVE; ${JOURNAL_PRAGMAS}`);
     databases.set(name, database);
   },
   query: (_pool, { name, sql, params }) =>

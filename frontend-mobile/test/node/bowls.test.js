@@ -2,7 +2,9 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 
-import { addBowl, changeBowl, deleteBowl, restoreBowl } from "@/database/bowls";
+import fc from "fast-check";
+
+import { addBowl, changeBowl, deleteBowl, findBowl, restoreBowl } from "@/database/bowls";
 
 import { listBowls, openMemoryJournal } from "./memoryJournal.js";
 
@@ -22,6 +24,19 @@ test("a saved bowl reads back whole, trimmed and pending", async () => {
   const [bowl] = await listBowls(journal);
   const expected = { ...content, shopName: "凪", soupType: "other", isFavorite: true };
   assert.deepEqual(bowl, { ...bowl, ...expected, syncState: "pending" });
+});
+
+test("a position reads back to its last digit", async () => {
+  const journal = await openMemoryJournal();
+  const share = fc.integer({ min: -999_999_937, max: 999_999_937 }).map((n) => n / 999_999_937);
+  await fc.assert(
+    fc.asyncProperty(share, share, async (north, east) => {
+      const place = { lat: north * 90, lng: east * 180 };
+      const { lat, lng } = await findBowl(journal, await log(journal, place));
+      assert.deepEqual({ lat, lng }, place);
+    }),
+    { seed: 2, numRuns: 300 },
+  );
 });
 
 test("bowls stand newest first, and a new date moves a bowl", async () => {
