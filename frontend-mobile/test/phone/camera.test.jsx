@@ -4,17 +4,12 @@ import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Linking, Text } from "react-native";
 
-import { ImportProgress } from "@/components/photo/ImportProgress";
 import { listDrafts } from "@/database/drafts";
 import CameraScreen from "@/screens/CameraScreen";
 
 import { setAppState } from "./support/fakes/appState";
 import { cameraPermission } from "./support/fakes/camera";
-import {
-  getPendingResultAsync,
-  launchImageLibraryAsync,
-  pickerResultOf,
-} from "./support/fakes/imagePicker";
+import { launchImageLibraryAsync, pickerResultOf } from "./support/fakes/imagePicker";
 import { openPhotoAccount } from "./support/photoAccount";
 
 let mockAccount;
@@ -78,11 +73,4 @@ test("the camera starts on coming back from the settings with permission", async
   cameraPermission.status = "granted";
   await act(async () => setAppState("active"));
   expect(await screen.findByTestId("torch")).toBeOnTheScreen();
-});
-
-test("photos picked just before Android ended the app become drafts", async () => {
-  getPendingResultAsync.mockResolvedValueOnce(pickerResultOf(await host.bowlPicture()));
-  render(<ImportProgress />);
-  await screen.findByText("1 draft added");
-  expect(await listDrafts(mockAccount.journal)).toHaveLength(1);
 });

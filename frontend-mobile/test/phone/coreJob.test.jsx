@@ -4,6 +4,7 @@ import { act, screen, userEvent, within } from "@testing-library/react-native";
 import { DeviceEventEmitter, Platform } from "react-native";
 
 import { gone, launch, restart, setUpWholeApp, signIn, tap, type } from "./support/app";
+import { getPendingResultAsync, pickerResultOf } from "./support/fakes/imagePicker";
 import { setConnected } from "./support/fakes/network";
 
 const server = setUpWholeApp();
@@ -64,4 +65,14 @@ test("sign in, shoot a bowl offline, finish it after a restart, find it, and see
 
   await userEvent.press(within(screen.getByTestId("bowl-row")).getByRole("button"));
   await screen.findByText("煮干しが強い🍜");
+});
+
+test("photos picked just before Android ended the app become drafts", async () => {
+  const picture = await host.bowlPicture();
+  // The picker copies the files when it is asked, so clearing its cache at the start loses none.
+  getPendingResultAsync.mockImplementationOnce(async () => pickerResultOf(picture));
+  launch();
+  await signIn("Gen");
+  await screen.findByText("1 draft added");
+  expect(await screen.findAllByTestId("draft-row")).toHaveLength(1);
 });
