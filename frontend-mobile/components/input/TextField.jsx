@@ -3,12 +3,20 @@ import { TextInput } from "react-native-paper";
 
 import { FieldError } from "@/components/input/FieldError";
 import { TYPEFACE } from "@/components/themed/AppText";
+import { MAX_TEXT_SCALE } from "@/constants/sizes";
 import { useDefaultText } from "@/hooks/input/useDefaultText";
 
 // The native input owns its text, because writing it back would break an IME's composition.
 const FreeInput = ({ text, style, ...props }) => {
   const defaultValue = useDefaultText(() => text);
-  return <NativeInput defaultValue={defaultValue} style={[style, TYPEFACE]} {...props} />;
+  return (
+    <NativeInput
+      defaultValue={defaultValue}
+      style={[style, TYPEFACE]}
+      {...props}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE.field}
+    />
+  );
 };
 
 // To put a `value` in the field that the user did not type, change `revision` as well.
@@ -18,6 +26,7 @@ export const TextField = ({ label, value, revision, error, style, ...props }) =>
       mode="outlined"
       label={label}
       aria-label={label}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE.header}
       aria-invalid={Boolean(error)}
       value={value}
       error={Boolean(error)}
