@@ -11,6 +11,7 @@ import { usePrefsStore } from "@/hooks/store/usePrefsStore";
 import { launch, setUpWholeApp, shownThumbnail, signIn, tap, type } from "./support/app";
 import { filesUnder } from "./support/fakes/cacheFiles";
 import { locationPermission } from "./support/fakes/location";
+import { openDatabases } from "./support/fakes/sqlite";
 
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
@@ -109,4 +110,19 @@ test("typing is never written back, and is what a change of theme restores", asy
   expect(screen.getByTestId("memo").props.defaultValue).toBe("細麺");
   await act(async () => usePrefsStore.setState({ theme: "dark" }));
   expect(screen.getByTestId("memo").props.defaultValue).toBe("細麺、替え玉");
+});
+
+test("a full disk at Save gets a message, the form stays, and Save works once there is room", async () => {
+  const account = await editBowl("Fumi");
+  await type("memo", "替え玉");
+  const [journal] = openDatabases;
+  journal.exec(`CREATE TEMP TRIGGER no_room BEFORE INSERT ON outbox
+    BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`);
+  await tap("save");
+  await screen.findByText(/This device is out of storage/);
+  expect(screen.getByTestId("memo")).toBeOnTheScreen();
+
+  journal.exec("DROP TRIGGER no_room");
+  await tap("save");
+  await expectOnServer(account, { memo: "替え玉" });
 });
