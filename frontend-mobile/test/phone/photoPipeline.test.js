@@ -10,7 +10,7 @@ import { findDraft } from "@/database/drafts";
 import { findRecipe } from "@/database/photoRecipes";
 import { pickPhotos, saveToLibrary } from "@/device/photoLibrary";
 
-import { filesUnder, writeCacheFile } from "./support/fakes/cacheFiles";
+import { filesUnder, readFile, writeCacheFile } from "./support/fakes/cacheFiles";
 import { launchImageLibraryAsync, pickerResultOf } from "./support/fakes/imagePicker";
 import { Asset, libraryPermission, requestPermissionsAsync } from "./support/fakes/mediaLibrary";
 import { openPhotoAccount } from "./support/photoAccount";
@@ -62,6 +62,26 @@ test.each(ORIENTATIONS)("orientation %i comes out upright, with no EXIF", async 
 test.each(["srgb", "p3"])("a photo in %s keeps its colours", async (icc) => {
   const jpeg = await savedPicture(await pick(await quartersPicture({ icc })));
   expect(await colorErrorOf(jpeg)).toBeLessThan(5);
+});
+
+test("a photo of 54 megapixels is decoded smaller, and leaves no cached copy", async () => {
+  const clearDiskCache = jest.spyOn(Image, "clearDiskCache").mockResolvedValue(true);
+  const release = jest.fn();
+  jest
+    .spyOn(Image, "loadAsync")
+    .mockImplementationOnce(async ({ uri }, { maxWidth, maxHeight }) => {
+      const reduced = host.sharp(readFile(uri)).resize(maxWidth, maxHeight, { fit: "inside" });
+      return { pixels: await reduced.raw().toBuffer({ resolveWithObject: true }), release };
+    });
+  const large = await host
+    .sharp(await quartersPicture())
+    .resize(8500)
+    .toBuffer();
+  const jpeg = await savedPicture(await pick(large));
+  expect(await formatOf(jpeg)).toEqual(SAVED_FORMATS.photo);
+  expect(await layoutOf(jpeg)).toEqual({ corners: UPRIGHT, isRound: true });
+  expect(release).toHaveBeenCalledTimes(1);
+  expect(clearDiskCache).toHaveBeenCalled();
 });
 
 test("transparency becomes white, whatever the filter", async () => {
