@@ -9,7 +9,8 @@ export const CAMERA_BUTTON_SIZE = 56;
 export const LIST_END_SPACE = CAMERA_BUTTON_SIZE + SPACE.xxl;
 
 // How far text may follow the system's size where it shares one line with fixed things.
-export const MAX_TEXT_SCALE = { header: 1.3, caption: 1.4, field: 1.5 };
+// Paper cuts a field's raised label off 6 points above the outline, so that label cannot grow.
+export const MAX_TEXT_SCALE = { fieldLabel: 1, header: 1.3, caption: 1.4, field: 1.5 };
 
 export const PHOTO_RATIO = 4 / 3;
 export const PHONE_WIDTH = 480;

@@ -26,7 +26,7 @@ export const TextField = ({ label, value, revision, error, style, ...props }) =>
       mode="outlined"
       label={label}
       aria-label={label}
-      maxFontSizeMultiplier={MAX_TEXT_SCALE.header}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE.fieldLabel}
       aria-invalid={Boolean(error)}
       value={value}
       error={Boolean(error)}
