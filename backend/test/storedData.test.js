@@ -14,11 +14,11 @@ import { sampleRecord } from "./support/samples.js";
 import { DATABASES } from "./support/testDatabase.js";
 import { startTestServer } from "./support/testServer.js";
 
-const FIXTURE = path.join(import.meta.dirname, "fixtures/1.0");
+const fixtureFile = (release, name) => path.join(import.meta.dirname, "fixtures", release, name);
 
-const installFixture = async (t, database) => {
+const installFixture = async (t, database, release = "1.0") => {
   const installation = await scratchInstallation(t, database);
-  await cp(path.join(FIXTURE, "data"), installation.env.DATA_DIR, { recursive: true });
+  await cp(fixtureFile(release, "data"), installation.env.DATA_DIR, { recursive: true });
   return { ...installation, settings: readSettings(installation.env) };
 };
 
@@ -30,11 +30,13 @@ const assertRefusedUntouched = async ({ run, settings }) => {
   assert.deepEqual(await readFiles(settings.dataDir), before);
 };
 
-it("opens the database and photo folder that 1.0 wrote, whole", async (t) => {
-  const { url } = await (await installFixture(t)).serve();
-  const expected = JSON.parse(await readFile(path.join(FIXTURE, "expected.json")));
-  assert.deepEqual(await readEverything(url), expected);
-});
+for (const release of ["1.0", "1.0.1"]) {
+  it(`opens the database and photo folder that ${release} wrote, whole`, async (t) => {
+    const { url } = await (await installFixture(t, "SQLite", release)).serve();
+    const expected = JSON.parse(await readFile(fixtureFile(release, "expected.json")));
+    assert.deepEqual(await readEverything(url), expected);
+  });
+}
 
 it("starts the accounts that 1.0 wrote with no wrong friend codes", async (t) => {
   const { settings } = await installFixture(t);

@@ -14,6 +14,19 @@ export const openMemoryDriver = () => {
   };
 };
 
+// For a better-sqlite3 database, which can be a file or a file's bytes.
+export const driverFor = (database) => ({
+  query: async (sql, params) => {
+    const statement = database.prepare(sql);
+    // better-sqlite3 takes numbered parameters, such as ?1, by name.
+    const bound = /\?\d/.test(sql) ? { ...[null, ...params] } : params;
+    if (statement.reader) return statement.all(bound);
+    statement.run(bound);
+    return [];
+  },
+  close: async () => database.close(),
+});
+
 export const openMemoryJournal = () => openJournal(openMemoryDriver());
 
 // Every bowl, whole and newest first.

@@ -17,8 +17,8 @@ import { createNetwork } from "./network.js";
 const USUAL_CONTENT = { shopName: "凪", stars: 4, eatenAt: "2026-03-01T03:00:00.000Z" };
 
 // The app's real journal, photo keeper, session and engine, on a pretend phone.
-export const startDevice = async (serverUrl, token, { clockOffsetMs = 0 } = {}) => {
-  const disk = openMemoryDriver();
+export const startDevice = async (serverUrl, token, options = {}) => {
+  const { clockOffsetMs = 0, disk = openMemoryDriver() } = options;
   const openFolder = memoize(createMemoryFolder);
   const clock = createClock(clockOffsetMs);
   const deviceTime = () => new Date(clock.now()).toISOString();
