@@ -12,10 +12,12 @@ const COMPILED_PACKAGES = [
   "exifreader",
   "expo",
   "kdbush",
+  "p-limit",
   "react-native",
   "standard-navigation",
   "supercluster",
   "uuid",
+  "yocto-queue",
 ];
 
 const projectFor = (platform) => {

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { rm, utimes } from "node:fs/promises";
 import { it } from "node:test";
-import { PHOTO_SIZES } from "@ramen-log/domain/photos/sizes";
+import { PHOTO_SIZES } from "@ramen-log/domain/records/photoSizes";
 import { editRecord } from "@ramen-log/domain/records/versions";
 import { DAY_MS } from "../src/config/limits.js";
 import { writePhotoFiles } from "../src/repositories/photoFileRepository.js";

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { PHOTO_SIZES } from "@ramen-log/domain/photos/sizes";
+import { PHOTO_SIZES } from "@ramen-log/domain/records/photoSizes";
 import { LIMITS, tidyContent } from "@ramen-log/domain/records/fields";
 import { createRecord } from "@ramen-log/domain/records/versions";
 import sharp from "sharp";

@@ -1,3 +1,5 @@
+import zip from "lodash/zip";
+
 // Newest first. A feature's words are under "features" in the settings locale files.
 export const RELEASES = [
   { version: "1.0.1", features: [{ id: "speed", icon: "lightning-bolt-outline" }] },
@@ -11,3 +13,11 @@ export const RELEASES = [
     ],
   },
 ];
+
+const partsOf = (version) => version.split(".").map((part) => parseInt(part, 10));
+
+// As numbers, so that 1.10 follows 1.9. A missing part is 0.
+export const isLaterVersion = (version, other) =>
+  zip(partsOf(version), partsOf(other))
+    .map(([part = 0, otherPart = 0]) => part - otherPart)
+    .find((difference) => difference !== 0) > 0;

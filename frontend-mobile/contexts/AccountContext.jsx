@@ -2,9 +2,9 @@ import { focusManager, onlineManager, QueryClientProvider } from "@tanstack/reac
 import { createContext, use, useEffect } from "react";
 import { useStore } from "zustand";
 
-import { createAccountStore } from "@/contexts/accountStore";
-import { nowAndWhenBack } from "@/contexts/nowAndWhenBack";
-import { endNotedSessions } from "@/contexts/sessionEndings";
+import { callNowAndOnResume } from "@/account/accountQueries";
+import { createAccountStore } from "@/account/accountStore";
+import { endNotedSessions } from "@/account/sessionEndings";
 import { watchForeground } from "@/device/foreground";
 import { watchConnection } from "@/device/network";
 import { handBackFromPopup } from "@/device/signInBrowser";
@@ -24,7 +24,7 @@ export const AccountProvider = ({ children }) => {
     onlineManager.setEventListener(watchConnection);
     focusManager.setEventListener(watchForeground);
     actions.start();
-    const stopEnding = nowAndWhenBack(endNotedSessions);
+    const stopEnding = callNowAndOnResume(endNotedSessions);
     return () => {
       stopEnding();
       actions.stop();

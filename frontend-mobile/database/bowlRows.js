@@ -7,7 +7,7 @@ import { addToIndex, removeFromIndex } from "@/database/searchIndex";
 import { TOPICS } from "@/database/topics";
 
 const COLUMN_BY_FIELD = {
-  position: "position",
+  rowId: "row_id",
   id: "id",
   shopName: "shop_name",
   soupType: "soup_type",
@@ -31,8 +31,8 @@ const COLUMN_BY_FIELD = {
 const FIELDS = Object.keys(COLUMN_BY_FIELD);
 const WRITTEN_COLUMNS = [...Object.values(COLUMN_BY_FIELD), "shop_key", "local_day"];
 
-// Positions are eaten_at in seconds, times this, plus a turn among the bowls of that second.
-const POSITIONS_PER_SECOND = 2 ** 18;
+// Row ids are eaten_at in seconds, times this, plus a turn among the bowls of that second.
+const ROW_IDS_PER_SECOND = 2 ** 18;
 
 // JSON would keep only 15 digits of a real number.
 const exactly = (column) => `json(lower(quote(${column})))`;
@@ -68,25 +68,24 @@ export const selectBowls = async (db, clauses, params) => {
 export const selectBowlsById = (db, ids) =>
   selectBowls(db, "WHERE id IN (SELECT value FROM json_each(?))", [JSON.stringify(ids)]);
 
-const firstPositionOf = (bowl) =>
-  Math.floor(Date.parse(bowl.eatenAt) / 1000) * POSITIONS_PER_SECOND;
+const firstRowIdOf = (bowl) => Math.floor(Date.parse(bowl.eatenAt) / 1000) * ROW_IDS_PER_SECOND;
 
-// A bowl keeps its position while its second stays the same, so an edit never reorders a list.
-const withPositions = async (tx, bowls, replaced) => {
-  const held = new Map(replaced.map(({ id, position }) => [id, position]));
+// A bowl keeps its row id while its second stays the same, so an edit never reorders a list.
+const withRowIds = async (tx, bowls, replaced) => {
+  const held = new Map(replaced.map(({ id, rowId }) => [id, rowId]));
   const taken = await tx.query(
-    `SELECT value AS first, (SELECT max(position) FROM bowls
-       WHERE position BETWEEN value AND value + ${POSITIONS_PER_SECOND - 1}) AS last
+    `SELECT value AS first, (SELECT max(row_id) FROM bowls
+       WHERE row_id BETWEEN value AND value + ${ROW_IDS_PER_SECOND - 1}) AS last
      FROM json_each(?)`,
-    [JSON.stringify([...new Set(bowls.map(firstPositionOf))])],
+    [JSON.stringify([...new Set(bowls.map(firstRowIdOf))])],
   );
   const lastTaken = new Map(taken.map(({ first, last }) => [first, last ?? first - 1]));
   return bowls.map((bowl) => {
-    const first = firstPositionOf(bowl);
-    const position = held.get(bowl.id);
-    if (position >= first && position < first + POSITIONS_PER_SECOND) return { ...bowl, position };
+    const first = firstRowIdOf(bowl);
+    const rowId = held.get(bowl.id);
+    if (rowId >= first && rowId < first + ROW_IDS_PER_SECOND) return { ...bowl, rowId };
     lastTaken.set(first, lastTaken.get(first) + 1);
-    return { ...bowl, position: lastTaken.get(first) };
+    return { ...bowl, rowId: lastTaken.get(first) };
   });
 };
 
@@ -96,10 +95,10 @@ const INSERT_BOWLS = `INSERT OR REPLACE INTO bowls (${WRITTEN_COLUMNS.join(", ")
 // The one way in which a bowl's content is written. Each bowl is a whole record with a syncState.
 export const writeBowls = async (tx, bowls) => {
   const replaced = await tx.query(
-    "SELECT id, position FROM bowls WHERE id IN (SELECT value FROM json_each(?))",
+    "SELECT id, row_id AS rowId FROM bowls WHERE id IN (SELECT value FROM json_each(?))",
     [JSON.stringify(bowls.map(({ id }) => id))],
   );
-  const placed = await withPositions(tx, bowls, replaced);
+  const placed = await withRowIds(tx, bowls, replaced);
   const rows = placed.map((bowl) => [
     ...FIELDS.map((field) => (field === "editedAt" ? stampsCell(bowl) : bowl[field])),
     nameKey(bowl.shopName),
@@ -117,7 +116,7 @@ export const writeBowls = async (tx, bowls) => {
 // The one way in which bowls leave the journal for good.
 export const eraseBowls = async (tx, ids) => {
   const erased = await tx.query(
-    "DELETE FROM bowls WHERE id IN (SELECT value FROM json_each(?)) RETURNING position",
+    "DELETE FROM bowls WHERE id IN (SELECT value FROM json_each(?)) RETURNING row_id AS rowId",
     [JSON.stringify(ids)],
   );
   await removeFromIndex(tx, erased);

@@ -43,6 +43,6 @@ export const summariseMonth = async (db, month) => {
 
 // In the order in which they were eaten.
 export const listBowlsOfDay = async (db, day) =>
-  (await selectBowls(db, `${AROUND_DAYS} ORDER BY +position`, around(day, day))).filter(
+  (await selectBowls(db, `${AROUND_DAYS} ORDER BY +row_id`, around(day, day))).filter(
     (bowl) => localDayOf(bowl) === day,
   );

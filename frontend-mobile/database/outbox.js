@@ -39,7 +39,7 @@ export const listUnsent = (db, { includesFailed }) =>
     `SELECT id, outbox.photo_key = bowls.photo_key AS hasNewPhoto
      FROM bowls INDEXED BY bowls_unsynced LEFT JOIN outbox USING (id)
      WHERE sync_state <> 'synced' AND (sync_state = 'pending' OR ?)
-     ORDER BY coalesce(tries, 0), position DESC`,
+     ORDER BY coalesce(tries, 0), row_id DESC`,
     [Number(includesFailed)],
   );
 

@@ -1,7 +1,7 @@
 import { selectBowls } from "@/database/bowlRows";
 import { groupIntoPins, pinKindOf } from "@/utils/pins";
 
-// A visit is a shop's bowls within a square of about 100 m, named by the latest one's position.
+// A visit is a shop's bowls within a square of about 100 m, named by the latest one's row id.
 const spotOf = (table) => `${table}.shop_key, round(${table}.lat, 3), round(${table}.lng, 3)`;
 
 // One JSON value crosses from SQLite far faster than thousands of rows.
@@ -9,7 +9,7 @@ const SELECT_VISITS = `
   SELECT json_group_array(json_array(latest, shop_key, shop_name, lat, lng, favourites, bowls))
     AS visits
   FROM (
-    SELECT max(position) AS latest, shop_key, shop_name, lat, lng,
+    SELECT max(row_id) AS latest, shop_key, shop_name, lat, lng,
       sum(is_favorite) AS favourites, count(*) AS bowls
     FROM bowls NOT INDEXED WHERE deleted_at IS NULL AND lat IS NOT NULL
     GROUP BY ${spotOf("bowls")} ORDER BY latest DESC
@@ -35,7 +35,7 @@ export const listBowlsOfVisits = (db, visitIds) =>
   selectBowls(
     db,
     `JOIN bowls AS latest ON (${spotOf("bowls")}) = (${spotOf("latest")})
-     WHERE latest.position IN (SELECT value FROM json_each(?)) AND bowls.deleted_at IS NULL
-     ORDER BY bowls.position DESC`,
+     WHERE latest.row_id IN (SELECT value FROM json_each(?)) AND bowls.deleted_at IS NULL
+     ORDER BY bowls.row_id DESC`,
     [JSON.stringify(visitIds)],
   );

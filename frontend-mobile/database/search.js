@@ -4,21 +4,21 @@ export const NO_FILTERS = { soupType: null, leastStars: null, favouritesOnly: fa
 
 const SHOP_HIT = 0;
 const OTHER_HIT = 1;
-const START = { tier: SHOP_HIT, position: Number.MAX_SAFE_INTEGER };
+const START = { tier: SHOP_HIT, rowId: Number.MAX_SAFE_INTEGER };
 
-// `hits` is SQL that gives (tier, position) in order. A page crosses to JavaScript as one JSON
+// `hits` is SQL that gives (tier, row_id) in order. A page crosses to JavaScript as one JSON
 // text, which costs far less than a value for each cell. A memo shows only beside a match.
 export const readListRows = async (db, hits, params, { withMemo }) => {
   const [{ page }] = await db.query(
     `SELECT json_group_array(json_array(
-       tier, position, id, shop_name, soup_type, soup_tags, stars, is_favorite, eaten_at,
+       tier, row_id, id, shop_name, soup_type, soup_tags, stars, is_favorite, eaten_at,
        eaten_offset, photo_key, sync_state, ${withMemo ? "memo" : "''"}
-     )) AS page FROM (${hits}) CROSS JOIN bowls USING (position)`,
+     )) AS page FROM (${hits}) CROSS JOIN bowls USING (row_id)`,
     params,
   );
   return JSON.parse(page).map((cells) => ({
     tier: cells[0],
-    position: cells[1],
+    rowId: cells[1],
     id: cells[2],
     shopName: cells[3],
     soupType: cells[4],
@@ -60,7 +60,7 @@ const expressionsFor = (words) => {
 };
 
 const fromMatches = (conditions) =>
-  `FROM bowl_text ${conditions.sql && "CROSS JOIN bowls ON position = -bowl_text.rowid"}
+  `FROM bowl_text ${conditions.sql && "CROSS JOIN bowls ON row_id = -bowl_text.rowid"}
    WHERE bowl_text MATCH ?${conditions.sql}`;
 
 // An index would cost a sort: the table's own order is already newest first.
@@ -73,13 +73,13 @@ const readMatches = (db, words, conditions, after, limit) => {
   // Phones bind every number as a float, and FTS5 ignores a row id bound that is not an integer.
   const selects = tiers.map(
     (tier) => `SELECT * FROM (
-      SELECT ${tier} AS tier, -bowl_text.rowid AS position ${fromMatches(conditions)}
+      SELECT ${tier} AS tier, -bowl_text.rowid AS row_id ${fromMatches(conditions)}
       AND bowl_text.rowid > -CAST(? AS INTEGER) ORDER BY bowl_text.rowid LIMIT ${limit})`,
   );
   const params = tiers.flatMap((tier) => [
     expressions[tier],
     ...conditions.params,
-    tier === after.tier ? after.position : START.position,
+    tier === after.tier ? after.rowId : START.rowId,
   ]);
   return readListRows(db, `${selects.join(" UNION ALL ")} LIMIT ${limit}`, params, {
     withMemo: true,
@@ -89,9 +89,9 @@ const readMatches = (db, words, conditions, after, limit) => {
 const readNewest = (db, conditions, after, limit) =>
   readListRows(
     db,
-    `SELECT ${SHOP_HIT} AS tier, position ${fromBowls(conditions)}
-     AND position < ? ORDER BY position DESC LIMIT ${limit}`,
-    [...conditions.params, after.position],
+    `SELECT ${SHOP_HIT} AS tier, row_id ${fromBowls(conditions)}
+     AND row_id < ? ORDER BY row_id DESC LIMIT ${limit}`,
+    [...conditions.params, after.rowId],
     { withMemo: false },
   );
 

@@ -37,12 +37,12 @@ const soupMark = (soupType) => `U${SOUP_TYPES.indexOf(soupType)}U`;
 // The respelled soup type is its Japanese name, which is on screen and so counts as plain text.
 const soupText = memoize((soupType) => `${soupType}\n${respell(soupType)}`);
 
-// Row ids are negated positions: FTS5 reads fastest in rising order, and that is then newest first.
-const indexRow = ({ position, shopName, soupType, soupTags, memo }) => {
+// The bowls' row ids are negated: FTS5 reads fastest in rising order, and that is then newest first.
+const indexRow = ({ rowId, shopName, soupType, soupTags, memo }) => {
   const shop = foldText(shopName);
   const details = [...soupTags, memo].map(foldText);
   return [
-    -position,
+    -rowId,
     separated(shop, IN_SHOP) + soupMark(soupType) + joinFields(details, IN_DETAILS),
     joinFields(respelledStretches(shop), IN_SHOP) +
       joinFields(details.flatMap(respelledStretches), IN_DETAILS),
@@ -130,20 +130,20 @@ export const mergeIndex = async (journal, shouldPause = () => false) => {
 export const removeFromIndex = async (tx, bowls) => {
   if (bowls.length === 0) return;
   await tx.query("DELETE FROM bowl_text WHERE rowid IN (SELECT -value FROM json_each(?))", [
-    JSON.stringify(bowls.map(({ position }) => position)),
+    JSON.stringify(bowls.map(({ rowId }) => rowId)),
   ]);
 };
 
 const rebuildBatch = async (tx, before) => {
   const rows = await tx.query(
-    `SELECT position, shop_name AS shopName, soup_type AS soupType, soup_tags AS soupTags, memo,
+    `SELECT row_id AS rowId, shop_name AS shopName, soup_type AS soupType, soup_tags AS soupTags, memo,
        deleted_at AS deletedAt
-     FROM bowls WHERE position < ? ORDER BY position DESC LIMIT ${REBUILD_BATCH}`,
+     FROM bowls WHERE row_id < ? ORDER BY row_id DESC LIMIT ${REBUILD_BATCH}`,
     [before],
   );
   await tx.query(
-    "UPDATE bowls SET shop_key = value ->> 1 FROM json_each(?) WHERE position = value ->> 0",
-    [JSON.stringify(rows.map(({ position, shopName }) => [position, nameKey(shopName)]))],
+    "UPDATE bowls SET shop_key = value ->> 1 FROM json_each(?) WHERE row_id = value ->> 0",
+    [JSON.stringify(rows.map(({ rowId, shopName }) => [rowId, nameKey(shopName)]))],
   );
   await insertRows(
     tx,
@@ -151,7 +151,7 @@ const rebuildBatch = async (tx, before) => {
       .filter(({ deletedAt }) => !deletedAt)
       .map((row) => indexRow({ ...row, soupTags: JSON.parse(row.soupTags) })),
   );
-  if (rows.length === REBUILD_BATCH) await rebuildBatch(tx, rows[rows.length - 1].position);
+  if (rows.length === REBUILD_BATCH) await rebuildBatch(tx, rows[rows.length - 1].rowId);
 };
 
 // Remakes the index and the shop keys if they were made under other rules than today's.

@@ -36,7 +36,7 @@ const nearbyKeys = (db, named, { lat, lng }) => {
 const recentKeys = (db, named) =>
   db.query(
     `SELECT DISTINCT shop_key AS key FROM bowls NOT INDEXED WHERE deleted_at IS NULL ${named.sql}
-     ORDER BY position DESC LIMIT ${SUGGESTION_COUNT}`,
+     ORDER BY row_id DESC LIMIT ${SUGGESTION_COUNT}`,
     named.params,
   );
 
@@ -44,10 +44,10 @@ const recentKeys = (db, named) =>
 const selectSpots = (db, keys, before) =>
   db.query(
     `SELECT shop_key AS key, shop_name AS shopName, soup_type AS soupType, soup_tags AS soupTags,
-       stars, lat, lng, place_id AS placeId, count(*) AS visits, max(position) AS position
+       stars, lat, lng, place_id AS placeId, count(*) AS visits, max(row_id) AS rowId
      FROM bowls WHERE deleted_at IS NULL AND shop_key IN (SELECT value FROM json_each(?))
        AND eaten_at < ?
-     GROUP BY shop_key, round(lat, 3), round(lng, 3) ORDER BY position DESC`,
+     GROUP BY shop_key, round(lat, 3), round(lng, 3) ORDER BY rowId DESC`,
     [JSON.stringify(keys), before],
   );
 
@@ -91,7 +91,7 @@ export const findEarlierVisits = async (db, bowl) =>
 export const listOtherVisits = (db, bowl, limit) =>
   selectBowls(
     db,
-    "WHERE deleted_at IS NULL AND shop_key = ? AND id <> ? ORDER BY position DESC LIMIT ?",
+    "WHERE deleted_at IS NULL AND shop_key = ? AND id <> ? ORDER BY row_id DESC LIMIT ?",
     [nameKey(bowl.shopName), bowl.id, limit],
   );
 

@@ -5,9 +5,9 @@ const TAG_COUNT = 12;
 export const listMostUsedTags = async (db) => {
   const rows = await db.query(
     `SELECT tag.value AS tag
-     FROM (SELECT position, soup_tags FROM bowls WHERE deleted_at IS NULL
-           ORDER BY position DESC LIMIT ${BOWLS_CONSIDERED}) AS bowl, json_each(bowl.soup_tags) AS tag
-     GROUP BY tag.value ORDER BY count(*) DESC, max(bowl.position) DESC, min(tag.key)
+     FROM (SELECT row_id, soup_tags FROM bowls WHERE deleted_at IS NULL
+           ORDER BY row_id DESC LIMIT ${BOWLS_CONSIDERED}) AS bowl, json_each(bowl.soup_tags) AS tag
+     GROUP BY tag.value ORDER BY count(*) DESC, max(bowl.row_id) DESC, min(tag.key)
      LIMIT ${TAG_COUNT}`,
   );
   return rows.map(({ tag }) => tag);

@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { t } from "@/constants/i18n";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 import { TabNavigator } from "@/navigation/TabNavigator";
 import AdjustPhotoScreen from "@/screens/AdjustPhotoScreen";
 import AppearanceScreen from "@/screens/AppearanceScreen";

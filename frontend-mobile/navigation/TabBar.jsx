@@ -7,8 +7,8 @@ import { AppText } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
 import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
+import { useColors } from "@/contexts/ColorsContext";
 import { feelTick } from "@/device/haptics";
-import { useColors } from "@/hooks/colors/useColors";
 
 const BAR_HEIGHT = 54;
 // Five labels share the width, so they stop growing sooner than other text.

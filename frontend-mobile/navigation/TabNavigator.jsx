@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
-import { WhatsNew } from "@/components/whatsNew/WhatsNew";
+import { WhatsNew } from "@/components/settings/WhatsNew";
 import { TabBar } from "@/navigation/TabBar";
 import CalendarScreen from "@/screens/CalendarScreen";
 import FriendsScreen from "@/screens/FriendsScreen";

@@ -1,4 +1,4 @@
-import { JPEG_QUALITY, PHOTO_SIZES } from "@ramen-log/domain/photos/sizes";
+import { JPEG_QUALITY, PHOTO_SIZES } from "@ramen-log/domain/records/photoSizes";
 
 import { colorMatrixOf } from "@/photos/filters";
 import { cropOf, scaledSize } from "@/photos/framing";

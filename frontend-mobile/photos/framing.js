@@ -1,4 +1,4 @@
-import { PHOTO_SIZES } from "@ramen-log/domain/photos/sizes";
+import { PHOTO_SIZES } from "@ramen-log/domain/records/photoSizes";
 
 // `turns` counts clockwise quarter turns. `pan` slides the 4:3 frame over the turned picture,
 // from 0 (left or top) to 1 (right or bottom).

@@ -7,7 +7,7 @@ export const createJobs = ({ journal, folders, darkroom, cleanUp, onProblem }) =
 
   // Giving up deletes the only copy of a shot. Decoding also fails while memory is short, so a
   // shot of this run waits for the next.
-  const isHopeless = async ({ original }, error) =>
+  const isPermanentFailure = async ({ original }, error) =>
     (errorCodeOf(error) === "photo_unreadable" && cleanUp.isFromBefore(original)) ||
     !(await folders.originals.has(original));
 
@@ -15,7 +15,7 @@ export const createJobs = ({ journal, folders, darkroom, cleanUp, onProblem }) =
     try {
       await darkroom.make(recipe).catch(() => darkroom.make(recipe));
     } catch (cause) {
-      if (!(await isHopeless(recipe, cause))) throw cause;
+      if (!(await isPermanentFailure(recipe, cause))) throw cause;
       // A draft that was discarded meanwhile took its original with it, and nothing is lost.
       if (!(await findRecipe(journal, recipe.key))) return;
       await journal.transaction((tx) => detachPhoto(tx, recipe.key));

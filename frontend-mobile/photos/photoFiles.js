@@ -1,4 +1,4 @@
-import { PHOTO_SIZES } from "@ramen-log/domain/photos/sizes";
+import { PHOTO_SIZES } from "@ramen-log/domain/records/photoSizes";
 
 export const KINDS = Object.keys(PHOTO_SIZES);
 

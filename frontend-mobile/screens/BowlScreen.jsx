@@ -12,10 +12,9 @@ import { Page } from "@/components/common/Page";
 import { ZoomablePhoto } from "@/components/image/ZoomablePhoto";
 import { t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
-import { useBowlActions } from "@/hooks/bowl/useBowlActions";
 import { useSaveToLibrary } from "@/hooks/image/useSaveToLibrary";
-import { useBowlQuery } from "@/hooks/queries/bowls/useBowlQuery";
-import { useDraftsQuery } from "@/hooks/queries/drafts/useDraftsQuery";
+import { useBowlQuery, useDraftsQuery } from "@/hooks/queries/useBowlQueries";
+import { useBowlActions } from "@/hooks/useBowlActions";
 import { eatenDayText } from "@/utils/dateText";
 import { errorText } from "@/utils/errorText";
 

@@ -9,9 +9,9 @@ import { SectionLabel } from "@/components/common/SectionLabel";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
 import { LIST_END_SPACE, SPACE } from "@/constants/sizes";
-import { useToday } from "@/hooks/calendar/useToday";
-import { useBowlsOfDay } from "@/hooks/queries/calendar/useCalendarQueries";
-import { dayText } from "@/utils/calendarText";
+import { useBowlsOfDay } from "@/hooks/queries/useCalendarQueries";
+import { useToday } from "@/hooks/useToday";
+import { dayText } from "@/utils/dateText";
 
 const ROOM_FOR_BOWLS = 100 + LIST_END_SPACE;
 

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { ActionButton } from "@/components/button/ActionButton";
 import { Explainer } from "@/components/common/Explainer";
 import { Page } from "@/components/common/Page";
-import { PageTabs } from "@/components/guide/PageTabs";
+import { PageTabs } from "@/components/settings/PageTabs";
 import { t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
 

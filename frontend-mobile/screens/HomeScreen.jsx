@@ -10,11 +10,11 @@ import { SearchField } from "@/components/search/SearchField";
 import { SyncProgress } from "@/components/sync/SyncProgress";
 import { t } from "@/constants/i18n";
 import { useBackgroundPhotoWork } from "@/hooks/image/useBackgroundPhotoWork";
-import { useRecentSearches } from "@/hooks/queries/search/useRecentSearches";
-import { useYearsQuery } from "@/hooks/queries/search/useYearsQuery";
+import { useYearsQuery } from "@/hooks/queries/useBowlQueries";
 import { useBowlFeed } from "@/hooks/search/useBowlFeed";
+import { useRecentSearches } from "@/hooks/search/useRecentSearches";
 import { useSearchControls } from "@/hooks/search/useSearchControls";
-import { usePullToSync } from "@/hooks/sync/usePullToSync";
+import { usePullToSync } from "@/hooks/sync/usePullToRefresh";
 
 export default function HomeScreen({ navigation }) {
   const feed = useBowlFeed();

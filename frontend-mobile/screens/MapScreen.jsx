@@ -9,10 +9,10 @@ import { MapFrame } from "@/components/map/MapFrame";
 import { MapOverlay } from "@/components/map/MapOverlay";
 import { PinCard } from "@/components/map/PinCard";
 import { t } from "@/constants/i18n";
-import { useMapFocus } from "@/hooks/map/useMapFocus";
 import { useFriendsBowls } from "@/hooks/queries/friends/useFriendsBowls";
-import { useOwnBowlsAt, useOwnPins } from "@/hooks/queries/map/usePins";
+import { useOwnBowlsAt, useOwnPins } from "@/hooks/queries/useShopQueries";
 import { setPrefs, usePrefsStore } from "@/hooks/store/usePrefsStore";
+import { useMapFocus } from "@/hooks/useMapFocus";
 import { bowlsAtPins, pinsOfBowls, pinsWithIds } from "@/utils/pins";
 
 export default function MapScreen({ navigation }) {

@@ -8,8 +8,8 @@ import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
 import { MAX_TEXT_SCALE, RADIUS, SPACE } from "@/constants/sizes";
 import { useAccountState } from "@/contexts/AccountContext";
-import { useSignIn } from "@/hooks/account/useSignIn";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
+import { useSignIn } from "@/hooks/useSignIn";
 import { errorText } from "@/utils/errorText";
 
 export default function SignInScreen() {

@@ -11,9 +11,9 @@ import { AboutApp } from "@/components/settings/AboutApp";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
-import { usePlaceCredits } from "@/hooks/queries/places/usePlaceCredits";
+import { useColors } from "@/contexts/ColorsContext";
 import { useLicences } from "@/hooks/queries/useLicences";
+import { usePlaceCredits } from "@/hooks/queries/usePlaceQueries";
 
 // Licences come wrapped for a terminal, which leaves every other line short on a phone.
 const unwrapped = (text) => text.replace(/(.{60})\r?\n *(?=\S)/g, "$1 ");

@@ -61,7 +61,7 @@ const claimBowls = ({ journal, serverClock, isHeld }, ids) =>
 const pushBatch = async (round, ids, refusedIds) => {
   const records = [];
   for (const { bowl, hasNewPhoto } of await claimBowls(round, ids)) {
-    const { position, syncState, ...record } = bowl;
+    const { rowId, syncState, ...record } = bowl;
     if (record.deletedAt) {
       records.push(deletionMarker(record.id, new Date(round.serverClock.now()).toISOString()));
     } else if (!hasNewPhoto) {

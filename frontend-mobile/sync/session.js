@@ -6,12 +6,12 @@ import { createClient } from "@/api/client";
 // Of a session's 90 days. Whoever opens the app once in 83 days is never asked to sign in.
 const RENEW_WHEN_LEFT_MS = 83 * 24 * 60 * 60 * 1000;
 
-// One account's line to its server. After hangUp(), every call on `client` fails.
+// One account's client and token. After abortCalls(), every call on `client` fails.
 export const openSession = ({ serverUrl, token: firstToken, onRenewed, onUnauthorized }) => {
-  const line = new AbortController();
+  const calls = new AbortController();
   let token = firstToken;
   const getToken = () => token;
-  const client = createClient({ serverUrl, getToken, onUnauthorized, signal: line.signal });
+  const client = createClient({ serverUrl, getToken, onUnauthorized, signal: calls.signal });
 
   return {
     client,
@@ -22,6 +22,6 @@ export const openSession = ({ serverUrl, token: firstToken, onRenewed, onUnautho
       ({ token } = await renewSessionApi(client));
       await onRenewed(token);
     },
-    hangUp: () => line.abort(),
+    abortCalls: () => calls.abort(),
   };
 };

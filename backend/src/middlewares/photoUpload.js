@@ -1,4 +1,4 @@
-import { PHOTO_SIZES } from "@ramen-log/domain/photos/sizes";
+import { PHOTO_SIZES } from "@ramen-log/domain/records/photoSizes";
 import multer from "multer";
 import { MAX_BYTES } from "../config/limits.js";
 import { HttpError, tooLarge } from "../errors/errors.js";

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 export const readDatabaseId = async (db) =>
   (await db.selectFrom("identity").select("id").executeTakeFirstOrThrow()).id;
 
-export const readSyncPosition = (db, userId) =>
+export const readChangeCounter = (db, userId) =>
   db
     .selectFrom(["identity", "users"])
     .select(["epoch", "changeCount"])

@@ -1,7 +1,7 @@
 import { mkdir, readFile, readdir, rm, stat } from "node:fs/promises";
 import path from "node:path";
 import { isDeepStrictEqual } from "node:util";
-import { PHOTO_SIZES } from "@ramen-log/domain/photos/sizes";
+import { PHOTO_SIZES } from "@ramen-log/domain/records/photoSizes";
 import { PRIVATE_FOLDER, flushFolder, unlessMissing, writeDurably } from "./durableFiles.js";
 
 // Every upload writes under a fileId of its own, and counts only once a row names it. So no

@@ -1,4 +1,4 @@
-import { PHOTO_SIZES } from "@ramen-log/domain/photos/sizes";
+import { PHOTO_SIZES } from "@ramen-log/domain/records/photoSizes";
 import { HttpError } from "../errors/errors.js";
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);

@@ -6,7 +6,7 @@ import {
   wholeRecord,
 } from "@ramen-log/domain/records/versions";
 import { RECORDS_PER_PAGE } from "../config/limits.js";
-import { readSyncPosition } from "../repositories/identityRepository.js";
+import { readChangeCounter } from "../repositories/identityRepository.js";
 import { removePhotoFiles } from "../repositories/photoFileRepository.js";
 import { deletePhotos, findPhotoUses } from "../repositories/photoRepository.js";
 import {
@@ -59,7 +59,7 @@ const storeBatch = async (transaction, ownerId, byId) => {
     await findPhotoUses(transaction, ownerId, photoKeys),
   );
 
-  const { epoch, changeCount: before } = await readSyncPosition(transaction, ownerId);
+  const { epoch, changeCount: before } = await readChangeCounter(transaction, ownerId);
   const after = before + changed.length;
   if (changed.length > 0) {
     await upsertRecords(transaction, ownerId, changed, before + 1);
@@ -93,19 +93,19 @@ export const eraseRecord = async (context, ownerId, id) =>
     .records[0];
 
 export const pullChanges = async ({ db }, ownerId, { since, brief }) => {
-  const position = await readSyncPosition(db, ownerId);
-  if (!position) throw await refusalFor(db, ownerId);
+  const counter = await readChangeCounter(db, ownerId);
+  if (!counter) throw await refusalFor(db, ownerId);
 
   // A cursor from the future means that old database files were put back by hand.
-  const [epoch, changeNumber] = since?.split(".") ?? [position.epoch, 0];
-  const reset = epoch !== position.epoch || Number(changeNumber) > position.changeCount;
+  const [epoch, changeNumber] = since?.split(".") ?? [counter.epoch, 0];
+  const reset = epoch !== counter.epoch || Number(changeNumber) > counter.changeCount;
   const after = reset ? 0 : Number(changeNumber);
 
   const { records, last } = await readChanges(db, ownerId, after, RECORDS_PER_PAGE);
   const remaining = records.length < RECORDS_PER_PAGE ? 0 : await countChanges(db, ownerId, last);
   return {
     records: brief ? records : inFull(records, ownerId),
-    cursor: cursorAt(position.epoch, last),
+    cursor: cursorAt(counter.epoch, last),
     more: remaining > 0,
     remaining,
     reset,

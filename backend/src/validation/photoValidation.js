@@ -1,4 +1,4 @@
-import { PHOTO_SIZES } from "@ramen-log/domain/photos/sizes";
+import { PHOTO_SIZES } from "@ramen-log/domain/records/photoSizes";
 import Joi from "joi";
 import { uuid } from "./commonValidation.js";
 

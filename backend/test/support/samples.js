@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { PHOTO_SIZES } from "@ramen-log/domain/photos/sizes";
+import { PHOTO_SIZES } from "@ramen-log/domain/records/photoSizes";
 import sharp from "sharp";
 
 // A time that many minutes into 2024.

@@ -5,7 +5,7 @@ import { AppText } from "@/components/themed/AppText";
 import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
 import { MAX_TEXT_SCALE, RADIUS, SPACE } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 
 const MARK_SIZE = 20;
 // Google asks that its sign-in button carry its "G" in these colours, on a neutral ground.

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { FavouriteToggle } from "@/components/bowl/FavouriteToggle";
 import { Verdict } from "@/components/bowl/Verdict";
-import { InfoCard, InfoLine } from "@/components/card/InfoCard";
+import { InfoCard, InfoLine } from "@/components/common/InfoCard";
 import { Chip } from "@/components/input/Chip";
 import { ChipGroup } from "@/components/input/ChipGroup";
 import { MiniMap } from "@/components/map/MiniMap";

@@ -10,7 +10,7 @@ import { Icon } from "@/components/themed/Icon";
 import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
 import { PHOTO_RATIO, RADIUS, SPACE } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 import { eatenDayText } from "@/utils/dateText";
 
 // A friend's bowl carries `friendId`. `onPress` gets the bowl.

@@ -1,6 +1,6 @@
 import { ConfirmDialog } from "@/components/modals/ConfirmDialog";
 import { t } from "@/constants/i18n";
-import { useBowlActions } from "@/hooks/bowl/useBowlActions";
+import { useBowlActions } from "@/hooks/useBowlActions";
 
 export const DeleteBowlDialog = ({ id, shopName, onClose }) => {
   const { remove } = useBowlActions();

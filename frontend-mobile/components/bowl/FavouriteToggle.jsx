@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 import { IconAction } from "@/components/button/IconAction";
 import { t } from "@/constants/i18n";
 import { RADIUS } from "@/constants/sizes";
+import { useColors } from "@/contexts/ColorsContext";
 import { feelTick } from "@/device/haptics";
-import { useColors } from "@/hooks/colors/useColors";
 
 export const FavouriteToggle = ({ isOn, onToggle, testID = "favourite" }) => {
   const colors = useColors();

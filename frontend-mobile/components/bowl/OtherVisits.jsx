@@ -2,7 +2,7 @@ import { BowlRow } from "@/components/bowl/BowlRow";
 import { ActionButton } from "@/components/button/ActionButton";
 import { SectionLabel } from "@/components/common/SectionLabel";
 import { t } from "@/constants/i18n";
-import { useOtherVisitsQuery } from "@/hooks/queries/shops/useShopQueries";
+import { useOtherVisitsQuery } from "@/hooks/queries/useShopQueries";
 
 const SHOWN = 10;
 

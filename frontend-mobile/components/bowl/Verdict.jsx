@@ -4,7 +4,7 @@ import { Stars } from "@/components/bowl/Stars";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 
 // An open bowl's stars and soup. `children` stand at the end of the line.
 export const Verdict = ({ bowl: { stars, soupType }, children }) => (

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { IconAction } from "@/components/button/IconAction";
 import { t } from "@/constants/i18n";
 import { CAMERA_BUTTON_SIZE, RADIUS, SPACE } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 
 export const CameraButton = ({ above, onPress }) => {
   const colors = useColors();

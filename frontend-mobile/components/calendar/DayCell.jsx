@@ -5,8 +5,8 @@ import { AppText } from "@/components/themed/AppText";
 import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
 import { RADIUS } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
-import { dayText } from "@/utils/calendarText";
+import { useColors } from "@/contexts/ColorsContext";
+import { dayText } from "@/utils/dateText";
 
 // Seven cells share the width, so their figures stop growing sooner than other text.
 const MAX_FIGURE_SCALE = 1.6;

@@ -5,7 +5,7 @@ import { MonthPager } from "@/components/calendar/MonthPager";
 import { MonthSummary } from "@/components/calendar/MonthSummary";
 import { YearSheet } from "@/components/calendar/YearSheet";
 import { LoadFailure } from "@/components/common/LoadFailure";
-import { useMonthSummary } from "@/hooks/queries/calendar/useCalendarQueries";
+import { useMonthSummary } from "@/hooks/queries/useCalendarQueries";
 import { addMonths, monthOf } from "@/utils/months";
 
 // Keeps the month to itself, so that paging draws nothing else. Leaving a month chooses null.

@@ -2,8 +2,8 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DayCell } from "@/components/calendar/DayCell";
-import { useColors } from "@/hooks/colors/useColors";
-import { useMonthSummary } from "@/hooks/queries/calendar/useCalendarQueries";
+import { useColors } from "@/contexts/ColorsContext";
+import { useMonthSummary } from "@/hooks/queries/useCalendarQueries";
 import { weeksOf } from "@/utils/months";
 
 // Cells are keyed by their place, so that another month redraws them instead of building new ones.

@@ -4,7 +4,7 @@ import { useDeferredValue } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
 import { MonthDays } from "@/components/calendar/MonthDays";
-import { monthText } from "@/utils/calendarText";
+import { monthText } from "@/utils/dateText";
 import { addMonths, monthOf } from "@/utils/months";
 
 const STEPS = [-1, 0, 1];

@@ -6,7 +6,7 @@ import { MonthDeck } from "@/components/calendar/MonthDeck";
 import { AppText } from "@/components/themed/AppText";
 import { SPACE } from "@/constants/sizes";
 import { firstWeekday } from "@/device/week";
-import { weekdayInitial } from "@/utils/calendarText";
+import { weekdayInitial } from "@/utils/dateText";
 import { weeksOf } from "@/utils/months";
 
 const DRAG_SLOP = 16;

@@ -6,7 +6,7 @@ import { Icon } from "@/components/themed/Icon";
 import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
 import { MAX_TEXT_SCALE } from "@/constants/sizes";
-import { monthText } from "@/utils/calendarText";
+import { monthText } from "@/utils/dateText";
 
 // `onPage` gets -1 or 1.
 export const MonthPager = ({ month, onPage, onPressTitle }) => {

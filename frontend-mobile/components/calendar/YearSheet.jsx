@@ -6,8 +6,8 @@ import { Chip } from "@/components/input/Chip";
 import { ChipGroup } from "@/components/input/ChipGroup";
 import { Sheet } from "@/components/modals/Sheet";
 import { t } from "@/constants/i18n";
-import { useYearsQuery } from "@/hooks/queries/search/useYearsQuery";
-import { yearText } from "@/utils/calendarText";
+import { useYearsQuery } from "@/hooks/queries/useBowlQueries";
+import { yearText } from "@/utils/dateText";
 
 // `onJump` gets the month on show, in the year that was picked.
 export const YearSheet = ({ month, onJump, onToday, onClose }) => {

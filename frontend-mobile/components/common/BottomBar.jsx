@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 
 // A screen's main actions, within reach of the thumb.
 export const BottomBar = ({ children }) => {

@@ -1,6 +1,6 @@
 import Svg, { Circle, G, Path } from "react-native-svg";
 
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 
 const NOODLE = "#F2C14E";
 const WOOD = "#B9824F";

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
 import { RADIUS, SPACE } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 
 // One control or feature: its icon, its name and what it does.
 export const Explainer = ({ icon, title, text }) => (

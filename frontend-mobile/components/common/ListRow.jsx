@@ -4,7 +4,7 @@ import { AppText } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
 import { Tappable } from "@/components/themed/Tappable";
 import { SPACE } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 
 // A flat, tappable row over a hairline. `trailingIcon` is a chevron, a tick, or null for none.
 export const ListRow = ({

@@ -6,7 +6,7 @@ import { IconAction } from "@/components/button/IconAction";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
 import { MAX_TEXT_SCALE, SPACE, TOUCH_TARGET } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 
 // A screen's ground and header. A tab has no Back button, and the tab bar keeps it off the home bar.
 // A page that `ownsBottom` pads that edge itself.

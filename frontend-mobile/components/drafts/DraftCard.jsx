@@ -7,7 +7,7 @@ import { Icon } from "@/components/themed/Icon";
 import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
 import { PHOTO_RATIO, RADIUS, SPACE } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 import { eatenDayText, eatenTimeText } from "@/utils/dateText";
 
 const DraftCardView = ({ draft, onPress, style }) => {

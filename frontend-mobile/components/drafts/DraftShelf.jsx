@@ -6,7 +6,7 @@ import { DraftCard } from "@/components/drafts/DraftCard";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
-import { useDraftsQuery } from "@/hooks/queries/drafts/useDraftsQuery";
+import { useDraftsQuery } from "@/hooks/queries/useBowlQueries";
 
 // Several drafts scroll sideways, so that a hundred of them never bury the diary.
 export const DraftShelf = () => {

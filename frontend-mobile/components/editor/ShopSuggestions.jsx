@@ -4,7 +4,7 @@ import { AppText } from "@/components/themed/AppText";
 import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
 import { RADIUS, SPACE } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 
 const distanceText = (metres) =>
   metres < 995
@@ -30,7 +30,7 @@ export const ShopSuggestions = ({ shops, onChoose }) => {
     >
       {shops.map((shop) => (
         <Tappable
-          key={shop.visits ? shop.position : shop.placeId}
+          key={shop.visits ? shop.rowId : shop.placeId}
           testID={shop.visits ? "shop-suggestion" : "place-suggestion"}
           onPress={() => onChoose(shop)}
           style={[styles.shop, { backgroundColor: shop.visits ? colors.accentWash : colors.fill }]}

@@ -7,7 +7,7 @@ import { Chip } from "@/components/input/Chip";
 import { ChipGroup } from "@/components/input/ChipGroup";
 import { language, t } from "@/constants/i18n";
 import { problemText } from "@/hooks/editor/useDraftForm";
-import { useMostUsedTagsQuery } from "@/hooks/queries/shops/useShopQueries";
+import { useMostUsedTagsQuery } from "@/hooks/queries/useShopQueries";
 import { showNotice } from "@/hooks/store/useNoticeStore";
 import { tagIdentity, tagsOnOffer } from "@/utils/tagRules";
 

@@ -6,8 +6,8 @@ import { Chip } from "@/components/input/Chip";
 import { ChipGroup } from "@/components/input/ChipGroup";
 import { FieldError } from "@/components/input/FieldError";
 import { t } from "@/constants/i18n";
+import { useColors } from "@/contexts/ColorsContext";
 import { DateTimeInput } from "@/device/DateTimeInput";
-import { useColors } from "@/hooks/colors/useColors";
 import { applyChanges } from "@/hooks/editor/useDraftForm";
 import { eatenDayText, eatenTimeText } from "@/utils/dateText";
 

@@ -6,8 +6,8 @@ import { AppText } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
 import { t } from "@/constants/i18n";
 import { RADIUS, SPACE } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
-import { useEarlierVisitsQuery } from "@/hooks/queries/shops/useShopQueries";
+import { useColors } from "@/contexts/ColorsContext";
+import { useEarlierVisitsQuery } from "@/hooks/queries/useShopQueries";
 
 // Phones have no Intl.PluralRules.
 const ordinalKind = (number) =>

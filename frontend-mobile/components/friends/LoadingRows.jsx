@@ -5,7 +5,7 @@ import Animated from "react-native-reanimated";
 import { AVATAR_SIZE } from "@/components/friends/Avatar";
 import { t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 
 const ROW_COUNT = 6;
 const PULSE = {

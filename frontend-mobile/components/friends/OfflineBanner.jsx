@@ -4,7 +4,7 @@ import { AppText } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
 import { t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 
 export const OfflineBanner = () => (
   <View

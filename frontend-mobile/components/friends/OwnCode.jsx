@@ -6,8 +6,8 @@ import { ActionButton } from "@/components/button/ActionButton";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
 import { RADIUS, SPACE } from "@/constants/sizes";
+import { useColors } from "@/contexts/ColorsContext";
 import { feelTick } from "@/device/haptics";
-import { useColors } from "@/hooks/colors/useColors";
 
 // The button itself confirms the copy: a notice would lie under the sheet.
 export const OwnCode = ({ code }) => {

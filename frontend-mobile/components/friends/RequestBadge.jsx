@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 import { useIncomingRequestCount } from "@/hooks/queries/friends/useFriendQueries";
 
 // Sits on the corner of the Friends tab's icon.

@@ -4,7 +4,7 @@ import { IconAction } from "@/components/button/IconAction";
 import { PersonLine } from "@/components/friends/PersonLine";
 import { t } from "@/constants/i18n";
 import { RADIUS } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 import { useAnswerRequest } from "@/hooks/queries/friends/useFriendMutations";
 import { showError } from "@/hooks/store/useNoticeStore";
 

@@ -6,7 +6,7 @@ import { LoadingRows } from "@/components/friends/LoadingRows";
 import { OfflineBanner } from "@/components/friends/OfflineBanner";
 import { SharedBowlSheet } from "@/components/friends/SharedBowlSheet";
 import { SharedShelves } from "@/components/friends/SharedShelves";
-import { distinctBowlsOf } from "@/hooks/queries/friends/friendQueries";
+import { distinctBowlsOf } from "@/friends/friendQueries";
 import { useSharedBowls } from "@/hooks/queries/friends/useFriendQueries";
 
 // All that one friend shares, with the bowl `firstBowlId` open if one is given.

@@ -12,7 +12,7 @@ import { ChipGroup } from "@/components/input/ChipGroup";
 import { BowlMap } from "@/components/map/BowlMap";
 import { t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
-import { bowlsOfFriend, distinctBowlsOf } from "@/hooks/queries/friends/friendQueries";
+import { bowlsOfFriend, distinctBowlsOf } from "@/friends/friendQueries";
 
 // The prefix keeps a shop named with digits alone in its place among the keys.
 const shopByShop = (bowls) =>

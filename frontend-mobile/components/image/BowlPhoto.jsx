@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/themed/Icon";
 import { PHOTO_RATIO } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 import { usePhotoUri } from "@/hooks/image/usePhotoUri";
 
 const StandIn = ({ icon = "noodles" }) => <Icon name={icon} size={28} tone="outline" />;

@@ -4,7 +4,7 @@ import { AppText } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
 import { Tappable } from "@/components/themed/Tappable";
 import { RADIUS, SPACE } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 
 // With `isOn` it is a checkbox (or the `role` given); without, a button.
 // The target is taller than the pill, so rows of chips need no gap between them.

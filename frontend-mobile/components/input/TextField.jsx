@@ -4,7 +4,7 @@ import { TextInput } from "react-native-paper";
 import { FieldError } from "@/components/input/FieldError";
 import { TYPEFACE } from "@/components/themed/AppText";
 import { MAX_TEXT_SCALE } from "@/constants/sizes";
-import { useDefaultText } from "@/hooks/input/useDefaultText";
+import { useDefaultText } from "@/hooks/useDefaultText";
 
 // The native input owns its text, because writing it back would break an IME's composition.
 const FreeInput = ({ text, style, ...props }) => {

@@ -9,7 +9,7 @@ import { AppText } from "@/components/themed/AppText";
 import { language, t } from "@/constants/i18n";
 import { MAP_COLORS } from "@/constants/mapColors";
 import { SPACE } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 
 // The outline map runs in a web view of its own on phones, so it is handed its words.
 const WORDS = {

@@ -4,7 +4,7 @@ import { Chip } from "@/components/input/Chip";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
 import { RADIUS, SPACE } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 
 // What floats over the top of the Map tab. Touches between its parts reach the map.
 export const MapOverlay = ({ isEmpty, showsFriends, onToggleFriends }) => {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { MapFrame } from "@/components/map/MapFrame";
 import { t } from "@/constants/i18n";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 import { pinKindOf } from "@/utils/pins";
 
 // A map is slow to start, so it waits until the screen and its photo have appeared.

@@ -7,7 +7,7 @@ import { AppText } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
 import { t } from "@/constants/i18n";
 import { MAX_TEXT_SCALE, RADIUS, SPACE } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 
 const DISC = 60;
 

@@ -1,6 +1,6 @@
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
 
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 
 // What sheets and dialogs stand on: a scrim that closes them when tapped, as Back does.
 export const Overlay = ({ label, onClose, style, children }) => {

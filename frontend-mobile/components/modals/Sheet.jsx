@@ -6,7 +6,7 @@ import { Overlay } from "@/components/modals/Overlay";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
 import { MAX_TEXT_SCALE, PHONE_WIDTH, RADIUS, SPACE } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 
 // Open for as long as it is rendered. Its content scrolls; `footer` stays in view.
 // iOS cannot present a system picker while a sheet is closing: pick first, then close.

@@ -1,7 +1,7 @@
 import { StatusBar } from "expo-status-bar";
 
 import { Page } from "@/components/common/Page";
-import { ColorsContext } from "@/hooks/colors/useColors";
+import { ColorsContext } from "@/contexts/ColorsContext";
 import { usePrefsStore } from "@/hooks/store/usePrefsStore";
 import { colorsFor } from "@/utils/theme";
 

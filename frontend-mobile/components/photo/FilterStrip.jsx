@@ -6,8 +6,8 @@ import { AppText } from "@/components/themed/AppText";
 import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
 import { MAX_TEXT_SCALE, SPACE } from "@/constants/sizes";
+import { useColors } from "@/contexts/ColorsContext";
 import { feelTick } from "@/device/haptics";
-import { useColors } from "@/hooks/colors/useColors";
 
 export const FilterStrip = ({ value, onChange }) => {
   const colors = useColors();

@@ -7,7 +7,7 @@ import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
 import { RADIUS, SPACE } from "@/constants/sizes";
 import { useAccount } from "@/contexts/AccountContext";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 import { errorText } from "@/utils/errorText";
 
 const NAMES_SHOWN = 3;

@@ -3,7 +3,7 @@ import { memo } from "react";
 import { Text } from "react-native";
 
 import { AppText } from "@/components/themed/AppText";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 
 // `runs` are {text, isMatch}, in order.
 const MarkedTextView = ({ runs, ...props }) => {

@@ -6,8 +6,8 @@ import { TYPEFACE } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
 import { t } from "@/constants/i18n";
 import { MAX_TEXT_SCALE, RADIUS, SPACE, TOUCH_TARGET } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
-import { useDefaultText } from "@/hooks/input/useDefaultText";
+import { useColors } from "@/contexts/ColorsContext";
+import { useDefaultText } from "@/hooks/useDefaultText";
 
 // Uncontrolled, since writing text back would end an IME's composition.
 // To show a `readText()` that the user did not type, give it a new `key`.

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
-import { InfoCard, InfoLine } from "@/components/card/InfoCard";
 import { BowlMark } from "@/components/common/BowlMark";
+import { InfoCard, InfoLine } from "@/components/common/InfoCard";
 import { AppText } from "@/components/themed/AppText";
 import { APP_VERSION, BUILD_NUMBER } from "@/config/version";
 import { t } from "@/constants/i18n";

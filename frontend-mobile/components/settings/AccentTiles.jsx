@@ -6,7 +6,7 @@ import { Tappable } from "@/components/themed/Tappable";
 import { ACCENTS } from "@/constants/colors";
 import { t } from "@/constants/i18n";
 import { RADIUS, SPACE } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 import { colorsFor } from "@/utils/theme";
 
 const DISC = 36;

@@ -6,7 +6,7 @@ import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
 import { MAX_TEXT_SCALE, RADIUS, SPACE } from "@/constants/sizes";
 import { useAccount } from "@/contexts/AccountContext";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 import { showError } from "@/hooks/store/useNoticeStore";
 
 // On a row the badge lies over the thumbnail, which does not grow with the text.

@@ -5,7 +5,7 @@ import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
 import { useAccount } from "@/contexts/AccountContext";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 
 export const SyncProgress = () => {
   const colors = useColors();

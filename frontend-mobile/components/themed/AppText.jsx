@@ -1,6 +1,6 @@
 import { Platform, StyleSheet, Text } from "react-native";
 
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 
 // Left to itself, a browser searches its fonts for each new kanji, and may pick Chinese forms.
 export const { TYPEFACE } = StyleSheet.create({

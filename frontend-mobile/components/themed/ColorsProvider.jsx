@@ -5,7 +5,7 @@ import { Appearance, useColorScheme } from "react-native";
 import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from "react-native-paper";
 
 import { RADIUS } from "@/constants/sizes";
-import { ColorsContext } from "@/hooks/colors/useColors";
+import { ColorsContext } from "@/contexts/ColorsContext";
 import { usePrefsStore } from "@/hooks/store/usePrefsStore";
 import { colorsFor } from "@/utils/theme";
 

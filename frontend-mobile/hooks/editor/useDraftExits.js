@@ -5,7 +5,7 @@ import { Keyboard } from "react-native";
 import { t } from "@/constants/i18n";
 import { useAccount } from "@/contexts/AccountContext";
 import { findDraft, isUntouched, listDrafts, removeDraft } from "@/database/drafts";
-import { saveDraft } from "@/database/logging";
+import { saveDraft } from "@/database/draftSteps";
 import { TOPICS } from "@/database/topics";
 import { feelSuccess } from "@/device/haptics";
 import { newBowlId } from "@/device/ids";

@@ -1,8 +1,8 @@
 import { LIMITS } from "@ramen-log/domain/records/fields";
 import { cutToLength } from "@ramen-log/domain/text/length";
 
-import { usePlaceSearch } from "@/hooks/queries/places/usePlaceSearch";
-import { useShopSuggestionsQuery } from "@/hooks/queries/shops/useShopQueries";
+import { usePlaceSearch } from "@/hooks/queries/usePlaceQueries";
+import { useShopSuggestionsQuery } from "@/hooks/queries/useShopQueries";
 
 // The server's places that match `text`, in the shape of the user's own shops.
 export const useListedShops = (text, near) =>

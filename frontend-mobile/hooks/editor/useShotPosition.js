@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { useAccount } from "@/contexts/AccountContext";
-import { placeLateFix } from "@/database/logging";
+import { placeLateFix } from "@/database/draftSteps";
 import { currentPosition } from "@/device/location";
 import { applyChanges } from "@/hooks/editor/useDraftForm";
 import { showError } from "@/hooks/store/useNoticeStore";

@@ -6,12 +6,8 @@ import { QueryClient } from "@tanstack/react-query";
 
 import { createClient } from "@/api/client";
 import { savedRepliesIn } from "@/database/savedReplies";
-import {
-  friendListQuery,
-  FRIENDS_KEY,
-  sharedBowlsQuery,
-} from "@/hooks/queries/friends/friendQueries";
-import { persistFriendsQueries } from "@/hooks/queries/friends/persistence";
+import { friendListQuery, FRIENDS_KEY, sharedBowlsQuery } from "@/friends/friendQueries";
+import { persistFriendsQueries } from "@/friends/savedFriends";
 
 import { startTestServer } from "../../../backend/test/support/testServer.js";
 import { openApiAccount } from "../../../e2e/support/account.js";

@@ -7,7 +7,7 @@ import fc from "fast-check";
 import { eraseBowls } from "@/database/bowlRows";
 import { changeBowl, findBowl } from "@/database/bowls";
 import { addDraft, changeDraft, findDraft, listDrafts } from "@/database/drafts";
-import { beginEdit, beginRepeatVisit, placeLateFix, saveDraft } from "@/database/logging";
+import { beginEdit, beginRepeatVisit, placeLateFix, saveDraft } from "@/database/draftSteps";
 import {
   withChosenPlace,
   withFix,

@@ -30,4 +30,4 @@ export const driverFor = (database) => ({
 export const openMemoryJournal = () => openJournal(openMemoryDriver());
 
 // Every bowl, whole and newest first.
-export const listBowls = (db) => selectBowls(db, "WHERE deleted_at IS NULL ORDER BY position DESC");
+export const listBowls = (db) => selectBowls(db, "WHERE deleted_at IS NULL ORDER BY row_id DESC");

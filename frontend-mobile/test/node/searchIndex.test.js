@@ -104,7 +104,7 @@ test("after any run of changes, the index agrees with a plain scan", () =>
       async (steps, queries) => {
         const journal = await openMemoryJournal();
         for (const next of steps) await takeStep(journal, next);
-        const bowls = await selectBowls(journal, "WHERE deleted_at IS NULL ORDER BY position DESC");
+        const bowls = await selectBowls(journal, "WHERE deleted_at IS NULL ORDER BY row_id DESC");
         for (const query of [...queries, ...PIECES]) {
           const criteria = criteriaFor(query);
           const expected = scan(bowls, criteria);

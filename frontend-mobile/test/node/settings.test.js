@@ -6,8 +6,7 @@ import fc from "fast-check";
 import tinycolor from "tinycolor2";
 
 import { ACCENTS, PALETTES } from "@/constants/colors";
-import { RELEASES } from "@/constants/releases";
-import { isLaterVersion } from "@/utils/appVersions";
+import { isLaterVersion, RELEASES } from "@/constants/releases";
 import { colorsFor } from "@/utils/theme";
 
 const textOnGround = (colors) => [

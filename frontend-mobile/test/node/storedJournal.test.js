@@ -23,7 +23,7 @@ const openCopy = (release) => {
 };
 
 const readBowls = async (journal) =>
-  (await listBowls(journal)).map(({ position, editedAt, ...bowl }) => bowl);
+  (await listBowls(journal)).map(({ rowId, editedAt, ...bowl }) => bowl);
 
 const NOTHING_OPTIONAL = {
   soupType: "other",

@@ -8,7 +8,7 @@ import { SvgXml } from "react-native-svg";
 import { BowlMap } from "@/components/map/BowlMap";
 import { MiniMap } from "@/components/map/MiniMap";
 import { PlacePicker } from "@/components/map/PlacePicker";
-import { useMapFocus } from "@/hooks/map/useMapFocus";
+import { useMapFocus } from "@/hooks/useMapFocus";
 import { areaAround, JAPAN } from "@/utils/mapAreas";
 
 import { getLastKnownPositionAsync, locationPermission } from "./support/fakes/location";

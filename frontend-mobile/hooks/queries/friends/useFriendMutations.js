@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 
 import { deleteFriendship, postFriendRequest, postRequestAnswer } from "@/api/friends";
 import { useAccount } from "@/contexts/AccountContext";
-import { forgetFriend, FRIEND_LIST_KEY } from "@/hooks/queries/friends/friendQueries";
+import { forgetFriend, FRIEND_LIST_KEY } from "@/friends/friendQueries";
 
 // Stays pending until the list shows the change. A refusal may mean that the list is out of date.
 const useListChange = (mutationFn) => {

@@ -3,13 +3,9 @@ import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useCallback } from "react";
 
 import { useAccount } from "@/contexts/AccountContext";
-import {
-  friendListQuery,
-  FRIENDS_KEY,
-  sharedBowlsQuery,
-} from "@/hooks/queries/friends/friendQueries";
-import { usePullToRefresh } from "@/hooks/refresh/usePullToRefresh";
+import { friendListQuery, FRIENDS_KEY, sharedBowlsQuery } from "@/friends/friendQueries";
 import { useIsOnline } from "@/hooks/sync/useIsOnline";
+import { usePullToRefresh } from "@/hooks/sync/usePullToRefresh";
 
 // Fetched again each time its screen comes to the front. A server that refuses counts as offline.
 const useFreshOnFocus = (options) => {

@@ -9,7 +9,7 @@ import {
   friendListQuery,
   FRIENDS_KEY,
   sharedBowlsQuery,
-} from "@/hooks/queries/friends/friendQueries";
+} from "@/friends/friendQueries";
 import { useIsOnline } from "@/hooks/sync/useIsOnline";
 
 const NO_FRIENDS = [];

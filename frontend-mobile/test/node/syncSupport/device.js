@@ -73,7 +73,7 @@ export const startDevice = async (serverUrl, token, options = {}) => {
 
   const quit = () => {
     const stopped = device.sync.stop();
-    session.hangUp();
+    session.abortCalls();
     return stopped;
   };
 

@@ -1,6 +1,6 @@
 import sharp from "sharp";
 
-import { PHOTO_SIZES } from "@ramen-log/domain/photos/sizes";
+import { PHOTO_SIZES } from "@ramen-log/domain/records/photoSizes";
 
 const plainJpeg = (size) =>
   sharp({ create: { ...size, channels: 3, background: "#b5651d" } })

@@ -1,7 +1,9 @@
 import { useState } from "react";
 import { RefreshControl } from "react-native";
 
-import { useColors } from "@/hooks/colors/useColors";
+import { useAccount } from "@/contexts/AccountContext";
+import { useColors } from "@/contexts/ColorsContext";
+import { showError } from "@/hooks/store/useNoticeStore";
 
 // Props for a list. The spinner shows only for a pull, not for a refresh in the background.
 export const usePullToRefresh = (refresh) => {
@@ -22,4 +24,13 @@ export const usePullToRefresh = (refresh) => {
       />
     ),
   };
+};
+
+// Props for a list of the user's own bowls.
+export const usePullToSync = () => {
+  const { sync } = useAccount();
+  return usePullToRefresh(async () => {
+    const error = await sync.now();
+    if (error) showError(error, "sync");
+  });
 };

@@ -5,7 +5,7 @@ import {
 } from "@tanstack/react-query-persist-client";
 
 import { savedRepliesIn } from "@/database/savedReplies";
-import { FRIENDS_KEY } from "@/hooks/queries/friends/friendQueries";
+import { FRIENDS_KEY } from "@/friends/friendQueries";
 
 // Raise this when the replies change shape: a cache in another format is dropped and fetched anew.
 const CACHE_FORMAT = "1";

@@ -1,9 +1,9 @@
-import { notifyManager, QueryClient } from "@tanstack/react-query";
+import { focusManager, notifyManager, onlineManager, QueryClient } from "@tanstack/react-query";
 import defer from "lodash/defer";
 import throttle from "lodash/throttle";
 
 import { TOPICS } from "@/database/topics";
-import { persistFriendsQueries } from "@/hooks/queries/friends/persistence";
+import { persistFriendsQueries } from "@/friends/savedFriends";
 
 const REFRESH_DURING_SYNC_MS = 500;
 
@@ -42,4 +42,13 @@ export const openAccountQueries = async (journal, sync) => {
       queryClient.clear();
     },
   };
+};
+
+// Calls `listener` now, on each reconnect and on each coming to the front. Returns how to stop.
+export const callNowAndOnResume = (listener) => {
+  const stops = [onlineManager, focusManager].map((manager) =>
+    manager.subscribe((isBack) => isBack && listener()),
+  );
+  listener();
+  return () => stops.forEach((stop) => stop());
 };

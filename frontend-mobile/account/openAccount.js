@@ -1,11 +1,10 @@
 import { onlineManager } from "@tanstack/react-query";
 
+import { callNowAndOnResume, openAccountQueries } from "@/account/accountQueries";
+import { saveToken } from "@/account/savedSession";
 import { SERVER_URL } from "@/config/server";
-import { openAccountQueries } from "@/contexts/accountQueries";
-import { nowAndWhenBack } from "@/contexts/nowAndWhenBack";
 import { openJournal } from "@/database/journal";
 import { deleteSqlite, openSqlite } from "@/device/sqlite";
-import { saveToken } from "@/hooks/store/savedSession";
 import { openAccountPhotos } from "@/photos/accountPhotos";
 import { openSession } from "@/sync/session";
 import { createSyncEngine } from "@/sync/syncEngine";
@@ -47,12 +46,12 @@ export const openAccount = async ({ token, user }, { onWait, onUnauthorized }) =
     queryClient: queries.queryClient,
     getToken: session.getToken,
     start: () => {
-      stopWaking = nowAndWhenBack(sync.now);
+      stopWaking = callNowAndOnResume(sync.now);
     },
     close: async ({ erases } = {}) => {
       stopWaking?.();
       const stopped = sync.stop();
-      session.hangUp();
+      session.abortCalls();
       await stopped;
       queries.close();
       await (erases ? photos.erase() : photos.close());

@@ -1,6 +1,7 @@
 import { LIMITS } from "@ramen-log/domain/records/fields";
 import { keepPreviousData } from "@tanstack/react-query";
 
+import { listBowlsOfVisits, listPins } from "@/database/pins";
 import { findEarlierVisits, listOtherVisits, suggestShops } from "@/database/shops";
 import { listMostUsedTags } from "@/database/tags";
 import { TOPICS } from "@/database/topics";
@@ -30,3 +31,13 @@ export const useOtherVisitsQuery = ({ id, shopName }, limit) =>
   );
 
 export const useMostUsedTagsQuery = () => useJournalQuery([TOPICS.bowls, "tags"], listMostUsedTags);
+
+export const useOwnPins = (enabled) =>
+  useJournalQuery([TOPICS.bowls, "pins"], listPins, { enabled });
+
+export const useOwnBowlsAt = (pins) => {
+  const visitIds = pins.filter(({ kind }) => kind !== "friend").flatMap((pin) => pin.visitIds);
+  return useJournalQuery([TOPICS.bowls, "atPins", visitIds], (journal) =>
+    listBowlsOfVisits(journal, visitIds),
+  );
+};

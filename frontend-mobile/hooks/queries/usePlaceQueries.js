@@ -4,7 +4,8 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import round from "lodash/round";
 import { useEffect, useState } from "react";
 
-import { fetchPlaces } from "@/api/places";
+import { fetchPlaceCredits, fetchPlaces } from "@/api/places";
+import { t } from "@/constants/i18n";
 import { useAccount } from "@/contexts/AccountContext";
 
 const TYPING_PAUSE_MS = 250;
@@ -39,4 +40,16 @@ export const usePlaceSearch = (text, near) => {
     retry: false,
   });
   return (isWanted && data?.places) || NO_PLACES;
+};
+
+// The credits for what is bundled, then those of the lists that the server has imported.
+export const usePlaceCredits = () => {
+  const { client } = useAccount();
+  const { data } = useQuery({
+    queryKey: ["placeCredits"],
+    queryFn: ({ signal }) => fetchPlaceCredits(client, signal),
+    staleTime: 0,
+    retry: false,
+  });
+  return [t("map.outlineCredit"), t("map.starterCredit"), ...(data?.credits ?? [])];
 };

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 
 // The `defaultValue` of an input that owns its text. A phone puts that value back whenever the
 // text's colour or size changes, as at sunset, so it then has to be what `readText()` gives now.

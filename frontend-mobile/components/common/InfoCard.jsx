@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
 import { RADIUS, SPACE } from "@/constants/sizes";
-import { useColors } from "@/hooks/colors/useColors";
+import { useColors } from "@/contexts/ColorsContext";
 
 // A bordered panel with a hairline between its children.
 export const InfoCard = ({ style, children }) => {

@@ -4,7 +4,7 @@ import { t } from "@/constants/i18n";
 import { useAccount } from "@/contexts/AccountContext";
 import { changeBowl, deleteBowl, restoreBowl } from "@/database/bowls";
 import { removeDraft } from "@/database/drafts";
-import { beginEdit, beginRepeatVisit } from "@/database/logging";
+import { beginEdit, beginRepeatVisit } from "@/database/draftSteps";
 import { newBowlId } from "@/device/ids";
 import { showError, showNotice } from "@/hooks/store/useNoticeStore";
 

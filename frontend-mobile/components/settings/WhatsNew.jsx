@@ -5,9 +5,8 @@ import { Explainer } from "@/components/common/Explainer";
 import { Sheet } from "@/components/modals/Sheet";
 import { APP_VERSION } from "@/config/version";
 import { t } from "@/constants/i18n";
-import { RELEASES } from "@/constants/releases";
+import { isLaterVersion, RELEASES } from "@/constants/releases";
 import { setPrefs, usePrefsStore } from "@/hooks/store/usePrefsStore";
-import { isLaterVersion } from "@/utils/appVersions";
 
 const markSeen = () => setPrefs({ lastSeenVersion: APP_VERSION });
 

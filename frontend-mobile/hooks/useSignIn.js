@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useState } from "react";
 
+import { findWaitingSignIn, signInThroughBrowser } from "@/account/signInFlow";
 import { useAccountActions } from "@/contexts/AccountContext";
 import { useReturnLink } from "@/device/signInBrowser";
-import { findWaitingSignIn, signInThroughBrowser } from "@/hooks/account/signInFlow";
 
 export const useSignIn = () => {
   const { enter } = useAccountActions();

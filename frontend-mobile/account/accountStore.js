@@ -1,14 +1,14 @@
 import { createStore } from "zustand/vanilla";
 
-import { deleteAccountApi } from "@/api/account";
-import { openAccount } from "@/contexts/openAccount";
-import { endNotedSessions, endSession, noteSessionToEnd } from "@/contexts/sessionEndings";
+import { openAccount } from "@/account/openAccount";
 import {
   forgetSession,
   readSavedSession,
   readStrayToken,
   saveSession,
-} from "@/hooks/store/savedSession";
+} from "@/account/savedSession";
+import { endNotedSessions, endSession, noteSessionToEnd } from "@/account/sessionEndings";
+import { deleteAccountApi } from "@/api/account";
 
 const stateOf = (status, rest) => ({ status, error: null, opened: null, ...rest });
 

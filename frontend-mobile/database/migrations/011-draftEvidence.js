@@ -1,0 +1,1 @@
+export const DRAFT_EVIDENCE_SCHEMA = [];

@@ -1,0 +1,1 @@
+export const PHOTO_PICKS_SCHEMA = [];
