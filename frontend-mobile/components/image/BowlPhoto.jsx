@@ -11,7 +11,12 @@ const StandIn = ({ icon = "noodles" }) => <Icon name={icon} size={28} tone="outl
 const Thumbnail = ({ photoKey, friendId, label, betterUri }) => {
   const { data, isError } = usePhotoUri(photoKey, "thumbnail", friendId);
   const uri = betterUri ?? data;
-  if (!uri) return <StandIn icon={isError ? "cloud-off-outline" : undefined} />;
+  if (!uri)
+    return isError ? (
+      <StandIn icon="cloud-off-outline" />
+    ) : (
+      <View testID="photo-loading" style={StyleSheet.absoluteFill} />
+    );
   // The files are ours to erase, so expo-image must keep no copy on disk.
   return (
     <Image
