@@ -5,7 +5,6 @@ import { IconAction } from "@/components/button/IconAction";
 import { BowlGuide } from "@/components/camera/BowlGuide";
 import { CameraTrouble } from "@/components/camera/CameraTrouble";
 import { Shutter } from "@/components/camera/Shutter";
-import { Rehearsal } from "@/components/editor/Rehearsal";
 import { CaptionedAction } from "@/components/photo/CaptionedAction";
 import { DarkPage } from "@/components/photo/DarkPage";
 import { FilterStrip } from "@/components/photo/FilterStrip";
@@ -75,7 +74,6 @@ export default function CameraScreen({ route }) {
           />
         )}
       </View>
-      {!draftId && <Rehearsal />}
     </DarkPage>
   );
 }
