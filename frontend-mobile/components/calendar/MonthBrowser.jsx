@@ -41,8 +41,7 @@ export const MonthBrowser = ({ today, zoneOffset, chosenDay, onChoose, onToday, 
       />
       <MonthSummary total={summary.total} topSoups={summary.topSoups} />
       <MonthGrid
-        month={summary.month}
-        zoneOffset={zoneOffset}
+        summary={summary}
         today={today}
         chosenDay={chosenDay}
         onChoose={onChoose}

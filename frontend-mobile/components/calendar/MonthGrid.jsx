@@ -2,11 +2,12 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
-import { MonthDeck } from "@/components/calendar/MonthDeck";
+import { DayCell } from "@/components/calendar/DayCell";
 import { AppText } from "@/components/themed/AppText";
 import { SPACE } from "@/constants/sizes";
+import { useColors } from "@/contexts/ColorsContext";
 import { firstWeekday } from "@/device/week";
-import { weekdayInitial } from "@/utils/dateText";
+import { monthText, weekdayInitial } from "@/utils/dateText";
 import { weeksOf } from "@/utils/months";
 
 const DRAG_SLOP = 16;
@@ -23,7 +24,8 @@ const Weekdays = ({ weekStart }) => (
   </View>
 );
 
-export const MonthGrid = ({ onPage, ...props }) => {
+export const MonthGrid = ({ summary, today, chosenDay, onChoose, onPage }) => {
+  const colors = useColors();
   const [weekStart] = useState(firstWeekday);
   const swipe = Gesture.Pan()
     .withTestId("month-swipe")
@@ -38,13 +40,34 @@ export const MonthGrid = ({ onPage, ...props }) => {
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View testID="month-grid">
         <Weekdays weekStart={weekStart} />
-        <MonthDeck weekStart={weekStart} {...props} />
+        <View role="radiogroup" aria-label={monthText(summary.month)}>
+          {weeksOf(summary.month, weekStart).map((week, row) => (
+            <View key={row} style={[styles.week, { borderColor: colors.divider }]}>
+              {week.map((day, column) =>
+                day ? (
+                  <DayCell
+                    key={column}
+                    day={day}
+                    count={summary.countByDay[day] ?? 0}
+                    isToday={day === today}
+                    isChosen={day === chosenDay}
+                    onPress={onChoose}
+                  />
+                ) : (
+                  <View key={column} style={styles.blank} />
+                ),
+              )}
+            </View>
+          ))}
+        </View>
       </View>
     </GestureDetector>
   );
 };
 
 const styles = StyleSheet.create({
+  week: { flexDirection: "row", paddingVertical: 1, borderTopWidth: StyleSheet.hairlineWidth },
+  blank: { flex: 1 },
   weekdays: { flexDirection: "row" },
   weekday: { flex: 1, paddingTop: SPACE.md, paddingBottom: SPACE.xs, textAlign: "center" },
 });

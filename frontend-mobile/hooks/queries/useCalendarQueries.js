@@ -1,16 +1,30 @@
-import { keepPreviousData } from "@tanstack/react-query";
+import { keepPreviousData, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
 
+import { useAccount } from "@/contexts/AccountContext";
 import { listBowlsOfDay, summariseMonth } from "@/database/calendar";
 import { TOPICS } from "@/database/topics";
-import { useJournalQuery } from "@/hooks/queries/useJournalQuery";
+import { JOURNAL_READ, useJournalQuery } from "@/hooks/queries/useJournalQuery";
+import { addMonths } from "@/utils/months";
 
 // The zone is in the keys because bowls with no offset of their own move with it.
-export const useMonthSummary = (month, zoneOffset) =>
-  useJournalQuery(
-    [TOPICS.bowls, "month", month, zoneOffset],
-    (journal) => summariseMonth(journal, month),
-    { placeholderData: keepPreviousData },
-  );
+const monthQuery = (journal, month, zoneOffset) => ({
+  ...JOURNAL_READ,
+  queryKey: [TOPICS.bowls, "month", month, zoneOffset],
+  queryFn: () => summariseMonth(journal, month),
+  placeholderData: keepPreviousData,
+});
+
+export const useMonthSummary = (month, zoneOffset) => {
+  const { journal } = useAccount();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    for (const step of [-1, 1]) {
+      queryClient.prefetchQuery(monthQuery(journal, addMonths(month, step), zoneOffset));
+    }
+  }, [journal, queryClient, month, zoneOffset]);
+  return useQuery(monthQuery(journal, month, zoneOffset));
+};
 
 export const useBowlsOfDay = (day, zoneOffset) =>
   useJournalQuery(

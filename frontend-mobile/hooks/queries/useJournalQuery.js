@@ -3,10 +3,10 @@ import { useQuery } from "@tanstack/react-query";
 import { useAccount } from "@/contexts/AccountContext";
 
 // A journal read is never stale until its topic is announced, and needs no network.
-const OPTIONS = { networkMode: "always", staleTime: Infinity, retry: false };
+export const JOURNAL_READ = { networkMode: "always", staleTime: Infinity, retry: false };
 
 // `queryKey` starts with one of the journal's topics; `read` gets the journal.
 export const useJournalQuery = (queryKey, read, options) => {
   const { journal } = useAccount();
-  return useQuery({ ...OPTIONS, queryKey, queryFn: () => read(journal), ...options });
+  return useQuery({ ...JOURNAL_READ, queryKey, queryFn: () => read(journal), ...options });
 };
