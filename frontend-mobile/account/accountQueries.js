@@ -1,5 +1,4 @@
 import { focusManager, notifyManager, onlineManager, QueryClient } from "@tanstack/react-query";
-import defer from "lodash/defer";
 import throttle from "lodash/throttle";
 
 import { TOPICS } from "@/database/topics";
@@ -18,11 +17,7 @@ export const openAccountQueries = async (journal, sync) => {
   const stopSaving = await persistFriendsQueries(queryClient, journal);
 
   const refresh = (topic) => queryClient.invalidateQueries({ queryKey: [topic] });
-  // Home's list, which reads by itself, goes first, and an editor that saved has closed by then.
-  const refreshBowls = throttle(
-    () => defer(() => journal.whenCaughtUp().then(() => refresh(TOPICS.bowls))),
-    REFRESH_DURING_SYNC_MS,
-  );
+  const refreshBowls = throttle(() => refresh(TOPICS.bowls), REFRESH_DURING_SYNC_MS);
 
   // A long sync commits many times a second. The user's own change still shows at once.
   const stopListening = journal.subscribe((topic) => {

@@ -1,19 +1,10 @@
+import pLimit from "p-limit";
+
 // Calls run one at a time, so no query lands inside another caller's transaction.
 // Inside a transaction use only `tx`: a call on the journal itself would wait for ever.
 export const createConnection = (driver) => {
   const listeners = new Set();
-  let lastCall = Promise.resolve();
-  let waitingCalls = 0;
-
-  const inTurn = (call) => {
-    waitingCalls += 1;
-    const result = lastCall.then(() => {
-      waitingCalls -= 1;
-      return call();
-    });
-    lastCall = result.catch(() => {});
-    return result;
-  };
+  const queue = pLimit(1);
   const query = (sql, params = []) => driver.query(sql, params);
 
   const transact = async (work) => {
@@ -33,17 +24,15 @@ export const createConnection = (driver) => {
   };
 
   return {
-    query: (sql, params) => inTurn(() => query(sql, params)),
-    transaction: (work) => inTurn(() => transact(work)),
-    // Resolves once every call made so far has had its turn.
-    whenCaughtUp: () => inTurn(() => {}),
+    query: (sql, params) => queue(() => query(sql, params)),
+    transaction: (work) => queue(() => transact(work)),
     // A long transaction asks this between its steps, and commits early to let others in.
-    isAwaited: () => waitingCalls > 0,
+    isAwaited: () => queue.pendingCount > 0,
     // The listener hears each topic that a transaction announced, once it has committed.
     subscribe: (listener) => {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    close: () => inTurn(() => driver.close()),
+    close: () => queue(() => driver.close()),
   };
 };

@@ -28,8 +28,6 @@ export const useDraftExits = (draft) => {
         photoKeys: await work(tx),
         next: draft.origin === "library" && (await nextLibraryDraft(tx)),
       }));
-      // Home reads the change first, so that it comes back with the bowl already in place.
-      await journal.whenCaughtUp();
       Keyboard.dismiss();
       if (navigation.isFocused()) {
         if (next) navigation.replace("Editor", { draftId: next.id });

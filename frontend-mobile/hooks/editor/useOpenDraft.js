@@ -1,4 +1,3 @@
-import defer from "lodash/defer";
 import { useEffect, useState } from "react";
 
 import { useAccount } from "@/contexts/AccountContext";
@@ -25,8 +24,7 @@ export const useOpenDraft = ({ draftId: id, draft: known = null }) => {
         (error) => setState((last) => ({ ...last, error })),
       );
     read();
-    // Deferred, so that Save does not wait for it.
-    return journal.subscribe((topic) => topic === TOPICS.drafts && defer(read));
+    return journal.subscribe((topic) => topic === TOPICS.drafts && read());
   }, [id, journal]);
 
   return state;
