@@ -1,28 +1,22 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { useLayoutEffect, useRef, useState } from "react";
+import { useLayoutEffect, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { BowlRow } from "@/components/bowl/BowlRow";
 import { RowList } from "@/components/common/RowList";
 import { SearchWords } from "@/components/search/Matches";
-import { TopRows } from "@/components/search/TopRows";
 import { t } from "@/constants/i18n";
 import { LIST_END_SPACE, SPACE } from "@/constants/sizes";
-import { useListParts } from "@/hooks/search/useListParts";
 
-const UNMEASURED = { y: 0, height: Infinity };
 const NO_WORDS = [];
 
 const keyOf = ({ id }) => id;
 
 // `children` stand above the rows. New `criteria` start at the top.
 // `onScrolledTo` gets the first and last index on screen.
-// The first screenful is part of the header, so a keystroke or a new bowl draws only those rows.
 export const BowlList = ({ bowls, criteria, onOpen, onScrolledTo, refreshControl, children }) => {
   const list = useRef(null);
   const isScrolled = useRef(false);
-  const [frame, setFrame] = useState(UNMEASURED);
-  const { top, rest, gap, showAll } = useListParts(bowls, criteria, frame);
   useScrollToTop(list);
 
   useLayoutEffect(() => {
@@ -34,11 +28,10 @@ export const BowlList = ({ bowls, criteria, onOpen, onScrolledTo, refreshControl
   useLayoutEffect(() => {
     noteScroll.current = (offset) => {
       isScrolled.current = offset > 0;
-      if (isScrolled.current) showAll();
       // A browser reports the end of a scroll by a timer, which can outlive the list.
-      if (rest.length === 0 || !list.current) return;
+      if (!list.current) return;
       const { startIndex, endIndex } = list.current.computeVisibleIndices();
-      onScrolledTo(top.length + startIndex, top.length + endIndex);
+      onScrolledTo(startIndex, endIndex);
     };
   });
 
@@ -47,18 +40,12 @@ export const BowlList = ({ bowls, criteria, onOpen, onScrolledTo, refreshControl
     words.length > 0 ? t("search.resultsFor", { text: criteria.text }) : t("search.list");
 
   return (
-    <View
-      testID="results"
-      role="group"
-      aria-label={label}
-      onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
-      style={styles.frame}
-    >
+    <View testID="results" role="group" aria-label={label} style={styles.frame}>
       <SearchWords value={words}>
         <RowList
           ref={list}
           testID="bowl-list"
-          data={rest}
+          data={bowls}
           keyExtractor={keyOf}
           renderItem={({ item }) => <BowlRow bowl={item} onPress={onOpen} />}
           refreshControl={refreshControl}
@@ -68,8 +55,6 @@ export const BowlList = ({ bowls, criteria, onOpen, onScrolledTo, refreshControl
           onScrollBeginDrag={Keyboard.dismiss}
         >
           {children}
-          <TopRows bowls={top} onOpen={onOpen} />
-          {gap > 0 && <View style={{ height: gap }} />}
         </RowList>
       </SearchWords>
     </View>
