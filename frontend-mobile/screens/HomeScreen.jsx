@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { Keyboard } from "react-native";
 
 import { Page } from "@/components/common/Page";
@@ -11,42 +12,46 @@ import { SyncProgress } from "@/components/sync/SyncProgress";
 import { t } from "@/constants/i18n";
 import { useBackgroundPhotoWork } from "@/hooks/image/useBackgroundPhotoWork";
 import { useYearsQuery } from "@/hooks/queries/useBowlQueries";
-import { useBowlFeed } from "@/hooks/search/useBowlFeed";
 import { useRecentSearches } from "@/hooks/search/useRecentSearches";
 import { useSearchControls } from "@/hooks/search/useSearchControls";
 import { usePullToSync } from "@/hooks/sync/usePullToRefresh";
+import { isFiltering } from "@/search/criteria";
 
 export default function HomeScreen({ navigation }) {
-  const feed = useBowlFeed();
-  const [{ isOpen, filters, isFiltered, revision }, controls] = useSearchControls(feed);
+  const [{ text, filters, isOpen, revision }, controls] = useSearchControls();
   const { searches, remember, forget } = useRecentSearches();
   const { data: years } = useYearsQuery();
   const { refreshControl } = usePullToSync();
   useBackgroundPhotoWork();
 
+  // A search that led somewhere is worth offering again.
+  useEffect(
+    () => navigation.addListener("blur", () => remember(text)),
+    [navigation, remember, text],
+  );
+
   const handleOpen = ({ id }) => {
     Keyboard.dismiss();
     navigation.navigate("Bowl", { id });
-    remember(controls.query());
   };
 
   return (
     <Page title={t("appName")} isTab>
       <SearchField
         key={revision}
-        readText={controls.query}
+        text={text}
         isOpen={isOpen}
         onOpen={controls.open}
         onType={controls.type}
-        onSubmit={() => remember(controls.query())}
+        onSubmit={() => remember(text)}
         onLeave={controls.leave}
       />
-      {(years?.length > 0 || isFiltered) && (
+      {(years?.length > 0 || isFiltering(filters)) && (
         <FilterBar filters={filters} years={years} onChange={controls.filter} />
       )}
       <SyncProgress />
       <FeedView
-        feed={feed}
+        search={{ text: text.trim(), filters }}
         refreshControl={refreshControl}
         onOpen={handleOpen}
         onUnfilter={controls.unfilter}

@@ -8,13 +8,13 @@ import { SearchWords } from "@/components/search/Matches";
 import { t } from "@/constants/i18n";
 import { LIST_END_SPACE, SPACE } from "@/constants/sizes";
 
+const SCREENS_READ_AHEAD = 3;
 const NO_WORDS = [];
 
 const keyOf = ({ id }) => id;
 
 // `children` stand above the rows. New `criteria` start at the top.
-// `onScrolledTo` gets the first and last index on screen.
-export const BowlList = ({ bowls, criteria, onOpen, onScrolledTo, refreshControl, children }) => {
+export const BowlList = ({ bowls, criteria, onOpen, onEndReached, refreshControl, children }) => {
   const list = useRef(null);
   const isScrolled = useRef(false);
   useScrollToTop(list);
@@ -22,18 +22,6 @@ export const BowlList = ({ bowls, criteria, onOpen, onScrolledTo, refreshControl
   useLayoutEffect(() => {
     if (isScrolled.current) list.current.scrollToOffset({ offset: 0, animated: false });
   }, [criteria]);
-
-  // Behind a ref, since a new handler for each keystroke would draw the whole list again.
-  const noteScroll = useRef(null);
-  useLayoutEffect(() => {
-    noteScroll.current = (offset) => {
-      isScrolled.current = offset > 0;
-      // A browser reports the end of a scroll by a timer, which can outlive the list.
-      if (!list.current) return;
-      const { startIndex, endIndex } = list.current.computeVisibleIndices();
-      onScrolledTo(startIndex, endIndex);
-    };
-  });
 
   const words = criteria?.words ?? NO_WORDS;
   const label =
@@ -51,7 +39,9 @@ export const BowlList = ({ bowls, criteria, onOpen, onScrolledTo, refreshControl
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
-          onScroll={({ nativeEvent }) => noteScroll.current(nativeEvent.contentOffset.y)}
+          onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
+          onEndReached={onEndReached}
+          onEndReachedThreshold={SCREENS_READ_AHEAD}
           onScrollBeginDrag={Keyboard.dismiss}
         >
           {children}

@@ -1,19 +1,17 @@
 import { useEffect } from "react";
-import { useStore } from "zustand";
-import { useShallow } from "zustand/react/shallow";
 
 import { BowlList } from "@/components/search/BowlList";
 import { NoBowls } from "@/components/search/NoBowls";
 import { ResultCount } from "@/components/search/ResultCount";
+import { useBowlFeed } from "@/hooks/search/useBowlFeed";
 import { showError } from "@/hooks/store/useNoticeStore";
 
-const withoutCount = ({ count, ...shown }) => shown;
+const NOT_READ_YET = { criteria: null, bowls: [] };
 
-// What the feed holds now, which is all that a keystroke draws. `children` stand above the bowls
-// until a search begins.
-export const FeedView = ({ feed, refreshControl, onOpen, onUnfilter, onCamera, children }) => {
-  const shown = useStore(feed.store, useShallow(withoutCount));
-  const { criteria, bowls, hiddenByFilters, error } = shown;
+// The bowls that answer `search`. `children` stand above them until a search begins.
+export const FeedView = ({ search, refreshControl, onOpen, onUnfilter, onCamera, children }) => {
+  const { data: feed = NOT_READ_YET, error, refetch, fetchNextPage } = useBowlFeed(search);
+  const { criteria, bowls, hiddenByFilters } = feed;
 
   // An empty list shows its error in place.
   const unseenError = bowls.length > 0 ? error : null;
@@ -26,19 +24,17 @@ export const FeedView = ({ feed, refreshControl, onOpen, onUnfilter, onCamera, c
       bowls={bowls}
       criteria={criteria}
       onOpen={onOpen}
-      onScrolledTo={feed.scrolledTo}
+      onEndReached={() => fetchNextPage({ cancelRefetch: false })}
       refreshControl={refreshControl}
     >
       {!criteria?.isNarrowed && !criteria?.problem && children}
-      {criteria?.isNarrowed && bowls.length > 0 && (
-        <ResultCount store={feed.store} atLeast={bowls.length} />
-      )}
+      {criteria?.isNarrowed && bowls.length > 0 && <ResultCount feed={feed} />}
       {bowls.length === 0 && (
         <NoBowls
           criteria={criteria}
           hiddenByFilters={hiddenByFilters}
           error={error}
-          onRetry={feed.refresh}
+          onRetry={refetch}
           onUnfilter={onUnfilter}
           onCamera={onCamera}
         />

@@ -1,4 +1,4 @@
-import { startTransition, useRef, useState } from "react";
+import { useRef } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
 import { IconAction } from "@/components/button/IconAction";
@@ -10,22 +10,16 @@ import { useColors } from "@/contexts/ColorsContext";
 import { useDefaultText } from "@/hooks/useDefaultText";
 
 // Uncontrolled, since writing text back would end an IME's composition.
-// To show a `readText()` that the user did not type, give it a new `key`.
-export const SearchField = ({ readText, isOpen, onOpen, onType, onSubmit, onLeave }) => {
+// To show a `text` that the user did not type, give it a new `key`.
+export const SearchField = ({ text, isOpen, onOpen, onType, onSubmit, onLeave }) => {
   const colors = useColors();
   const input = useRef(null);
-  const defaultText = useDefaultText(readText);
-  const [hasText, setHasText] = useState(defaultText !== "");
+  const defaultText = useDefaultText(() => text);
 
-  const handleType = (text) => {
-    onType(text);
-    // The first character's results come before the button that clears it.
-    startTransition(() => setHasText(text !== ""));
-  };
   const handleClear = () => {
     input.current.clear();
     input.current.focus();
-    handleType("");
+    onType("");
   };
 
   return (
@@ -62,11 +56,11 @@ export const SearchField = ({ readText, isOpen, onOpen, onType, onSubmit, onLeav
         autoCorrect={false}
         enterKeyHint="search"
         onFocus={onOpen}
-        onChangeText={handleType}
+        onChangeText={onType}
         onSubmitEditing={onSubmit}
         style={[TYPEFACE, styles.input, { color: colors.text }]}
       />
-      {hasText && (
+      {text !== "" && (
         <IconAction
           testID="search-clear"
           icon="close-circle"

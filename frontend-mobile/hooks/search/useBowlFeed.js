@@ -1,18 +1,26 @@
-import { useEffect, useMemo } from "react";
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 
 import { useAccount } from "@/contexts/AccountContext";
+import { countBowls } from "@/database/search";
 import { TOPICS } from "@/database/topics";
-import { createBowlFeed } from "@/search/bowlFeed";
+import { JOURNAL_READ, useJournalQuery } from "@/hooks/queries/useJournalQuery";
+import { bowlFeedQuery } from "@/search/bowlFeed";
 
-// The feed, kept in step with the journal.
-export const useBowlFeed = () => {
+export const useBowlFeed = (search) => {
   const { journal } = useAccount();
-  const feed = useMemo(() => createBowlFeed(journal), [journal]);
+  return useInfiniteQuery({
+    ...JOURNAL_READ,
+    ...bowlFeedQuery(journal, search),
+    placeholderData: keepPreviousData,
+  });
+};
 
-  useEffect(() => {
-    feed.refresh();
-    return journal.subscribe((topic) => topic === TOPICS.bowls && feed.refresh());
-  }, [feed, journal]);
-
-  return feed;
+// How many bowls the feed has in all, or undefined until they are counted.
+export const useFeedCount = ({ criteria, bowls, isComplete }) => {
+  const { data: count } = useJournalQuery(
+    [TOPICS.bowls, "count", criteria.text, criteria.filters],
+    (journal) => countBowls(journal, criteria),
+    { enabled: !isComplete, gcTime: 0 },
+  );
+  return isComplete ? bowls.length : count;
 };

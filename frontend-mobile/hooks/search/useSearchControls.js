@@ -1,16 +1,39 @@
 import { useFocusEffect, useNavigation, useRoute } from "@react-navigation/native";
-import { useCallback, useEffect, useMemo } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { BackHandler, Keyboard, Platform } from "react-native";
-import { useStore } from "zustand";
 
-import { createSearchControls } from "@/search/searchControls";
+import { NO_FILTERS } from "@/database/search";
+import { isFiltering } from "@/search/criteria";
+
+// `revision` rises when the text changes without typing.
+const NO_SEARCH = { text: "", filters: NO_FILTERS, isOpen: false, revision: 0 };
+
+const controlsFor = (setState) => {
+  const change = (changes) => setState((state) => ({ ...state, ...changes }));
+  const fill = (text) =>
+    setState((state) => ({ ...state, text, isOpen: text !== "", revision: state.revision + 1 }));
+  const unfilter = () => change({ filters: NO_FILTERS });
+  const startOver = (text) => {
+    fill(text);
+    unfilter();
+  };
+  return {
+    open: () => change({ isOpen: true }),
+    type: (text) => change({ text }),
+    filter: (filters) => change({ filters }),
+    fill,
+    unfilter,
+    startOver,
+    leave: () => startOver(""),
+  };
+};
 
 // The search field's and the filters' state and actions, tied to Home's route and Android's Back.
-export const useSearchControls = (feed) => {
+export const useSearchControls = () => {
   const navigation = useNavigation();
   const asked = useRoute().params?.query;
-  const controls = useMemo(() => createSearchControls(feed), [feed]);
-  const state = useStore(controls.store);
+  const [state, setState] = useState(NO_SEARCH);
+  const controls = useMemo(() => controlsFor(setState), []);
 
   // The parameter is used up, so that tapping the same tag again searches again.
   useEffect(() => {
@@ -19,13 +42,13 @@ export const useSearchControls = (feed) => {
     navigation.setParams({ query: undefined });
   }, [asked, controls, navigation]);
 
-  const isSearching = state.isOpen || state.isFiltered;
+  const isSearching = state.isOpen || isFiltering(state.filters);
 
   // A search would hide the draft, the batch or the bowl that comes of opening the camera.
   useEffect(() => {
     if (!isSearching) return undefined;
     return navigation.getParent()?.addListener("state", ({ data }) => {
-      if (data.state.routes[1]?.name === "Camera") controls.leave();
+      if (data.state.routes.some(({ name }) => name === "Camera")) controls.leave();
     });
   }, [isSearching, controls, navigation]);
 
