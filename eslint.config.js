@@ -54,7 +54,7 @@ const missingProperties = Object.entries(NEWER_METHODS).flatMap(([owner, names])
 const extensions = [".js", ".jsx", ".json"];
 
 export default [
-  { ignores: ["**/dist/", "**/.expo/", "**/node_modules/", "test-results/"] },
+  { ignores: ["**/dist/", "**/.expo/", "**/generated/", "**/node_modules/", "test-results/"] },
   ...expo,
   {
     files: ["**/*.{js,jsx,mjs,cjs}"],
@@ -74,7 +74,7 @@ export default [
       "no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
       "prefer-const": "error",
       "import/named": "error",
-      "import/no-unresolved": ["error", { ignore: ["^@/generated/"] }],
+      "import/no-unresolved": ["error", { ignore: ["/generated/"] }],
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": [
         "error",

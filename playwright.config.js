@@ -12,7 +12,7 @@ export default defineConfig({
   ],
   globalSetup: "./e2e/support/globalSetup.js",
   fullyParallel: true,
-  workers: 1,
+  workers: "75%",
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   expect: { timeout: 30_000 },

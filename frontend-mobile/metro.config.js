@@ -7,7 +7,8 @@ const appConfig = require("./app.config");
 // sqlite-wasm names two workers of its own that the app never starts and Metro cannot bundle.
 const UNUSED_SQLITE_WORKERS = /sqlite3-(opfs-async-proxy|worker1-bundler-friendly)/;
 
-// Here, every way of bundling the app gets the list of licences.
+// Here, every way of bundling the app gets the list of licences and the tables.
+execFileSync(process.execPath, [require.resolve("../scripts/lib/tables.js")]);
 execFileSync(process.execPath, [require.resolve("../scripts/licences.js")]);
 
 const config = getDefaultConfig(__dirname);

@@ -8,10 +8,15 @@ import AdjustPhotoScreen from "@/screens/AdjustPhotoScreen";
 import AppearanceScreen from "@/screens/AppearanceScreen";
 import BowlScreen from "@/screens/BowlScreen";
 import CameraScreen from "@/screens/CameraScreen";
+import DraftsScreen from "@/screens/DraftsScreen";
 import EditorScreen from "@/screens/EditorScreen";
+import ExportScreen from "@/screens/ExportScreen";
 import FriendScreen from "@/screens/FriendScreen";
 import GuideScreen from "@/screens/GuideScreen";
+import ImportScreen from "@/screens/ImportScreen";
 import PhotoZoomScreen from "@/screens/PhotoZoomScreen";
+import PrivacyScreen from "@/screens/PrivacyScreen";
+import ShopScreen from "@/screens/ShopScreen";
 import SignInScreen from "@/screens/SignInScreen";
 import VersionScreen from "@/screens/VersionScreen";
 
@@ -22,12 +27,17 @@ const SIGNED_IN_SCREENS = {
   Tabs: TabNavigator,
   Camera: CameraScreen,
   Editor: EditorScreen,
+  Drafts: DraftsScreen,
   AdjustPhoto: AdjustPhotoScreen,
   Bowl: BowlScreen,
+  Shop: ShopScreen,
   PhotoZoom: PhotoZoomScreen,
   Friend: FriendScreen,
   Appearance: AppearanceScreen,
+  Export: ExportScreen,
+  Import: ImportScreen,
   Guide: GuideScreen,
+  Privacy: PrivacyScreen,
   Version: VersionScreen,
 };
 

@@ -7,11 +7,15 @@ import crash from "./en/crash.json";
 import editor from "./en/editor.json";
 import friends from "./en/friends.json";
 import guide from "./en/guide.json";
+import install from "./en/install.json";
 import map from "./en/map.json";
 import photo from "./en/photo.json";
+import privacy from "./en/privacy.json";
 import search from "./en/search.json";
 import settings from "./en/settings.json";
+import shop from "./en/shop.json";
 import sync from "./en/sync.json";
+import transfer from "./en/transfer.json";
 
 export const en = {
   ...common,
@@ -23,9 +27,13 @@ export const en = {
   editor,
   friends,
   guide,
+  install,
   map,
   photo,
+  privacy,
   search,
   settings,
+  shop,
   sync,
+  transfer,
 };

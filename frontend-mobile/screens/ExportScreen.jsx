@@ -1,0 +1,5 @@
+import { Page } from "@/components/common/Page";
+
+export default function ExportScreen() {
+  return <Page />;
+}
