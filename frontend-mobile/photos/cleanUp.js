@@ -17,8 +17,7 @@ export const createCleanUp = ({ journal, folders, files, newId }) => {
 
   return {
     isFromBefore,
-    newFileId: () => {
-      const id = newId();
+    newFileId: (id = newId()) => {
       idsOfThisRun.add(id);
       return id;
     },

@@ -1,40 +1,45 @@
 import { JPEG_QUALITY, PHOTO_SIZES } from "@ramen-log/domain/records/photoSizes";
+import pLimit from "p-limit";
 
 import { colorMatrixOf } from "@/photos/filters";
-import { cropOf, scaledSize } from "@/photos/framing";
+import { CENTRED, cropOf, scaledSize } from "@/photos/framing";
 import { KINDS } from "@/photos/photoFiles";
 
 const PREVIEW_SIDE = 1200;
 
-// Turns originals into JPEGs. A decoded photo is large, so only one is open at a time.
+// Turns originals into JPEGs.
 export const createDarkroom = ({ folders, files, cleanUp, openPicture }) => {
-  let lastTurn = Promise.resolve();
+  // A decoded photo is large, so only one is open at a time.
+  const queue = pLimit(1);
 
   const open = async ({ original, pixels }) =>
     openPicture(await folders.originals.file(original), pixels);
 
-  const develop = async (recipe) => {
-    const picture = await open(recipe);
+  const writeJpegs = async (picture, recipe, kinds) => {
     try {
       const jpegs = await picture.draw({
         crop: cropOf(picture, recipe),
         turns: recipe.turns,
         matrix: colorMatrixOf(recipe.filter),
-        sizes: Object.values(PHOTO_SIZES),
+        sizes: kinds.map((kind) => PHOTO_SIZES[kind]),
         quality: JPEG_QUALITY,
       });
-      await Promise.all(KINDS.map((kind, index) => files.write(recipe.key, kind, jpegs[index])));
+      await Promise.all(kinds.map((kind, index) => files.write(recipe.key, kind, jpegs[index])));
     } finally {
       picture.close();
     }
   };
 
   return {
-    make: (recipe) => {
-      const made = lastTurn.then(() => develop(recipe));
-      lastTurn = made.catch(() => {});
-      return made;
-    },
+    make: (recipe) => queue(async () => writeJpegs(await open(recipe), recipe, KINDS)),
+
+    // For a finished photo that came without its thumbnail.
+    makeThumbnail: (key) =>
+      queue(async () => {
+        const { width, height } = PHOTO_SIZES.photo;
+        const picture = await openPicture(await files.file(key, "photo"), width * height);
+        await writeJpegs(picture, { ...CENTRED, key, filter: "none" }, ["thumbnail"]);
+      }),
 
     // The whole original, small, in any filter. It stays decoded until it is closed.
     openPreviews: async (recipe) => {

@@ -9,6 +9,7 @@ export const photoFilesIn = (folder, prefix = "") => {
     write: (key, kind, bytes) => folder.write(nameOf(key, kind), bytes),
     has: (key, kind) => folder.has(nameOf(key, kind)),
     read: (key, kind) => folder.read(nameOf(key, kind)),
+    file: (key, kind) => folder.file(nameOf(key, kind)),
     formPart: (key, kind) => folder.formPart(nameOf(key, kind)),
     uri: (key, kind) => folder.uri(nameOf(key, kind)),
     remove: (key) => Promise.all(KINDS.map((kind) => folder.remove(nameOf(key, kind)))),

@@ -24,12 +24,27 @@ export const createPhotoKeeper = ({ journal, download, device }) => {
   const jobs = createJobs({ journal, folders, darkroom, cleanUp, onProblem });
   const draftPhotos = createDraftPhotos({ journal, folders, darkroom, jobs, cleanUp, newBowlId });
 
+  // One that is not on this device is fetched, and not kept.
+  const readPhoto = async (key, kind) => {
+    if (await files.has(key, kind)) return files.read(key, kind);
+    await jobs.whenPrepared(key);
+    return (await files.has(key, kind)) ? files.read(key, kind) : download(key, kind);
+  };
+
+  // Stores finished JPEGs as they are, and gives their key.
+  const storePhoto = async ({ photo, thumbnail }, givenKey) => {
+    const key = cleanUp.newFileId(givenKey);
+    await files.write(key, "photo", photo);
+    await (thumbnail ? files.write(key, "thumbnail", thumbnail) : darkroom.makeThumbnail(key));
+    return key;
+  };
+
   return {
     files,
     problems,
-    keepShot: draftPhotos.keepShot,
-    adjust: draftPhotos.adjust,
-    removeFromDraft: draftPhotos.removeFromDraft,
+    readPhoto,
+    storePhoto,
+    ...draftPhotos,
     openPreviews: darkroom.openPreviews,
     ...createImports({ journal, draftPhotos, fingerprintOf }),
     ...createDownloads({ folders, files, jobs, download }),
