@@ -9,12 +9,10 @@ const openMonth = async (page, year, monthName) => {
   const title = onScreen(page, "month-title");
   await title.click();
   await page.getByRole("radio", { name: year }).click();
-  await expect(title).toContainText(year);
-  const shown = new Date(`1 ${(await title.innerText()).match(/\w+ \d+/)[0]}`).getMonth();
-  const steps = new Date(`1 ${monthName} ${year}`).getMonth() - shown;
-  for (let step = 0; step < Math.abs(steps); step++) {
-    await onScreen(page, steps > 0 ? "month-next" : "month-previous").click();
-  }
+  await page
+    .getByTestId(/^month-bar/)
+    .and(page.getByLabel(`${monthName} ${year}`))
+    .click();
   await expect(title).toContainText(`${monthName} ${year}`);
 };
 
@@ -48,6 +46,7 @@ test("acceptance 5: March reads 3 bowls, with shoyu 2 first", async ({
   await expect(bowlRow(page, "月影")).toBeVisible();
   await openMonth(page, "2024", "March");
   await expect(onScreen(page, "month-summary")).toHaveText(/^3 bowls\s*Shoyu 2\s*Miso 1$/);
+  await expect(bowlRow(page, "月影")).toBeVisible();
 
   await page.getByRole("radio", { name: "Sunday, March 31, 2 bowls" }).click();
   await expect(onScreen(page, "bowl-row")).toHaveCount(2);

@@ -1,68 +1,94 @@
 import { useEffect, useRef, useState } from "react";
-import { StyleSheet } from "react-native";
 
 import { BowlRow } from "@/components/bowl/BowlRow";
-import { MonthBrowser } from "@/components/calendar/MonthBrowser";
+import { MonthGrid } from "@/components/calendar/MonthGrid";
+import { MonthPager } from "@/components/calendar/MonthPager";
+import { MonthSummary } from "@/components/calendar/MonthSummary";
+import { YearSheet } from "@/components/calendar/YearSheet";
+import { LoadFailure } from "@/components/common/LoadFailure";
 import { Page } from "@/components/common/Page";
 import { RowList } from "@/components/common/RowList";
 import { SectionLabel } from "@/components/common/SectionLabel";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
-import { LIST_END_SPACE, SPACE } from "@/constants/sizes";
-import { useBowlsOfDay } from "@/hooks/queries/useCalendarQueries";
+import { LIST_END_SPACE } from "@/constants/sizes";
+import { useMonthSummary } from "@/hooks/queries/useCalendarQueries";
 import { useToday } from "@/hooks/useToday";
-import { dayText } from "@/utils/dateText";
+import { dayText, monthText } from "@/utils/dateText";
+import { addMonths, monthOf } from "@/utils/months";
 
 const ROOM_FOR_BOWLS = 100 + LIST_END_SPACE;
 
 export default function CalendarScreen({ navigation }) {
   const { today, zoneOffset } = useToday();
-  // null follows today, so that a calendar left open overnight moves on.
-  const [choice, setChoice] = useState(null);
+  // A month of null follows today, so that a calendar left open overnight moves on.
+  const [choice, setChoice] = useState({ month: null, day: null });
+  const [isYearOpen, setIsYearOpen] = useState(false);
   const list = useRef(null);
-  const day = choice ? choice.day : today;
-  const { data: bowls, isPlaceholderData } = useBowlsOfDay(day, zoneOffset);
-  const hasBowls = !isPlaceholderData && bowls?.length > 0;
+  const month = choice.month ?? monthOf(today);
+  const { data: summary, error, refetch } = useMonthSummary(month, zoneOffset);
+  const day = summary?.month === month ? choice.day : null;
+  const bowls = day ? summary.bowlsByDay[day] : summary?.bowls;
+  const hasBowls = bowls?.length > 0;
 
   // On a short screen the bowls of a tapped day lie below the fold, or under the camera button.
   useEffect(() => {
-    if (!choice?.day || !hasBowls) return;
+    if (!day || !hasBowls) return;
     const offset =
       list.current.getFirstItemOffset() + ROOM_FOR_BOWLS - list.current.getWindowSize().height;
     if (offset > 0) list.current.scrollToOffset({ offset, animated: true });
-  }, [choice, hasBowls]);
+  }, [day, hasBowls]);
+
+  const handlePage = (step) =>
+    setChoice((last) => ({ month: addMonths(last.month ?? monthOf(today), step), day: null }));
+  // A second tap on a day lists the whole month again.
+  const handleChoose = (tapped) =>
+    setChoice((last) => ({ month: monthOf(tapped), day: last.day === tapped ? null : tapped }));
+  const jumpTo = (next) => {
+    setChoice(next);
+    setIsYearOpen(false);
+  };
   const handleOpen = ({ id }) => navigation.navigate("Bowl", { id });
-  const renderBowl = ({ item }) => <BowlRow bowl={item} onPress={handleOpen} />;
 
   return (
     <Page isTab title={t("tabs.calendar")}>
-      <RowList
-        ref={list}
-        data={bowls}
-        keyExtractor={({ id }) => id}
-        renderItem={renderBowl}
-        contentContainerStyle={styles.list}
-      >
-        <MonthBrowser
-          today={today}
-          zoneOffset={zoneOffset}
-          chosenDay={day}
-          onChoose={(chosen) => setChoice({ day: chosen })}
-          onToday={() => setChoice(null)}
+      {error && <LoadFailure error={error} onRetry={refetch} />}
+      {summary && (
+        <RowList
+          ref={list}
+          testID="calendar-list"
+          data={bowls}
+          renderItem={({ item }) => <BowlRow bowl={item} onPress={handleOpen} />}
         >
-          {day && <SectionLabel>{dayText(day)}</SectionLabel>}
-          {!bowls?.length && (
-            <AppText variant="small" tone="muted" style={!day && styles.hint}>
-              {day ? bowls && t("calendar.emptyDay") : t("calendar.hint")}
+          <MonthPager
+            month={summary.month}
+            onPage={handlePage}
+            onPressTitle={() => setIsYearOpen(true)}
+          />
+          <MonthSummary total={summary.bowls.length} topSoups={summary.topSoups} />
+          <MonthGrid
+            summary={summary}
+            today={today}
+            chosenDay={day}
+            onChoose={handleChoose}
+            onPage={handlePage}
+          />
+          <SectionLabel>{day ? dayText(day) : monthText(summary.month)}</SectionLabel>
+          {!hasBowls && (
+            <AppText variant="small" tone="muted">
+              {t(day ? "calendar.emptyDay" : "calendar.emptyMonth")}
             </AppText>
           )}
-        </MonthBrowser>
-      </RowList>
+        </RowList>
+      )}
+      {isYearOpen && (
+        <YearSheet
+          month={month}
+          onJump={(picked) => jumpTo({ month: picked, day: null })}
+          onToday={() => jumpTo({ month: null, day: today })}
+          onClose={() => setIsYearOpen(false)}
+        />
+      )}
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACE.md, paddingBottom: LIST_END_SPACE },
-  hint: { paddingTop: SPACE.lg, textAlign: "center" },
-});

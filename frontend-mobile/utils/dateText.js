@@ -1,7 +1,7 @@
 import { wallClockOf } from "@ramen-log/domain/records/localTime";
 import once from "lodash/once";
 
-import { languageTag } from "@/constants/i18n";
+import { language, languageTag } from "@/constants/i18n";
 
 // Takes a wall-clock time ("2026-04-01T00:30") and shows it as it is, in any time zone.
 export const wallClockFormatter = (options) => {
@@ -9,8 +9,11 @@ export const wallClockFormatter = (options) => {
   return (wallClock) => format().format(new Date(`${wallClock}Z`));
 };
 
+// In Japanese every date has one form, 1月9日(土).
+const JAPANESE_WEEKDAY = language === "ja" && { weekday: "short" };
+
 const DAY = { year: "numeric", month: "short", day: "numeric" };
-const formatDay = wallClockFormatter(DAY);
+const formatDay = wallClockFormatter({ ...DAY, ...JAPANESE_WEEKDAY });
 const formatLongDay = wallClockFormatter({ ...DAY, weekday: "short" });
 const formatTime = wallClockFormatter({ hour: "numeric", minute: "2-digit" });
 
@@ -27,5 +30,11 @@ const calendarFormatter = (options, rest = "") => {
 
 export const yearText = calendarFormatter({ year: "numeric" }, "-01-01");
 export const monthText = calendarFormatter({ year: "numeric", month: "long" }, "-01");
-export const dayText = calendarFormatter({ month: "long", day: "numeric", weekday: "long" });
+export const shortMonthText = calendarFormatter({ month: "short" }, "-01");
+export const dayText = calendarFormatter({
+  month: "long",
+  day: "numeric",
+  weekday: "long",
+  ...JAPANESE_WEEKDAY,
+});
 export const weekdayInitial = calendarFormatter({ weekday: "narrow" });

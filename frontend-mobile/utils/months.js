@@ -1,4 +1,6 @@
+import { localDayOf } from "@ramen-log/domain/records/localTime";
 import chunk from "lodash/chunk";
+import groupBy from "lodash/groupBy";
 
 // A month is "2026-03" and a day "2026-03-05": dates on a wall calendar, in no time zone.
 // The sums run in UTC, where every day is equally long.
@@ -16,6 +18,9 @@ export const addMonths = (month, count) => {
   return monthOf(first.toISOString());
 };
 
+export const monthsOfYear = (year) =>
+  Array.from({ length: 12 }, (_, index) => addMonths(`${year}-01`, index));
+
 export const lastDayOf = (month) => addDays(`${addMonths(month, 1)}-01`, -1);
 
 // Rows of seven, with null outside the month. `firstWeekday` is 0 for Sunday.
@@ -29,3 +34,12 @@ export const weeksOf = (month, firstWeekday) => {
   });
   return chunk(days, DAYS_IN_WEEK);
 };
+
+// The bowls, with {id, month, count, mayHaveMore} before each month's.
+export const withMonthHeadings = (bowls, isComplete) =>
+  Object.entries(groupBy(bowls, (bowl) => monthOf(localDayOf(bowl)))).flatMap(
+    ([month, eaten], index, months) => {
+      const mayHaveMore = !isComplete && index === months.length - 1;
+      return [{ id: month, month, count: eaten.length, mayHaveMore }, ...eaten];
+    },
+  );

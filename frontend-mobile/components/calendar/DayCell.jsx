@@ -1,18 +1,38 @@
-import { memo } from "react";
-import { StyleSheet } from "react-native";
+import maxBy from "lodash/maxBy";
+import { StyleSheet, View } from "react-native";
 
+import { BowlPhoto } from "@/components/image/BowlPhoto";
 import { AppText } from "@/components/themed/AppText";
 import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
-import { RADIUS } from "@/constants/sizes";
+import { PHOTO_RATIO, RADIUS } from "@/constants/sizes";
 import { useColors } from "@/contexts/ColorsContext";
 import { dayText } from "@/utils/dateText";
 
 // Seven cells share the width, so their figures stop growing sooner than other text.
-const MAX_FIGURE_SCALE = 1.6;
+const MAX_FIGURE_SCALE = 1.4;
 
-const DayCellView = ({ day, count, isToday, isChosen, onPress }) => {
+// The photo of the day's best bowl, with the number of bowls in its corner.
+const DayPhoto = ({ bowls }) => {
   const colors = useColors();
+  const best = maxBy(bowls, ({ photoKey, stars }) => (photoKey ? stars : 0));
+  return (
+    <>
+      <BowlPhoto photoKey={best.photoKey} kind="thumbnail" iconSize={18} style={styles.photo} />
+      <AppText
+        tone="page"
+        maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+        style={[styles.count, { backgroundColor: colors.soups[best.soupType] }]}
+      >
+        {bowls.length}
+      </AppText>
+    </>
+  );
+};
+
+export const DayCell = ({ day, bowls, isToday, isChosen, onPress }) => {
+  const colors = useColors();
+  const count = bowls?.length ?? 0;
   const label = [isToday && t("calendar.today"), dayText(day), t("bowlCount", { count })];
   return (
     <Tappable
@@ -21,39 +41,46 @@ const DayCellView = ({ day, count, isToday, isChosen, onPress }) => {
       aria-checked={isChosen}
       label={label.filter(Boolean).join(", ")}
       onPress={() => onPress(day)}
-      style={[styles.cell, isChosen && { backgroundColor: colors.accentWash }]}
+      style={[
+        styles.cell,
+        isChosen && { backgroundColor: colors.accentWash, borderColor: colors.accent },
+      ]}
     >
       <AppText
+        variant="small"
         tone={isToday ? "accent" : "text"}
         maxFontSizeMultiplier={MAX_FIGURE_SCALE}
-        style={[styles.date, isToday && styles.today]}
+        style={isToday ? styles.today : styles.date}
       >
         {Number(day.slice(8))}
       </AppText>
-      <AppText
-        variant="label"
-        tone="onAccent"
-        maxFontSizeMultiplier={MAX_FIGURE_SCALE}
-        style={[styles.count, count > 0 && { backgroundColor: colors.accent }]}
-      >
-        {count || "\u00a0"}
-      </AppText>
+      {bowls ? <DayPhoto bowls={bowls} /> : <View style={styles.photo} />}
     </Tappable>
   );
 };
 
-export const DayCell = memo(DayCellView);
-
 const styles = StyleSheet.create({
-  cell: { flex: 1, alignItems: "center", gap: 2, paddingVertical: 4, borderRadius: RADIUS.panel },
-  date: { fontSize: 14 },
-  today: { fontWeight: "800", textDecorationLine: "underline" },
+  cell: {
+    flex: 1,
+    padding: 1,
+    borderWidth: 1,
+    borderColor: "transparent",
+    borderRadius: RADIUS.card + 2,
+  },
+  date: { textAlign: "center" },
+  today: { textAlign: "center", fontWeight: "800", textDecorationLine: "underline" },
+  photo: { aspectRatio: PHOTO_RATIO, borderRadius: RADIUS.card },
   count: {
-    minWidth: 22,
-    paddingHorizontal: 4,
-    paddingVertical: 2,
-    borderRadius: RADIUS.sheet,
+    position: "absolute",
+    right: 1,
+    bottom: 1,
+    minWidth: 14,
+    paddingHorizontal: 3,
+    borderTopLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
     overflow: "hidden",
     textAlign: "center",
+    fontSize: 11,
+    fontWeight: "700",
   },
 });

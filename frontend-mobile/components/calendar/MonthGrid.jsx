@@ -48,7 +48,7 @@ export const MonthGrid = ({ summary, today, chosenDay, onChoose, onPage }) => {
                   <DayCell
                     key={column}
                     day={day}
-                    count={summary.countByDay[day] ?? 0}
+                    bowls={summary.bowlsByDay[day]}
                     isToday={day === today}
                     isChosen={day === chosenDay}
                     onPress={onChoose}

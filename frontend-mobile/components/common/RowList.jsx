@@ -1,24 +1,37 @@
 import { FlashList } from "@shopify/flash-list";
-import { createContext, use } from "react";
+import { useState } from "react";
+import { Keyboard, StyleSheet } from "react-native";
 
 import { ListCell } from "@/components/common/ListCell";
+import { LIST_END_SPACE, SPACE } from "@/constants/sizes";
 
 // Otherwise a row added at the top would arrive above the screen's edge.
 const KEEP_OFFSET = { disabled: true };
 
-// FlashList draws and measures itself three times for each change of its props. The header
-// arrives by context instead, so that it can change by itself.
-const HeaderContent = createContext(null);
-const Header = () => use(HeaderContent);
+// Each keystroke or month replaces every row, so few are drawn ahead until the list scrolls.
+const DRAW_DISTANCE = { atTop: 20, scrolled: 250 };
 
-// A FlashList whose `children` stand above its rows.
-export const RowList = ({ children, ...props }) => (
-  <HeaderContent value={children}>
+const idOf = ({ id }) => id;
+
+// A tab's FlashList. `children` stand above its rows, and its end clears the camera button.
+export const RowList = ({ children, ...props }) => {
+  const [isAtTop, setIsAtTop] = useState(true);
+  return (
     <FlashList
       CellRendererComponent={ListCell}
-      ListHeaderComponent={Header}
+      ListHeaderComponent={<>{children}</>}
+      keyExtractor={idOf}
+      drawDistance={isAtTop ? DRAW_DISTANCE.atTop : DRAW_DISTANCE.scrolled}
       maintainVisibleContentPosition={KEEP_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
+      onScrollBeginDrag={Keyboard.dismiss}
       {...props}
     />
-  </HeaderContent>
-);
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACE.md, paddingBottom: LIST_END_SPACE },
+});

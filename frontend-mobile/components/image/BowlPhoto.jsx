@@ -6,14 +6,14 @@ import { PHOTO_RATIO } from "@/constants/sizes";
 import { useColors } from "@/contexts/ColorsContext";
 import { usePhotoUri } from "@/hooks/image/usePhotoUri";
 
-const StandIn = ({ icon = "noodles" }) => <Icon name={icon} size={28} tone="outline" />;
+const StandIn = ({ icon = "noodles", size }) => <Icon name={icon} size={size} tone="outline" />;
 
-const Thumbnail = ({ photoKey, friendId, label, betterUri }) => {
+const Thumbnail = ({ photoKey, friendId, label, iconSize, betterUri }) => {
   const { data, isError } = usePhotoUri(photoKey, "thumbnail", friendId);
   const uri = betterUri ?? data;
   if (!uri)
     return isError ? (
-      <StandIn icon="cloud-off-outline" />
+      <StandIn icon="cloud-off-outline" size={iconSize} />
     ) : (
       <View testID="photo-loading" style={StyleSheet.absoluteFill} />
     );
@@ -38,12 +38,16 @@ const FullPhoto = (props) => {
 };
 
 // A 4:3 picture, or a quiet stand-in. Without a `label` it is decoration.
-export const BowlPhoto = ({ photoKey, kind, friendId, label = "", style }) => {
+export const BowlPhoto = ({ photoKey, kind, friendId, label = "", iconSize = 28, style }) => {
   const colors = useColors();
   const Picture = kind === "photo" ? FullPhoto : Thumbnail;
   return (
     <View style={[styles.frame, { backgroundColor: colors.fill }, style]}>
-      {photoKey ? <Picture photoKey={photoKey} friendId={friendId} label={label} /> : <StandIn />}
+      {photoKey ? (
+        <Picture photoKey={photoKey} friendId={friendId} label={label} iconSize={iconSize} />
+      ) : (
+        <StandIn size={iconSize} />
+      )}
     </View>
   );
 };

@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery, useQueryClient } from "@tanstack/react-quer
 import { useEffect } from "react";
 
 import { useAccount } from "@/contexts/AccountContext";
-import { listBowlsOfDay, summariseMonth } from "@/database/calendar";
+import { countBowlsByMonth, summariseMonth } from "@/database/calendar";
 import { TOPICS } from "@/database/topics";
 import { JOURNAL_READ, useJournalQuery } from "@/hooks/queries/useJournalQuery";
 import { addMonths } from "@/utils/months";
@@ -26,9 +26,9 @@ export const useMonthSummary = (month, zoneOffset) => {
   return useQuery(monthQuery(journal, month, zoneOffset));
 };
 
-export const useBowlsOfDay = (day, zoneOffset) =>
+export const useYearSummary = (year) =>
   useJournalQuery(
-    [TOPICS.bowls, "day", day, zoneOffset],
-    (journal) => listBowlsOfDay(journal, day),
-    { enabled: Boolean(day), placeholderData: day ? keepPreviousData : undefined },
+    [TOPICS.bowls, "year", year],
+    async (journal) => ({ months: await countBowlsByMonth(journal, year) }),
+    { placeholderData: keepPreviousData },
   );

@@ -1,5 +1,7 @@
 import { create } from "zustand";
 
+import { reportCrash } from "@/device/crashReports";
+import { errorCodeOf } from "@/utils/errors";
 import { errorText } from "@/utils/errorText";
 
 export const useNoticeStore = create(() => ({ notice: null }));
@@ -17,4 +19,7 @@ export const showNotice = (notice) => replaceNotice({ ...notice, id: ++lastNotic
 
 export const dismissNotice = () => replaceNotice(null);
 
-export const showError = (error, subject) => showNotice({ text: errorText(error, subject) });
+export const showError = (error, subject) => {
+  if (errorCodeOf(error) === "unexpected") reportCrash(error);
+  showNotice({ text: errorText(error, subject) });
+};

@@ -22,8 +22,9 @@ export const usePrefsStore = create(
     name: "prefs",
     version: FORMAT_VERSION,
     storage: createJSONStorage(() => AsyncStorage),
-    migrate: () => {
-      throw new NewerDataError();
+    migrate: (prefs, version) => {
+      if (version > FORMAT_VERSION) throw new NewerDataError();
+      return prefs;
     },
     // Unreadable preferences fall back to the defaults; newer ones must not be overwritten.
     onRehydrateStorage: () => (_prefs, error) =>

@@ -1,5 +1,6 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { act, renderHook, waitFor } from "@testing-library/react-native";
 import { DeviceEventEmitter, Platform } from "react-native";
 
@@ -7,19 +8,18 @@ import { addBowl } from "@/database/bowls";
 import { openJournal } from "@/database/journal";
 import { listYears, NO_FILTERS } from "@/database/search";
 import { openSqlite } from "@/device/sqlite";
+import { useBowlFeed } from "@/hooks/search/useBowlFeed";
 import { useSearchControls } from "@/hooks/search/useSearchControls";
-import { createBowlFeed } from "@/search/bowlFeed";
 
 const Stack = createNativeStackNavigator();
 const testOnAndroid = Platform.OS === "android" ? test : () => {};
 
-let journal;
-let feed;
-const shops = () => feed.store.getState().bowls.map(({ shopName }) => shopName);
+let mockJournal;
+jest.mock("@/contexts/AccountContext", () => ({ useAccount: () => ({ journal: mockJournal }) }));
 
 beforeAll(async () => {
-  journal = await openJournal(await openSqlite("search"));
-  await journal.transaction(async (tx) => {
+  mockJournal = await openJournal(await openSqlite("search"));
+  await mockJournal.transaction(async (tx) => {
     for (let n = 0; n < 60; n++) {
       await addBowl(tx, `00000000-0000-4000-8000-${String(n).padStart(12, "0")}`, {
         shopName: `店${n}`,
@@ -30,36 +30,61 @@ beforeAll(async () => {
     }
   });
 });
-beforeEach(() => {
-  feed = createBowlFeed(journal);
-});
-afterAll(() => journal.close());
+afterAll(() => mockJournal.close());
+
+const openHome = (query) => {
+  const client = new QueryClient();
+  const wrapper = ({ children }) => (
+    <QueryClientProvider client={client}>
+      <NavigationContainer>
+        <Stack.Navigator>
+          <Stack.Screen name="Home" initialParams={{ query }}>
+            {() => children}
+          </Stack.Screen>
+        </Stack.Navigator>
+      </NavigationContainer>
+    </QueryClientProvider>
+  );
+  const shown = [];
+  const { result } = renderHook(
+    () => {
+      const [state, controls] = useSearchControls();
+      const { data, fetchNextPage } = useBowlFeed({ text: state.text, filters: state.filters });
+      const shops = data?.bowls.map(({ shopName }) => shopName);
+      shown.push(shops);
+      return { ...state, ...controls, shops, fetchNextPage };
+    },
+    { wrapper },
+  );
+  return { home: result, shown };
+};
 
 test("results page and filter although the phone binds numbers as floats", async () => {
-  await feed.search("🍜 niboshi");
-  await feed.scrolledTo(45, 50);
-  expect(shops()).toEqual(Array.from({ length: 60 }, (_, n) => `店${n}`));
+  const { home } = openHome("🍜 niboshi");
+  await waitFor(() => expect(home.current.shops).toHaveLength(50));
+  await act(() => home.current.fetchNextPage());
+  await waitFor(() =>
+    expect(home.current.shops).toEqual(Array.from({ length: 60 }, (_, n) => `店${n}`)),
+  );
 
-  const [year] = await listYears(journal);
-  await feed.search("煮干", { ...NO_FILTERS, leastStars: 5, year });
-  expect(shops()).toEqual(["店7"]);
+  const [year] = await listYears(mockJournal);
+  act(() => home.current.filter({ ...NO_FILTERS, leastStars: 5, year }));
+  await waitFor(() => expect(home.current.shops).toEqual(["店7"]));
+});
+
+test("an answer that was overtaken is never shown", async () => {
+  const { home, shown } = openHome();
+  act(() => home.current.type("店58"));
+  act(() => home.current.type("店59"));
+  await waitFor(() => expect(home.current.shops).toEqual(["店59"]));
+  expect(shown).not.toContainEqual(["店58"]);
 });
 
 testOnAndroid("Back leaves a search", async () => {
-  const wrapper = ({ children }) => (
-    <NavigationContainer>
-      <Stack.Navigator>
-        <Stack.Screen name="Home" initialParams={{ query: "店59" }}>
-          {() => children}
-        </Stack.Screen>
-      </Stack.Navigator>
-    </NavigationContainer>
-  );
-  const { result } = renderHook(() => useSearchControls(feed), { wrapper });
-  await waitFor(() => expect(shops()).toEqual(["店59"]));
+  const { home } = openHome("店59");
+  await waitFor(() => expect(home.current.shops).toEqual(["店59"]));
 
   act(() => DeviceEventEmitter.emit("hardwareBackPress"));
-  await waitFor(() => expect(shops()).toHaveLength(50));
-  const [{ isOpen }, controls] = result.current;
-  expect([isOpen, controls.query()]).toEqual([false, ""]);
+  await waitFor(() => expect(home.current.shops).toHaveLength(50));
+  expect(home.current).toMatchObject({ isOpen: false, text: "" });
 });

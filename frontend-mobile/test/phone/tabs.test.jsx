@@ -12,7 +12,6 @@ import { newBowlId } from "@/device/ids";
 import CalendarScreen from "@/screens/CalendarScreen";
 import FriendScreen from "@/screens/FriendScreen";
 import FriendsScreen from "@/screens/FriendsScreen";
-import { addMonths } from "@/utils/months";
 
 import { openPhotoAccount } from "./support/photoAccount";
 
@@ -62,16 +61,10 @@ test("the calendar starts its week as the phone does, pages by swipe and lists a
   const initials = screen.getAllByText(/^[MTWFS]$/, { includeHiddenElements: true });
   expect(initials.map(({ children }) => children).join("")).toBe("MTWTFSS");
   fireEvent.press(await screen.findByText("2020"));
-
-  let shown = (await screen.findByTestId(/^day-2020-..-01$/)).props.testID.slice(4, 11);
-  while (shown !== month) {
-    const step = shown < month ? 1 : -1;
-    act(() =>
-      fireGestureHandler(getByGestureTestId("month-swipe"), [{ translationX: -step * 120 }]),
-    );
-    shown = addMonths(shown, step);
-    await screen.findByTestId(`day-${shown}-01`);
-  }
+  await tap("month-bar-2020-02");
+  await screen.findByTestId("day-2020-02-01");
+  act(() => fireGestureHandler(getByGestureTestId("month-swipe"), [{ translationX: -120 }]));
+  await screen.findByTestId(`day-${month}-01`);
   expect(screen.getByTestId("month-summary")).toHaveTextContent("1 bowlMiso 1");
   await tap(`day-${month}-15`);
   await screen.findByText("月影");
