@@ -35,7 +35,7 @@ export const wholeStamps = ({ editedAt, updatedAt }) => editedAt ?? stampEveryFi
 
 // A deletion marker has no stamps.
 export const wholeRecord = (record) =>
-  record.deletedAt ? record : { ...record, editedAt: wholeStamps(record) };
+  record.deletedAt ? record : { ...FIELD_DEFAULTS, ...record, editedAt: wholeStamps(record) };
 
 // Stamps only the groups that differ, and returns the same record when none does.
 export const editRecord = (record, content, now) => {

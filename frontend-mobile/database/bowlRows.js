@@ -1,67 +1,37 @@
+import { CONTENT_FIELDS } from "@ramen-log/domain/records/fields";
 import { localDayOf } from "@ramen-log/domain/records/localTime";
 import { briefStamps, wholeStamps } from "@ramen-log/domain/records/versions";
 import { nameKey } from "@ramen-log/domain/text/fold";
 
-import { selectJsonRows } from "@/database/jsonRows";
+import { columnOf, readRows, selectJsonRows } from "@/database/jsonRows";
 import { addToIndex, removeFromIndex } from "@/database/searchIndex";
 import { TOPICS } from "@/database/topics";
 
-const COLUMN_BY_FIELD = {
-  rowId: "row_id",
-  id: "id",
-  shopName: "shop_name",
-  soupType: "soup_type",
-  soupTags: "soup_tags",
-  stars: "stars",
-  memo: "memo",
-  isFavorite: "is_favorite",
-  eatenAt: "eaten_at",
-  eatenOffset: "eaten_offset",
-  lat: "lat",
-  lng: "lng",
-  placeId: "place_id",
-  photoKey: "photo_key",
-  filter: "filter",
-  syncState: "sync_state",
-  createdAt: "created_at",
-  updatedAt: "updated_at",
-  deletedAt: "deleted_at",
-  editedAt: "edited_at",
-};
-const FIELDS = Object.keys(COLUMN_BY_FIELD);
-const WRITTEN_COLUMNS = [...Object.values(COLUMN_BY_FIELD), "shop_key", "local_day"];
+const NAMES = [
+  "rowId",
+  "id",
+  ...CONTENT_FIELDS,
+  "syncState",
+  "createdAt",
+  "updatedAt",
+  "deletedAt",
+  "editedAt",
+];
+const WRITTEN_COLUMNS = [...NAMES, "shopKey", "localDay"].map((name) => columnOf(name));
 
 // Row ids are eaten_at in seconds, times this, plus a turn among the bowls of that second.
 const ROW_IDS_PER_SECOND = 2 ** 18;
 
-// JSON would keep only 15 digits of a real number.
-const exactly = (column) => `json(lower(quote(${column})))`;
-const CELL_BY_FIELD = { ...COLUMN_BY_FIELD, lat: exactly("lat"), lng: exactly("lng") };
-const BOWL_AS_JSON = `json_array(${Object.values(CELL_BY_FIELD).join(", ")})`;
-
 // Empty where every stamp is updated_at.
 export const stampsCell = (bowl) => briefStamps(bowl) ?? "";
 
-const bowlFromCells = (cells) => {
-  const bowl = { ...CELL_BY_FIELD };
-  FIELDS.forEach((field, at) => (bowl[field] = cells[at]));
-  bowl.soupTags = JSON.parse(bowl.soupTags);
-  bowl.isFavorite = bowl.isFavorite === 1;
-  bowl.editedAt = wholeStamps({
-    editedAt: JSON.parse(bowl.editedAt || null),
-    updatedAt: bowl.updatedAt,
-  });
-  return bowl;
-};
-
-// `db` is the journal or a transaction; `clauses` is all that follows "FROM bowls".
-// The rows cross to JavaScript as one JSON text, which costs far less than a value for each cell.
+// Whole bowls. `db` is the journal or a transaction; `clauses` is all that follows "FROM bowls".
 export const selectBowls = async (db, clauses, params) => {
-  const [{ rows }] = await db.query(
-    `SELECT json_group_array(${BOWL_AS_JSON}) AS rows FROM (SELECT bowls.* FROM bowls ${clauses})`,
-    params,
-  );
-  return JSON.parse(rows).map(bowlFromCells);
+  const bowls = await readRows(db, NAMES, `SELECT bowls.* FROM bowls ${clauses}`, params);
+  for (const bowl of bowls) {
+    bowl.editedAt = wholeStamps({ ...bowl, editedAt: JSON.parse(bowl.editedAt || null) });
+  }
+  return bowls;
 };
 
 // Deleted bowls that still wait to be sent are included.
@@ -100,7 +70,7 @@ export const writeBowls = async (tx, bowls) => {
   );
   const placed = await withRowIds(tx, bowls, replaced);
   const rows = placed.map((bowl) => [
-    ...FIELDS.map((field) => (field === "editedAt" ? stampsCell(bowl) : bowl[field])),
+    ...NAMES.map((name) => (name === "editedAt" ? stampsCell(bowl) : bowl[name])),
     nameKey(bowl.shopName),
     localDayOf(bowl),
   ]);

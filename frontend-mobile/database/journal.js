@@ -1,4 +1,5 @@
 import { createConnection } from "@/database/connection";
+import { addFieldColumns } from "@/database/fieldColumns";
 import { BOWLS_SCHEMA } from "@/database/migrations/001-bowls";
 import { DRAFTS_SCHEMA } from "@/database/migrations/002-drafts";
 import { SEARCH_SCHEMA } from "@/database/migrations/003-search";
@@ -17,6 +18,7 @@ import { refreshIndex } from "@/database/searchIndex";
 import { NewerDataError } from "@/utils/errors";
 
 // A journal's format version is the number of these that it has run. Only ever append.
+// Each is a list of steps: SQL, or a function that takes the transaction.
 const MIGRATIONS = [
   BOWLS_SCHEMA,
   DRAFTS_SCHEMA,
@@ -37,10 +39,12 @@ const MIGRATIONS = [
 const migrate = async (journal) => {
   const [{ user_version: version }] = await journal.query("PRAGMA user_version");
   if (version > MIGRATIONS.length) throw new NewerDataError();
-  if (version === MIGRATIONS.length) return;
   await journal.transaction(async (tx) => {
-    for (const statement of MIGRATIONS.slice(version).flat()) await tx.query(statement);
-    await tx.query(`PRAGMA user_version = ${MIGRATIONS.length}`);
+    for (const step of MIGRATIONS.slice(version).flat()) {
+      await (typeof step === "string" ? tx.query(step) : step(tx));
+    }
+    if (version < MIGRATIONS.length) await tx.query(`PRAGMA user_version = ${MIGRATIONS.length}`);
+    await addFieldColumns(tx);
   });
 };
 
