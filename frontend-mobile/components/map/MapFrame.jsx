@@ -10,6 +10,7 @@ import { language, t } from "@/constants/i18n";
 import { MAP_COLORS } from "@/constants/mapColors";
 import { SPACE } from "@/constants/sizes";
 import { useColors } from "@/contexts/ColorsContext";
+import { LOADED_ONCE } from "@/hooks/queries/useTowns";
 
 // The outline map runs in a web view of its own on phones, so it is handed its words.
 const WORDS = {
@@ -51,13 +52,9 @@ export const MapFrame = ({ pins, focus, scale, onPressPins, onPick, style }) => 
   const palette = MAP_COLORS[isDark ? "dark" : "light"];
   // In a browser the map's code is fetched, and being offline must not take the screen down.
   const code = useQuery({
+    ...LOADED_ONCE,
     queryKey: ["mapCode"],
     queryFn: async () => (await loadMap()).default,
-    networkMode: "always",
-    refetchOnReconnect: true,
-    retry: false,
-    staleTime: Infinity,
-    gcTime: Infinity,
   });
   const LoadedMap = code.data;
   const shownPins = useMemo(() => pins.map(shownPartOf), [pins]);

@@ -1,7 +1,7 @@
+import TOWN_LABELS from "@ramen-log/domain/generated/townLabels";
 import { GridLayer } from "leaflet";
 
 import { traceLand, worldX, worldY } from "@/components/map/outline/shores";
-import { TOWNS } from "@/constants/towns";
 
 const TILE_SIZE = 256;
 const GRID_STEP = 64;
@@ -10,6 +10,13 @@ const FIRST_GRID_ZOOM = 8;
 const LAST_SHORE_ZOOM = 12;
 
 export const FONT_FAMILY = "-apple-system, Roboto, Helvetica, sans-serif";
+
+const TOWNS = TOWN_LABELS.map(([lat, lng, firstZoom, en, ja = en]) => ({
+  x: worldX(lng),
+  y: worldY(lat),
+  firstZoom,
+  names: { en, ja },
+}));
 
 const fillTile = (canvas, color) => {
   canvas.fillStyle = color;
@@ -36,6 +43,8 @@ const drawGrid = (canvas, palette) => {
 };
 
 // A name near an edge is drawn on the neighbouring tiles too, so that its halves meet.
+const isNearTile = (pixel) => Math.abs(pixel - TILE_SIZE / 2) < TILE_SIZE;
+
 const drawTowns = (canvas, tile, { palette, language }) => {
   canvas.font = `500 12px ${FONT_FAMILY}`;
   canvas.textAlign = "center";
@@ -43,12 +52,11 @@ const drawTowns = (canvas, tile, { palette, language }) => {
   canvas.lineWidth = 3;
   canvas.fillStyle = palette.town;
   canvas.strokeStyle = palette.land;
-  for (const [english, japanese, lat, lng, firstZoom] of TOWNS) {
-    const x = ((worldX(lng) - tile.left) / tile.side) * TILE_SIZE;
-    const y = ((worldY(lat) - tile.top) / tile.side) * TILE_SIZE;
-    const isNear = [x, y].every((pixel) => Math.abs(pixel - TILE_SIZE / 2) < TILE_SIZE);
-    if (tile.zoom < firstZoom || !isNear) continue;
-    const name = language === "ja" ? japanese : english;
+  for (const town of TOWNS) {
+    const x = ((town.x - tile.left) / tile.side) * TILE_SIZE;
+    const y = ((town.y - tile.top) / tile.side) * TILE_SIZE;
+    if (tile.zoom < town.firstZoom || !isNearTile(x) || !isNearTile(y)) continue;
+    const name = town.names[language];
     canvas.strokeText(name, x, y - 7);
     canvas.fillText(name, x, y - 7);
     canvas.beginPath();

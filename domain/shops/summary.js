@@ -1,0 +1,57 @@
+// What is known of a shop. Each function takes the bowls of one shop, newest first.
+import { nameKey } from "../text/fold.js";
+import { groupByShop, placedBowlOf } from "./sameShop.js";
+
+// A bowl this soon after another is a second helping, or a companion's.
+const SITTING_MS = 2 * 3_600_000;
+
+export const isSameSitting = (a, b) =>
+  Math.abs(Date.parse(a.eatenAt) - Date.parse(b.eatenAt)) <= SITTING_MS;
+
+export const countVisits = (bowls) =>
+  bowls.filter((bowl, at) => at === 0 || !isSameSitting(bowl, bowls[at - 1])).length;
+
+export const averageStars = (bowls) =>
+  bowls.reduce((sum, { stars }) => sum + stars, 0) / bowls.length;
+
+// Best first, then the most ordered. The name, stars, soup and tags are those of the last time.
+export const listDishes = (bowls) => {
+  const byDish = new Map();
+  for (const bowl of bowls.filter(({ dish }) => dish)) {
+    const key = nameKey(bowl.dish);
+    if (!byDish.has(key)) byDish.set(key, []);
+    byDish.get(key).push(bowl);
+  }
+  return [...byDish.values()]
+    .map((orders) => {
+      const [{ id: bowlId, dish, stars, soupType, soupTags }] = orders;
+      const figures = { averageStars: averageStars(orders), count: orders.length };
+      return { bowlId, dish, stars, soupType, soupTags, ...figures };
+    })
+    .sort((a, b) => b.averageStars - a.averageStars || b.count - a.count);
+};
+
+export const summariseShop = (bowls) => {
+  const [last] = bowls;
+  const { lat, lng, placeId, placeIsApproximate } = placedBowlOf(bowls);
+  return {
+    id: last.id,
+    shopName: last.shopName,
+    shopReading: bowls.find(({ shopReading }) => shopReading)?.shopReading ?? "",
+    lat,
+    lng,
+    placeId,
+    placeIsApproximate,
+    atHome: last.atHome,
+    visits: countVisits(bowls),
+    bowlCount: bowls.length,
+    averageStars: averageStars(bowls),
+    isFavorite: bowls.some(({ isFavorite }) => isFavorite),
+    photoKey: bowls.find(({ photoKey }) => photoKey)?.photoKey ?? null,
+    first: bowls.at(-1),
+    last,
+  };
+};
+
+// Takes any bowls, in any order.
+export const shopsOf = (bowls) => groupByShop(bowls).map(summariseShop);

@@ -1,0 +1,31 @@
+import assert from "node:assert/strict";
+import { readFileSync } from "node:fs";
+import path from "node:path";
+import { test } from "node:test";
+import Papa from "papaparse";
+
+import { loadTowns } from "../../geo/towns.js";
+
+const SHOPS = path.join(process.env.REAL_DATA_DIR, "shops-japan-permits", "ramen_shops.csv");
+
+test("the permit shops get their registered prefecture and city", async (t) => {
+  const { data } = Papa.parse(readFileSync(SHOPS, "utf8"), { header: true, skipEmptyLines: true });
+  const towns = await loadTowns();
+  const shops = data.map((shop) => ({
+    ...shop,
+    around: towns.around({ lat: Number(shop.lat), lng: Number(shop.lng) }).map(({ ja }) => ja),
+  }));
+  assert.equal(shops.length, 6456);
+
+  // A permit's city may name a county before it, or a ward after it.
+  const isIn = (shop, town) => shop.prefecture === town.region && shop.city.includes(town.city);
+  // The look-up was tuned on the even rows.
+  for (const [rows, some] of Object.entries({ all: shops, odd: shops.filter((_, at) => at % 2) })) {
+    const shareThat = (holds) => some.filter(holds).length / some.length;
+    const prefecture = shareThat((shop) => shop.prefecture === shop.around[0].region);
+    const city = shareThat((shop) => isIn(shop, shop.around[0]));
+    const cityAround = shareThat((shop) => shop.around.some((town) => isIn(shop, town)));
+    t.diagnostic(JSON.stringify({ rows, prefecture, city, cityAround }));
+    assert.ok(prefecture >= 0.99 && city >= 0.85 && cityAround >= 0.94);
+  }
+});

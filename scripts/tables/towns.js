@@ -1,0 +1,34 @@
+// domain/geo/towns.js reads this table.
+import { createHash } from "node:crypto";
+import countBy from "lodash/countBy.js";
+import round from "lodash/round.js";
+
+import { TOWNS_IN_JAPAN } from "./towns/japan.js";
+import { TOWNS_ABROAD } from "./towns/world.js";
+
+// A point that stands for more people stands for more ground. The power was chosen on the
+// even rows of the permit shops.
+const REACH_POWER = 0.15;
+
+const cityKeyOf = ({ country, region, city }) => `${country} ${region} ${city}`;
+
+const packName = ([english, japanese]) =>
+  english === japanese ? english : `${english}|${japanese}`;
+
+export default () => {
+  const towns = [...TOWNS_IN_JAPAN, ...TOWNS_ABROAD].sort((a, b) => a.lat - b.lat);
+  const pointsInCity = countBy(towns, cityKeyOf);
+  const regions = new Map();
+
+  const rows = towns.map((town) => {
+    const region = JSON.stringify([town.region, town.country].map(packName));
+    if (!regions.has(region)) regions.set(region, regions.size);
+    const reach = (town.cityPopulation / pointsInCity[cityKeyOf(town)] || 1) ** REACH_POWER;
+    const names = new Set([town.town, town.city].map(packName));
+    return [round(town.lat, 3), round(town.lng, 3), round(reach, 1), regions.get(region), ...names];
+  });
+
+  const table = { rows, regions: [...regions.keys()].map((region) => JSON.parse(region)) };
+  const version = createHash("sha256").update(JSON.stringify(table)).digest("hex").slice(0, 12);
+  return { version, ...table };
+};
