@@ -25,6 +25,7 @@ describe("a CSV list", () => {
     "a title and empty rows": `Shops; "2026\n,,,\n${PLAIN.replaceAll("\n", "\n\n,,,\n")}`,
     "other headings": PLAIN.replace("name,city,lat,lng", " Shop Name ,CITY,Latitude,Lon"),
     "Japanese headings": PLAIN.replace("name,city,lat,lng", "店名,市区町村,緯度,経度"),
+    "units in the headings": PLAIN.replace("lat,lng", "緯度（度）,Longitude [deg]"),
     "quotes and padding": PLAIN.replace(/[^,\n]+/g, ' "$&"'),
     "full-width digits": PLAIN.replace("35.658", "３５．６５８").replace("-155", "−155"),
     "decomposed accents": PLAIN.normalize("NFD"),
@@ -96,6 +97,50 @@ describe("a CSV list", () => {
     assert.throws(() => readPlaceList("Shops\n店名;緯度;住所"), /line 2 has no column for lng /);
     assert.throws(() => readPlaceList('name,lat,lng\na,1,1\n"b,2,2\nc,3,3'), /line 3 has a quote/);
   });
+
+  it("is refused when an unclosed quote runs on to a quoted cell", () => {
+    const text = 'name,lat,lng\na,1,1\n"b,2,2\nc,3,3\nd,4,4\ne,5,5\n"f, g",6,6\nh,7,7';
+    assert.throws(() => readPlaceList(text), /line 3 has a quote/);
+  });
+
+  it("reads Japan's national permit list, without the shops that have closed", () => {
+    const text = [
+      '都道府県名,市区町村名,"営業施設名称、屋号又は商号","営業施設名称、屋号又は商号（フリガナ）",業態,営業施設所在地,緯度,経度,法人名,廃業年月日',
+      "三重県,津市,麺屋 月,メンヤ ツキ,,三重県津市大門1,34.72,136.51,月商事,",
+      "三重県,津市,星食堂,ホシショクドウ,ラーメン店,三重県名張市栄町2,34.62,136.1,,",
+      "三重県,津市,ラーメン雪,ラーメンユキ,,三重県津市大門3,34.73,136.52,,2025/03/31",
+      "三重県,津市,喫茶 花,キッサ ハナ,喫茶店,三重県津市大門4,,,,",
+    ].join("\n");
+    assert.deepEqual(
+      withoutIds(text).map(({ name, reading, district }) => [name, reading, district]),
+      [
+        ["麺屋 月", "メンヤ ツキ", "三重県 津市"],
+        ["星食堂", "ホシショクドウ", "三重県名張市栄町2"],
+      ],
+    );
+    assert.deepEqual(causesOf(text), ["line 5: it has no latitude"]);
+    const { places, skipped, closed, notRamen } = readPlaceList(text, { ramenOnly: true });
+    assert.deepEqual([places.length, skipped, closed, notRamen], [2, [], 1, 1]);
+  });
+
+  it("can keep only the ramen shops", () => {
+    const ramen = [
+      "ﾗｰﾒﾝ月",
+      "ラ－メン星",
+      "らぁ麺 雪",
+      "中華蕎麦 花",
+      "麺処 凪",
+      "一蘭 津店",
+      "ＲＡＭＥＮ 7",
+    ];
+    const others = ["そば処 月", "麺処 讃岐うどん", "Sacramento Grill", "すし 星", "吉野家"];
+    const text = ["name,lat,lng", ...[...others, ...ramen].map((name) => `${name},35,139`)];
+    const { places } = readPlaceList(text.join("\n"), { ramenOnly: true });
+    assert.deepEqual(
+      places.map(({ name }) => name),
+      ramen,
+    );
+  });
 });
 
 describe("a GeoJSON list", () => {
@@ -120,6 +165,28 @@ describe("a GeoJSON list", () => {
       "feature 4: it has no longitude",
       "feature 5: it is not a point",
     ]);
+  });
+
+  it("reads Google Takeout's saved places", () => {
+    const location = { name: "麺屋 月", address: "東京都新宿区1-2", country_code: "JP" };
+    const features = [point([139.7, 35.6], { date: "2024-01-02T03:04:05Z", location })];
+    const [{ name, district, lat, lng }] = withoutIds(JSON.stringify({ features }));
+    assert.deepEqual([name, district, lat, lng], ["麺屋 月", "東京都新宿区1-2", 35.6, 139.7]);
+  });
+
+  it("puts a building at its centre", () => {
+    const outline = JSON.parse("[[139,35],[139.25,35],[139.5,35],[139.5,36],[139,36],[139,35]]");
+    const features = [
+      { type: "Polygon", coordinates: [outline] },
+      { type: "MultiPolygon", coordinates: [[outline]] },
+      { type: "Polygon", coordinates: [] },
+    ].map((geometry) => ({ geometry, properties: { name: "月影" } }));
+    const text = JSON.stringify({ features });
+    assert.deepEqual(
+      withoutIds(text).map(({ lat, lng }) => `${lat} ${lng}`),
+      ["35.5 139.25", "35.5 139.25"],
+    );
+    assert.deepEqual(causesOf(text), ["feature 3: it is not a point"]);
   });
 
   it("gives a shop the id that it has in a CSV list", () =>

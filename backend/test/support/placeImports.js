@@ -1,15 +1,10 @@
-import { execFile } from "node:child_process";
-import { fileURLToPath } from "node:url";
-
-const MAIN = fileURLToPath(new URL("../../src/main.js", import.meta.url));
+import { runCommand } from "./program.js";
 
 // The real command, in a process of its own. Gives its exit status and all that it printed.
-export const runImport = (env, ...args) =>
-  new Promise((resolve) => {
-    execFile(process.execPath, [MAIN, "import-places", ...args], { env }, (error, stdout, stderr) =>
-      resolve({ status: error?.code ?? 0, output: stdout + stderr }),
-    );
-  });
+export const runImport = async (env, ...args) => {
+  const { code, stdout, stderr } = await runCommand(env, "import-places", ...args);
+  return { status: code, output: stdout + stderr };
+};
 
 export const findPlaces = async (user, query) =>
   (await user.succeed("GET", `/places?${new URLSearchParams(query)}`)).places;

@@ -1,5 +1,6 @@
+import { pickFields } from "@ramen-log/domain/tables/headings";
 import { OperatorError } from "../../errors/errors.js";
-import { findColumns, pickFields } from "./columns.js";
+import { findColumns } from "./columns.js";
 
 const parseJson = (text) => {
   try {
@@ -9,16 +10,38 @@ const parseJson = (text) => {
   }
 };
 
+const middleOf = (values) => {
+  const sorted = values.toSorted((a, b) => a - b);
+  return (sorted[0] + sorted.at(-1)) / 2;
+};
+
+const centreOf = (outline) =>
+  Array.isArray(outline) && [0, 1].map((axis) => middleOf(outline.map((corner) => corner?.[axis])));
+
+// A shop that is drawn as a building stands at the centre of its outline.
+const pointOf = ({ type, coordinates }) => {
+  if (type === "Polygon") return centreOf(coordinates?.[0]);
+  if (type === "MultiPolygon") return centreOf(coordinates?.[0]?.[0]);
+  return type === "Point" && coordinates;
+};
+
+const isNested = ([, value]) => typeof value === "object";
+
+// Google Takeout keeps a place's name and address one level down, under "location".
+const flatEntriesOf = (properties) => {
+  const own = Object.entries(properties ?? {});
+  const nested = own.filter(isNested).flatMap(([, value]) => Object.entries(value ?? {}));
+  return [...own, ...nested].filter((entry) => !isNested(entry));
+};
+
 const readFeature = (feature, index) => {
   const where = `feature ${index + 1}`;
-  const { type, coordinates } = feature?.geometry ?? {};
-  if (type !== "Point" || !Array.isArray(coordinates)) return { where, cause: "it is not a point" };
-  const properties = Object.entries(feature.properties ?? {}).filter(
-    ([, value]) => typeof value !== "object",
-  );
+  const point = pointOf(feature?.geometry ?? {});
+  if (!Array.isArray(point)) return { where, cause: "it is not a point" };
+  const properties = flatEntriesOf(feature.properties);
   const columns = findColumns(properties.map(([key]) => key));
   const values = properties.map(([, value]) => value);
-  const [lng, lat] = coordinates.map((value) => (typeof value === "object" ? "" : value));
+  const [lng, lat] = point.map((value) => (typeof value === "object" ? "" : value));
   return { where, fields: { ...pickFields(columns, values), lat, lng } };
 };
 

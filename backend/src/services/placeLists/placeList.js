@@ -1,14 +1,14 @@
 import { createHash } from "node:crypto";
 import { LIMITS } from "@ramen-log/domain/records/fields";
+import { decimalOf } from "@ramen-log/domain/tables/table";
 import { cutToLength, isLongerThan } from "@ramen-log/domain/text/length";
 import { OperatorError } from "../../errors/errors.js";
 import { csvRows } from "./csvRows.js";
 import { geoJsonRows } from "./geoJsonRows.js";
+import { servesRamen } from "./ramenShops.js";
 
 const LONGEST_NAME = 300;
 const COORDINATES = { lat: ["latitude", 90], lng: ["longitude", 180] };
-// No coordinate reaches a thousand, so a comma can only be a decimal one.
-const DECIMAL_DEGREES = /^([+-]?(?:\d+|\d*[.,]\d+)(?:e[+-]?\d+)?)°?$/i;
 const DAMAGED = /[\p{Control}\p{Surrogate}\ufffd]/u;
 const ROUGH = /neighbou?rhood|approx|district|town|city|町丁目|大字|市区町村|おおよそ|概算/i;
 
@@ -18,11 +18,6 @@ const textOf = (value) =>
     .replace(/[\r\n\t]+/g, " ")
     .trim();
 
-const degreesOf = (text) => {
-  const parts = DECIMAL_DEGREES.exec(text.normalize("NFKC").replace("−", "-"));
-  return parts ? Number(parts[1].replace(",", ".")) : NaN;
-};
-
 const findProblem = (cells) => {
   if (!cells.name) return "it has no name";
   if (isLongerThan(cells.name, LONGEST_NAME)) return `its name is over ${LONGEST_NAME} characters`;
@@ -31,15 +26,20 @@ const findProblem = (cells) => {
   }
   for (const [field, [label, limit]] of Object.entries(COORDINATES)) {
     if (!cells[field]) return `it has no ${label}`;
-    if (!(Math.abs(degreesOf(cells[field])) <= limit)) {
+    if (!(Math.abs(decimalOf(cells[field])) <= limit)) {
       return `its ${label} "${cutToLength(cells[field], 30)}" is not a number from -${limit} to ${limit}`;
     }
   }
-  return degreesOf(cells.lat) === 0 && degreesOf(cells.lng) === 0 ? "its position is 0, 0" : null;
+  return decimalOf(cells.lat) === 0 && decimalOf(cells.lng) === 0 ? "its position is 0, 0" : null;
 };
 
-const districtOf = ({ district, prefecture, city, address }) =>
-  district || (!city && address) || [prefecture, city].filter(Boolean).join(" ");
+const districtOf = ({ district, prefecture, city, address = "" }) => {
+  // In Japan's national permit list, the city is that of the office which gave the permit.
+  const isElsewhere = prefecture && address.startsWith(prefecture) && !address.includes(city);
+  return (
+    district || ((!city || isElsewhere) && address) || [prefecture, city].filter(Boolean).join(" ")
+  );
+};
 
 export const positionKey = ({ lat, lng }) => `${lat.toFixed(6)} ${lng.toFixed(6)}`;
 
@@ -51,7 +51,7 @@ const idOf = (name, lat, lng) =>
     .slice(0, 24);
 
 const placeOf = (cells) => {
-  const [lat, lng] = [degreesOf(cells.lat), degreesOf(cells.lng)];
+  const [lat, lng] = [decimalOf(cells.lat), decimalOf(cells.lng)];
   return {
     id: idOf(cells.name, lat, lng),
     name: cells.name,
@@ -63,19 +63,21 @@ const placeOf = (cells) => {
   };
 };
 
-// Reads CSV or GeoJSON. Gives its places, {where, cause} for each row left out, and any credit.
-export const readPlaceList = (text) => {
+// Reads CSV or GeoJSON. Gives its places, {where, cause} for each row that cannot be used, the
+// numbers of shops that were left out on purpose, and any credit.
+export const readPlaceList = (text, { ramenOnly = false } = {}) => {
   if (text.trim() === "") throw new OperatorError("The file is empty");
   const { rows, credit } = /^\s*\{/.test(text) ? geoJsonRows(text) : { rows: csvRows(text) };
-  const places = [];
-  const skipped = [];
+  const list = { places: [], skipped: [], closed: 0, notRamen: 0, credit };
   for (const { where, fields = {}, cause: unreadable } of rows) {
     const cells = Object.fromEntries(
       Object.entries(fields).map(([field, value]) => [field, textOf(value)]),
     );
     const cause = unreadable ?? findProblem(cells);
-    if (cause) skipped.push({ where, cause });
-    else places.push(placeOf(cells));
+    if (ramenOnly && !unreadable && !servesRamen(cells)) list.notRamen += 1;
+    else if (/\p{Nd}/u.test(cells.closedOn ?? "")) list.closed += 1;
+    else if (cause) list.skipped.push({ where, cause });
+    else list.places.push(placeOf(cells));
   }
-  return { places, skipped, credit };
+  return list;
 };

@@ -1,0 +1,46 @@
+import Papa from "papaparse";
+
+export const SEPARATORS = [",", "\t", ";", "|"];
+
+export class UnclosedQuoteError extends Error {
+  constructor(line) {
+    super(`The row at line ${line} has a quote that is not closed properly`);
+    this.line = line;
+  }
+}
+
+const countOf = (text, character) => text.split(character).length - 1;
+
+// People pad a quoted cell, or start a cell with a quoted word. Strict CSV allows neither.
+const withStrictQuotes = (text, separator) =>
+  text.replace(
+    new RegExp(`(^|[${separator}\n]) *("[^"]*(?:""[^"]*)*")([^${separator}\n]*)`, "g"),
+    (cell, before, quoted, rest) => {
+      if (rest.trim() === "") return before + quoted;
+      const isUnclosed = quoted.includes("\n") || countOf(rest, '"') % 2 === 1;
+      return isUnclosed ? cell : `${before}"${(quoted + rest).replaceAll('"', '""')}"`;
+    },
+  );
+
+const parse = (text, delimiter) =>
+  Papa.parse(withStrictQuotes(text, delimiter), { delimiter, newline: "\n" });
+
+export const cellsOfLine = (line, separator) => parse(line, separator).data[0] ?? [];
+
+export const guessSeparator = (lines) =>
+  Papa.parse(lines.join("\n"), { delimitersToGuess: SEPARATORS, skipEmptyLines: true }).meta
+    .delimiter;
+
+// Gives {line, cells} for each row, counting lines from `firstLine`.
+export const delimitedRows = (lines, separator, firstLine) => {
+  const { data, errors } = parse(lines.join("\n"), separator);
+  let nextLine = firstLine;
+  const rows = data.map((cells) => {
+    const line = nextLine;
+    nextLine += 1 + countOf(cells.join(""), "\n");
+    return { line, cells };
+  });
+  // Such a quote swallows the rows after it, so none of the file is used.
+  if (errors.length > 0) throw new UnclosedQuoteError(rows[errors[0].row].line);
+  return rows;
+};

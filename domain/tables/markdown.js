@@ -1,0 +1,54 @@
+const RULE_CELL = /^:?-+:?$/;
+const ADDRESS = String.raw`\(((?:[^()\s]|\([^()\s]*\))*)(?:\s[^()]*)?\)`;
+const IMAGE = new RegExp(String.raw`!\[[^[\]]*\]${ADDRESS}|<img [^<>]*src="([^"]*)"[^<>]*>`, "g");
+const LINK = new RegExp(String.raw`\[([^[\]]*)\]${ADDRESS}`, "g");
+
+const cellsOf = (line) =>
+  line
+    .trim()
+    .replace(/^\||(?<!\\)\|$/g, "")
+    .split(/(?<!\\)\|/)
+    .map((cell) => cell.trim().replace(IMAGE, "$1$2"));
+
+const isRule = (line) => line.includes("|") && cellsOf(line).every((cell) => RULE_CELL.test(cell));
+
+const plainText = (cell) =>
+  cell
+    .replace(LINK, "$1")
+    .replace(/\*\*([^*]+)\*\*/g, "$1")
+    .replace(/ ?<br ?\/?> ?/gi, "\n")
+    .replace(/\\([\\|*_[\]#<>])/g, "$1");
+
+const linksOf = (cell = "") => Array.from(cell.matchAll(LINK), (link) => link[2]).join(" ");
+
+// A link's text stays in its cell, and its address gets a column of its own.
+const withLinkColumns = ([header, ...rows]) => {
+  const width = header.cells.length;
+  const linked = [...header.cells.keys()].filter((at) =>
+    rows.some((row) => linksOf(row.cells[at])),
+  );
+  const widen = ({ line, cells }, linkCellOf) => ({
+    line,
+    cells: [
+      ...Array.from({ length: width }, (_, at) => plainText(cells[at] ?? "")),
+      ...linked.map((at) => linkCellOf(cells[at])),
+      ...cells.slice(width),
+    ],
+  });
+  return [
+    widen(header, (heading) => `${plainText(heading)} URL`),
+    ...rows.map((row) => widen(row, linksOf)),
+  ];
+};
+
+// Each table as rows of {line, cells}, with its header first. Text around the tables is ignored.
+export const markdownTables = (lines) => {
+  const tables = [];
+  lines.forEach((text, index) => {
+    if (!text.includes("|") || isRule(text)) return;
+    const row = { line: index + 1, cells: cellsOf(text) };
+    if (isRule(lines[index + 1] ?? "")) tables.push([row]);
+    else tables.at(-1)?.push(row);
+  });
+  return tables.map(withLinkColumns);
+};
