@@ -8,8 +8,11 @@ import { canBeReadAs, romanKey } from "./romanised.js";
 const KIND_OF_PLACE = /[ -](?:shi|ku|gun|cho|machi|mura|shicho|city|town)$/i;
 // GeoNames gives no population for neighbourhoods and for many small towns.
 const UNKNOWN_POPULATION = 15_000;
+const LONG_NAME_LETTERS = 10;
 
 const isCounty = (district) => /gun\b/i.test(district);
+
+const isTokyoWard = ({ name }) => name.endsWith("区");
 
 const capitalised = (text) => text[0].toUpperCase() + text.slice(1).toLowerCase();
 
@@ -32,18 +35,26 @@ const populationOf = (region, name) =>
   populations.get(`${region} ${keyOf(name)}`) || UNKNOWN_POPULATION;
 
 // The start of a longer name will do: Arashiyama is listed only as 嵐山上海道町 and the like.
-const findPart = ({ parts }, key) => {
-  const starts = (length) => parts.map((name) => name.slice(0, length));
-  const isIt = (name) => canBeReadAs(name, key);
-  return parts.find(isIt) ?? [...new Set([2, 3, 4].flatMap(starts))].find(isIt);
+// By its rare readings almost any short name sounds like some other. They are safe in Tokyo's
+// wards, where the right name is listed.
+const findPart = (city, key) => {
+  const { parts } = city;
+  const starts = (length) => parts.map((part) => part.slice(0, length));
+  const names = [...new Set([...parts, ...[2, 3, 4].flatMap(starts)])];
+  const findBy = (readings) => names.find((part) => canBeReadAs(part, key, readings));
+  const isSafe = key.length >= LONG_NAME_LETTERS || isTokyoWard(city);
+  return findBy("usual") ?? (isSafe ? findBy("any") : undefined);
 };
 
 // Gives {city, name}. A place that is the municipality itself, or is not listed, has no `name`.
 // GeoNames files some municipalities, the `unfiled`, under a neighbour's district or under none.
+// Where the municipality cannot be told, its county stands in.
 const locate = (place, municipalities, unfiled) => {
   const [key, districtKey] = [keyOf(place.name), keyOf(place.district)];
   const inDistrict = municipalities.filter((city) =>
-    isCounty(place.district) ? city.countyKey === districtKey : city.isNamed(districtKey),
+    isCounty(place.district)
+      ? city.countyKey === districtKey
+      : !city.county && city.isNamed(districtKey),
   );
   const isItself = (city) => city.isNamed(key) || city.isNamed(key.replace(/(?:cho|machi)$/, ""));
   const itself = [...inDistrict, ...unfiled].find(isItself);
@@ -52,14 +63,20 @@ const locate = (place, municipalities, unfiled) => {
   const parts = inDistrict.map((city) => ({ city, name: findPart(city, key) }));
   const listed = parts.filter(({ name }) => name);
   if (listed.length === 1) return listed[0];
+  if (inDistrict.some(isTokyoWard)) {
+    // Akihabara station stands just outside the ward that lists 秋葉原.
+    const names = municipalities.filter(isTokyoWard).map((ward) => findPart(ward, key));
+    return { city: inDistrict[0], name: names.find(Boolean) };
+  }
   const isLikely = (city) => inDistrict.length === 1 || key.endsWith(city.key);
-  return { city: municipalities.find(isItself) ?? inDistrict.find(isLikely) };
+  const county = inDistrict[0] && { name: inDistrict[0].county, key: districtKey };
+  return { city: municipalities.find(isItself) ?? inDistrict.find(isLikely) ?? county };
 };
 
 const townsOf = ({ name: prefecture, key, municipalities }) => {
   const places = PLACES_IN_JAPAN.filter(({ region }) => keyOf(region) === key);
   const districts = places.map(({ district }) => district).filter((name) => !isCounty(name));
-  const spellingOf = (city, names) => names.find((name) => city.isNamed(keyOf(name)));
+  const spellingOf = (city, names) => names.find((name) => city.isNamed?.(keyOf(name)));
   const unfiled = municipalities.filter((city) => !spellingOf(city, districts));
   const spellings = [...places.map(({ name }) => name), ...districts];
 

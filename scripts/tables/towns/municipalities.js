@@ -29,7 +29,13 @@ const municipalityOf = (listed, kana) => {
   const [, countyKana, ownKana] = county ? /^(.+)(?:グン|ジマ(?=ミ|ハ))(.+)$/.exec(kana) : [];
   const key = romanKey((ownKana ?? kana).replace(/(?:シ|ク|マチ|チョウ|ムラ|ソン)$/, ""));
   const countyKey = county && romanKey(countyKana);
-  return { name, key, county, countyKey, isNamed: (other) => other === key };
+  return {
+    name,
+    key,
+    county: county?.endsWith("郡") ? county : undefined,
+    countyKey,
+    isNamed: (other) => other === key,
+  };
 };
 
 const municipalitiesOf = (prefecture) => {

@@ -24,22 +24,23 @@ const patternOf = (reading) =>
     .replace(/^[hf]/, "[hfbp]")
     .replace(/^[ou]/, "(?:$&|(?<=[ou]))");
 
-// Not those that are only used in names: with them, almost any name can be read as another.
 const readingsOf = (character) => {
-  if ("ケヶ".includes(character)) return ["か", "け"];
-  const { on = [character], kun = [] } = kanji.readings(character) ?? {};
-  return [...on, ...kun.flatMap((word) => [word, word.split(".")[0]])];
+  if ("ケヶ".includes(character)) return { usual: ["か", "け"], inNames: [] };
+  const { on = [character], kun = [], nanori = [] } = kanji.readings(character) ?? {};
+  return { usual: [...on, ...kun.flatMap((word) => [word, word.split(".")[0]])], inNames: nanori };
 };
 
-const patternFor = memoize((character) => {
-  const ways = readingsOf(character).map(patternOf).filter(Boolean);
-  return new RegExp(ways.join("|") || "#", "y");
+const patternsFor = memoize((character) => {
+  const { usual, inNames } = readingsOf(character);
+  const anyOf = (readings) => RegExp(readings.map(patternOf).filter(Boolean).join("|") || "#", "y");
+  return { usual: anyOf(usual), any: anyOf([...usual, ...inNames]) };
 });
 
-// Whether the Japanese name can be read as the romanKey. A の may go unwritten, as in 井頭.
-export const canBeReadAs = (name, key) => {
+// Whether the Japanese name can be read as the romanKey, by the "usual" readings of its kanji or
+// by "any". A の may go unwritten, as in 井頭.
+export const canBeReadAs = (name, key, readings = "any") => {
   const characters = name.replace(/(.)々/gu, "$1$1").match(/.[ゃゅょャュョ]?/gu);
-  if (key.search(patternFor(characters[0])) !== 0) return false;
-  const sources = characters.map((character) => `(?:${patternFor(character).source})`);
-  return new RegExp(`^${sources.join("(?:no|ga)?")}$`).test(key);
+  if (key.search(patternsFor(characters[0])[readings]) !== 0) return false;
+  const sources = characters.map((character) => `(?:${patternsFor(character)[readings].source})`);
+  return RegExp(`^${sources.join("(?:no|ga)?")}$`).test(key);
 };
