@@ -9,7 +9,7 @@ const BACKEND_LAYERS = [
   ["database"],
   ["repositories"],
   ["services"],
-  ["validation", "middlewares", "controllers", "routes", "tasks"],
+  ["validation", "middlewares", "controllers", "routes"],
   ["localSignIn"],
   ["commands"],
 ];

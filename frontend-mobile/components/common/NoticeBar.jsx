@@ -1,7 +1,9 @@
+import { useEffect } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
 
 import { LIST_END_SPACE, SPACE, TOUCH_TARGET } from "@/constants/sizes";
+import { useAccountActions } from "@/contexts/AccountContext";
 import { dismissNotice, useNoticeStore } from "@/hooks/store/useNoticeStore";
 
 const READING_MS = 4000;
@@ -9,6 +11,17 @@ const DECIDING_MS = 7000;
 
 const Notice = () => {
   const notice = useNoticeStore((store) => store.notice);
+  const { store: accounts } = useAccountActions();
+
+  // A notice, and its Undo, belong to the account that was open.
+  useEffect(
+    () =>
+      accounts.subscribe(({ opened }, before) => {
+        if (before.opened && opened !== before.opened) dismissNotice();
+      }),
+    [accounts],
+  );
+
   if (!notice) return null;
   return (
     <Snackbar
