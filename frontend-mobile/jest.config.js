@@ -3,6 +3,7 @@ const SOURCE_FILES = "\\.[jt]sx?$";
 
 // Packages that ship code which Node cannot run as it is.
 const COMPILED_PACKAGES = [
+  "@exodus",
   "@expo",
   "@react-native",
   "@react-navigation",
@@ -22,28 +23,20 @@ const COMPILED_PACKAGES = [
 
 const projectFor = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
-  const [, babelOptions] = preset.transform[SOURCE_FILES];
+  const [, { caller }] = preset.transform[SOURCE_FILES];
   return {
+    // Names the cache, so that every checkout on a machine shares the compiled libraries.
+    id: `ramen-log-${platform}`,
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ["<rootDir>/test/phone/**/*.test.{js,jsx}"],
     testPathIgnorePatterns: process.env.REAL_DATA_DIR ? [] : ["<rootDir>/test/phone/real/"],
     testEnvironment: `${SUPPORT}/environment.mjs`,
     setupFiles: [`${SUPPORT}/hardware.js`],
-    setupFilesAfterEnv: [`${SUPPORT}/patience.js`],
+    setupFilesAfterEnv: [`${SUPPORT}/waiting.js`],
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
     modulePathIgnorePatterns: ["<rootDir>/dist"],
-    transform: {
-      [SOURCE_FILES]: [
-        "babel-jest",
-        {
-          ...babelOptions,
-          caller: { ...babelOptions.caller, supportsReactCompiler: true },
-          configFile: require.resolve("./babel.config.js"),
-          plugins: [require.resolve("./test/phone/support/importAsRequire.js")],
-        },
-      ],
-    },
+    transform: { [SOURCE_FILES]: [`${SUPPORT}/compiler.js`, { caller }] },
     transformIgnorePatterns: [
       `/node_modules/(?!${COMPILED_PACKAGES.join("|")})`,
       ...preset.transformIgnorePatterns.slice(1),

@@ -16,6 +16,7 @@ jest.mock("@shopify/react-native-skia", () => require("./fakes/skia"));
 jest.mock("expo-camera", () => require("./fakes/camera"));
 jest.mock("expo-constants", () => require("./fakes/constants"));
 jest.mock("expo-crypto", () => require("./fakes/crypto"));
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-file-system/legacy", () => require("./fakes/legacyFileSystem"));
 jest.mock("expo-image-manipulator", () => require("./fakes/imageManipulator"));
 jest.mock("expo-image-picker", () => require("./fakes/imagePicker"));
@@ -27,6 +28,7 @@ jest.mock("expo-location", () => require("./fakes/location"));
 jest.mock("expo-media-library", () => require("./fakes/mediaLibrary"));
 jest.mock("expo-network", () => require("./fakes/network"));
 jest.mock("expo-secure-store", () => require("./fakes/secureStore"));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock("expo-sqlite", () => require("./fakes/sqlite"));
 jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock("react-native-safe-area-context", () => ({
