@@ -33,12 +33,12 @@ export const createDarkroom = ({ folders, files, cleanUp, openPicture }) => {
   return {
     make: (recipe) => queue(async () => writeJpegs(await open(recipe), recipe, KINDS)),
 
-    // For a finished photo that came without its thumbnail.
-    makeThumbnail: (key) =>
+    // Makes one size of a finished photo from its other size.
+    resize: (key, { from, to }) =>
       queue(async () => {
-        const { width, height } = PHOTO_SIZES.photo;
-        const picture = await openPicture(await files.file(key, "photo"), width * height);
-        await writeJpegs(picture, { ...CENTRED, key, filter: "none" }, ["thumbnail"]);
+        const { width, height } = PHOTO_SIZES[from];
+        const picture = await openPicture(await files.file(key, from), width * height);
+        await writeJpegs(picture, { ...CENTRED, key, filter: "none" }, [to]);
       }),
 
     // The whole original, small, in any filter. It stays decoded until it is closed.

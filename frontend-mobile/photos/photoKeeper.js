@@ -1,3 +1,4 @@
+import partition from "lodash/partition";
 import { createStore } from "zustand/vanilla";
 
 import { openAccountFolders } from "@/photos/accountFolders";
@@ -7,7 +8,7 @@ import { createDownloads } from "@/photos/downloads";
 import { createDraftPhotos } from "@/photos/draftPhotos";
 import { createImports } from "@/photos/imports";
 import { createJobs } from "@/photos/jobs";
-import { photoFilesIn } from "@/photos/photoFiles";
+import { KINDS, photoFilesIn } from "@/photos/photoFiles";
 
 // All that one account does with photos, on whichever device services it is given.
 export const createPhotoKeeper = ({ journal, download, device }) => {
@@ -31,11 +32,12 @@ export const createPhotoKeeper = ({ journal, download, device }) => {
     return (await files.has(key, kind)) ? files.read(key, kind) : download(key, kind);
   };
 
-  // Stores finished JPEGs as they are, and gives their key.
-  const storePhoto = async ({ photo, thumbnail }, givenKey) => {
+  // Stores finished JPEGs, {photo, thumbnail}, as they are, and gives their key. One of the two is enough.
+  const storePhoto = async (jpegs, givenKey) => {
     const key = cleanUp.newFileId(givenKey);
-    await files.write(key, "photo", photo);
-    await (thumbnail ? files.write(key, "thumbnail", thumbnail) : darkroom.makeThumbnail(key));
+    const [given, [missing]] = partition(KINDS, (kind) => jpegs[kind]);
+    for (const kind of given) await files.write(key, kind, jpegs[kind]);
+    if (missing) await darkroom.resize(key, { from: given[0], to: missing });
     return key;
   };
 

@@ -6,8 +6,8 @@ import { DarkPage } from "@/components/photo/DarkPage";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
+import { usePhotoExport } from "@/hooks/image/usePhotoExport";
 import { usePhotoUri } from "@/hooks/image/usePhotoUri";
-import { useSaveToLibrary } from "@/hooks/image/useSaveToLibrary";
 import { useZoom } from "@/hooks/image/useZoom";
 import { MAX_ZOOM } from "@/utils/zoom";
 
@@ -16,7 +16,7 @@ const STEP = 2;
 export default function PhotoZoomScreen({ route }) {
   const { photoKey, friendId } = route.params;
   const zoom = useZoom();
-  const saveToLibrary = useSaveToLibrary();
+  const { saveToLibrary } = usePhotoExport();
   const { isError } = usePhotoUri(photoKey, "photo", friendId);
 
   return (
