@@ -6,6 +6,7 @@ export const READY_MADE_TAGS = [
   { en: "iekei", ja: "家系" },
   { en: "jiro", ja: "二郎系" },
   { en: "spicy", ja: "辛い" },
+  { en: "limited", ja: "限定" },
   { en: "chicken paitan", ja: "鶏白湯" },
   { en: "seafood", ja: "魚介" },
   { en: "clear", ja: "清湯" },

@@ -1,55 +1,153 @@
 // The steps that turn drafts into bowls and bowls into drafts. Each takes a transaction.
-import { hasPosition } from "@ramen-log/domain/geo/distance";
-import { CONTENT_FIELDS } from "@ramen-log/domain/records/fields";
+import { CONTENT_FIELDS, groupOf } from "@ramen-log/domain/records/fields";
+import difference from "lodash/difference";
+import isEqual from "lodash/isEqual";
+import omit from "lodash/omit";
 import pick from "lodash/pick";
+import union from "lodash/union";
 
 import { addBowl, changeBowl, findBowl } from "@/database/bowls";
 import {
   addDraft,
-  changeDraft,
   changesIn,
+  emptyDraft,
   findDraft,
   isUntouched,
+  listDraftsOfBowl,
   photoKeysOf,
-  takeDraft,
+  putDraft,
+  takeDrafts,
+  valuesOf,
+  withChanges,
 } from "@/database/drafts";
-import { sharesPlace } from "@/database/shops";
-import { isUsableFix, placeOf, withFix, withShop } from "@/utils/draftRules";
+import {
+  addingFix,
+  FIX_SEARCH_MS,
+  fixRequestsOf,
+  pickingShop,
+  reviseDraft,
+} from "@/utils/draftEvidence";
+import { placeFrom } from "@/utils/draftPlace";
 
-// A listing's place, or the very place of another visit, goes with the shop if that is corrected.
-const placeSourceOf = async (tx, bowl) => {
-  if (!hasPosition(bowl)) return null;
-  return bowl.placeId || (await sharesPlace(tx, bowl)) ? "shop" : "user";
+const mergeTags = (base, mine, theirs) =>
+  difference(union(theirs, difference(mine, base)), difference(base, mine));
+
+const editOf = (bowl, id, origin) => {
+  const draft = emptyDraft(id, origin);
+  const saved = pick(bowl, CONTENT_FIELDS);
+  const evidence = { ...draft.evidence, saved };
+  return { ...draft, bowlId: bowl.id, content: saved, base: saved, evidence };
 };
 
 // An edit that was left unfinished carries on where it stopped.
 export const beginEdit = async (tx, bowl) => {
   const draft = await findDraft(tx, bowl.id);
-  if (draft && !isUntouched(draft)) return;
-  const content = { ...pick(bowl, CONTENT_FIELDS), placeSource: await placeSourceOf(tx, bowl) };
-  await addDraft(tx, { id: bowl.id, origin: "edit", content });
+  if (!draft || isUntouched(draft)) await putDraft(tx, editOf(bowl, bowl.id, "edit"));
 };
 
-export const beginRepeatVisit = (tx, id, bowl) =>
-  addDraft(tx, { id, origin: "again", content: withShop({ soupTags: [] }, bowl) });
+export const beginRepeatVisit = (tx, id, shop) =>
+  addDraft(tx, { id, origin: "again", content: pickingShop({ ...shop, isOwn: true }) });
 
-// Gives the photo keys that may now be unused. A second call for one draft does nothing.
+// `lost` holds a memo, a photo or the tags that did not fit, which lost to `bowl` in a merge.
+// They wait as an unsaved edit of their own, so another edit of the bowl stays as it is.
+export const keepLostValues = async (tx, bowl, { soupTags, ...lost }) => {
+  const changes = { ...lost, ...(soupTags && { soupTags: union(bowl.soupTags, soupTags) }) };
+  const holdsThem = (content) => isEqual(pick(content, Object.keys(changes)), changes);
+  const waiting = await listDraftsOfBowl(tx, bowl.id);
+  if (holdsThem(bowl) || waiting.some(({ content }) => holdsThem(content))) return;
+  const [{ id }] = await tx.query("SELECT lower(hex(randomblob(16))) AS id");
+  await putDraft(tx, withChanges(editOf(bowl, id, "conflict"), changes));
+};
+
+// The memo and photo fields that the edit and someone else have both replaced, each differently.
+const contestedFields = ({ base, content }, bowl) =>
+  ["memo", "photoKey"]
+    .filter(
+      (field) => bowl[field] && new Set([base, content, bowl].map((of) => of[field])).size > 2,
+    )
+    .flatMap(groupOf);
+
+// The edit as if it had begun on the bowl as that is now, so that what it shows is what Save stores.
+// A contested field keeps its old base, by which Save knows that it overwrites something.
+const rebased = (draft, bowl) => {
+  const saved = pick(bowl, CONTENT_FIELDS);
+  const own = changesIn(draft);
+  if (own.soupTags) own.soupTags = mergeTags(draft.base.soupTags, own.soupTags, saved.soupTags);
+  const { entered, placeChoices } = draft.evidence;
+  return {
+    ...draft,
+    content: { ...draft.content, ...saved, ...own },
+    base: { ...saved, ...pick(draft.base, contestedFields(draft, bowl)) },
+    evidence: {
+      ...draft.evidence,
+      saved,
+      entered: entered.filter((field) => field in own),
+      placeChoices: placeChoices.filter(({ place }) => !place || "lat" in own),
+    },
+  };
+};
+
+// Gives the draft for the editor to show, or null.
+export const resumeDraft = async (tx, id) => {
+  const draft = await findDraft(tx, id);
+  const bowl = draft?.bowlId && (await findBowl(tx, draft.bowlId));
+  const isBehind = bowl && !isEqual(pick(bowl, CONTENT_FIELDS), draft.evidence.saved);
+  return isBehind ? putDraft(tx, rebased(draft, bowl)) : draft;
+};
+
+// Only what the user changed, so that what a sync brought in the meantime stays.
+const saveEdit = async (tx, draft, bowl) => {
+  await changeBowl(tx, bowl.id, changesIn(rebased(draft, bowl)));
+  const overwritten = pick(bowl, contestedFields(draft, bowl));
+  await keepLostValues(tx, await findBowl(tx, bowl.id), overwritten);
+};
+
+const keepForLateFix = async (tx, draft, bowlId) => {
+  const [now, since] = [0, FIX_SEARCH_MS].map((ago) => new Date(Date.now() - ago).toISOString());
+  await tx.query("DELETE FROM saved_drafts WHERE saved_at < ?", [since]);
+  if (!fixRequestsOf(draft.evidence).some((moment) => moment > since)) return;
+  const values = JSON.stringify(omit(valuesOf(draft), "memo"));
+  await tx.query("REPLACE INTO saved_drafts VALUES (?, ?, ?, ?)", [draft.id, bowlId, values, now]);
+};
+
+// Gives {bowlId, photoKeys}: the keys may now be unused. A second call for one draft does nothing.
 // `spareId` is for an edit whose bowl was deleted on another device: it is saved as a new bowl.
 export const saveDraft = async (tx, id, { values, spareId }) => {
-  const stored = await takeDraft(tx, id);
-  if (!stored) return [];
-  const draft = { ...stored, content: { ...stored.content, ...values } };
-  if (draft.origin !== "edit") await addBowl(tx, id, draft.content);
-  // Only what the user changed, so that what a sync brought in the meantime stays.
-  else if (await findBowl(tx, id)) await changeBowl(tx, id, changesIn(draft));
-  else await addBowl(tx, spareId, draft.content);
-  return photoKeysOf(stored);
+  const [stored] = await takeDrafts(tx, [id]);
+  if (!stored) return { bowlId: null, photoKeys: [] };
+  const draft = withChanges(stored, values);
+  const edited = draft.bowlId && (await findBowl(tx, draft.bowlId));
+  const bowlId = edited?.id ?? (draft.bowlId ? spareId : id);
+  if (edited) await saveEdit(tx, draft, edited);
+  else await addBowl(tx, bowlId, draft.content);
+  await keepForLateFix(tx, draft, bowlId);
+  return { bowlId, photoKeys: photoKeysOf([stored]) };
 };
 
-// For a fix that arrives after the editor has closed, whether the bowl was parked or saved.
-export const placeLateFix = async (tx, id, fix) => {
-  const draft = await findDraft(tx, id);
-  if (draft && draft.origin !== "edit") return changeDraft(tx, id, withFix(draft.content, fix));
-  const bowl = await findBowl(tx, id);
-  if (bowl && !hasPosition(bowl) && isUsableFix(fix)) await changeBowl(tx, id, placeOf(fix));
+const addLateFix = async (tx, id, fix) => {
+  const [row] = await tx.query("SELECT * FROM saved_drafts WHERE id = ?", [id]);
+  const bowl = row && (await findBowl(tx, row.bowl_id));
+  if (!bowl) return false;
+  const saved = JSON.parse(row.draft_values);
+  // A place that has changed since Save is someone's later word.
+  if (!isEqual(placeFrom(bowl), placeFrom(saved))) return false;
+  const values = reviseDraft(saved, addingFix(saved.evidence, fix));
+  const sql = "UPDATE saved_drafts SET draft_values = ? WHERE id = ?";
+  await tx.query(sql, [JSON.stringify(values), id]);
+  await changeBowl(tx, bowl.id, placeFrom(values));
+  return true;
 };
+
+// `fix` is {requestedAt, lat, lng, accuracy}. Gives whether the draft, or the bowl that it became,
+// still takes fixes.
+export const addFix = async (tx, id, fix) => {
+  const draft = await findDraft(tx, id);
+  if (!draft || !fixRequestsOf(draft.evidence).includes(fix.requestedAt)) {
+    return addLateFix(tx, id, fix);
+  }
+  const revised = withChanges(draft, addingFix(draft.evidence, fix));
+  if (!isEqual(revised, draft)) await putDraft(tx, revised);
+  return true;
+};
+
+export const placeLateFix = () => {};

@@ -1,23 +1,41 @@
+// A draft is {id, origin, bowlId, content, evidence, base, createdAt}.
+//   origin   "camera", "library", "blank" or "again" for a new bowl, which gets the draft's id;
+//            "edit" or "conflict" for a change to the bowl `bowlId`
+//   base     the content as it began, unless it began with a new photo
 import { FIELD_DEFAULTS, FIELD_GROUPS } from "@ramen-log/domain/records/fields";
 import { eatenNow } from "@ramen-log/domain/records/localTime";
 import isEqual from "lodash/isEqual";
 import pick from "lodash/pick";
 
 import { TOPICS } from "@/database/topics";
+import { NO_EVIDENCE, reviseDraft } from "@/utils/draftEvidence";
 
 export const EMPTY_CONTENT = { ...FIELD_DEFAULTS, shopName: "", stars: null, soupType: null };
 const ORIGINS_WITH_A_PHOTO = ["camera", "library"];
 
-const draftFromRow = ({ id, origin, content, base, created_at: createdAt }) => ({
-  id,
-  origin,
-  content: JSON.parse(content),
-  base: JSON.parse(base),
-  createdAt,
+const EATEN_AT = "content ->> 'eatenAt'";
+const NEWEST_FIRST = `${EATEN_AT} DESC, id DESC`;
+const LISTED = `WHERE is_touched ORDER BY iif(bowl_id IS NULL, '', changed_at) DESC, ${NEWEST_FIRST}`;
+
+const draftFromRow = (row) => ({
+  id: row.id,
+  origin: row.origin,
+  bowlId: row.bowl_id,
+  content: { ...EMPTY_CONTENT, ...JSON.parse(row.content) },
+  evidence: { ...NO_EVIDENCE, ...JSON.parse(row.evidence) },
+  base: row.base && { ...EMPTY_CONTENT, ...JSON.parse(row.base) },
+  createdAt: row.created_at,
 });
 
 const selectDrafts = async (db, clauses, params) =>
   (await db.query(`SELECT * FROM drafts ${clauses}`, params)).map(draftFromRow);
+
+export const valuesOf = ({ content, evidence }) => ({ ...content, evidence });
+
+export const withChanges = (draft, changes) => {
+  const { evidence, ...content } = reviseDraft(valuesOf(draft), changes);
+  return { ...draft, content, evidence };
+};
 
 // The fields that differ from how the draft began, in whole groups.
 export const changesIn = ({ base, content }) =>
@@ -27,54 +45,120 @@ export const changesIn = ({ base, content }) =>
   );
 
 // A draft that holds neither a new photo nor anything that the user entered is not worth keeping.
-export const isUntouched = (draft) =>
-  draft.base !== null && !draft.content.newTag && Object.keys(changesIn(draft)).length === 0;
+export const isUntouched = (draft) => {
+  const { base, bowlId, content, evidence } = draft;
+  if (base === null || content.newTag) return false;
+  const isByUser = (field) =>
+    bowlId || evidence.entered.includes(field) || evidence.placeChoices.length > 0;
+  return !Object.keys(changesIn(draft)).some(isByUser);
+};
 
 export const findDraft = async (db, id) =>
   (await selectDrafts(db, "WHERE id = ?", [id]))[0] ?? null;
 
-export const listDrafts = async (db) =>
-  (await selectDrafts(db, "ORDER BY content ->> 'eatenAt' DESC, rowid DESC")).filter(
-    (draft) => !isUntouched(draft),
+// Unsaved edits, the latest first, then new bowls by their time.
+export const listDrafts = (db, limit = -1) => selectDrafts(db, `${LISTED} LIMIT ?`, [limit]);
+
+export const listDraftIds = async (db) => {
+  const sql = `SELECT json_group_array(id) AS ids FROM (SELECT id FROM drafts ${LISTED})`;
+  return JSON.parse((await db.query(sql))[0].ids);
+};
+
+export const listDraftsOfBowl = (db, bowlId) =>
+  selectDrafts(db, "WHERE is_touched AND bowl_id = ? ORDER BY rowid", [bowlId]);
+
+// The other new bowls that wait: how many are listed before and after `draft`, and the next one's
+// id. With an `origin`, only those that have it.
+export const findPileAround = async (db, draft, origin = null) => {
+  const others = `FROM drafts
+    WHERE is_touched AND bowl_id IS NULL AND id <> ?2 AND origin = ifnull(?3, origin)`;
+  const isAfter = `(${EATEN_AT}, id) < (?1, ?2)`;
+  const [pile] = await db.query(
+    `SELECT count(*) FILTER (WHERE NOT ${isAfter}) AS "before",
+       count(*) FILTER (WHERE ${isAfter}) AS "after",
+       (SELECT id ${others} AND ${isAfter} ORDER BY ${NEWEST_FIRST} LIMIT 1) AS nextId
+     ${others}`,
+    [draft.content.eatenAt, draft.id, origin],
+  );
+  return pile;
+};
+
+// Tells no screen of the change.
+const storeDraft = (tx, draft) =>
+  tx.query(
+    `INSERT INTO drafts
+       (id, origin, bowl_id, created_at, content, evidence, base, is_touched, changed_at)
+     VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9)
+     ON CONFLICT DO UPDATE
+       SET content = ?5, evidence = ?6, base = ?7, is_touched = ?8, changed_at = ?9`,
+    [
+      draft.id,
+      draft.origin,
+      draft.bowlId,
+      draft.createdAt,
+      JSON.stringify(draft.content),
+      JSON.stringify(draft.evidence),
+      draft.base && JSON.stringify(draft.base),
+      Number(!isUntouched(draft)),
+      new Date().toISOString(),
+    ],
   );
 
-// `origin` is "camera", "library", "blank", "again" or "edit". `content` holds any record fields.
-export const addDraft = async (tx, { id, origin, content }) => {
-  const whole = JSON.stringify({ ...EMPTY_CONTENT, ...eatenNow(), ...content });
-  await tx.query("INSERT OR REPLACE INTO drafts VALUES (?, ?, ?, ?, ?)", [
+export const putDraft = async (tx, draft) => {
+  await storeDraft(tx, draft);
+  tx.announce(TOPICS.drafts);
+  return draft;
+};
+
+export const emptyDraft = (id, origin) => {
+  const begun = eatenNow();
+  return {
     id,
     origin,
-    whole,
-    ORIGINS_WITH_A_PHOTO.includes(origin) ? null : whole,
-    new Date().toISOString(),
-  ]);
-  tx.announce(TOPICS.drafts);
+    bowlId: null,
+    content: { ...EMPTY_CONTENT, ...begun },
+    evidence: { ...NO_EVIDENCE, begun },
+    base: null,
+    createdAt: begun.eatenAt,
+  };
 };
 
-// Does nothing once the draft has been saved or discarded. Tells no screen of the change.
+// Starts a new bowl. `content` holds changes for reviseDraft.
+export const addDraft = (tx, { id, origin, content }) => {
+  const draft = withChanges(emptyDraft(id, origin), content);
+  const base = ORIGINS_WITH_A_PHOTO.includes(origin) ? null : draft.content;
+  return putDraft(tx, { ...draft, base });
+};
+
+// Gives the changed draft, or null once it has been saved or discarded. Tells no screen.
 export const changeDraftQuietly = async (tx, id, changes) => {
-  const draft = await findDraft(tx, id);
-  if (!draft) return;
-  await tx.query("UPDATE drafts SET content = ? WHERE id = ?", [
-    JSON.stringify({ ...draft.content, ...changes }),
-    id,
-  ]);
+  const stored = await findDraft(tx, id);
+  const draft = stored && withChanges(stored, changes);
+  if (draft) await storeDraft(tx, draft);
+  return draft;
 };
 
-export const changeDraft = async (tx, id, changes) => {
-  await changeDraftQuietly(tx, id, changes);
+export const changeDraft = (tx, id, changes) => {
   tx.announce(TOPICS.drafts);
+  return changeDraftQuietly(tx, id, changes);
 };
 
-// Removes the draft and gives it, or null.
-export const takeDraft = async (tx, id) => {
-  const [row] = await tx.query("DELETE FROM drafts WHERE id = ? RETURNING *", [id]);
+const takeWhere = async (tx, condition, param) => {
   tx.announce(TOPICS.drafts);
-  return row ? draftFromRow(row) : null;
+  const rows = await tx.query(`DELETE FROM drafts WHERE ${condition} RETURNING *`, [param]);
+  return rows.map(draftFromRow);
 };
 
-export const photoKeysOf = (draft) =>
-  [draft?.content.photoKey, draft?.base?.photoKey].filter(Boolean);
+// These remove drafts and give them.
+export const takeDrafts = (tx, ids) =>
+  takeWhere(tx, "id IN (SELECT value FROM json_each(?))", JSON.stringify(ids));
 
-// Gives the photo keys that the draft named, for the caller to release.
-export const removeDraft = async (tx, id) => photoKeysOf(await takeDraft(tx, id));
+export const takeDraftsOfBowl = (tx, bowlId) => takeWhere(tx, "bowl_id = ?", bowlId);
+
+export const photoKeysOf = (drafts) =>
+  drafts.flatMap(({ content, base }) => [content.photoKey, base?.photoKey]).filter(Boolean);
+
+// These give the photo keys that the drafts named, for the caller to release.
+export const removeDrafts = async (tx, ids) => photoKeysOf(await takeDrafts(tx, ids));
+
+export const removeDraft = (tx, id) => removeDrafts(tx, [id]);

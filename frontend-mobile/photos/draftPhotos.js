@@ -3,29 +3,34 @@ import { eatenNow } from "@ramen-log/domain/records/localTime";
 import { addDraft, changeDraft, findDraft } from "@/database/drafts";
 import { addRecipe } from "@/database/photoRecipes";
 import { CENTRED } from "@/photos/framing";
+import { NO_EVIDENCE, pickingPhoto, takingShot } from "@/utils/draftEvidence";
+
+const NO_PHOTO = { photoKey: null, filter: "none" };
 
 // The ways in which a draft gets its photo. Without a `draftId`, a new draft is started.
 // Each resolves to the draft's id once both the draft and its original are durable.
 export const createDraftPhotos = ({ journal, folders, darkroom, jobs, cleanUp, newBowlId }) => {
-  const giveToDraft = async (tx, draftId, photo) => {
-    const replaced = (await findDraft(tx, draftId))?.content.photoKey;
-    await changeDraft(tx, draftId, photo);
-    return replaced;
+  // Gives the content that the draft had. `changesFor` gets its evidence.
+  const giveToDraft = async (tx, draftId, changesFor) => {
+    const draft = await findDraft(tx, draftId);
+    if (draft) await changeDraft(tx, draftId, changesFor(draft.evidence));
+    return draft?.content;
   };
 
-  // `details` go to a new draft, and `changes` to one that exists.
-  const attach = async (ingredients, { draftId, origin, details, changes }) => {
+  // `describe` gives the changes that tell the draft when and where the photo was taken.
+  const attach = async (ingredients, { draftId, origin, describe }) => {
     const recipe = { ...ingredients, key: cleanUp.newFileId() };
     const photo = { photoKey: recipe.key, filter: recipe.filter };
+    const changesFor = (evidence) => ({ ...describe?.(evidence), ...photo });
     const id = draftId ?? newBowlId();
     try {
       if (recipe.isMade) await darkroom.make(recipe);
       const replaced = await journal.transaction(async (tx) => {
         await addRecipe(tx, recipe);
-        if (draftId) return giveToDraft(tx, draftId, { ...changes, ...photo });
-        await addDraft(tx, { id, origin, content: { ...details, ...photo } });
+        if (draftId) return giveToDraft(tx, draftId, changesFor);
+        await addDraft(tx, { id, origin, content: changesFor(NO_EVIDENCE) });
       });
-      if (draftId) await cleanUp.release([replaced, recipe.key]);
+      if (draftId) await cleanUp.release([replaced?.photoKey, recipe.key]);
     } catch (error) {
       await cleanUp.release([recipe.key]);
       throw error;
@@ -48,11 +53,11 @@ export const createDraftPhotos = ({ journal, folders, darkroom, jobs, cleanUp, n
   return {
     // The camera's own JPEG is sound, so its photo is made behind the draft.
     keepShot: ({ file, pixels }, { draftId, filter }) => {
-      const details = eatenNow();
+      const time = eatenNow();
       return attachOriginal(
         file,
         { type: "jpg", pixels, fingerprint: null, filter, isMade: false },
-        { draftId, origin: "camera", details, changes: { shotAt: details.eatenAt } },
+        { draftId, origin: "camera", describe: (evidence) => takingShot(evidence, time) },
       );
     },
 
@@ -61,15 +66,25 @@ export const createDraftPhotos = ({ journal, folders, darkroom, jobs, cleanUp, n
       attachOriginal(
         pick.file,
         { ...facts, filter, isMade: true },
-        { draftId, origin: "library", details },
+        { draftId, origin: "library", describe: () => pickingPhoto(details) },
       ),
 
     // A key's picture never changes, so other `turns`, `pan` or `filter` get a new key.
     adjust: (draftId, recipe) => attach({ ...recipe, isMade: true }, { draftId }),
 
-    removeFromDraft: async (draftId) => {
-      const noPhoto = { photoKey: null, filter: "none" };
-      await cleanUp.release([await journal.transaction((tx) => giveToDraft(tx, draftId, noPhoto))]);
+    // The files stay until `offerUndo` has resolved to whether the user wants the photo back.
+    removeFromDraft: async (draftId, offerUndo) => {
+      const { photoKey, filter } = (await findDraft(journal, draftId)).content;
+      // A job that ended after the removal would clear the files away.
+      await jobs.whenPrepared(photoKey).catch(() => {});
+      await journal.transaction((tx) => changeDraft(tx, draftId, NO_PHOTO));
+      if (await offerUndo?.()) {
+        await journal.transaction(async (tx) => {
+          const hasAnother = (await findDraft(tx, draftId))?.content.photoKey;
+          if (!hasAnother) await changeDraft(tx, draftId, { photoKey, filter });
+        });
+      }
+      await cleanUp.release([photoKey]);
     },
   };
 };

@@ -6,6 +6,13 @@ const READY_MADE_BY_KEY = new Map(
   READY_MADE_TAGS.flatMap((tag) => [tag.en, tag.ja].map((label) => [nameKey(label), tag.en])),
 );
 
+const READY_MADE_BY_LABEL = new Map(
+  READY_MADE_TAGS.flatMap((tag) => [tag.en, tag.ja].map((label) => [label, tag])),
+);
+
+// A ready-made tag in the reader's language, and any other as it was typed.
+export const tagLabel = (tag, language) => READY_MADE_BY_LABEL.get(tag)?.[language] ?? tag;
+
 // The same for "Rich", "rich" and "こってり".
 export const tagIdentity = (tag) => READY_MADE_BY_KEY.get(nameKey(tag)) ?? nameKey(tag);
 

@@ -61,7 +61,11 @@ export const useDraftExits = (draft) => {
 
   return {
     save: async (values) => {
-      if (await end((tx) => saveDraft(tx, draft.id, { values, spareId: newBowlId() })))
+      if (
+        await end(
+          async (tx) => (await saveDraft(tx, draft.id, { values, spareId: newBowlId() })).photoKeys,
+        )
+      )
         feelSuccess();
     },
     discard: () => end((tx) => removeDraft(tx, draft.id)),

@@ -1,0 +1,157 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { beforeEach, test } from "node:test";
+
+import pick from "lodash/pick";
+
+import { eraseBowls } from "@/database/bowlRows";
+import { addBowl, changeBowl, findBowl } from "@/database/bowls";
+import {
+  findDraft,
+  findPileAround,
+  listDraftIds,
+  listDrafts,
+  removeDrafts,
+} from "@/database/drafts";
+import { beginEdit, keepLostValues, resumeDraft, saveDraft } from "@/database/draftSteps";
+import { listMostUsedTags } from "@/database/tags";
+import { findingShop, pickingShop } from "@/utils/draftEvidence";
+import { tagLabel, tagsOnOffer } from "@/utils/tagRules";
+
+import { editOfBowl, journal, newDraft, OSAKA, OWN_SHOP, run, TOKYO } from "./draftSupport.js";
+import { openMemoryJournal } from "./memoryJournal.js";
+
+const waiting = async (...fields) =>
+  (await listDrafts(journal)).map(({ origin, content }) => ({ origin, ...pick(content, fields) }));
+
+beforeEach(() => journal.query("DELETE FROM drafts"));
+
+test("saving a draft twice gives one bowl and leaves no draft", async () => {
+  const draft = await newDraft();
+  await draft.save();
+  const again = await run(saveDraft, draft.id, { values: { shopName: "again", stars: 1 } });
+  assert.equal(again.bowlId, null);
+  assert.equal((await draft.bowl()).shopName, "月影");
+  assert.deepEqual(await waiting(), []);
+});
+
+test("a draft that cannot be saved stays", async () => {
+  const { id } = await newDraft("camera", { memo: "half" });
+  await assert.rejects(run(saveDraft, id, { values: {} }), { code: "invalid_bowl" });
+  assert.equal((await findDraft(journal, id)).content.memo, "half");
+});
+
+test("an edit saves only what the user changed, and resumes if it was left", async () => {
+  const edit = await editOfBowl();
+  assert.deepEqual(await waiting(), []);
+  await edit.change({ memo: "typed here" });
+  await run(changeBowl, edit.id, { stars: 5 });
+  await run(beginEdit, await edit.bowl());
+  const { memo, stars } = await edit.save();
+  assert.deepEqual([memo, stars], ["typed here", 5]);
+});
+
+test("a resumed edit shows what the bowl gained meanwhile, and Save stores what it shows", async () => {
+  const edit = await editOfBowl({ soupTags: ["a", "b"], ...TOKYO });
+  await edit.change({ memo: "typed", soupTags: ["b", "mine"] });
+  await run(changeBowl, edit.id, { isFavorite: true, soupTags: ["a", "b", "theirs"], ...OSAKA });
+  const { content } = await run(resumeDraft, edit.id);
+  assert.deepEqual([content.isFavorite, content.lat, content.memo], [true, OSAKA.lat, "typed"]);
+  assert.deepEqual([...content.soupTags].sort(), ["b", "mine", "theirs"]);
+
+  await edit.change({ isFavorite: false });
+  const shown = { ...content, isFavorite: false };
+  assert.deepEqual(pick(await edit.save(), Object.keys(shown)), shown);
+});
+
+test("a memo that a sync brought under an edit waits on Home once Save replaces it", async () => {
+  const edit = await editOfBowl({ memo: "first" });
+  await edit.change({ memo: "mine" });
+  await run(changeBowl, edit.id, { memo: "theirs" });
+  await run(resumeDraft, edit.id);
+  assert.equal((await edit.save()).memo, "mine");
+  assert.deepEqual(await waiting("memo"), [{ origin: "conflict", memo: "theirs" }]);
+});
+
+test("an edit of a bowl that another device deleted is saved as a new bowl", async () => {
+  const { id } = await editOfBowl();
+  const spareId = randomUUID();
+  await run(eraseBowls, [id]);
+  await run(saveDraft, id, { values: { memo: "kept" }, spareId });
+  assert.equal((await findBowl(journal, spareId)).memo, "kept");
+});
+
+test("each value that lost a merge waits once, beside the user's own edit", async () => {
+  const edit = await editOfBowl({ memo: "won", soupTags: [..."12345678"] });
+  const [bowl, photoKey] = [await edit.bowl(), randomUUID()];
+  await edit.change({ memo: "half typed" });
+  const losses = [{ memo: "lost" }, { photoKey, filter: "warm" }, { soupTags: ["9"] }];
+  for (const lost of [...losses, ...losses, { memo: "won" }]) await run(keepLostValues, bowl, lost);
+
+  const drafts = await listDrafts(journal);
+  assert.deepEqual(
+    drafts.map(({ content }) => [content.memo, content.filter, content.soupTags.length]).sort(),
+    [
+      ["half typed", "none", 8],
+      ["lost", "none", 8],
+      ["won", "none", 9],
+      ["won", "warm", 8],
+    ],
+  );
+  await run(saveDraft, drafts.find(({ content }) => content.photoKey).id, { values: {} });
+  assert.deepEqual(pick(await edit.bowl(), "memo", "photoKey"), { memo: "won", photoKey });
+});
+
+test("logging again repeats the shop, soup, tags and place, and nothing else", async () => {
+  const bowl = { ...OWN_SHOP, dish: "特製", memo: "old", stars: 5, isFavorite: true };
+  const values = await (await newDraft("again", pickingShop(bowl))).values();
+  const { isOwn, ...repeated } = OWN_SHOP;
+  const fresh = { dish: "", memo: "", stars: null, photoKey: null, isFavorite: false };
+  assert.deepEqual(values, { ...values, ...repeated, ...fresh });
+});
+
+test("a draft that holds only what filled itself in is not kept", async () => {
+  const draft = await newDraft("blank");
+  const deliver = await draft.locate();
+  await deliver(TOKYO);
+  await draft.change(findingShop(OWN_SHOP));
+  assert.deepEqual(await waiting(), []);
+  await draft.change({ stars: 4 });
+  assert.deepEqual(await waiting("shopName"), [{ origin: "blank", shopName: "Nagi" }]);
+});
+
+test("a pile is walked in the list's order, which unsaved edits lead", async () => {
+  const onDay = (origin, day) => newDraft(origin, { eatenAt: `2026-05-0${day}T03:00:00.000Z` });
+  const edit = await editOfBowl();
+  await edit.change({ memo: "typed" });
+  const shot = await onDay("camera", 4);
+  for (const day of [1, 5, 3, 3]) await onDay("library", day);
+  const [first, ...ids] = await listDraftIds(journal);
+  assert.deepEqual([first, ids[1]], [edit.id, shot.id]);
+
+  for (const [origin, pile] of [
+    [null, ids],
+    ["library", ids.filter((id) => id !== shot.id)],
+  ]) {
+    for (const [at, id] of pile.entries()) {
+      assert.deepEqual(
+        { ...(await findPileAround(journal, await findDraft(journal, id), origin)) },
+        { before: at, after: pile.length - at - 1, nextId: pile[at + 1] ?? null },
+      );
+    }
+  }
+  await run(removeDrafts, ids);
+  assert.deepEqual(await listDraftIds(journal), [edit.id]);
+});
+
+test("the user's most used tags lead, and a ready-made tag is offered in one language", async () => {
+  const tagged = await openMemoryJournal();
+  for (const soupTags of [["こってり", "海苔増し"], ["海苔増し"]]) {
+    const bowl = { shopName: "凪", stars: 3, eatenAt: "2026-03-01T03:00:00.000Z", soupTags };
+    await tagged.transaction((tx) => addBowl(tx, randomUUID(), bowl));
+  }
+  const mostUsed = await listMostUsedTags(tagged);
+  const offered = tagsOnOffer({ chosen: ["mine", "Rich"], mostUsed, language: "en" });
+  assert.deepEqual(offered.slice(0, 4), ["mine", "海苔増し", "こってり", "light"]);
+  assert.deepEqual([tagLabel("限定", "en"), tagLabel("mine", "ja")], ["limited", "mine"]);
+});
