@@ -1,10 +1,10 @@
 import compression from "compression";
 import express from "express";
 import { answerFailure, refuseUnknownPath } from "./middlewares/failures.js";
-import { logRequest } from "./middlewares/logRequest.js";
 import { securityHeaders } from "./middlewares/securityHeaders.js";
 import { createApiRoutes } from "./routes/apiRoutes.js";
 import { createWebAppRoutes } from "./routes/webAppRoutes.js";
+import { logRequest } from "./utils/log.js";
 
 // A compressed reply leaves only after the next request's work, which stalls a sync's receipts.
 const COMPRESSION = { level: 1, threshold: "16kb" };

@@ -2,14 +2,19 @@
 import { readFileSync } from "node:fs";
 import { parseArgs } from "node:util";
 import { OperatorError } from "./errors/errors.js";
+import { isFullDisk } from "./errors/systemFailures.js";
 
-// Each exports `usage`, `summary` and `run`, and may export `operands` and `options`.
+// Each has `usage`, `summary` and `run`, and may have `operands` and `options`.
 const COMMANDS = {
   serve: () => import("./commands/serve.js"),
-  backup: () => import("./commands/backup.js"),
-  restore: () => import("./commands/restore.js"),
-  "move-account": () => import("./commands/moveAccount.js"),
+  backup: async () => (await import("./commands/backups.js")).backup,
+  restore: async () => (await import("./commands/backups.js")).restore,
+  "list-accounts": async () => (await import("./commands/accounts.js")).list,
+  "remove-account": async () => (await import("./commands/accounts.js")).remove,
+  "move-account": async () => (await import("./commands/accounts.js")).move,
   "import-places": () => import("./commands/importPlaces.js"),
+  "list-places": () => import("./commands/listPlaces.js"),
+  "remove-places": () => import("./commands/removePlaces.js"),
 };
 
 const COMMON_OPTIONS = {
@@ -59,7 +64,10 @@ const main = async (words) => {
 
 await main(process.argv.slice(2)).catch((error) => {
   const isOperatorsToFix =
-    error instanceof OperatorError || error.syscall || error.code?.startsWith?.("ERR_PARSE_ARGS");
+    error instanceof OperatorError ||
+    error.syscall ||
+    isFullDisk(error) ||
+    error.code?.startsWith?.("ERR_PARSE_ARGS");
   console.error(isOperatorsToFix ? error.message : error);
   process.exitCode = 1;
 });

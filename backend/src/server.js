@@ -4,8 +4,8 @@ import { checkSafeToServe } from "./config/settings.js";
 import { createLocalSignIn } from "./localSignIn/localSignIn.js";
 import { openStorage } from "./repositories/storage.js";
 import { createOpenIdClient } from "./services/openIdClient.js";
-import { scheduleSweep } from "./tasks/sweepTask.js";
-import { listen } from "./utils/listener.js";
+import { scheduleSweep } from "./services/sweepService.js";
+import { listen } from "./utils/network.js";
 
 export const startServer = async (settings) => {
   // Left alone, V8 lets the garbage of a long sync grow to several times the live heap.

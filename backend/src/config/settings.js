@@ -2,8 +2,8 @@ import path from "node:path";
 import envPaths from "env-paths";
 import Joi from "joi";
 import { OperatorError } from "../errors/errors.js";
-import { isLoopbackAddress, isWildcardAddress } from "../utils/addresses.js";
-import { dataPathsIn } from "../utils/dataPaths.js";
+import { isLoopbackAddress, isWildcardAddress } from "../utils/network.js";
+import { MB } from "./limits.js";
 
 const APP_RETURN_URL = "ramenlog://signed-in";
 const BUILT_APP_DIR = path.join(import.meta.dirname, "../../../frontend-mobile/dist");
@@ -31,12 +31,23 @@ const environmentSchema = Joi.object({
   LOCAL_NETWORK_HOST: text.hostname().lowercase(),
   TRUSTED_PROXIES: whole.default(0),
   REQUESTS_PER_MINUTE: whole.min(1).default(12_000),
+  ACCOUNT_STORAGE_MB: whole.min(1).default(10_000),
+  DISK_RESERVE_MB: whole.default(500),
+  SIGN_UP: text.lowercase().valid("open", "closed").default("open"),
   LOG_REQUESTS: Joi.boolean().truthy("1").falsy("0").empty("").default(false),
   SENTRY_DSN: webAddress,
 })
   .and("GOOGLE_CLIENT_ID", "GOOGLE_CLIENT_SECRET")
   .messages({ "object.and": "Set GOOGLE_CLIENT_ID and GOOGLE_CLIENT_SECRET together" })
   .prefs({ stripUnknown: true, errors: { wrap: { label: false } } });
+
+// A backup has the same layout as the server's own data folder.
+export const dataPathsIn = (dataDir) => ({
+  dataDir,
+  sqliteFile: path.join(dataDir, "server.sqlite"),
+  photoDir: path.join(dataDir, "photos"),
+  secretFile: path.join(dataDir, "signing-secret"),
+});
 
 // Without Google, anyone who reaches the sign-in page can be anyone.
 export const checkSafeToServe = ({ google, isProduction, publicUrl, host }) => {
@@ -74,6 +85,9 @@ export const readSettings = (env) => {
     localNetworkHost: value.LOCAL_NETWORK_HOST,
     trustedProxies: value.TRUSTED_PROXIES,
     requestsPerMinute: value.REQUESTS_PER_MINUTE,
+    accountStorageBytes: value.ACCOUNT_STORAGE_MB * MB,
+    diskReserveBytes: value.DISK_RESERVE_MB * MB,
+    isSignUpOpen: value.SIGN_UP === "open",
     logsRequests: value.LOG_REQUESTS,
     sentryDsn: value.SENTRY_DSN,
     sentryOrigin: value.SENTRY_DSN && new URL(value.SENTRY_DSN).origin,

@@ -1,6 +1,7 @@
 import {
   endFriendship,
   listFriendships,
+  repeatEndings,
   requestFriendship,
   respondToRequest,
 } from "../services/friendshipService.js";
@@ -21,6 +22,11 @@ export const respondWith = (status) => async (req, res) => {
 export const unfriend = async (req, res) => {
   await endFriendship(req.context, req.userId, req.input.id);
   sendData(res, "Friendship ended.");
+};
+
+export const postEndings = async (req, res) => {
+  await repeatEndings(req.context, req.userId, req.input.endings);
+  sendData(res, "Friendships ended.");
 };
 
 export const getSharedRecords = async (req, res) =>

@@ -5,6 +5,7 @@ import { logFailure } from "../utils/log.js";
 import { isSqlite, migrate } from "./migrate.js";
 
 const WAIT_MS = 10_000;
+const HEALTH_WAIT_MS = 5000;
 
 const sqliteDialect = async (file) => {
   const { default: Sqlite } = await import("better-sqlite3");
@@ -36,6 +37,19 @@ export const cutLog = async (db) => {
     await pragma("wal_checkpoint(TRUNCATE)").finally(() => pragma(`busy_timeout = ${WAIT_MS}`));
   });
 };
+
+// PostgreSQL would otherwise keep the locks of a frozen process, and let others wait, for ever.
+export const limitLockTime = async (transaction) => {
+  if (isSqlite(transaction)) return;
+  await sql`select set_config('idle_in_transaction_session_timeout', '5s', true),
+    set_config('lock_timeout', '10s', true)`.execute(transaction);
+};
+
+export const isAnswering = (db) =>
+  Promise.race([
+    sql`select id from identity`.execute(db).then(Boolean, () => false),
+    pause(HEALTH_WAIT_MS, false, { ref: false }),
+  ]);
 
 const postgresDialect = async (connectionString) => {
   const { default: pg } = await import("pg");

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { Router } from "express";
-import { requireOwnOrigin } from "../middlewares/ownOrigin.js";
-import { LOOPBACK_HOSTNAMES } from "../utils/addresses.js";
+import { requireOwnOrigin } from "../middlewares/callers.js";
+import { LOOPBACK_HOSTNAMES } from "../utils/network.js";
 import { createPairing } from "./pairing.js";
 
 const MOUNT_PATH = "/local-sign-in";

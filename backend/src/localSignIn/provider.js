@@ -2,7 +2,7 @@ import { generateKeyPairSync, randomUUID } from "node:crypto";
 import Provider, { interactionPolicy } from "oidc-provider";
 import { SIGN_IN_LIFE_MS } from "../config/limits.js";
 import { CALLBACK_PATH } from "../services/signInService.js";
-import { nameInSubject } from "../utils/localAccount.js";
+import { nameInSubject } from "../utils/subjects.js";
 import { createMemoryStore } from "./memoryStore.js";
 import { renderExpiredPage } from "./page.js";
 

@@ -2,7 +2,7 @@ import { isStorableText } from "@ramen-log/domain/text/length";
 import express, { Router } from "express";
 import { errors } from "oidc-provider";
 import { MAX_BYTES } from "../config/limits.js";
-import { MAX_NAME_LENGTH, localSubjectOf } from "../utils/localAccount.js";
+import { MAX_NAME_LENGTH, localSubjectOf } from "../utils/subjects.js";
 import { renderExpiredPage, renderNamePage } from "./page.js";
 import { createProvider } from "./provider.js";
 

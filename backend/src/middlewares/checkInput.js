@@ -1,6 +1,6 @@
 import express from "express";
-import { MAX_BYTES } from "../config/limits.js";
-import { HttpError, tooLarge } from "../errors/errors.js";
+import { MAX_BYTES, MAX_JSON_VALUES } from "../config/limits.js";
+import { HttpError, tooLarge, unreadableEncoding } from "../errors/errors.js";
 
 const CODES = {
   "any.required": "required",
@@ -26,8 +26,26 @@ export const checkInput = (part, schema) => (req, _res, next) => {
 export const refuseBodyOver = (limit) => (req, _res, next) =>
   next(req.get("Content-Length") > limit ? tooLarge(limit) : undefined);
 
+const [QUOTE, BACKSLASH, COMMA, BRACKET, BRACE] = Buffer.from('"\\,[{');
+
+// JSON.parse cannot be interrupted, and its time and memory go by values and not by bytes.
+const refuseManyValues = (_req, _res, bytes, charset) => {
+  if (charset !== "utf-8") throw unreadableEncoding();
+  let [values, isInText] = [0, false];
+  for (let index = 0; index < bytes.length && values <= MAX_JSON_VALUES; index += 1) {
+    const byte = bytes[index];
+    if (byte === BACKSLASH) index += 1;
+    else if (byte === QUOTE) isInText = !isInText;
+    else if (!isInText && (byte === COMMA || byte === BRACKET || byte === BRACE)) values += 1;
+  }
+  if (values > MAX_JSON_VALUES) {
+    throw new HttpError(413, "too_large", `The body has more than ${MAX_JSON_VALUES} values.`);
+  }
+};
+
+// A compressed body is refused: a few kilobytes of it could stand for megabytes of work.
 export const jsonBody = (schema, limit = MAX_BYTES.body) => [
   refuseBodyOver(limit),
-  express.json({ limit }),
+  express.json({ limit, inflate: false, verify: refuseManyValues }),
   checkInput("body", schema),
 ];

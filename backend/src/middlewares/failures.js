@@ -1,4 +1,11 @@
-import { HttpError, tooLarge } from "../errors/errors.js";
+import {
+  HttpError,
+  serverFull,
+  tooLarge,
+  unavailable,
+  unreadableEncoding,
+} from "../errors/errors.js";
+import { isDatabaseUnavailable, isFullDisk } from "../errors/systemFailures.js";
 import { sendRefusal } from "../utils/envelope.js";
 import { logFailure } from "../utils/log.js";
 
@@ -10,10 +17,13 @@ export const refuseUnknownPath = () => {
 const toRefusal = (error) => {
   if (error instanceof HttpError) return error;
   if (error.status === 413) return tooLarge(error.limit);
+  if (error.status === 415) return unreadableEncoding();
   if (error.status >= 400 && error.status < 500) {
     return new HttpError(error.status, "malformed", "The request could not be read.");
   }
   logFailure("A request", error);
+  if (isFullDisk(error)) return serverFull();
+  if (isDatabaseUnavailable(error)) return unavailable();
   return new HttpError(500, "server_error", "The server could not finish this request.");
 };
 

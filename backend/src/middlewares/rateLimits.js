@@ -20,5 +20,5 @@ export const limitRequests = (limit) =>
 export const limitFailedSignIns = () =>
   limitPerMinute({ limit: 100, skipSuccessfulRequests: true });
 
-// Nobody is signed in any more, so this one counts by address too.
-export const limitSessionEndings = () => limitPerMinute({ limit: 100 });
+// For calls that a device makes after it has signed out.
+export const limitCallsByAddress = () => limitPerMinute({ limit: 100 });

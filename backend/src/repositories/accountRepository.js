@@ -1,3 +1,5 @@
+import { sql } from "kysely";
+
 const OWN_FIELDS = ["id", "displayName", "avatarUrl", "friendCode", "createdAt"];
 
 export const findUser = (db, match) =>
@@ -41,8 +43,37 @@ export const lockUser = async (transaction, id) => {
 // Sessions, records, photo rows and friendships go with it.
 export const deleteUserRow = (db, id) => db.deleteFrom("users").where("id", "=", id).execute();
 
-export const rememberDeletedUser = (db, id) =>
-  db.insertInto("deletedUsers").values({ id }).execute();
+export const rememberDeletedUsers = (db, ids) =>
+  db
+    .insertInto("deletedUsers")
+    .values(ids.map((id) => ({ id })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 
-export const wasUserDeleted = async (db, id) =>
-  Boolean(await db.selectFrom("deletedUsers").select("id").where("id", "=", id).executeTakeFirst());
+export const findDeletedUserIds = async (db, ids) => {
+  const rows = await db.selectFrom("deletedUsers").select("id").where("id", "in", ids).execute();
+  return rows.map(({ id }) => id);
+};
+
+const totalOf = (table, aggregate, name) =>
+  sql.raw(`(select coalesce(${aggregate}, 0) from ${table} where owner_id = users.id)`).as(name);
+
+// `records` counts deletion markers too.
+const USAGE = [
+  totalOf("records", "count(*)", "records"),
+  totalOf("records", "sum(octet_length(document))", "recordBytes"),
+  totalOf("photos", "sum(bytes)", "photoBytes"),
+];
+
+export const readUsage = (db, id) =>
+  db.selectFrom("users").select(USAGE).where("id", "=", id).executeTakeFirst();
+
+export const listUsersWithUsage = (db) =>
+  db
+    .selectFrom("users")
+    .select([...OWN_FIELDS, ...USAGE])
+    .select([
+      totalOf("records", "count(eaten_at)", "bowls"),
+      totalOf("photos", "count(*)", "photos"),
+    ])
+    .execute();

@@ -1,24 +1,31 @@
 import { existsSync } from "node:fs";
-import { copyFile, chmod, mkdtemp, readdir, rm } from "node:fs/promises";
+import { copyFile, chmod, mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { dataPathsIn } from "../config/settings.js";
 import { OperatorError } from "../errors/errors.js";
-import { dataPathsIn } from "../utils/dataPaths.js";
 import { timestampNow } from "../utils/time.js";
-import { flushFolder, unlessMissing, writeDurably } from "./durableFiles.js";
+import { flushFolder, listFolder, writeDurably } from "./durableFiles.js";
 import { withStorage } from "./storage.js";
 
 // Written last, so that an interrupted backup is never taken for a whole one.
 const sealOf = (folder) => path.join(folder, "BACKUP");
 
 export const withNewBackup = async (folder, fill) => {
-  if ((await readdir(folder).catch(unlessMissing))?.length > 0) {
+  if ((await listFolder(folder)).length > 0) {
     throw new OperatorError(`${folder} is not empty. Name a new folder for the backup`);
   }
-  const result = await withStorage(dataPathsIn(folder), fill);
-  await writeDurably(sealOf(folder), `${timestampNow()}\n`);
-  await flushFolder(folder);
-  return result;
+  try {
+    const result = await withStorage(dataPathsIn(folder), fill);
+    await writeDurably(sealOf(folder), `${timestampNow()}\n`);
+    await flushFolder(folder);
+    return result;
+  } catch (error) {
+    for (const name of await listFolder(folder)) {
+      await rm(path.join(folder, name), { recursive: true });
+    }
+    throw error;
+  }
 };
 
 // Opening a database migrates it, so a copy is opened and the backup stays as it is.

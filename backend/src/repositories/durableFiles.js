@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
-import { link, open, readFile, rename, rm, writeFile } from "node:fs/promises";
+import { link, open, readFile, readdir, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 export const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
@@ -9,8 +9,14 @@ export const unlessMissing = (error) => {
   if (error.code !== "ENOENT") throw error;
 };
 
+export const listFolder = async (folder) => (await readdir(folder).catch(unlessMissing)) ?? [];
+
+// Writes a new file. A write that fails, as on a full disk, leaves no part of it.
 export const writeDurably = (file, bytes) =>
-  writeFile(file, bytes, { flag: "wx", mode: 0o600, flush: true });
+  writeFile(file, bytes, { flag: "wx", mode: 0o600, flush: true }).catch(async (error) => {
+    if (error.code !== "EEXIST") await rm(file, { force: true });
+    throw error;
+  });
 
 // A new file survives a power cut only once its folder is flushed too. Windows has no such call.
 export const flushFolder = async (folder) => {

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { noteRemovals, removeRows } from "./removalRepository.js";
 
 // The same text whoever asked first. Its unique index allows one row for two people.
 const pairOf = (oneId, otherId) => [oneId, otherId].sort().join(" ");
@@ -36,6 +37,36 @@ export const answerRequest = (db, requesterId, addresseeId, status, now) =>
 
 export const deleteFriendship = (db, oneId, otherId) =>
   db.deleteFrom("friendships").where("pair", "=", pairOf(oneId, otherId)).execute();
+
+// Leaves a friendship or request that was made after `endedAt`.
+export const removeFriendship = (db, oneId, otherId, endedAt) =>
+  removeRows(db, "friendships", (eb) => {
+    const isPair = eb("pair", "=", pairOf(oneId, otherId));
+    return endedAt ? isPair.and("createdAt", "<=", endedAt) : isPair;
+  });
+
+// Counted apart from the request, which its sender can delete.
+export const addDecline = async (db, requesterId, addresseeId) => {
+  await noteRemovals(db, "friendships", (eb) => eb("pair", "=", pairOf(requesterId, addresseeId)));
+  await db
+    .insertInto("declines")
+    .values({ requesterId, addresseeId, count: 1 })
+    .onConflict((conflict) =>
+      conflict
+        .columns(["requesterId", "addresseeId"])
+        .doUpdateSet((eb) => ({ count: eb("declines.count", "+", 1) })),
+    )
+    .execute();
+};
+
+export const countDeclines = async (db, requesterId, addresseeId) => {
+  const declines = await db
+    .selectFrom("declines")
+    .select("count")
+    .where((eb) => eb.and({ requesterId, addresseeId }))
+    .executeTakeFirst();
+  return declines?.count ?? 0;
+};
 
 // Each row is the other person, with the friendship's status and who asked.
 export const listConnections = (db, userId) => {

@@ -1,3 +1,6 @@
+import { reclaimKeptPhotos } from "./keptPhotoRepository.js";
+import { readInPages } from "./tableCopy.js";
+
 const FILE_FIELDS = ["key", "fileId"];
 
 const isUnnamed = ({ not, exists, selectFrom }) =>
@@ -6,7 +9,7 @@ const isUnnamed = ({ not, exists, selectFrom }) =>
 export const findPhoto = (db, key) =>
   db.selectFrom("photos").selectAll().where("key", "=", key).executeTakeFirst();
 
-// Gives the row that holds the key now, or nothing when it holds another picture or is another's.
+// Gives the row that holds the key now, or nothing when it is another user's.
 export const claimPhotoKey = (db, photo) =>
   db
     .insertInto("photos")
@@ -15,18 +18,19 @@ export const claimPhotoKey = (db, photo) =>
       conflict
         .column("key")
         .doUpdateSet({ uploadedAt: photo.uploadedAt })
-        .where("photos.ownerId", "=", photo.ownerId)
-        .where("photos.digest", "=", photo.digest),
+        .where("photos.ownerId", "=", photo.ownerId),
     )
-    .returning(FILE_FIELDS)
+    .returningAll()
     .executeTakeFirst();
 
-export const pointPhotoAtFiles = (db, { key, fileId }) =>
-  db.updateTable("photos").set({ fileId }).where("key", "=", key).execute();
+export const pointPhotoAtFiles = (db, { key, ...files }) =>
+  db.updateTable("photos").set(files).where("key", "=", key).execute();
 
 // Of these keys, those that the owner has uploaded, each with the id of its record or null.
+// A photo that a restore kept for the owner counts as uploaded from here on.
 export const findPhotoUses = async (db, ownerId, keys) => {
   if (keys.length === 0) return new Map();
+  await reclaimKeptPhotos(db, ownerId, keys);
   const rows = await db
     .selectFrom("photos")
     .leftJoin("records", "records.photoKey", "photos.key")
@@ -46,6 +50,30 @@ export const deletePhotos = async (db, keys) =>
   keys.length === 0
     ? []
     : db.deleteFrom("photos").where("key", "in", keys).returning(FILE_FIELDS).execute();
+
+export const sumUnnamedPhotoBytes = async (db, ownerId) => {
+  const { bytes } = await db
+    .selectFrom("photos")
+    .select(({ fn }) => fn.sum("bytes").as("bytes"))
+    .where("ownerId", "=", ownerId)
+    .where(isUnnamed)
+    .executeTakeFirstOrThrow();
+  return bytes ?? 0;
+};
+
+// Measures the photos whose size is not stored yet.
+export const fillInPhotoSizes = async (db, measure) => {
+  const unmeasured = db.selectFrom("photos").select(FILE_FIELDS).where("bytes", "is", null);
+  for await (const photos of readInPages(db, "photos", unmeasured)) {
+    const sizes = await Promise.all(photos.map(measure));
+    await db.transaction().execute(async (transaction) => {
+      for (const [index, { key }] of photos.entries()) {
+        const bytes = sizes[index];
+        await transaction.updateTable("photos").set({ bytes }).where("key", "=", key).execute();
+      }
+    });
+  }
+};
 
 const abandoned = (query, before) => query.where("uploadedAt", "<", before).where(isUnnamed);
 

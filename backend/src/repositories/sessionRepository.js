@@ -1,3 +1,5 @@
+import { removeRows } from "./removalRepository.js";
+
 export const insertSession = (db, session) => db.insertInto("sessions").values(session).execute();
 
 export const hasSession = async (db, id) =>
@@ -6,7 +8,7 @@ export const hasSession = async (db, id) =>
 export const extendSession = (db, id, expiresAt) =>
   db.updateTable("sessions").set({ expiresAt }).where("id", "=", id).execute();
 
-export const deleteSession = (db, id) => db.deleteFrom("sessions").where("id", "=", id).execute();
+export const deleteSession = (db, id) => removeRows(db, "sessions", (eb) => eb("id", "=", id));
 
 // Gives false when the nonce was used before.
 export const spendNonce = async (db, nonce, expiresAt) => {

@@ -12,6 +12,8 @@ import {
   unlessMissing,
 } from "./durableFiles.js";
 import { readDatabaseId } from "./identityRepository.js";
+import { measurePhotoFiles } from "./photoFileRepository.js";
+import { fillInPhotoSizes } from "./photoRepository.js";
 
 const PHOTO_FORMAT = 1;
 const SECRET_BYTES = 32;
@@ -46,6 +48,7 @@ export const openStorage = async (settings) => {
     const photoFolder = path.join(photoDir, await readDatabaseId(db));
     if (await mkdir(photoFolder, PRIVATE_FOLDER)) await flushFolder(photoDir);
     await readOrCreate(formatFileIn(photoDir), PHOTO_FORMAT);
+    await fillInPhotoSizes(db, (photo) => measurePhotoFiles(photoFolder, photo));
     return { db, photoFolder, secretFile, secret: await readSecret(secretFile) };
   } catch (error) {
     await db?.destroy();

@@ -6,17 +6,22 @@ export const COPIED_TABLES = {
   usedNonces: ["nonce"],
   records: ["ownerId", "id"],
   photos: ["key"],
+  keptPhotos: ["key"],
   friendships: ["id"],
+  declines: ["requesterId", "addresseeId"],
+  removals: ["id"],
   places: ["id"],
   placeImports: ["id"],
+  placeListings: ["placeId", "list"],
 };
 
 const ROWS_PER_PAGE = 500;
 
-export async function* readInPages(db, table) {
+// `query` may narrow the table's rows, and must select its primary key.
+export async function* readInPages(db, table, query = db.selectFrom(table).selectAll()) {
   const key = COPIED_TABLES[table];
-  const inOrder = key.reduce((query, name) => query.orderBy(name), db.selectFrom(table));
-  const firstPage = inOrder.selectAll().limit(ROWS_PER_PAGE);
+  const inOrder = key.reduce((sorted, name) => sorted.orderBy(name), query);
+  const firstPage = inOrder.limit(ROWS_PER_PAGE);
   const pageAfter = (row) =>
     firstPage.where((eb) =>
       eb(eb.refTuple(...key), ">", eb.tuple(...key.map((name) => row[name]))),
@@ -42,6 +47,11 @@ export const replaceAllTables = (sourceDb, transaction) =>
         }
       }
     });
+
+// For a backup's database, which is always SQLite.
+export const replaceRows = async (sqliteDb, table, rows) => {
+  if (rows.length > 0) await sqliteDb.replaceInto(table).values(rows).execute();
+};
 
 export const countRows = async (db, table) => {
   const { count } = await db

@@ -1,8 +1,11 @@
 import { Router } from "express";
 import { deleteAccount } from "../controllers/accountController.js";
+import { isAnswering } from "../database/connection.js";
+import { unavailable } from "../errors/errors.js";
+import { requireSession } from "../middlewares/callers.js";
 import { refuseUnknownPath } from "../middlewares/failures.js";
 import { limitRequests } from "../middlewares/rateLimits.js";
-import { requireSession } from "../middlewares/requireSession.js";
+import { queueRequests } from "../middlewares/requestQueues.js";
 import { sendData } from "../utils/envelope.js";
 import { timestampNow } from "../utils/time.js";
 import { createFriendshipRoutes } from "./friendshipRoutes.js";
@@ -16,10 +19,19 @@ const forbidCaching = (_req, res, next) => {
   next();
 };
 
+const reportHealth = async (req, res) => {
+  if (!(await isAnswering(req.context.db))) throw unavailable();
+  sendData(res, "Ready.", { time: timestampNow() });
+};
+
 export const createApiRoutes = (context) => {
-  const signedIn = [requireSession, limitRequests(context.settings.requestsPerMinute)];
+  const signedIn = [
+    requireSession,
+    limitRequests(context.settings.requestsPerMinute),
+    queueRequests(),
+  ];
   const resources = {
-    "/health": Router().get("/", (_req, res) => sendData(res, "Ready.", { time: timestampNow() })),
+    "/health": Router().get("/", reportHealth),
     "/auth": createSessionRoutes(signedIn),
     "/account": [signedIn, Router().delete("/", deleteAccount)],
     "/records": [signedIn, createRecordRoutes()],

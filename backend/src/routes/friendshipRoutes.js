@@ -2,13 +2,14 @@ import { Router } from "express";
 import {
   getFriendships,
   getSharedRecords,
+  postEndings,
   postRequest,
   respondWith,
   unfriend,
 } from "../controllers/friendshipController.js";
 import { checkInput, jsonBody } from "../middlewares/checkInput.js";
 import { idSchema } from "../validation/commonValidation.js";
-import { friendCodeSchema } from "../validation/friendshipValidation.js";
+import { endingsSchema, friendCodeSchema } from "../validation/friendshipValidation.js";
 
 const checkId = checkInput("params", idSchema);
 
@@ -16,6 +17,7 @@ export const createFriendshipRoutes = () =>
   Router()
     .get("/", getFriendships)
     .post("/request", jsonBody(friendCodeSchema), postRequest)
+    .post("/ended", jsonBody(endingsSchema), postEndings)
     .post("/:id/accept", checkId, respondWith("accepted"))
     .post("/:id/decline", checkId, respondWith("declined"))
     .delete("/:id", checkId, unfriend)

@@ -3,18 +3,20 @@ import {
   continueSignIn,
   endNamedSession,
   finishSignIn,
+  listDeletedAccounts,
   renewSession,
   signOut,
   startSignIn,
-} from "../controllers/sessionController.js";
+} from "../controllers/accountController.js";
+import { requireOwnOrigin } from "../middlewares/callers.js";
 import { checkInput, jsonBody } from "../middlewares/checkInput.js";
-import { requireOwnOrigin } from "../middlewares/ownOrigin.js";
-import { limitFailedSignIns, limitSessionEndings } from "../middlewares/rateLimits.js";
+import { limitCallsByAddress, limitFailedSignIns } from "../middlewares/rateLimits.js";
 import {
   idTokenSchema,
   providerReturnSchema,
   sessionIdSchema,
   signInStartSchema,
+  userIdsSchema,
 } from "../validation/sessionValidation.js";
 
 export const createSessionRoutes = (signedIn) =>
@@ -25,4 +27,5 @@ export const createSessionRoutes = (signedIn) =>
     .post("/google", jsonBody(idTokenSchema), finishSignIn)
     .post("/renew", signedIn, renewSession)
     .post("/sign-out", signedIn, signOut)
-    .post("/end-session", limitSessionEndings(), jsonBody(sessionIdSchema), endNamedSession);
+    .post("/end-session", limitCallsByAddress(), jsonBody(sessionIdSchema), endNamedSession)
+    .post("/deleted-accounts", limitCallsByAddress(), jsonBody(userIdsSchema), listDeletedAccounts);

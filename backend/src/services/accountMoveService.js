@@ -13,7 +13,7 @@ import {
   lockUser,
   changeAccount,
 } from "../repositories/accountRepository.js";
-import { isLocalSubject, localSubjectOf } from "../utils/localAccount.js";
+import { isLocalSubject, localSubjectOf } from "../utils/subjects.js";
 import { findUserByCode } from "./friendshipService.js";
 import { writeAsUser } from "./sessionService.js";
 

@@ -2,16 +2,19 @@ import { randomInt } from "node:crypto";
 import { createFriendCode } from "@ramen-log/domain/friends/friendCode";
 import { LIMITS } from "@ramen-log/domain/records/fields";
 import { cutToLength, isStorableText } from "@ramen-log/domain/text/length";
+import { HttpError } from "../errors/errors.js";
+import { deleteKeptPhotosOf } from "../repositories/keptPhotoRepository.js";
 import { removePhotoFiles } from "../repositories/photoFileRepository.js";
 import { listPhotoFiles } from "../repositories/photoRepository.js";
 import {
   deleteUserRow,
+  findDeletedUserIds,
   findUser,
   insertUser,
-  rememberDeletedUser,
   refreshProfile,
-  wasUserDeleted,
+  rememberDeletedUsers,
 } from "../repositories/accountRepository.js";
+import { noteRemovals, wasRemoved } from "../repositories/removalRepository.js";
 import { timestampNow } from "../utils/time.js";
 import { deriveBytes } from "../utils/tokens.js";
 import { writeAsUser } from "./sessionService.js";
@@ -24,24 +27,34 @@ const profileFrom = ({ name, picture }) => ({
   avatarUrl: isStorableText(picture) && picture.startsWith("https://") ? picture : null,
 });
 
-// A phone files its journal under the user id. Deriving the id lets someone who joined after the
-// last backup get the same one, and so their bowls, after a restore.
+// Deriving the id lets someone who joined after the last backup get the same one after a restore.
 const deriveUserId = (secret, googleSub, attempt) =>
   deriveBytes(secret, "user id", googleSub, attempt)
     .toString("hex")
     .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, "$1-$2-4$3-8$4-$5");
 
-export const findOrCreateAccount = async ({ db, secret }, claims) => {
+// The ids of this person's deleted and removed accounts, and last the id that is not used up.
+const listIdsOf = async (db, secret, googleSub) => {
+  const ids = [];
+  for (;;) {
+    const id = deriveUserId(secret, googleSub, ids.length);
+    ids.push(id);
+    if ((await findDeletedUserIds(db, [id])).length === 0 && !(await wasRemoved(db, id)))
+      return ids;
+  }
+};
+
+export const findOrCreateAccount = async ({ db, secret, settings }, claims) => {
   const googleSub = claims.sub;
   const profile = profileFrom(claims);
-  for (let attempt = 0; ; attempt += 1) {
+  for (;;) {
     const known = await refreshProfile(db, googleSub, profile);
     if (known) return known;
-
-    const id = deriveUserId(secret, googleSub, attempt);
-    if (await wasUserDeleted(db, id)) continue;
+    if (!settings.isSignUpOpen) {
+      throw new HttpError(403, "sign_up_closed", "This server takes no new accounts.");
+    }
     const created = await insertUser(db, {
-      id,
+      id: (await listIdsOf(db, secret, googleSub)).at(-1),
       googleSub,
       ...profile,
       friendCode: createFriendCode(randomInt),
@@ -51,22 +64,32 @@ export const findOrCreateAccount = async ({ db, secret }, claims) => {
   }
 };
 
-const firstLiveId = async (db, secret, googleSub) => {
-  for (let attempt = 0; ; attempt += 1) {
-    const id = deriveUserId(secret, googleSub, attempt);
-    if (!(await wasUserDeleted(db, id))) return id;
-  }
-};
+export const findDeletedAccounts = ({ db }, userIds) => findDeletedUserIds(db, userIds);
 
-export const eraseAccount = async ({ db, photoFolder, secret }, userId) => {
+export const listDeletedIdsOf = async ({ db, secret }, googleSub) =>
+  findDeletedUserIds(db, await listIdsOf(db, secret, googleSub));
+
+// `remember(transaction, googleSub)` notes what must outlive the account.
+const deleteAllOf = async ({ db, photoFolder }, userId, remember) => {
   const photos = await writeAsUser(db, userId, async (transaction) => {
-    const files = await listPhotoFiles(transaction, userId);
     const { googleSub } = await findUser(transaction, { id: userId });
-    // An account that was moved to Google had a second id, whose journal must not come back.
-    const ids = new Set([userId, await firstLiveId(transaction, secret, googleSub)]);
+    const files = await listPhotoFiles(transaction, userId);
+    await remember(transaction, googleSub);
     await deleteUserRow(transaction, userId);
-    for (const id of ids) await rememberDeletedUser(transaction, id);
-    return files;
+    return [...files, ...(await deleteKeptPhotosOf(transaction, [googleSub]))];
   });
   await removePhotoFiles(photoFolder, photos);
 };
+
+// The owner's own deletion. Their devices erase the journals of every id that the person has had.
+export const eraseAccount = (context, userId) =>
+  deleteAllOf(context, userId, async (transaction, googleSub) => {
+    const ids = await listIdsOf(transaction, context.secret, googleSub);
+    await rememberDeletedUsers(transaction, [userId, ...ids]);
+  });
+
+// The operator's removal. It signs the devices out, and leaves them the last copy of the diary.
+export const removeAccount = (context, userId) =>
+  deleteAllOf(context, userId, (transaction) =>
+    noteRemovals(transaction, "users", (eb) => eb("id", "=", userId)),
+  );

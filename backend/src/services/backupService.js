@@ -1,50 +1,113 @@
 import { OperatorError } from "../errors/errors.js";
 import { withExistingBackup, withNewBackup } from "../repositories/backupFolder.js";
+import {
+  carryOverPhotos,
+  carryOverRemovals,
+  keepPhotos,
+  lackingFromBackup,
+  reclaimNamedPhotos,
+} from "../repositories/carryOver.js";
 import { beginNewEpoch } from "../repositories/identityRepository.js";
-import { copyPhotoFiles } from "../repositories/photoFileRepository.js";
-import { deletePhotos } from "../repositories/photoRepository.js";
+import {
+  copyPhotoFiles,
+  describePictures,
+  discardPhotoFiles,
+  listOtherPhotoFolders,
+  readPictures,
+  walkPhotoFiles,
+  whileHoldingPhotoFiles,
+} from "../repositories/photoFileRepository.js";
 import { replaceSecret } from "../repositories/storage.js";
 import { countRows, readInPages, replaceAllTables } from "../repositories/tableCopy.js";
 
-// A photo whose files are gone loses its row, so a device that still has it is asked for it.
-const copyPhotos = async (source, target, transaction) => {
-  let missing = 0;
-  for await (const photos of readInPages(transaction, "photos")) {
-    for (const photo of photos) {
-      if (await copyPhotoFiles(source.photoFolder, target.photoFolder, photo)) continue;
-      await deletePhotos(transaction, [photo.key]);
-      missing += 1;
+// Copies photo files into `target`, and remembers what it did.
+const createPhotoCopier = (target) => {
+  const outcomes = { added: [], present: [], missing: [] };
+
+  const copy = async (source, { key, fileId }) => {
+    const outcome = await copyPhotoFiles(source, target, { key, fileId });
+    outcomes[outcome].push({ key, fileId });
+    return outcome !== "missing";
+  };
+
+  // A photo whose files are gone loses its row, so a device that still has it is asked for it.
+  const copyTable = async (source, db, table) => {
+    for await (const photos of readInPages(db, table)) {
+      for (const photo of photos) {
+        if (await copy(source, photo)) continue;
+        await db.deleteFrom(table).where("key", "=", photo.key).execute();
+      }
     }
-  }
-  return missing;
+  };
+
+  return { copy, copyTable, outcomes };
 };
 
-// Gives the counts of what the target now holds.
-const copyStorage = (source, target) =>
-  target.db.transaction().execute(async (transaction) => {
-    await beginNewEpoch(transaction);
-    await replaceAllTables(source.db, transaction);
-    const missingPhotos = await copyPhotos(source, target, transaction);
-    await replaceSecret(target, source.secret);
-    return {
-      accounts: await countRows(transaction, "users"),
-      records: await countRows(transaction, "records"),
-      photos: await countRows(transaction, "photos"),
-      missingPhotos,
-    };
-  });
+const countContents = async (db, { outcomes }) => ({
+  accounts: await countRows(db, "users"),
+  records: await countRows(db, "records"),
+  photos: await countRows(db, "photos"),
+  keptPhotos: await countRows(db, "keptPhotos"),
+  missingPhotos: outcomes.missing.length,
+});
 
-export const writeBackup = (storage, folder) =>
-  withNewBackup(folder, (backup) => copyStorage(storage, backup));
+// The files are held from before the tables are read, so every photo of that moment is copied.
+export const writeBackup = ({ db, photoFolder, secret }, folder) =>
+  withNewBackup(folder, (backup) =>
+    whileHoldingPhotoFiles(photoFolder, async () => {
+      await backup.db.transaction().execute((transaction) => replaceAllTables(db, transaction));
+      const copier = createPhotoCopier(backup.photoFolder);
+      await copier.copyTable(photoFolder, backup.db, "photos");
+      await copier.copyTable(photoFolder, backup.db, "keptPhotos");
+      await replaceSecret(backup, secret);
+      return countContents(backup.db, copier);
+    }),
+  );
+
+// When only the database was lost, its photo folder is still there beside the new database's.
+const keepPhotosFoundIn = async (folder, backupDb, copier) => {
+  for await (const files of walkPhotoFiles(folder)) {
+    const photos = files.filter(({ kind }) => kind === "photo");
+    for (const { key, fileId } of await lackingFromBackup(backupDb, photos)) {
+      const pictures = await readPictures(folder, { key, fileId });
+      if (!pictures) continue;
+      await copier.copy(folder, { key, fileId });
+      await keepPhotos(backupDb, [{ key, fileId, ...describePictures(pictures) }]);
+    }
+  }
+};
+
+// `backup.db` is a working copy. It is brought up to date, and then takes the tables' place.
+const restoreInto = async (transaction, backup, copier, leftoverFolders) => {
+  await backup.db.transaction().execute(async (copy) => {
+    await carryOverRemovals(transaction, copy);
+    await copier.copyTable(backup.photoFolder, copy, "photos");
+    await carryOverPhotos(transaction, copy);
+    await copier.copyTable(backup.photoFolder, copy, "keptPhotos");
+    for (const folder of leftoverFolders) await keepPhotosFoundIn(folder, copy, copier);
+    await reclaimNamedPhotos(copy);
+  });
+  await beginNewEpoch(transaction);
+  await replaceAllTables(backup.db, transaction);
+};
 
 export const restoreBackup = (storage, folder, { replace }) =>
   withExistingBackup(folder, async (backup) => {
-    if (!replace && (await countRows(storage.db, "users")) > 0) {
+    const { db, photoFolder } = storage;
+    const hasAccounts = (await countRows(db, "users")) > 0;
+    if (hasAccounts && !replace) {
       throw new OperatorError("This server already has accounts. Add --replace to discard them");
     }
-    return copyStorage(backup, storage);
+    const leftoverFolders = hasAccounts ? [] : await listOtherPhotoFolders(photoFolder);
+    const copier = createPhotoCopier(photoFolder);
+    try {
+      await db
+        .transaction()
+        .execute((transaction) => restoreInto(transaction, backup, copier, leftoverFolders));
+    } catch (error) {
+      await discardPhotoFiles(photoFolder, copier.outcomes.added);
+      throw error;
+    }
+    await replaceSecret(storage, backup.secret);
+    return countContents(db, copier);
   });
-
-export const describeCopy = ({ accounts, records, photos, missingPhotos }) =>
-  `accounts: ${accounts}, records: ${records}, photos: ${photos}` +
-  (missingPhotos > 0 ? `, photos left out because their files were gone: ${missingPhotos}` : "");

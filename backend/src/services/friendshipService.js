@@ -1,12 +1,14 @@
 import { tidyFriendCode } from "@ramen-log/domain/friends/friendCode";
-import { WRONG_FRIEND_CODES } from "../config/limits.js";
+import { DECLINES_BEFORE_REFUSAL, WRONG_FRIEND_CODES } from "../config/limits.js";
 import { HttpError, tooManyRequests } from "../errors/errors.js";
 import {
+  addDecline,
   answerRequest,
-  deleteFriendship,
+  countDeclines,
   findFriendship,
   insertRequest,
   listConnections,
+  removeFriendship,
 } from "../repositories/friendshipRepository.js";
 import { changeAccount, findUser } from "../repositories/accountRepository.js";
 import { timestampIn, timestampNow } from "../utils/time.js";
@@ -43,23 +45,35 @@ export const requestFriendship = async ({ db }, userId, code) => {
   if (other.id === userId) throw codeRefusal(400, "own_code", "That is your own code.");
 
   const now = timestampNow();
-  const created = await insertRequest(db, userId, other.id, now);
+  const mayAsk = (await countDeclines(db, userId, other.id)) < DECLINES_BEFORE_REFUSAL;
+  const created = mayAsk && (await insertRequest(db, userId, other.id, now));
   if (created) return created;
   if ((await findFriendship(db, userId, other.id))?.status === "accepted") {
     throw codeRefusal(409, "already_friends", "You are already friends.");
   }
   const accepted = await answerRequest(db, other.id, userId, "accepted", now);
   if (accepted) return accepted;
+  if (!mayAsk) throw codeRefusal(409, "cannot_ask_again", "Only they can ask now.");
   throw codeRefusal(409, "already_requested", "You have already sent this request.");
 };
 
-export const respondToRequest = async ({ db }, userId, requesterId, status) => {
-  const answered = await answerRequest(db, requesterId, userId, status, timestampNow());
-  if (!answered) throw new HttpError(404, "request_not_found", "There is no such request.");
-  return answered;
-};
+export const respondToRequest = ({ db }, userId, requesterId, status) =>
+  writeAsUser(db, userId, async (transaction) => {
+    const before = await findFriendship(transaction, requesterId, userId);
+    const answered = await answerRequest(transaction, requesterId, userId, status, timestampNow());
+    if (!answered) throw new HttpError(404, "request_not_found", "There is no such request.");
+    if (status === "declined" && before?.status !== status) {
+      await addDecline(transaction, requesterId, userId);
+    }
+    return answered;
+  });
 
-export const endFriendship = ({ db }, userId, otherId) => deleteFriendship(db, userId, otherId);
+export const endFriendship = ({ db }, userId, otherId) => removeFriendship(db, userId, otherId);
+
+// A device sends these after a restore, which may have brought ended friendships back.
+export const repeatEndings = async ({ db }, userId, endings) => {
+  for (const { id, endedAt } of endings) await removeFriendship(db, userId, id, endedAt);
+};
 
 export const listFriendships = async ({ db }, userId) => {
   const lists = { friends: [], incoming: [], outgoing: [] };

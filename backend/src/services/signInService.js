@@ -5,7 +5,7 @@ import { spendNonce } from "../repositories/sessionRepository.js";
 import { logFailure } from "../utils/log.js";
 import { timestampIn } from "../utils/time.js";
 import { deriveBytes, readToken, signToken } from "../utils/tokens.js";
-import { findOrCreateAccount } from "./accountService.js";
+import { findOrCreateAccount, listDeletedIdsOf } from "./accountService.js";
 import { openSession } from "./sessionService.js";
 
 const PURPOSE = "sign-in";
@@ -33,7 +33,7 @@ export const beginSignIn = async ({ settings, secret, openId }, attempt) => {
     throw new HttpError(400, "not_allowed", "Add this return address to RETURN_URLS.", "returnTo");
   }
   try {
-    const state = signToken(secret, PURPOSE, attempt, SIGN_IN_LIFE_MS);
+    const state = await signToken(secret, PURPOSE, attempt, SIGN_IN_LIFE_MS);
     const url = await openId.authorizationUrl({ ...codeFlowOf(secret, attempt), state, nonce });
     // The local provider is part of this server, under whichever name the browser knows it by.
     return settings.google ? url.href : origin + url.pathname + url.search;
@@ -43,7 +43,7 @@ export const beginSignIn = async ({ settings, secret, openId }, attempt) => {
 };
 
 export const returnFromProvider = async ({ secret, openId }, { state, code, error }) => {
-  const attempt = readToken(secret, PURPOSE, state);
+  const attempt = await readToken(secret, PURPOSE, state);
   if (!attempt) throw new HttpError(400, "invalid", "Start the sign-in again.", "state");
   if (attempt.isExpired) return backToApp(attempt, { error: "expired" });
   if (error) return backToApp(attempt, { error });
@@ -65,5 +65,6 @@ export const exchangeIdToken = async (context, { idToken, verifier }) => {
     throw new HttpError(401, "invalid_id_token", "The sign-in could not be verified.");
   }
   const user = await findOrCreateAccount(context, claims);
-  return { token: await openSession(context, user.id), user };
+  const token = await openSession(context, user.id);
+  return { token, user, deletedUserIds: await listDeletedIdsOf(context, claims.sub) };
 };

@@ -1,5 +1,10 @@
+import cron from "node-cron";
 import { DAY_MS } from "../config/limits.js";
 import { cutLog } from "../database/connection.js";
+import {
+  deleteKeptPhotosOfDeletedBowls,
+  findKeptPhotos,
+} from "../repositories/keptPhotoRepository.js";
 import {
   removePhotoFiles,
   walkPhotoFiles,
@@ -11,12 +16,14 @@ import {
   findPhotoFiles,
 } from "../repositories/photoRepository.js";
 import { deleteExpiredSignIns } from "../repositories/sessionRepository.js";
+import { logFailure } from "../utils/log.js";
 import { timestampIn, timestampNow } from "../utils/time.js";
 import { writeAsUser } from "./sessionService.js";
 
+// Hourly, since a laptop is rarely awake at any one time of day.
+const SCHEDULE = "17 * * * *";
 const WAIT_FOR_RECORD_MS = 90 * DAY_MS;
 const WAIT_FOR_ROW_MS = DAY_MS;
-const FILES_PER_QUERY = 500;
 
 // Photos whose record never came. The owner's lock keeps one from arriving at this very moment.
 const sweepAbandonedPhotos = async ({ db, photoFolder }) => {
@@ -29,12 +36,14 @@ const sweepAbandonedPhotos = async ({ db, photoFolder }) => {
   }
 };
 
-// Files that a crash left with no row. A young one may belong to an upload in progress.
+// Files that a crash or a backup left with no row. A young one may belong to an upload in progress.
 const sweepStrayFiles = async ({ db, photoFolder }) => {
   const before = Date.now() - WAIT_FOR_ROW_MS;
-  for await (const files of walkPhotoFiles(photoFolder, FILES_PER_QUERY)) {
+  for await (const files of walkPhotoFiles(photoFolder)) {
     const keys = files.map((file) => file.key);
-    const inUse = new Set((await findPhotoFiles(db, keys)).map((photo) => photo.fileId));
+    // In this order, a kept photo that its owner reclaims meanwhile is in one list or both.
+    const rows = [...(await findKeptPhotos(db, keys)), ...(await findPhotoFiles(db, keys))];
+    const inUse = new Set(rows.map(({ fileId }) => fileId));
     for (const file of files.filter(({ fileId }) => !inUse.has(fileId))) {
       if (await wasWrittenBefore(file, before)) await removePhotoFiles(photoFolder, [file]);
     }
@@ -43,8 +52,21 @@ const sweepStrayFiles = async ({ db, photoFolder }) => {
 
 // Any number of processes may sweep at once.
 export const sweep = async (context) => {
-  await deleteExpiredSignIns(context.db, timestampNow());
+  const { db, photoFolder } = context;
+  await deleteExpiredSignIns(db, timestampNow());
   await sweepAbandonedPhotos(context);
+  await removePhotoFiles(photoFolder, await deleteKeptPhotosOfDeletedBowls(db));
   await sweepStrayFiles(context);
-  await cutLog(context.db);
+  await cutLog(db);
+};
+
+// Gives a function that ends the schedule and waits for a sweep in progress.
+export const scheduleSweep = (context) => {
+  let running;
+  const run = () => (running = sweep(context).catch((error) => logFailure("The sweep", error)));
+  const task = cron.schedule(SCHEDULE, run, { noOverlap: true, suppressMissedWarning: true });
+  return async () => {
+    await task.destroy();
+    await running;
+  };
 };

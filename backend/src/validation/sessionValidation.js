@@ -1,5 +1,5 @@
 import Joi from "joi";
-import { uuid } from "./commonValidation.js";
+import { shortList, uuid } from "./commonValidation.js";
 
 const text = (maxLength) => Joi.string().max(maxLength).required();
 
@@ -18,3 +18,5 @@ export const providerReturnSchema = Joi.object({
 export const idTokenSchema = Joi.object({ idToken: text(8192), verifier: text(256) });
 
 export const sessionIdSchema = Joi.object({ sessionId: uuid });
+
+export const userIdsSchema = Joi.object({ userIds: shortList(uuid) });

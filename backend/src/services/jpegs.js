@@ -1,4 +1,4 @@
-import { PHOTO_SIZES } from "@ramen-log/domain/records/photoSizes";
+import { JPEG_QUALITY, PHOTO_SIZES } from "@ramen-log/domain/records/photoSizes";
 import { HttpError } from "../errors/errors.js";
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
@@ -32,4 +32,12 @@ export const requireJpeg = async (kind, bytes) => {
     .raw()
     .toBuffer()
     .catch(refuseDamaged);
+};
+
+export const enlargeThumbnail = async (bytes) => {
+  const sharp = await loadSharp();
+  return sharp(bytes)
+    .resize(PHOTO_SIZES.photo)
+    .jpeg({ quality: JPEG_QUALITY * 100 })
+    .toBuffer();
 };

@@ -1,5 +1,6 @@
 import { HttpError } from "../errors/errors.js";
-import { LOOPBACK_HOSTNAMES, isLoopbackAddress } from "../utils/addresses.js";
+import { identifySession } from "../services/sessionService.js";
+import { LOOPBACK_HOSTNAMES, isLoopbackAddress } from "../utils/network.js";
 
 const isFromThisMachine = (req) =>
   isLoopbackAddress(req.socket.remoteAddress) &&
@@ -17,5 +18,12 @@ export const requireOwnOrigin = (req, _res, next) => {
     throw new HttpError(403, "foreign_host", "Sign-in is not offered at this address.");
   }
   req.ownOrigin = publicUrl ?? requested.origin;
+  next();
+};
+
+export const requireSession = async (req, _res, next) => {
+  const token = /^Bearer (.+)$/i.exec(req.get("Authorization"))?.[1];
+  req.session = await identifySession(req.context, token);
+  req.userId = req.session.userId;
   next();
 };

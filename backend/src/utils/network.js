@@ -1,11 +1,22 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { OperatorError } from "../errors/errors.js";
-import { originOfListener } from "./addresses.js";
 
 const SHUTDOWN_GRACE_MS = 8000;
 // Longer than proxies and phones keep an idle connection, so they never reuse a closing one.
 const KEEP_ALIVE_MS = 65_000;
+
+export const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1", "[::1]"];
+
+export const isLoopbackAddress = (address) => /^(::1|(::ffff:)?127(\.\d+){3})$/.test(address);
+
+export const isWildcardAddress = (address) => address === "0.0.0.0" || address === "::";
+
+// Where this machine reaches a server, given what its address() reports.
+const originOfListener = ({ address, family, port }) => {
+  if (isWildcardAddress(address)) return `http://127.0.0.1:${port}`;
+  return `http://${family === "IPv6" ? `[${address}]` : address}:${port}`;
+};
 
 const explainListenFailure = ({ code }, { host, port }) =>
   new OperatorError(
