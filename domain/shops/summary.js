@@ -1,4 +1,5 @@
 // What is known of a shop. Each function takes the bowls of one shop, newest first.
+import { saysAtHome } from "../records/atHome.js";
 import { nameKey } from "../text/fold.js";
 import { groupByShop, placedBowlOf } from "./sameShop.js";
 
@@ -13,6 +14,13 @@ export const countVisits = (bowls) =>
 
 export const averageStars = (bowls) =>
   bowls.reduce((sum, { stars }) => sum + stars, 0) / bowls.length;
+
+// Home has a page and a pin as a shop does, but is not listed or counted as one.
+export const isHome = (bowls) =>
+  saysAtHome({
+    shopName: bowls[0].shopKey ?? bowls[0].shopName,
+    atHome: bowls.every(({ atHome }) => atHome),
+  });
 
 // Best first, then the most ordered. The name, stars, soup and tags are those of the last time.
 export const listDishes = (bowls) => {

@@ -9,6 +9,8 @@ export const MAP_COLORS = {
     control: "#FFFFFF",
     count: "#33393E",
     onCount: "#FFFFFF",
+    here: "#1A84F0",
+    hereHalo: "rgba(26, 132, 240, 0.2)",
   },
   dark: {
     sea: "#101C25",
@@ -20,5 +22,7 @@ export const MAP_COLORS = {
     control: "#3A3E42",
     count: "#525A61",
     onCount: "#FFFFFF",
+    here: "#1A84F0",
+    hereHalo: "rgba(26, 132, 240, 0.2)",
   },
 };

@@ -12,7 +12,7 @@ import { Page } from "@/components/common/Page";
 import { ZoomablePhoto } from "@/components/image/ZoomablePhoto";
 import { t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
-import { useSaveToLibrary } from "@/hooks/image/useSaveToLibrary";
+import { usePhotoExport } from "@/hooks/image/usePhotoExport";
 import { useBowlQuery, useDraftsQuery } from "@/hooks/queries/useBowlQueries";
 import { useBowlActions } from "@/hooks/useBowlActions";
 import { eatenDayText } from "@/utils/dateText";
@@ -25,7 +25,7 @@ export default function BowlScreen({ navigation, route }) {
     drafts.some((draft) => draft.id === id),
   );
   const { edit, logAgain, toggleFavourite } = useBowlActions();
-  const saveToLibrary = useSaveToLibrary();
+  const { share, saveToLibrary } = usePhotoExport();
   const [isDeleting, setDeleting] = useState(false);
 
   if (!bowl) {
@@ -35,8 +35,22 @@ export default function BowlScreen({ navigation, route }) {
 
   const { photoKey } = bowl;
   const search = (query) => navigation.popTo("Tabs", { screen: "Home", params: { query } });
+  const openMap = () =>
+    navigation.popTo("Tabs", {
+      screen: "Map",
+      params: { place: { lat: bowl.lat, lng: bowl.lng } },
+    });
+  const openShop = () => navigation.navigate("Shop", { bowlId: id });
   const actions = (
     <>
+      {photoKey && (
+        <IconAction
+          testID="share-photo"
+          icon="share-variant-outline"
+          label={t("photo.share")}
+          onPress={() => share(bowl)}
+        />
+      )}
       {photoKey && (
         <IconAction
           testID="save-to-library"
@@ -62,12 +76,14 @@ export default function BowlScreen({ navigation, route }) {
           <BowlFacts
             bowl={bowl}
             onSearch={search}
+            onOpenShop={openShop}
+            onOpenMap={openMap}
             onToggleFavourite={() => toggleFavourite(bowl)}
           />
           <OtherVisits
             bowl={bowl}
             onOpen={(visit) => navigation.push("Bowl", { id: visit.id })}
-            onSeeAll={() => search(bowl.shopName)}
+            onSeeAll={openShop}
           />
         </View>
       </ScrollView>

@@ -37,6 +37,13 @@ export const areaAround = (points, leastMetres) => {
   };
 };
 
+export const isInArea = (point, { lat, lng, latSpan, lngSpan }) => {
+  const lngApart = Math.abs(point.lng - lng) % 360;
+  return (
+    Math.abs(point.lat - lat) <= latSpan / 2 && Math.min(lngApart, 360 - lngApart) <= lngSpan / 2
+  );
+};
+
 // A tap on a cluster opens its pins' card if they share a spot, and otherwise zooms in on them.
 export const openCluster = (pins, { onPressPins, showArea }) => {
   if (metresBetween(...boundsOf(pins)) <= ONE_SPOT_METRES) onPressPins(pins.map(({ id }) => id));

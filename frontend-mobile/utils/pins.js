@@ -1,66 +1,33 @@
-import { hasPosition, METRES_PER_DEGREE, metresBetween } from "@ramen-log/domain/geo/distance";
-import { nameKey } from "@ramen-log/domain/text/fold";
-
-// Fixes taken indoors wander this far. Branches of one chain stand farther apart.
-const SAME_SHOP_METRES = 150;
-
-const isSameShop = (a, b) =>
-  Math.abs(a.lat - b.lat) * METRES_PER_DEGREE <= SAME_SHOP_METRES &&
-  metresBetween(a, b) <= SAME_SHOP_METRES;
+import { hasPosition } from "@ramen-log/domain/geo/distance";
+import { groupByShop, placedBowlOf } from "@ramen-log/domain/shops/sameShop";
+import sumBy from "lodash/sumBy";
 
 export const pinKindOf = ({ friendId, isFavorite }) => {
   if (friendId) return "friend";
   return isFavorite ? "favourite" : "own";
 };
 
-// A visit is {id, shop, shopName, lat, lng, kind, count}: one bowl, or several at one spot.
-// Given newest first, so a pin has the name and the position of its latest visit.
-export const groupIntoPins = (visits) => {
-  const pins = [];
-  const branchesByShop = new Map();
-  for (const visit of visits) {
-    if (!branchesByShop.has(visit.shop)) branchesByShop.set(visit.shop, []);
-    const branches = branchesByShop.get(visit.shop);
-    let pin = branches.find((branch) => isSameShop(branch, visit));
-    if (!pin) {
-      const { id, shopName, lat, lng, kind } = visit;
-      pin = { id, shopName, lat, lng, kind, count: 0, visitIds: [] };
-      branches.push(pin);
-      pins.push(pin);
-    }
-    pin.count += visit.count;
-    pin.visitIds.push(visit.id);
-    if (visit.kind === "favourite") pin.kind = visit.kind;
-  }
-  return pins;
+// A pin's badge and a cluster's number are both this. An item with a `count` stands for that many.
+export const countBowlsIn = (items) => sumBy(items, ({ count = 1 }) => count);
+
+// Takes the bowls of one shop that have a place, newest first.
+export const pinOf = (bowls) => {
+  const [{ id, shopName, friendId }] = bowls;
+  const { lat, lng } = placedBowlOf(bowls);
+  const kind = pinKindOf({ friendId, isFavorite: bowls.some(({ isFavorite }) => isFavorite) });
+  return { id, shopName, lat, lng, kind, count: countBowlsIn(bowls) };
 };
 
-// Two people can hold bowls with one id.
-const visitIdOf = ({ friendId, id }) => `${friendId ?? ""}/${id}`;
+// Friends share one pin at a shop. Two of them can hold bowls with one id.
+export const pinsOfBowls = (all) =>
+  groupByShop(all.filter(hasPosition)).map((bowls) => ({
+    ...pinOf(bowls),
+    id: `${bowls[0].friendId}/${bowls[0].id}`,
+    bowls,
+  }));
 
-const newestFirst = (a, b) => Date.parse(b.eatenAt) - Date.parse(a.eatenAt);
-
-// Friends share one pin at a shop, apart from the user's own.
-export const pinsOfBowls = (bowls) =>
-  groupIntoPins(
-    bowls
-      .filter(hasPosition)
-      .sort(newestFirst)
-      .map((bowl) => ({
-        id: visitIdOf(bowl),
-        shop: `${Boolean(bowl.friendId)}/${nameKey(bowl.shopName)}`,
-        shopName: bowl.shopName,
-        lat: bowl.lat,
-        lng: bowl.lng,
-        kind: pinKindOf(bowl),
-        count: 1,
-      })),
-  );
-
-export const bowlsAtPins = (bowls, pins) => {
-  const visitIds = new Set(pins.flatMap((pin) => pin.visitIds));
-  return bowls.filter((bowl) => visitIds.has(visitIdOf(bowl))).sort(newestFirst);
-};
+// The user's own pins hold no bowls: those are read from the journal.
+export const bowlsAtPins = (pins) => pins.flatMap(({ bowls = [] }) => bowls);
 
 export const pinsWithIds = (pins, ids) => pins.filter(({ id }) => ids.includes(id));
 

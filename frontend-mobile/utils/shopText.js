@@ -1,3 +1,5 @@
+import { hasPosition } from "@ramen-log/domain/geo/distance";
+
 import { t } from "@/constants/i18n";
 
 export const distanceText = (metres) => {
@@ -7,3 +9,34 @@ export const distanceText = (metres) => {
 };
 
 export const visitsText = (count) => t("shop.visitCount", { count });
+
+export const readingText = (reading) => reading;
+
+// Where a bowl or a shop is, in words. `town` is "" when none is known.
+export const placeText = (place, town) =>
+  [
+    place.atHome && t("shop.atHome"),
+    town && t("shop.near", { town }),
+    hasPosition(place) && place.placeIsApproximate && t("shop.approximate"),
+  ]
+    .filter(Boolean)
+    .join(" · ");
+
+// A link that shows the shop in a maps app: "android", "apple" or "google". An approximate
+// position would lead to the wrong door, so the app is asked to look for the name near it.
+export const mapsLinkOf = ({ shopName, lat, lng, placeIsApproximate }, app) => {
+  const at = `${lat.toFixed(6)},${lng.toFixed(6)}`;
+  const name = encodeURIComponent(shopName).replaceAll("(", "%28").replaceAll(")", "%29");
+  const links = placeIsApproximate
+    ? {
+        android: `geo:${at}?q=${name}`,
+        apple: `https://maps.apple.com/?q=${name}&sll=${at}`,
+        google: `https://www.google.com/maps/search/${name}/@${at},15z`,
+      }
+    : {
+        android: `geo:${at}?q=${at}(${name})`,
+        apple: `https://maps.apple.com/?q=${name}&ll=${at}`,
+        google: `https://www.google.com/maps/search/?api=1&query=${at}`,
+      };
+  return links[app];
+};

@@ -9,23 +9,44 @@ import { ChipGroup } from "@/components/input/ChipGroup";
 import { MiniMap } from "@/components/map/MiniMap";
 import { SyncBadge } from "@/components/sync/SyncBadge";
 import { AppText } from "@/components/themed/AppText";
+import { Icon } from "@/components/themed/Icon";
 import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
+import { useTownText } from "@/hooks/queries/useTowns";
 import { eatenMomentText } from "@/utils/dateText";
+import { placeText } from "@/utils/shopText";
 import { distinctTags } from "@/utils/tagRules";
 
-export const BowlFacts = ({ bowl, onSearch, onToggleFavourite }) => (
+const PlaceLine = ({ bowl }) => {
+  const town = useTownText(bowl);
+  const isPinned = hasPosition(bowl);
+  return (
+    <InfoLine
+      icon={isPinned ? "map-marker-outline" : "map-marker-off-outline"}
+      label={t("bowl.place")}
+    >
+      <AppText testID="bowl-place" selectable>
+        {placeText(bowl, town) || t(isPinned ? "bowl.pinned" : "bowl.noLocation")}
+      </AppText>
+    </InfoLine>
+  );
+};
+
+export const BowlFacts = ({ bowl, onSearch, onOpenShop, onOpenMap, onToggleFavourite }) => (
   <View style={styles.facts}>
     <View>
       <View style={styles.headline}>
         <Tappable
           testID="bowl-shop"
-          label={t("bowl.searchFor", { text: bowl.shopName })}
-          onPress={() => onSearch(bowl.shopName)}
+          label={t("shop.open", { shopName: bowl.shopName })}
+          onPress={onOpenShop}
           style={styles.shop}
         >
-          <AppText variant="title">{bowl.shopName}</AppText>
+          <AppText variant="title" style={styles.name}>
+            {bowl.shopName}
+          </AppText>
+          <Icon name="chevron-right" />
         </Tappable>
         <FavouriteToggle
           testID="bowl-favourite"
@@ -33,6 +54,11 @@ export const BowlFacts = ({ bowl, onSearch, onToggleFavourite }) => (
           onToggle={onToggleFavourite}
         />
       </View>
+      {bowl.dish !== "" && (
+        <AppText testID="bowl-dish" selectable style={styles.dish}>
+          {bowl.dish}
+        </AppText>
+      )}
       <Verdict bowl={bowl}>
         <SyncBadge bowl={bowl} />
       </Verdict>
@@ -57,14 +83,9 @@ export const BowlFacts = ({ bowl, onSearch, onToggleFavourite }) => (
     )}
     <InfoCard>
       <InfoLine icon="calendar-outline" label={t("bowl.eaten")} value={eatenMomentText(bowl)} />
-      {hasPosition(bowl) ? (
-        <MiniMap lat={bowl.lat} lng={bowl.lng} isFavorite={bowl.isFavorite} />
-      ) : (
-        <InfoLine
-          icon="map-marker-off-outline"
-          label={t("bowl.place")}
-          value={t("bowl.noLocation")}
-        />
+      <PlaceLine bowl={bowl} />
+      {hasPosition(bowl) && (
+        <MiniMap lat={bowl.lat} lng={bowl.lng} isFavorite={bowl.isFavorite} onPress={onOpenMap} />
       )}
     </InfoCard>
   </View>
@@ -78,5 +99,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: SPACE.md,
   },
-  shop: { flexShrink: 1, alignSelf: "stretch" },
+  shop: { flexShrink: 1, flexDirection: "row", alignItems: "center", alignSelf: "stretch" },
+  name: { flexShrink: 1 },
+  dish: { fontSize: 16 },
 });

@@ -2,12 +2,13 @@ import { BowlRow } from "@/components/bowl/BowlRow";
 import { ActionButton } from "@/components/button/ActionButton";
 import { SectionLabel } from "@/components/common/SectionLabel";
 import { t } from "@/constants/i18n";
-import { useOtherVisitsQuery } from "@/hooks/queries/useShopQueries";
+import { useShopQuery } from "@/hooks/queries/useShopQueries";
 
 const SHOWN = 10;
 
 export const OtherVisits = ({ bowl, onOpen, onSeeAll }) => {
-  const { data: visits = [] } = useOtherVisitsQuery(bowl, SHOWN + 1);
+  const { data: shop } = useShopQuery(bowl.id);
+  const visits = shop?.bowls.filter(({ id }) => id !== bowl.id) ?? [];
   if (visits.length === 0) return null;
   return (
     <>

@@ -13,7 +13,7 @@ export const BowlMap = ({ bowls, onPressPin, style }) => {
       pins={pins}
       focus={pins}
       scale="town"
-      onPressPins={(ids) => onPressPin(bowlsAtPins(bowls, pinsWithIds(pins, ids)))}
+      onPressPins={(ids) => onPressPin(bowlsAtPins(pinsWithIds(pins, ids)))}
       style={[styles.map, style]}
     />
   );

@@ -18,6 +18,7 @@ const WORDS = {
   map: t("tabs.map"),
   zoomIn: t("map.zoomIn"),
   zoomOut: t("map.zoomOut"),
+  here: t("map.youAreHere"),
   cluster: t("map.cluster", { count: "#" }),
 };
 const WEB_VIEW = {
@@ -44,10 +45,21 @@ const shownPartOf = ({ id, lat, lng, kind, shopName = "", count = 0 }) => ({
 });
 
 // Loads whichever map this device has, and draws `pins` on it once `focus` is known.
-// The map moves whenever `focus` names other points; `scale` is "shop", "street" or "town".
+// The map moves whenever `focus` names other points, or `moveCount` changes. `scale` is "shop",
+// "street" or "town". `here` is where the user is, and `onMove` gets each area that comes into view.
 // With `onPressPins` (given ids) it is for browsing, with `onPick` for placing its one pin,
 // and with neither it is a still picture.
-export const MapFrame = ({ pins, focus, scale, onPressPins, onPick, style }) => {
+export const MapFrame = ({
+  pins,
+  focus,
+  moveCount,
+  scale,
+  here,
+  onPressPins,
+  onPick,
+  onMove,
+  style,
+}) => {
   const { isDark } = useColors();
   const palette = MAP_COLORS[isDark ? "dark" : "light"];
   // In a browser the map's code is fetched, and being offline must not take the screen down.
@@ -66,15 +78,18 @@ export const MapFrame = ({ pins, focus, scale, onPressPins, onPick, style }) => 
         <LoadedMap
           pins={shownPins}
           focus={focus}
+          moveCount={moveCount}
           scale={scale}
+          here={here}
           isDark={isDark}
           words={WORDS}
           onPressPins={onPressPins}
           onPick={onPick}
+          onMove={onMove}
           dom={WEB_VIEW}
         />
       ),
-    [LoadedMap, shownPins, focus, scale, isDark, onPressPins, onPick],
+    [LoadedMap, shownPins, focus, moveCount, scale, here, isDark, onPressPins, onPick, onMove],
   );
 
   return (

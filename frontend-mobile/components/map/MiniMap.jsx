@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { MapFrame } from "@/components/map/MapFrame";
+import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
 import { useColors } from "@/contexts/ColorsContext";
 import { pinKindOf } from "@/utils/pins";
@@ -9,7 +10,7 @@ import { pinKindOf } from "@/utils/pins";
 // A map is slow to start, so it waits until the screen and its photo have appeared.
 const START_DELAY_MS = 400;
 
-export const MiniMap = ({ lat, lng, isFavorite }) => {
+export const MiniMap = ({ lat, lng, isFavorite, onPress }) => {
   const colors = useColors();
   const [hasStarted, setHasStarted] = useState(false);
   const pins = useMemo(
@@ -23,15 +24,11 @@ export const MiniMap = ({ lat, lng, isFavorite }) => {
   }, []);
 
   return (
-    <View
-      testID="mini-map"
-      accessible
-      role="img"
-      aria-label={t("map.miniMap")}
-      style={[styles.box, { backgroundColor: colors.fill }]}
-    >
-      {hasStarted && <MapFrame pins={pins} focus={pins} scale="shop" style={styles.map} />}
-    </View>
+    <Tappable testID="mini-map" label={t("map.miniMap")} onPress={onPress}>
+      <View aria-hidden style={[styles.box, { backgroundColor: colors.fill }]}>
+        {hasStarted && <MapFrame pins={pins} focus={pins} scale="shop" style={styles.map} />}
+      </View>
+    </Tappable>
   );
 };
 

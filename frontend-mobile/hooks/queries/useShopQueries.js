@@ -1,43 +1,62 @@
 import { LIMITS } from "@ramen-log/domain/records/fields";
-import { keepPreviousData } from "@tanstack/react-query";
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 
-import { listBowlsOfVisits, listPins } from "@/database/pins";
-import { findEarlierVisits, listOtherVisits, suggestShops } from "@/database/shops";
+import { useAccount } from "@/contexts/AccountContext";
+import { listBowlsAtPins, listPins } from "@/database/pins";
+import { summariseShopsOfYear } from "@/database/shopLists";
+import {
+  findEarlierVisits,
+  findNearestShop,
+  findShop,
+  listShopDishes,
+  suggestShops,
+} from "@/database/shops";
 import { listMostUsedTags } from "@/database/tags";
 import { TOPICS } from "@/database/topics";
-import { useJournalQuery } from "@/hooks/queries/useJournalQuery";
+import { shopFeedQuery } from "@/hooks/queries/shopFeed";
+import { JOURNAL_READ, useJournalQuery } from "@/hooks/queries/useJournalQuery";
+import { useOwnPosition } from "@/hooks/queries/useOwnPosition";
 
 const AS_TYPED = { placeholderData: keepPreviousData, gcTime: 0 };
 
-export const useShopSuggestionsQuery = (typed, near) => {
-  const text = typed.slice(0, LIMITS.shopName);
-  return useJournalQuery(
-    [TOPICS.bowls, "shops", text, near],
-    (journal) => suggestShops(journal, { text, near }),
-    AS_TYPED,
-  );
-};
+const useBowlsRead = (name, read, input, options) =>
+  useJournalQuery([TOPICS.bowls, name, input], (journal) => read(journal, input), options);
+
+export const useShopSuggestionsQuery = (typed, near) =>
+  useBowlsRead("shops", suggestShops, { text: typed.slice(0, LIMITS.shopName), near }, AS_TYPED);
 
 export const useEarlierVisitsQuery = (bowl) =>
-  useJournalQuery(
-    [TOPICS.bowls, "earlierVisits", bowl],
-    (journal) => findEarlierVisits(journal, bowl),
-    AS_TYPED,
-  );
+  useBowlsRead("earlierVisits", findEarlierVisits, bowl, AS_TYPED);
 
-export const useOtherVisitsQuery = ({ id, shopName }, limit) =>
-  useJournalQuery([TOPICS.bowls, "otherVisits", id, shopName], (journal) =>
-    listOtherVisits(journal, { id, shopName }, limit),
-  );
+export const useDishesQuery = (bowl) => useBowlsRead("dishes", listShopDishes, bowl, AS_TYPED);
+
+export const useShopQuery = (bowlId) => useBowlsRead("shop", findShop, bowlId, { gcTime: 0 });
+
+export const useYearShopsQuery = (year) => useBowlsRead("yearShops", summariseShopsOfYear, year);
+
+// The user's own shop at which they stand, or null. Never prompts.
+export const useShopHere = (enabled) => {
+  const position = useOwnPosition(enabled);
+  const isWanted = enabled && position !== null;
+  const { data } = useBowlsRead("shopHere", findNearestShop, position, { enabled: isWanted });
+  return (isWanted && data) || null;
+};
+
+export const useShopListQuery = (search, order) =>
+  useInfiniteQuery({
+    ...JOURNAL_READ,
+    ...shopFeedQuery(useAccount().journal, search, order),
+    placeholderData: keepPreviousData,
+  });
 
 export const useMostUsedTagsQuery = () => useJournalQuery([TOPICS.bowls, "tags"], listMostUsedTags);
 
 export const useOwnPins = (enabled) =>
   useJournalQuery([TOPICS.bowls, "pins"], listPins, { enabled });
 
-export const useOwnBowlsAt = (pins) => {
-  const visitIds = pins.filter(({ kind }) => kind !== "friend").flatMap((pin) => pin.visitIds);
-  return useJournalQuery([TOPICS.bowls, "atPins", visitIds], (journal) =>
-    listBowlsOfVisits(journal, visitIds),
+export const useOwnBowlsAt = (pins) =>
+  useBowlsRead(
+    "atPins",
+    listBowlsAtPins,
+    pins.filter(({ kind }) => kind !== "friend").map(({ id }) => id),
   );
-};

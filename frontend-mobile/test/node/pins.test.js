@@ -6,13 +6,13 @@ import { METRES_PER_DEGREE } from "@ramen-log/domain/geo/distance";
 import fc from "fast-check";
 
 import { addBowl, deleteBowl } from "@/database/bowls";
-import { listBowlsOfVisits, listPins } from "@/database/pins";
-import { areaAround, JAPAN, openCluster } from "@/utils/mapAreas";
+import { listBowlsAtPins, listPins } from "@/database/pins";
+import { findShop, suggestShops } from "@/database/shops";
+import { areaAround, isInArea, JAPAN, openCluster } from "@/utils/mapAreas";
 import { bowlsAtPins, pinsOfBowls } from "@/utils/pins";
 
 import { openMemoryJournal } from "./memoryJournal.js";
 
-// On the corner of four of the squares that the query groups by.
 const SHOP = { lat: 35.6585, lng: 139.7015 };
 const shifted = (north, east = 0) => ({
   lat: SHOP.lat + north / METRES_PER_DEGREE,
@@ -50,11 +50,40 @@ test("ten bowls at one shop are one pin that lists the ten, wherever the fixes w
       const journal = await journalWith(bowls);
       const pins = await listPins(journal);
       assert.deepEqual(summaryOf(pins), [[bowls[0].shopName, "own", 10]]);
-      assert.deepEqual(idsOf(await listBowlsOfVisits(journal, pins[0].visitIds)), idsOf(bowls));
+      assert.deepEqual(idsOf(await listBowlsAtPins(journal, [pins[0].id])), idsOf(bowls));
       assert.deepEqual(summaryOf(pinsOfBowls(bowls)), summaryOf(pins));
       await journal.close();
     }),
     { seed: 4, numRuns: 25 },
+  );
+});
+
+test("pins, suggestions, a shop's page and a friend's pins agree on what one shop is", () => {
+  const visit = fc.record({ metres: fc.nat(2500), placeIsApproximate: fc.boolean() });
+  return fc.assert(
+    fc.asyncProperty(fc.array(visit, { minLength: 1, maxLength: 10 }), async (visits) => {
+      const bowls = bowlsOf(visits.map(({ metres, ...rest }) => ({ ...shifted(metres), ...rest })));
+      const journal = await journalWith(bowls);
+      const pins = await listPins(journal);
+      const shops = await suggestShops(journal, { text: "" });
+      const expected = pins.map(({ lat, count }) => [lat, count]);
+      assert.deepEqual(
+        shops.map(({ lat, bowlCount }) => [lat, bowlCount]),
+        expected,
+      );
+      assert.deepEqual(
+        pinsOfBowls(bowls).map(({ lat, count }) => [lat, count]),
+        expected,
+      );
+      for (const [at, { id }] of shops.entries()) {
+        assert.deepEqual(
+          (await findShop(journal, id)).bowls,
+          await listBowlsAtPins(journal, [pins[at].id]),
+        );
+      }
+      await journal.close();
+    }),
+    { seed: 4, numRuns: 25, examples: [[[0, 200].map((metres) => ({ metres }))]] },
   );
 });
 
@@ -73,7 +102,7 @@ test("branches and neighbours keep their own pins, and one favourite makes a pin
     ["月影", "own", 1],
   ]);
   assert.deepEqual({ lat: pins[0].lat, lng: pins[0].lng }, SHOP);
-  assert.deepEqual(idsOf(await listBowlsOfVisits(journal, pins[1].visitIds)), [bowls[1].id]);
+  assert.deepEqual(idsOf(await listBowlsAtPins(journal, [pins[1].id])), [bowls[1].id]);
 });
 
 test("a deleted bowl, or one with no place, is on no pin and no card", async () => {
@@ -82,7 +111,7 @@ test("a deleted bowl, or one with no place, is on no pin and no card", async () 
   await journal.transaction((tx) => deleteBowl(tx, bowls[2].id));
   const pins = await listPins(journal);
   assert.deepEqual(summaryOf(pins), [["ラーメン凪", "own", 1]]);
-  assert.deepEqual(idsOf(await listBowlsOfVisits(journal, pins[0].visitIds)), [bowls[1].id]);
+  assert.deepEqual(idsOf(await listBowlsAtPins(journal, [pins[0].id])), [bowls[1].id]);
   assert.deepEqual(await listPins(await journalWith([])), []);
 });
 
@@ -98,23 +127,27 @@ test("friends share a blue pin at a shop, even for a favourite", () => {
     ["ラーメン凪", "friend", 2],
     ["ラーメン凪", "friend", 1],
   ]);
-  assert.deepEqual(bowlsAtPins(bowls, [pins[0]]), bowls.slice(0, 2));
+  assert.deepEqual(bowlsAtPins([pins[0]]), bowls.slice(0, 2));
 });
 
 test("an area holds all its points, and is Japan when there are none", () => {
   const degrees = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
   const points = fc.array(fc.record({ lat: degrees(85), lng: degrees(179) }), { minLength: 1 });
   fc.assert(
-    fc.property(points, (all) => {
-      const { lat, lng, latSpan, lngSpan } = areaAround(all, 100);
-      return all.every(
-        (point) =>
-          Math.abs(point.lat - lat) <= latSpan / 2 && Math.abs(point.lng - lng) <= lngSpan / 2,
-      );
-    }),
+    fc.property(points, (all) => all.every((point) => isInArea(point, areaAround(all, 100)))),
     { seed: 4 },
   );
   assert.equal(areaAround([], 100), JAPAN);
+  const overDateLine = { lat: 0, lng: 179, latSpan: 10, lngSpan: 10 };
+  const spots = [
+    [4, -177],
+    [6, 179],
+    [0, 173],
+  ];
+  assert.deepEqual(
+    spots.map(([lat, lng]) => isInArea({ lat, lng }, overDateLine)),
+    [true, false, false],
+  );
 });
 
 test("a cluster opens as a card only when no zoom would part its pins", () => {

@@ -3,15 +3,25 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 
 import { METRES_PER_DEGREE } from "@ramen-log/domain/geo/distance";
+import { QueryClient } from "@tanstack/react-query";
 
-import { addBowl } from "@/database/bowls";
-import { findEarlierVisits, suggestShops } from "@/database/shops";
-import { listMostUsedTags } from "@/database/tags";
-import { shopAtFix } from "@/utils/draftRules";
-import { tagsOnOffer } from "@/utils/tagRules";
+import { addBowl, changeBowl, deleteBowl } from "@/database/bowls";
+import { NO_FILTERS } from "@/database/search";
+import { summariseShopsOfYear } from "@/database/shopLists";
+import { findCorrection, renameBowls, undoRenaming } from "@/database/shopRenaming";
+import {
+  findEarlierVisits,
+  findNearestShop,
+  findShop,
+  findShopAt,
+  listShopDishes,
+  suggestShops,
+} from "@/database/shops";
+import { readFirstShops, shopFeedQuery } from "@/hooks/queries/shopFeed";
 
-import { openMemoryJournal } from "./memoryJournal.js";
+import { listBowls, openMemoryJournal } from "./memoryJournal.js";
 
+const IDS = Array.from({ length: 5 }, () => randomUUID());
 const north = (metres) => ({ lat: 35.68 + metres / METRES_PER_DEGREE, lng: 139.76 });
 const day = (number) => new Date(Date.UTC(2026, 0, number)).toISOString();
 
@@ -20,7 +30,7 @@ const journalOf = async (bowls) => {
   const journal = await openMemoryJournal();
   await journal.transaction(async (tx) => {
     for (const [index, bowl] of bowls.entries()) {
-      await addBowl(tx, randomUUID(), { stars: 3, eatenAt: day(index + 1), ...bowl });
+      await addBowl(tx, bowl.id ?? randomUUID(), { stars: 3, eatenAt: day(index + 1), ...bowl });
     }
   });
   return journal;
@@ -64,31 +74,181 @@ test("spellings that fold alike are one shop, and far branches stay apart", asyn
     { shopName: "イチラン", soupType: "tonkotsu", stars: 5 },
   ]);
   const [near, far, ...others] = await suggestShops(journal, { text: "", near: north(0) });
-  assert.deepEqual([near.visits, near.stars, near.soupType], [3, 5, "tonkotsu"]);
+  assert.deepEqual([near.visits, near.last.stars, near.last.soupType], [3, 5, "tonkotsu"]);
   assert.deepEqual([near.lat, far.lat, far.visits], [north(120).lat, north(5000).lat, 1]);
   assert.deepEqual(others, []);
 
   const earlier = (eatenAt) =>
     findEarlierVisits(journal, { shopName: "いちらん", ...north(0), eatenAt });
-  const { visits, stars } = await earlier(day(4));
-  assert.deepEqual([visits, stars], [2, 2]);
+  const { visits, last } = await earlier(day(4));
+  assert.deepEqual([visits, last.stars], [2, 2]);
   assert.equal(await earlier(day(2)), null);
 });
 
-test("a shop is filled in only when it alone lies within 50 m of a good fix", () => {
-  const [here, nextDoor, further] = [north(20), north(-45), north(60)];
-  const fix = { ...north(0), accuracy: 15 };
-  assert.equal(shopAtFix([here, further, { lat: null, lng: null }], fix), here);
-  assert.equal(shopAtFix([here, nextDoor], fix), null);
-  assert.equal(shopAtFix([here], { ...fix, accuracy: 120 }), null);
+test("a shop is filled in only when it alone lies within 50 m of a good fix", async () => {
+  const journal = await journalOf([
+    { shopName: "here", ...north(20) },
+    { shopName: "further", ...north(60) },
+    { shopName: "no place" },
+    { shopName: "roughly here", ...north(0), placeIsApproximate: true },
+    { shopName: "自宅", ...north(-100) },
+  ]);
+  const nameAt = async (find, metres, accuracy) =>
+    (await find(journal, { ...north(metres), accuracy }))?.shopName ?? null;
+  assert.equal(await nameAt(findShopAt, 0, 15), "here");
+  assert.equal(await nameAt(findShopAt, 30, 15), null);
+  assert.equal(await nameAt(findShopAt, 0, 100), null);
+
+  assert.equal(await nameAt(findNearestShop, 50, 100), "further");
+  assert.equal(await nameAt(findNearestShop, -90, 15), "here");
+  assert.equal(await nameAt(findNearestShop, 0, 1400), null);
+  assert.equal(await nameAt(findNearestShop, 400, 15), null);
 });
 
-test("the user's most used tags lead, and a ready-made tag is offered in one language", async () => {
+const hoursInto = (number, hours) =>
+  new Date(Date.parse(day(number)) + hours * 3_600_000).toISOString();
+
+test("a second bowl at one sitting is the same visit, and a bowl is never its own history", async () => {
+  const shop = { shopName: "月影", ...north(0) };
   const journal = await journalOf([
-    { shopName: "a", soupTags: ["こってり", "海苔増し"] },
-    { shopName: "b", soupTags: ["海苔増し"] },
+    { ...shop, id: IDS[0], dish: "塩そば", stars: 5, soupType: "shio", soupTags: ["あっさり"] },
+    { ...shop, id: IDS[1], dish: "つけ麺", eatenAt: hoursInto(2, 0) },
+    { ...shop, ...north(9000), dish: "支店限定" },
   ]);
-  const mostUsed = await listMostUsedTags(journal);
-  const offered = tagsOnOffer({ chosen: ["mine", "Rich"], mostUsed, language: "en" });
-  assert.deepEqual(offered.slice(0, 4), ["mine", "海苔増し", "こってり", "light"]);
+  const earlierAt = (eatenAt, id) => findEarlierVisits(journal, { ...shop, eatenAt, id });
+  const summaryOf = ({ visits, last }) => [visits, last.dish, last.eatenAt];
+  assert.deepEqual(summaryOf(await earlierAt(hoursInto(2, 0.5))), [1, "塩そば", day(1)]);
+  assert.deepEqual(summaryOf(await earlierAt(hoursInto(2, 7))), [2, "つけ麺", day(2)]);
+  assert.deepEqual(summaryOf(await earlierAt(day(9), IDS[1])), [1, "塩そば", day(1)]);
+  assert.equal(await earlierAt(hoursInto(1, 1)), null);
+
+  assert.deepEqual(
+    (await listShopDishes(journal, shop)).map((one) => [
+      one.dish,
+      one.stars,
+      one.soupType,
+      one.soupTags,
+    ]),
+    [
+      ["塩そば", 5, "shio", ["あっさり"]],
+      ["つけ麺", 3, "other", []],
+    ],
+  );
+});
+
+const DIARY = [
+  { shopName: "常連", soupType: "miso", stars: 3, eatenAt: "2025-06-01T03:00:00.000Z" },
+  { shopName: "常連", soupType: "miso", stars: 4 },
+  { shopName: "常連", soupType: "shio", stars: 5 },
+  { shopName: "名店", soupType: "miso", stars: 5, ...north(0) },
+  { shopName: "名店", soupType: "miso", stars: 4, ...north(0), eatenAt: hoursInto(4, 0.3) },
+  { shopName: "名店", soupType: "shio", stars: 2, ...north(9000) },
+  { shopName: "自宅", soupType: "miso", stars: 5 },
+  { shopName: "お土産", soupType: "miso", stars: 5, atHome: true },
+];
+const figuresOf = (shops) => shops.map((shop) => [shop.shopName, shop.visits, shop.averageStars]);
+
+test("the list names each shop once, by the bowls that match, and leaves out home", async () => {
+  const journal = await journalOf(DIARY);
+  const list = async (text, filters, order) =>
+    figuresOf(
+      (await readFirstShops(journal, { text, filters: { ...NO_FILTERS, ...filters } }, order))
+        .shops,
+    );
+  const bestMiso = [
+    ["名店", 1, 4.5],
+    ["常連", 2, 3.5],
+  ];
+  assert.deepEqual(await list("", { soupType: "miso" }, "best"), bestMiso);
+  assert.deepEqual(await list("味噌", {}, "visits"), bestMiso.toReversed());
+  assert.deepEqual(await list("", {}, "visits"), [
+    ["常連", 3, 4],
+    ["名店", 1, 4.5],
+    ["名店", 1, 2],
+  ]);
+  assert.deepEqual(await list("あ".repeat(201), {}, "best"), []);
+});
+
+test("the list of shops comes in pages", async () => {
+  const names = Array.from({ length: 120 }, (_, index) => `shop ${index}`);
+  const journal = await journalOf(names.map((shopName) => ({ shopName })));
+  const query = shopFeedQuery(journal, { text: "", filters: NO_FILTERS }, "best");
+  const data = await new QueryClient().fetchInfiniteQuery({ ...query, pages: 9 });
+  const { total, shops } = query.select(data);
+  assert.deepEqual([data.pages.length, total], [3, 120]);
+  assert.deepEqual(
+    shops.map(({ shopName }) => shopName),
+    names.toReversed(),
+  );
+});
+
+test("a year counts its shops, those that were new, and its most visited", async () => {
+  const journal = await journalOf(DIARY);
+  const { shopCount, newShopCount, mostVisited } = await summariseShopsOfYear(journal, "2026");
+  assert.deepEqual([shopCount, newShopCount], [3, 2]);
+  assert.deepEqual(figuresOf(mostVisited), [
+    ["常連", 2, 4.5],
+    ["名店", 1, 4.5],
+    ["名店", 1, 2],
+  ]);
+  assert.deepEqual(await summariseShopsOfYear(journal, "2020"), {
+    shopCount: 0,
+    newShopCount: 0,
+    mostVisited: [],
+  });
+});
+
+const MISSPELT = [
+  { id: IDS[0], shopName: "一蘭", shopReading: "いちらん", ...north(0) },
+  { id: IDS[1], shopName: "一欄", ...north(80) },
+  { id: IDS[2], shopName: "一 欄", ...north(90) },
+  { id: IDS[3], shopName: "一欄", ...north(70) },
+  { id: IDS[4], shopName: "一欄", ...north(9000) },
+];
+const storedNames = async (journal) =>
+  (await listBowls(journal)).map(({ shopName }) => shopName).reverse();
+
+test("renaming to a neighbour's name merges the two, and Undo parts them as they were", async () => {
+  const journal = await journalOf(MISSPELT);
+  const ids = (await findShop(journal, IDS[1])).bowls.map(({ id }) => id);
+  const names = { shopName: "一蘭", shopReading: "いちらん" };
+  const before = await journal.transaction((tx) => renameBowls(tx, ids, names));
+  assert.deepEqual(await storedNames(journal), ["一蘭", "一蘭", "一蘭", "一蘭", "一欄"]);
+  assert.equal((await findShop(journal, IDS[1])).visits, 4);
+
+  await journal.transaction((tx) => undoRenaming(tx, before, names));
+  assert.deepEqual(
+    await storedNames(journal),
+    MISSPELT.map(({ shopName }) => shopName),
+  );
+  assert.equal((await findShop(journal, IDS[1])).shopReading, "");
+});
+
+test("Undo leaves what has changed since, and a refused name changes nothing", async () => {
+  const journal = await journalOf(MISSPELT);
+  const rename = (shopName) =>
+    journal.transaction((tx) => renameBowls(tx, IDS.slice(1, 4), { shopName }));
+  await assert.rejects(rename("長".repeat(61)));
+  const before = await rename("新");
+  await journal.transaction(async (tx) => {
+    await changeBowl(tx, IDS[1], { shopName: "別" });
+    await deleteBowl(tx, IDS[3]);
+    await undoRenaming(tx, before, { shopName: "新" });
+  });
+  assert.deepEqual(await storedNames(journal), ["一蘭", "別", "一 欄", "一欄"]);
+  assert.equal(await findShop(journal, IDS[3]), null);
+});
+
+test("correcting one bowl's name is offered for the rest of its branch, unless the bowl moved", async () => {
+  const correct = async (at, changes) => {
+    const journal = await journalOf(MISSPELT);
+    await journal.transaction((tx) => changeBowl(tx, IDS[at], changes));
+    return findCorrection(journal, MISSPELT[at]);
+  };
+  const names = { shopName: "一蘭" };
+  assert.deepEqual(await correct(1, names), { ids: [IDS[3], IDS[2]], names });
+  assert.equal(await correct(1, { memo: "うまい" }), null);
+  assert.equal(await correct(1, { ...names, ...north(5000) }), null);
+  assert.equal(await correct(1, { shopName: "自宅", atHome: true }), null);
+  assert.equal(await correct(4, names), null);
 });

@@ -65,8 +65,8 @@ const locate = (place, municipalities, unfiled) => {
   if (listed.length === 1) return listed[0];
   if (inDistrict.some(isTokyoWard)) {
     // Akihabara station stands just outside the ward that lists 秋葉原.
-    const names = municipalities.filter(isTokyoWard).map((ward) => findPart(ward, key));
-    return { city: inDistrict[0], name: names.find(Boolean) };
+    const names = municipalities.filter(isTokyoWard).flatMap((ward) => ward.parts);
+    return { city: inDistrict[0], name: names.find((name) => canBeReadAs(name, key, "usual")) };
   }
   const isLikely = (city) => inDistrict.length === 1 || key.endsWith(city.key);
   const county = inDistrict[0] && { name: inDistrict[0].county, key: districtKey };

@@ -7,7 +7,7 @@ import { ClusterMarker, PinMarker } from "@/components/map/google/markers";
 import { MAP_COLORS } from "@/constants/mapColors";
 import { CLUSTER_RADIUS, kindsOf } from "@/constants/pinShapes";
 import { areaAround, openCluster } from "@/utils/mapAreas";
-import { pinDrawingKeyOf } from "@/utils/pins";
+import { countBowlsIn, pinDrawingKeyOf } from "@/utils/pins";
 
 const LEAST_METRES = { shop: 400, street: 400, town: 5000 };
 
@@ -21,19 +21,35 @@ const regionOf = (area) => ({
   latitudeDelta: area.latSpan,
   longitudeDelta: area.lngSpan,
 });
+const areaOf = (region) => ({
+  lat: region.latitude,
+  lng: region.longitude,
+  latSpan: region.latitudeDelta,
+  lngSpan: region.longitudeDelta,
+});
 
 const pinsOf = (leaves) => leaves.map(({ properties }) => properties.pin);
 
 // When pins change as a move ends, the library can draw a cluster of its previous index once more.
-const kindsInCluster = (clusters, id) => {
+const pinsInCluster = (clusters, id) => {
   try {
-    return kindsOf(pinsOf(clusters.getLeaves(id, Infinity)));
+    return pinsOf(clusters.getLeaves(id, Infinity));
   } catch {
     return [];
   }
 };
 
-export default function GoogleMap({ pins, focus, scale, isDark, words, onPressPins, onPick }) {
+export default function GoogleMap({
+  pins,
+  focus,
+  moveCount,
+  scale,
+  here,
+  isDark,
+  words,
+  ...handlers
+}) {
+  const { onPressPins, onPick, onMove } = handlers;
   const map = useRef(null);
   const clusters = useRef(null);
   const [isReady, setIsReady] = useState(false);
@@ -48,7 +64,7 @@ export default function GoogleMap({ pins, focus, scale, isDark, words, onPressPi
   // A move that is asked for before the native map is ready is dropped.
   useEffect(() => {
     if (isReady) map.current.animateToRegion(region);
-  }, [isReady, region]);
+  }, [isReady, region, moveCount]);
 
   // Only those in view and outside any cluster are mounted. New elements rebuild the clusters.
   const markers = useMemo(
@@ -57,12 +73,13 @@ export default function GoogleMap({ pins, focus, scale, isDark, words, onPressPi
         <PinMarker
           key={pinDrawingKeyOf(pin)}
           pin={pin}
+          palette={MAP_COLORS[scheme]}
           coordinate={coordinateOf(pin)}
           onPress={onPressPins && (() => onPressPins([pin.id]))}
           onDragEnd={onPick && ((event) => onPick(pointOf(event)))}
         />
       )),
-    [pins, onPressPins, onPick],
+    [pins, scheme, onPressPins, onPick],
   );
 
   const handleClusterPress = (_cluster, leaves) =>
@@ -71,15 +88,17 @@ export default function GoogleMap({ pins, focus, scale, isDark, words, onPressPi
       showArea: (area) => map.current.animateToRegion(regionOf(area)),
     });
 
-  const renderCluster = ({ id, geometry: { coordinates }, properties, onPress }) => {
-    const kinds = kindsInCluster(clusters.current, id);
+  const renderCluster = ({ id, geometry: { coordinates }, onPress }) => {
+    const held = pinsInCluster(clusters.current, id);
+    if (held.length === 0) return null;
+    const [kinds, count] = [kindsOf(held), countBowlsIn(held)];
     return (
       <ClusterMarker
-        key={`${coordinates} ${properties.point_count} ${kinds}`}
+        key={`${coordinates} ${count} ${kinds}`}
         coordinate={{ latitude: coordinates[1], longitude: coordinates[0] }}
-        count={properties.point_count}
+        count={count}
         kinds={kinds}
-        label={words.cluster.replace("#", properties.point_count)}
+        label={words.cluster.replace("#", count)}
         palette={MAP_COLORS[scheme]}
         onPress={onPress}
       />
@@ -101,6 +120,10 @@ export default function GoogleMap({ pins, focus, scale, isDark, words, onPressPi
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      // Asking for the dot would make iOS prompt for location, so it waits for a position.
+      showsUserLocation={Boolean(here)}
+      showsMyLocationButton={false}
+      onRegionChangeComplete={(shown) => onMove?.(areaOf(shown))}
       onMapReady={() => setIsReady(true)}
       onPress={onPick && ((event) => onPick(pointOf(event)))}
       onPoiClick={onPick && ((event) => onPick(pointOf(event)))}

@@ -24,7 +24,7 @@ const DrawnMarker = ({ label, children, ...props }) => {
 };
 
 // On Android a screen reader finds only the title.
-export const PinMarker = ({ pin, onDragEnd, ...props }) => (
+export const PinMarker = ({ pin, palette, onDragEnd, ...props }) => (
   <DrawnMarker
     testID={`pin-${pin.kind}`}
     label={pinLabelOf(pin)}
@@ -34,6 +34,13 @@ export const PinMarker = ({ pin, onDragEnd, ...props }) => (
     {...props}
   >
     <SvgXml xml={pinSvgOf(pin.kind)} width={PIN_WIDTH} height={PIN_HEIGHT} />
+    {pin.count > 1 && (
+      <View style={[styles.badge, { backgroundColor: palette.count }]}>
+        <Text allowFontScaling={false} style={[styles.count, { color: palette.onCount }]}>
+          {pin.count}
+        </Text>
+      </View>
+    )}
   </DrawnMarker>
 );
 
@@ -50,5 +57,15 @@ export const ClusterMarker = ({ count, kinds, label, palette, ...props }) => (
 
 const styles = StyleSheet.create({
   centre: { alignItems: "center", justifyContent: "center" },
+  // Inside the pin's box, because Android cuts a marker's picture to that.
+  badge: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    minWidth: 18,
+    alignItems: "center",
+    paddingHorizontal: 3,
+    borderRadius: 9,
+  },
   count: { fontSize: 12, fontWeight: "700" },
 });

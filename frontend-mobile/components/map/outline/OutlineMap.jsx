@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent, useRef } from "react";
 import { showClustered } from "@/components/map/outline/clusterLayer";
 import { createGroundLayer } from "@/components/map/outline/groundLayer";
 import { mapStylesFor } from "@/components/map/outline/mapStyles";
-import { createPinMarker } from "@/components/map/outline/markers";
+import { createHereMarker, createPinMarker } from "@/components/map/outline/markers";
 import { MAP_COLORS } from "@/constants/mapColors";
 import { areaAround, LAST_LATITUDE, openCluster } from "@/utils/mapAreas";
 
@@ -21,6 +21,12 @@ const boundsOf = ({ lat, lng, latSpan, lngSpan }) => [
   [lat - latSpan / 2, lng - lngSpan / 2],
   [lat + latSpan / 2, lng + lngSpan / 2],
 ];
+
+const areaOf = (bounds) => ({
+  ...bounds.getCenter(),
+  latSpan: bounds.getNorth() - bounds.getSouth(),
+  lngSpan: bounds.getEast() - bounds.getWest(),
+});
 
 const openMap = (element, { isMovable, zoomIn, zoomOut }) => {
   const map = createMap(element, {
@@ -46,23 +52,27 @@ const openMap = (element, { isMovable, zoomIn, zoomOut }) => {
 };
 
 // On phones this runs in a web view: props arrive as JSON, and callbacks go back as messages.
-export default function OutlineMap({ pins, focus, scale, isDark, words, onPressPins, onPick }) {
+export default function OutlineMap(props) {
+  const { pins, focus, moveCount, scale, here, isDark, words, onPressPins, onPick, onMove } = props;
   const element = useRef(null);
   const map = useRef(null);
   const palette = MAP_COLORS[isDark ? "dark" : "light"];
   const canBrowse = Boolean(onPressPins);
   const canPick = Boolean(onPick);
-  const { language, zoomIn, zoomOut, cluster: clusterLabel } = words;
+  const { language, zoomIn, zoomOut, cluster: clusterLabel, here: hereLabel } = words;
   const { lat, lng, latSpan, lngSpan } = areaAround(focus, LEAST_METRES[scale]);
 
   const pressPins = useEffectEvent((ids) => onPressPins(ids));
   const pick = useEffectEvent((latLng) => onPick?.({ ...latLng.wrap() }));
+  const reportMove = useEffectEvent(() => onMove?.(areaOf(map.current.getBounds())));
   const open = useEffectEvent(() =>
     openMap(element.current, { isMovable: canBrowse || canPick, zoomIn, zoomOut }),
   );
 
   useEffect(() => {
-    const opened = open().on("click", ({ latlng }) => pick(latlng));
+    const opened = open()
+      .on("click", ({ latlng }) => pick(latlng))
+      .on("moveend", () => reportMove());
     map.current = opened;
     return () => opened.remove();
   }, []);
@@ -79,7 +89,13 @@ export default function OutlineMap({ pins, focus, scale, isDark, words, onPressP
     });
     resizes.observe(element.current);
     return () => resizes.disconnect();
-  }, [lat, lng, latSpan, lngSpan]);
+  }, [lat, lng, latSpan, lngSpan, moveCount]);
+
+  useEffect(() => {
+    if (!here) return undefined;
+    const marker = createHereMarker(here, hereLabel).addTo(map.current);
+    return () => marker.remove();
+  }, [here, hereLabel]);
 
   useEffect(() => {
     const ground = createGroundLayer(palette, language).addTo(map.current);

@@ -4,7 +4,7 @@ import Supercluster from "supercluster";
 import { createClusterMarker, createPinMarker } from "@/components/map/outline/markers";
 import { spotsWithRoomForName } from "@/components/map/outline/pinNames";
 import { CLUSTER_RADIUS, kindsOf } from "@/constants/pinShapes";
-import { pinDrawingKeyOf } from "@/utils/pins";
+import { countBowlsIn, pinDrawingKeyOf } from "@/utils/pins";
 
 const BEYOND_THE_VIEW = 0.2;
 
@@ -40,12 +40,13 @@ export const showClustered = (map, pins, { palette, clusterLabel, onPressPin, on
   };
 
   const drawingOf = (spot, showsName) => {
-    const { pin, point, cluster_id: id, point_count: count } = spot;
+    const { pin, point, cluster_id: id } = spot;
     if (pin) {
       const options = { showsName, onPress: () => onPressPin(pin) };
       return [`${pinDrawingKeyOf(pin)} ${showsName}`, () => createPinMarker(pin, options)];
     }
     const held = clusters.getLeaves(id, Infinity).map(({ properties }) => properties.pin);
+    const count = countBowlsIn(held);
     const options = {
       label: clusterLabel.replace("#", count),
       kinds: kindsOf(held),

@@ -41,4 +41,6 @@ export const mapStylesFor = (palette) => `${MECHANICS}
 .pin-count { position: absolute; top: 0; left: 28px; min-width: 18px; padding: 1px 4px;
   box-sizing: border-box; border-radius: 99px; background: ${palette.count}; color: ${palette.onCount};
   text-align: center; font-size: 11px; box-shadow: 0 0 0 1.5px ${PIN_RIM}; }
+.here { box-sizing: border-box; border: 3px solid ${PIN_RIM}; border-radius: 50%; pointer-events: none;
+  background: ${palette.here}; box-shadow: ${SHADOW}, 0 0 0 12px ${palette.hereHalo}; }
 .cluster-count { position: absolute; inset: 0; display: grid; place-items: center; }`;

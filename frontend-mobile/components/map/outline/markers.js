@@ -4,6 +4,7 @@ import { CLUSTER_SIZE, clusterSvgOf, PIN_HEIGHT, PIN_WIDTH, pinSvgOf } from "@/c
 import { pinLabelOf } from "@/utils/pins";
 
 const PRESS_KEYS = ["Enter", " "];
+const HERE_SIZE = 18;
 
 // What people typed goes in as text, never as HTML.
 const addText = (parent, className, text) => {
@@ -43,4 +44,14 @@ export const createClusterMarker = (point, count, { kinds, palette, ...options }
   addText(html, "cluster-count", count);
   const icon = { html, className: "pin", iconSize: [CLUSTER_SIZE, CLUSTER_SIZE] };
   return createMarker(point, icon, { testID: "pin-cluster", ...options });
+};
+
+export const createHereMarker = (point, label) => {
+  const icon = { className: "here", iconSize: [HERE_SIZE, HERE_SIZE] };
+  const created = createMarker(point, icon, { testID: "you-are-here" });
+  // Under every pin, since it is often at one.
+  return created.setZIndexOffset(-1000).on("add", () => {
+    created.getElement().setAttribute("role", "img");
+    created.getElement().setAttribute("aria-label", label);
+  });
 };
