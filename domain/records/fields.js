@@ -23,26 +23,31 @@ const flag = { type: "boolean", check: validWhen((value) => typeof value === "bo
 const time = { type: "text", check: checkTimestamp };
 const offset = whole(-MOST.offsetMinutes, MOST.offsetMinutes);
 const uuid = { type: "text", check: checkUuid };
-const tags = { type: "list", check: listUpTo(MOST.tagCount, required(textUpTo(MOST.tag))) };
+const tags = {
+  type: "list",
+  maxCount: MOST.tagCount,
+  check: listUpTo(MOST.tagCount, required(textUpTo(MOST.tag))),
+};
 
 // Every field of a bowl. Add a new one at the end, as docs/records.md describes.
 //   default   a field without one is required
 //   group     fields that make no sense apart, and so are stamped and merged as one
+//   threeWay  edits on two devices are both kept; see conflicts.js
 //   searched  search reads it
 //   shared    friends get it
 export const FIELDS = {
   shopName: { ...text(60), searched: true, shared: true },
   soupType: { ...oneOf(SOUP_TYPES), default: "other", searched: true, shared: true },
-  soupTags: { ...tags, default: Object.freeze([]), searched: true, shared: true },
+  soupTags: { ...tags, default: Object.freeze([]), threeWay: true, searched: true, shared: true },
   stars: { ...whole(1, MOST.stars), shared: true },
-  memo: { ...text(1000), default: "", searched: true, shared: true },
+  memo: { ...text(1000), default: "", threeWay: true, searched: true, shared: true },
   isFavorite: { ...flag, default: false, shared: true },
   eatenAt: { ...time, group: "time", shared: true },
   eatenOffset: { ...offset, default: null, group: "time", shared: true },
   lat: { ...degrees(90), default: null, group: "place", shared: true },
   lng: { ...degrees(180), default: null, group: "place", shared: true },
   placeId: { ...text(200), default: null, group: "place", shared: true },
-  photoKey: { ...uuid, default: null, group: "photo", shared: true },
+  photoKey: { ...uuid, default: null, group: "photo", threeWay: true, shared: true },
   filter: { ...oneOf(FILTERS), default: "none", group: "photo", shared: true },
   dish: { ...text(60), default: "", searched: true, shared: true },
   shopReading: { ...text(120), default: "", searched: true, shared: true },
@@ -60,6 +65,7 @@ const byField = (property) =>
     fieldsWhere((row) => property in row).map((field) => [field, FIELDS[field][property]]),
   );
 
+export const THREE_WAY_FIELDS = fieldsWhere(({ threeWay }) => threeWay);
 export const SEARCHED_FIELDS = fieldsWhere(({ searched }) => searched);
 export const SHARED_FIELDS = fieldsWhere(({ shared }) => shared);
 export const FIELD_DEFAULTS = Object.freeze(byField("default"));

@@ -1,18 +1,33 @@
-import { CONTENT_FIELDS, FIELD_DEFAULTS, FIELD_GROUPS } from "./fields.js";
-
-const BEFORE_ANY_EDIT = new Date(0).toISOString();
+// A record is a bowl's fields with `id`, `createdAt`, `updatedAt`, `deletedAt` and its stamps.
+// A field's stamp is the time of its last edit. Most bowls are never edited, so a record has
+// `editedAt`, {field: stamp}, only when some stamp differs from `updatedAt`.
+import { CONTENT_FIELDS, FIELD_DEFAULTS, FIELD_GROUPS, groupOf } from "./fields.js";
 
 // Every stamp here is in toISOString() form, so stamps compare as text.
-const later = (a, b) => (a > b ? a : b);
-const earlier = (a, b) => (a < b ? a : b);
+export const later = (a, b) => (a > b ? a : b);
+export const earlier = (a, b) => (a < b ? a : b);
+export const justAfter = (stamp) => new Date(Date.parse(stamp) + 1).toISOString();
 
-const groupValue = (record, group) => JSON.stringify(group.map((field) => record[field]));
-const groupStamp = (record, group) => group.map((field) => record.editedAt[field]).reduce(later);
+export const isSameValue = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
 
-export const stampEveryField = (stamp) => {
-  const editedAt = {};
-  for (const field of CONTENT_FIELDS) editedAt[field] = stamp;
-  return editedAt;
+export const usesField = (record, field) => !isSameValue(record[field], FIELD_DEFAULTS[field]);
+
+export const mapFields = (fields, valueOf) =>
+  Object.fromEntries(fields.map((field) => [field, valueOf(field)]));
+
+const FIRST_OF_GROUP = mapFields(CONTENT_FIELDS, (field) => groupOf(field)[0]);
+
+export const stampOf = ({ editedAt, createdAt, updatedAt }, field) =>
+  editedAt ? (editedAt[FIRST_OF_GROUP[field]] ?? createdAt) : updatedAt;
+
+export const stampsOf = (record) => mapFields(CONTENT_FIELDS, (field) => stampOf(record, field));
+
+// The record with these fields' stamps changed. `updatedAt` rises from `least` to the latest.
+export const restamp = (record, stamps, least = record.updatedAt) => {
+  const editedAt = { ...stampsOf(record), ...stamps };
+  const updatedAt = Object.values(editedAt).reduce(later, least);
+  const areAllEqual = Object.values(editedAt).every((stamp) => stamp === updatedAt);
+  return { ...record, updatedAt, editedAt: areAllEqual ? undefined : editedAt };
 };
 
 export const createRecord = (id, content, now) => ({
@@ -21,97 +36,83 @@ export const createRecord = (id, content, now) => ({
   createdAt: now,
   updatedAt: now,
   deletedAt: null,
-  editedAt: stampEveryField(now),
 });
 
-// Most bowls are never edited, and their stamps would double their size. So where a record is
-// stored or sent, an `editedAt` that only repeats `updatedAt` is left out.
-export const briefStamps = ({ editedAt, updatedAt }) =>
-  editedAt && CONTENT_FIELDS.some((field) => editedAt[field] !== updatedAt) ? editedAt : undefined;
+// All that is kept of a deleted record.
+export const deletionMarker = (id, deletedAt) => ({ id, updatedAt: deletedAt, deletedAt });
 
-export const briefRecord = (record) => ({ ...record, editedAt: briefStamps(record) });
-
-export const wholeStamps = ({ editedAt, updatedAt }) => editedAt ?? stampEveryField(updatedAt);
-
-// A deletion marker has no stamps.
-export const wholeRecord = (record) =>
-  record.deletedAt ? record : { ...FIELD_DEFAULTS, ...record, editedAt: wholeStamps(record) };
+// For a record that was written before some field existed. The added default is as old as the
+// record itself, so it never beats a value.
+export const withEveryField = (record) => {
+  if (record.deletedAt || CONTENT_FIELDS.every((field) => field in record)) return record;
+  const stamps = mapFields(CONTENT_FIELDS, (field) =>
+    FIRST_OF_GROUP[field] in record
+      ? stampOf(record, field)
+      : earlier(record.createdAt, record.updatedAt),
+  );
+  return restamp({ ...FIELD_DEFAULTS, ...record }, stamps);
+};
 
 // Stamps only the groups that differ, and returns the same record when none does.
 export const editRecord = (record, content, now) => {
-  const changedFields = FIELD_GROUPS.filter(
-    (group) => groupValue(record, group) !== groupValue(content, group),
+  const changed = FIELD_GROUPS.filter((group) =>
+    group.some((field) => !isSameValue(record[field], content[field])),
   ).flat();
-  if (changedFields.length === 0) return record;
+  if (changed.length === 0) return record;
 
   // A slow clock must not make an edit lose to the version that it changed.
-  const stamp = later(now, new Date(Date.parse(record.updatedAt) + 1).toISOString());
-  const edited = { ...record, updatedAt: stamp, editedAt: { ...record.editedAt } };
-  for (const field of changedFields) {
-    edited[field] = content[field];
-    edited.editedAt[field] = stamp;
-  }
-  return edited;
+  const stamp = later(now, justAfter(record.updatedAt));
+  return restamp(
+    { ...record, ...mapFields(changed, (field) => content[field]) },
+    mapFields(changed, () => stamp),
+  );
 };
+
+// A device's time as the server's clock showed it: no later than now, and no earlier than `least`.
+export const onServerClock = (deviceTime, { skewMs, serverNow }, least = "") =>
+  later(least, new Date(Math.min(Date.parse(deviceTime) + skewMs, serverNow)).toISOString());
 
 // Moves a device's unsent stamps onto the server's clock. `madeAt` holds the device's own time
-// for each field edited, and `after` is the updatedAt of the version they changed. Without
-// `after` the record is new, and its creation is corrected too.
-export const correctStamps = (record, { madeAt, after }, { skewMs, serverNow }) => {
-  const least = after ? Date.parse(after) + 1 : -Infinity;
-  const corrected = (stamp) =>
-    new Date(Math.max(least, Math.min(Date.parse(stamp) + skewMs, serverNow))).toISOString();
-
-  const createdAt = after ? record.createdAt : corrected(record.createdAt);
-  const editedAt = after ? { ...record.editedAt } : stampEveryField(createdAt);
-  for (const field in madeAt) editedAt[field] = corrected(madeAt[field]);
-  return {
-    ...record,
-    createdAt,
-    updatedAt: Object.values(editedAt).reduce(later),
-    editedAt,
-  };
+// for each field edited, and `madeAfter` is the updatedAt of the version they changed. Without
+// `madeAfter` the record is new, and its creation is corrected too.
+export const correctStamps = (record, { madeAt, madeAfter }, clock) => {
+  const createdAt = madeAfter ? record.createdAt : onServerClock(record.createdAt, clock);
+  const dated = madeAfter
+    ? record
+    : { ...record, createdAt, updatedAt: createdAt, editedAt: undefined };
+  const edited = Object.keys(madeAt);
+  if (edited.length === 0) return dated;
+  const least = madeAfter ? justAfter(madeAfter) : createdAt;
+  const stamps = mapFields(edited, (field) => onServerClock(madeAt[field], clock, least));
+  return restamp(dated, stamps, least);
 };
-
-// The record with no say about its photo: whichever photo another version names will win.
-export const withoutClaimOnPhoto = (record) => ({
-  ...record,
-  photoKey: null,
-  filter: FIELD_DEFAULTS.filter,
-  editedAt: { ...record.editedAt, photoKey: BEFORE_ANY_EDIT, filter: BEFORE_ANY_EDIT },
-});
 
 export const isSameVersion = (a, b) =>
   a.createdAt === b.createdAt &&
   a.updatedAt === b.updatedAt &&
   CONTENT_FIELDS.every(
-    (field) =>
-      a.editedAt[field] === b.editedAt[field] &&
-      (a[field] === b[field] || JSON.stringify(a[field]) === JSON.stringify(b[field])),
+    (field) => isSameValue(a[field], b[field]) && stampOf(a, field) === stampOf(b, field),
   );
 
-// All that is kept of a deleted record.
-export const deletionMarker = (id, deletedAt) => ({ id, updatedAt: deletedAt, deletedAt });
+// Between equal stamps the values decide, and a default loses.
+const rankOf = (record, group) =>
+  stampOf(record, group[0]) +
+  JSON.stringify(group.map((field) => [usesField(record, field), record[field]]));
 
-// The result is the same in whatever order versions meet. A deletion beats every edit.
-export const mergeRecords = (a, b) => {
-  if (a.deletedAt || b.deletedAt) {
-    return deletionMarker(a.id, earlier(a.deletedAt ?? b.deletedAt, b.deletedAt ?? a.deletedAt));
-  }
-  const merged = {
-    ...a,
-    createdAt: earlier(a.createdAt, b.createdAt),
-    updatedAt: later(a.updatedAt, b.updatedAt),
-    editedAt: {},
-  };
+// The last write wins, group by group, so live versions give one result in whatever order they
+// meet. A deletion is a write too, but once it is stored it is final.
+export const mergeRecords = (stored, incoming) => {
+  if (stored.deletedAt) return stored;
+  if (incoming.deletedAt) return incoming.deletedAt < stored.updatedAt ? stored : incoming;
+
+  const merged = { ...stored, createdAt: earlier(stored.createdAt, incoming.createdAt) };
+  const stamps = {};
   for (const group of FIELD_GROUPS) {
-    const [stampA, stampB] = [groupStamp(a, group), groupStamp(b, group)];
-    const takesA =
-      stampA === stampB ? groupValue(a, group) >= groupValue(b, group) : stampA > stampB;
+    const winner = rankOf(stored, group) >= rankOf(incoming, group) ? stored : incoming;
     for (const field of group) {
-      merged[field] = takesA ? a[field] : b[field];
-      merged.editedAt[field] = later(stampA, stampB);
+      merged[field] = winner[field];
+      stamps[field] = stampOf(winner, field);
     }
   }
-  return merged;
+  return restamp(merged, stamps, later(stored.updatedAt, incoming.updatedAt));
 };

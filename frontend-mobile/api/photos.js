@@ -1,11 +1,13 @@
 const PHOTO_TIMEOUT_MS = 120_000;
 
 // `photo` and `thumbnail` are values for FormData: Blobs, or {uri, name, type} on a phone.
+// With no `photo`, the server keeps an enlarged thumbnail until some device sends the whole.
 export const uploadPhotoApi = (client, key, { photo, thumbnail }) => {
   const form = new FormData();
-  form.append("photo", photo);
+  if (photo) form.append("photo", photo);
   form.append("thumbnail", thumbnail);
-  return client.put(`/photos/${key}`, form, { timeout: PHOTO_TIMEOUT_MS });
+  const params = photo ? {} : { size: "thumbnail" };
+  return client.put(`/photos/${key}`, form, { params, timeout: PHOTO_TIMEOUT_MS });
 };
 
 export const downloadPhotoApi = (client, key, kind) =>

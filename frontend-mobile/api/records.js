@@ -1,14 +1,16 @@
-import { briefRecord, wholeRecord } from "@ramen-log/domain/records/versions";
+import { ORIGINAL_FIELDS } from "@ramen-log/domain/records/fields";
+import { withEveryField } from "@ramen-log/domain/records/versions";
 
 const OPTIONS = { timeout: 60_000 };
 
-const withWholeRecords = (reply) => ({ ...reply, records: reply.records.map(wholeRecord) });
+const readRecords = (reply) => ({ ...reply, records: reply.records.map(withEveryField) });
 
-// With `brief`, the reply lists in `storedAsSent` the ids of records that it need not repeat.
-export const pushRecordsApi = async (client, records, { brief }) =>
-  withWholeRecords(
-    await client.put("/records", { records: records.map(briefRecord), brief }, OPTIONS),
-  );
+// The reply lists in `storedAsSent` the ids of records that it need not repeat.
+export const pushRecordsApi = async (client, records) =>
+  readRecords(await client.put("/records", { records, brief: true }, OPTIONS));
 
-export const pullRecordsApi = async (client, since) =>
-  withWholeRecords(await client.get("/records", { ...OPTIONS, params: { since, brief: true } }));
+// The reply's `fields` are those that the server stores.
+export const pullRecordsApi = async (client, since) => ({
+  fields: ORIGINAL_FIELDS,
+  ...readRecords(await client.get("/records", { ...OPTIONS, params: { since, brief: true } })),
+});

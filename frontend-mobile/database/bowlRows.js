@@ -1,42 +1,36 @@
 import { CONTENT_FIELDS } from "@ramen-log/domain/records/fields";
 import { localDayOf } from "@ramen-log/domain/records/localTime";
-import { briefStamps, wholeStamps } from "@ramen-log/domain/records/versions";
 import { nameKey } from "@ramen-log/domain/text/fold";
 
 import { columnOf, readRows, selectJsonRows } from "@/database/jsonRows";
 import { addToIndex, removeFromIndex } from "@/database/searchIndex";
 import { TOPICS } from "@/database/topics";
 
-const NAMES = [
-  "rowId",
-  "id",
-  ...CONTENT_FIELDS,
-  "syncState",
-  "createdAt",
-  "updatedAt",
-  "deletedAt",
-  "editedAt",
-];
+const RECORD_NAMES = ["id", ...CONTENT_FIELDS, "createdAt", "updatedAt", "deletedAt", "editedAt"];
+const NAMES = [...RECORD_NAMES, "rowId", "syncState"];
 const WRITTEN_COLUMNS = [...NAMES, "shopKey", "localDay"].map((name) => columnOf(name));
 
 // Row ids are eaten_at in seconds, times this, plus a turn among the bowls of that second.
 const ROW_IDS_PER_SECOND = 2 ** 18;
 
-// Empty where every stamp is updated_at.
-export const stampsCell = (bowl) => briefStamps(bowl) ?? "";
+const AMONG_IDS = "WHERE id IN (SELECT value FROM json_each(?))";
 
-// Whole bowls. `db` is the journal or a transaction; `clauses` is all that follows "FROM bowls".
-export const selectBowls = async (db, clauses, params) => {
-  const bowls = await readRows(db, NAMES, `SELECT bowls.* FROM bowls ${clauses}`, params);
-  for (const bowl of bowls) {
-    bowl.editedAt = wholeStamps({ ...bowl, editedAt: JSON.parse(bowl.editedAt || null) });
-  }
+// edited_at is empty for a record with no `editedAt`.
+const select = async (db, names, clauses, params) => {
+  const bowls = await readRows(db, names, `SELECT bowls.* FROM bowls ${clauses}`, params);
+  for (const bowl of bowls) bowl.editedAt = bowl.editedAt ? JSON.parse(bowl.editedAt) : undefined;
   return bowls;
 };
 
+// Whole bowls. `db` is the journal or a transaction; `clauses` is all that follows "FROM bowls".
+export const selectBowls = (db, clauses, params) => select(db, NAMES, clauses, params);
+
 // Deleted bowls that still wait to be sent are included.
-export const selectBowlsById = (db, ids) =>
-  selectBowls(db, "WHERE id IN (SELECT value FROM json_each(?))", [JSON.stringify(ids)]);
+export const selectBowlsById = (db, ids) => selectBowls(db, AMONG_IDS, [JSON.stringify(ids)]);
+
+// The same, with nothing that belongs to this journal alone.
+export const selectRecordsById = (db, ids) =>
+  select(db, RECORD_NAMES, AMONG_IDS, [JSON.stringify(ids)]);
 
 const firstRowIdOf = (bowl) => Math.floor(Date.parse(bowl.eatenAt) / 1000) * ROW_IDS_PER_SECOND;
 
@@ -64,13 +58,12 @@ const INSERT_BOWLS = `INSERT OR REPLACE INTO bowls (${WRITTEN_COLUMNS.join(", ")
 
 // The one way in which a bowl's content is written. Each bowl is a whole record with a syncState.
 export const writeBowls = async (tx, bowls) => {
-  const replaced = await tx.query(
-    "SELECT id, row_id AS rowId FROM bowls WHERE id IN (SELECT value FROM json_each(?))",
-    [JSON.stringify(bowls.map(({ id }) => id))],
-  );
+  const replaced = await tx.query(`SELECT id, row_id AS rowId FROM bowls ${AMONG_IDS}`, [
+    JSON.stringify(bowls.map(({ id }) => id)),
+  ]);
   const placed = await withRowIds(tx, bowls, replaced);
   const rows = placed.map((bowl) => [
-    ...NAMES.map((name) => (name === "editedAt" ? stampsCell(bowl) : bowl[name])),
+    ...NAMES.map((name) => (name === "editedAt" ? (bowl.editedAt ?? "") : bowl[name])),
     nameKey(bowl.shopName),
     localDayOf(bowl),
   ]);
@@ -85,10 +78,9 @@ export const writeBowls = async (tx, bowls) => {
 
 // The one way in which bowls leave the journal for good.
 export const eraseBowls = async (tx, ids) => {
-  const erased = await tx.query(
-    "DELETE FROM bowls WHERE id IN (SELECT value FROM json_each(?)) RETURNING row_id AS rowId",
-    [JSON.stringify(ids)],
-  );
+  const erased = await tx.query(`DELETE FROM bowls ${AMONG_IDS} RETURNING row_id AS rowId`, [
+    JSON.stringify(ids),
+  ]);
   await removeFromIndex(tx, erased);
   tx.announce(TOPICS.bowls);
 };

@@ -1,11 +1,14 @@
+// What the user does to bowls. Each step takes a transaction, and has a form for many bowls.
 import { tidyContent } from "@ramen-log/domain/records/fields";
 import { findContentProblems } from "@ramen-log/domain/records/validation";
 import { createRecord, editRecord } from "@ramen-log/domain/records/versions";
 
 import { selectBowls, selectBowlsById, writeBowls } from "@/database/bowlRows";
-import { noteLocalEdit } from "@/database/outbox";
+import { noteEdits, noteImports } from "@/database/outbox";
 import { TOPICS } from "@/database/topics";
 import { AppError, InvalidBowlError } from "@/utils/errors";
+
+export { followDeletions as findImportTargets } from "@/database/deletedBowls";
 
 export const PAGE_SIZE = 50;
 
@@ -18,34 +21,71 @@ const validContent = (input) => {
   return content;
 };
 
-// Every change that the user makes to a bowl ends here.
-const writeLocalEdit = async (tx, { before, bowl, now }) => {
-  await writeBowls(tx, [{ ...bowl, syncState: "pending" }]);
-  await noteLocalEdit(tx, { before, bowl, now });
+// Every change that is made on this device ends here. `changes` is a list of {before, bowl}.
+const writeChanges = async (tx, changes, { note = noteEdits, now }) => {
+  if (changes.length === 0) return;
+  await writeBowls(
+    tx,
+    changes.map(({ bowl }) => ({ ...bowl, syncState: "pending" })),
+  );
+  await note(tx, changes, now);
   tx.announce(TOPICS.localEdit);
 };
+
+const selectLiveBowls = async (db, ids) =>
+  (await selectBowlsById(db, ids)).filter(({ deletedAt }) => !deletedAt);
 
 export const findBowl = async (db, id) =>
   (await selectBowls(db, "WHERE id = ? AND deleted_at IS NULL", [id]))[0] ?? null;
 
-export const addBowl = (tx, id, content, now = deviceTime()) =>
-  writeLocalEdit(tx, { bowl: createRecord(id, validContent(content), now), now });
+// `entries` is a list of {id, content}.
+export const addBowls = (tx, entries, now = deviceTime()) =>
+  writeChanges(
+    tx,
+    entries.map(({ id, content }) => ({ bowl: createRecord(id, validContent(content), now) })),
+    { now },
+  );
 
-export const changeBowl = async (tx, id, changes, now = deviceTime()) => {
-  const bowl = await findBowl(tx, id);
-  if (!bowl) throw new AppError("bowl_gone");
-  const edited = editRecord(bowl, validContent({ ...bowl, ...changes }), now);
-  if (edited !== bowl) await writeLocalEdit(tx, { before: bowl, bowl: edited, now });
+// `entries` is a list of {id, changes}, with each id once.
+export const changeBowls = async (tx, entries, now = deviceTime()) => {
+  const changesById = new Map(entries.map(({ id, changes }) => [id, changes]));
+  const bowls = await selectLiveBowls(tx, [...changesById.keys()]);
+  if (bowls.length < changesById.size) throw new AppError("bowl_gone");
+  const edits = bowls.map((before) => ({
+    before,
+    bowl: editRecord(before, validContent({ ...before, ...changesById.get(before.id) }), now),
+  }));
+  await writeChanges(
+    tx,
+    edits.filter(({ before, bowl }) => bowl !== before),
+    { now },
+  );
 };
 
-// The bowl keeps its content and photo until the deletion has been sent.
-export const deleteBowl = async (tx, id) => {
-  const bowl = await findBowl(tx, id);
-  if (bowl) await writeLocalEdit(tx, { before: bowl, bowl: { ...bowl, deletedAt: deviceTime() } });
+// A bowl keeps its content and photo until the deletion has been sent.
+export const deleteBowls = async (tx, ids, now = deviceTime()) => {
+  const bowls = await selectLiveBowls(tx, ids);
+  const changes = bowls.map((before) => ({ before, bowl: { ...before, deletedAt: now } }));
+  await writeChanges(tx, changes, { now });
 };
 
-export const restoreBowl = async (tx, id) => {
-  const [bowl] = await selectBowlsById(tx, [id]);
-  if (!bowl) throw new AppError("bowl_gone");
-  await writeLocalEdit(tx, { before: bowl, bowl: { ...bowl, deletedAt: null } });
+export const restoreBowls = async (tx, ids) => {
+  const bowls = await selectBowlsById(tx, ids);
+  if (bowls.length < ids.length) throw new AppError("bowl_gone");
+  const changes = bowls.map((before) => ({ before, bowl: { ...before, deletedAt: null } }));
+  await writeChanges(tx, changes, {});
 };
+
+// Writes records that bring their own stamps. `entries` is a list of {before, record}, under the
+// ids that findImportTargets gives. They outlive a deletion from before `now` on another device.
+export const importBowls = (tx, entries, now = deviceTime()) =>
+  writeChanges(
+    tx,
+    entries.map(({ before, record }) => ({ before, bowl: record })),
+    { note: noteImports, now },
+  );
+
+export const addBowl = (tx, id, content, now) => addBowls(tx, [{ id, content }], now);
+export const changeBowl = (tx, id, changes, now) => changeBowls(tx, [{ id, changes }], now);
+export const deleteBowl = (tx, id, now) => deleteBowls(tx, [id], now);
+export const restoreBowl = (tx, id) => restoreBowls(tx, [id]);

@@ -3,6 +3,7 @@ import { CONTENT_FIELDS, FIELDS, ORIGINAL_FIELDS } from "@ramen-log/domain/recor
 import difference from "lodash/difference";
 
 import { columnOf } from "@/database/jsonRows";
+import { pullEverythingAgain } from "@/database/syncState";
 import { NewerDataError } from "@/utils/errors";
 
 const SQL_TYPES = {
@@ -42,4 +43,5 @@ export const addFieldColumns = async (tx) => {
   if (added.length === 0) return;
   for (const field of added) await addColumn(tx, field);
   await stampAsUnedited(tx, held, added);
+  await pullEverythingAgain(tx);
 };

@@ -1,34 +1,92 @@
-import { CONTENT_FIELDS } from "@ramen-log/domain/records/fields";
-import { correctStamps, isSameVersion } from "@ramen-log/domain/records/versions";
+// Whether a bowl is unsent is its sync_state alone. The outbox keeps a note of what else sending
+// it needs to know:
+//   madeAt      {field: device time} for edits whose stamps are not yet on the server's clock.
+//               Null unless the bowl has changed since it was last read for sending or merging
+//   madeAfter   the updatedAt of the version that those edits changed; null for a new bowl
+//   photoKey    a photo that this device gave the bowl, and has not uploaded
+//   bases       what its edits to three-way fields changed; see domain/records/conflicts.js
+//   importedAt  the device time of the import that wrote it
+import { CONTENT_FIELDS, THREE_WAY_FIELDS } from "@ramen-log/domain/records/fields";
+import { correctStamps, isSameValue, mapFields, stampOf } from "@ramen-log/domain/records/versions";
 import difference from "lodash/difference";
+import intersection from "lodash/intersection";
+import omit from "lodash/omit";
 
-import { stampsCell } from "@/database/bowlRows";
+import { selectJsonRows } from "@/database/jsonRows";
 import { TOPICS } from "@/database/topics";
 
 const TRIES_BEFORE_FAILED = 3;
 const AMONG_IDS = "id IN (SELECT value FROM json_each(?))";
+const NOTE_COLUMNS = "id, made_at, made_after, photo_key, bases, imported_at";
+const NO_NOTE = { madeAt: null, madeAfter: null, photoKey: null, bases: null, importedAt: null };
 
-// `before` is absent for a new bowl.
-export const noteLocalEdit = (tx, { before, bowl, now }) => {
-  const edited = CONTENT_FIELDS.filter(
-    (field) => before && bowl.editedAt[field] !== before.editedAt[field],
+const idsOf = (bowls) => bowls.map(({ id }) => id);
+
+// Gives noteOf(id).
+const readNotes = async (tx, ids) => {
+  const [{ rows }] = await tx.query(
+    `SELECT json_group_array(
+       json_array(id, json(made_at), made_after, photo_key, json(bases), imported_at)
+     ) AS rows FROM outbox WHERE ${AMONG_IDS}`,
+    [JSON.stringify(ids)],
   );
-  const madeAt = Object.fromEntries(edited.map((field) => [field, now]));
-  return tx.query(
-    `INSERT INTO outbox (id, made_at, made_after, photo_key) VALUES (?, ?, ?, ?)
-     ON CONFLICT DO UPDATE SET
-       made_at = coalesce(json_patch(made_at, excluded.made_at), made_at, excluded.made_at),
-       made_after = iif(made_at IS NULL, excluded.made_after, made_after),
-       photo_key = coalesce(excluded.photo_key, photo_key),
-       tries = 0`,
-    [
-      bowl.id,
-      edited.length > 0 || !before ? JSON.stringify(madeAt) : null,
-      before?.updatedAt ?? null,
-      bowl.photoKey === before?.photoKey ? null : bowl.photoKey,
-    ],
-  );
+  const notes = new Map();
+  for (const [id, madeAt, madeAfter, photoKey, bases, importedAt] of JSON.parse(rows)) {
+    notes.set(id, { id, madeAt, madeAfter, photoKey, bases, importedAt });
+  }
+  return (id) => notes.get(id) ?? { id, ...NO_NOTE };
 };
+
+// Their counts of failed tries start again.
+export const writeNotes = (tx, notes) =>
+  tx.query(`INSERT OR REPLACE INTO outbox (${NOTE_COLUMNS}) ${selectJsonRows(6)}`, [
+    JSON.stringify(notes.map((note) => ["id", ...Object.keys(NO_NOTE)].map((name) => note[name]))),
+  ]);
+
+const restampedFields = ({ before, bowl }) =>
+  before ? CONTENT_FIELDS.filter((field) => stampOf(bowl, field) !== stampOf(before, field)) : [];
+
+const basesAfterEdit = ({ bases, madeAt, madeAfter }, before, edited) => {
+  // No other device can have a new bowl that was never sent.
+  if (!before || (madeAt && !madeAfter)) return null;
+  const mayHaveBeenSent = intersection(edited, THREE_WAY_FIELDS).filter(
+    (field) => !madeAt?.[field],
+  );
+  return {
+    ...bases,
+    ...mapFields(mayHaveBeenSent, (field) => ({
+      stamp: bases?.[field]?.stamp ?? stampOf(before, field),
+      values: [...(bases?.[field]?.values ?? []), before[field]],
+    })),
+  };
+};
+
+// `changes` is a list of {before, bowl}, with no `before` for a new bowl.
+const noteChanges = async (tx, changes, describe) => {
+  const noteOf = await readNotes(tx, idsOf(changes.map(({ bowl }) => bowl)));
+  const notes = changes.map((change) => {
+    const { before, bowl } = change;
+    const note = noteOf(bowl.id);
+    const photoKey = bowl.photoKey === before?.photoKey ? note.photoKey : bowl.photoKey;
+    return { ...note, photoKey, ...describe(note, change, restampedFields(change)) };
+  });
+  await writeNotes(tx, notes);
+};
+
+export const noteEdits = (tx, changes, now) =>
+  noteChanges(tx, changes, (note, { before }, edited) => ({
+    madeAt: { ...note.madeAt, ...mapFields(edited, () => now) },
+    madeAfter: note.madeAt ? note.madeAfter : before?.updatedAt,
+    bases: basesAfterEdit(note, before, edited),
+  }));
+
+// These bring stamps that are already on the server's clock.
+export const noteImports = (tx, changes, now) =>
+  noteChanges(tx, changes, (note, { bowl }, taken) => ({
+    madeAt: omit(note.madeAt, taken),
+    madeAfter: (note.madeAt && note.madeAfter) ?? bowl.updatedAt,
+    importedAt: now ?? note.importedAt,
+  }));
 
 export const countUnsyncedBowls = async (db) =>
   (await db.query("SELECT count(*) AS count FROM bowls WHERE sync_state <> 'synced'"))[0].count;
@@ -36,36 +94,29 @@ export const countUnsyncedBowls = async (db) =>
 // Those that have failed least go first, so that a bowl in trouble holds up no other.
 export const listUnsent = (db, { includesFailed }) =>
   db.query(
-    `SELECT id, outbox.photo_key = bowls.photo_key AS hasNewPhoto
+    `SELECT id, deleted_at IS NOT NULL AS isDeleted,
+       outbox.photo_key = bowls.photo_key AS hasNewPhoto
      FROM bowls INDEXED BY bowls_unsynced LEFT JOIN outbox USING (id)
      WHERE sync_state <> 'synced' AND (sync_state = 'pending' OR ?)
      ORDER BY coalesce(tries, 0), row_id DESC`,
     [Number(includesFailed)],
   );
 
-// Puts the bowls' unsent stamps on the server's clock, once. Gives for each bowl
-// {bowl, wasEdited, hasNewPhoto}, where wasEdited means since its stamps were last settled.
-export const settleStamps = async (tx, bowls, serverClock) => {
-  const rows = await tx.query(
-    `SELECT id, made_at, made_after, photo_key FROM outbox WHERE ${AMONG_IDS}`,
-    [JSON.stringify(bowls.map(({ id }) => id))],
-  );
-  const notes = new Map(rows.map((row) => [row.id, row]));
-  const clock = { skewMs: serverClock.skewMs, serverNow: serverClock.now() };
-  const restamped = [];
+const stampCells = (bowl) => [bowl.id, bowl.createdAt, bowl.updatedAt, bowl.editedAt ?? ""];
+
+// Puts the bowls' unsent stamps on the server's clock, once. Gives {bowl, note, wasEdited} for
+// each, where wasEdited means since its stamps were last settled. `clock` is {skewMs, serverNow}.
+export const settleStamps = async (tx, bowls, clock) => {
+  const noteOf = await readNotes(tx, idsOf(bowls));
+  const [editedIds, restamped] = [[], []];
   const settled = bowls.map((stored) => {
-    const { made_at: madeAt, made_after: after, photo_key: photoKey } = notes.get(stored.id) ?? {};
-    const bowl = madeAt
-      ? correctStamps(stored, { madeAt: JSON.parse(madeAt), after }, clock)
-      : stored;
-    if (madeAt && !isSameVersion(bowl, stored)) {
-      restamped.push([bowl.id, bowl.createdAt, bowl.updatedAt, stampsCell(bowl)]);
-    }
-    return {
-      bowl,
-      wasEdited: Boolean(madeAt),
-      hasNewPhoto: Boolean(photoKey) && photoKey === bowl.photoKey,
-    };
+    const note = noteOf(stored.id);
+    if (!note.madeAt) return { bowl: stored, note, wasEdited: false };
+    const bowl = correctStamps(stored, note, clock);
+    const hasMoved = (name) => !isSameValue(bowl[name], stored[name]);
+    if (["createdAt", "updatedAt", "editedAt"].some(hasMoved)) restamped.push(stampCells(bowl));
+    editedIds.push(bowl.id);
+    return { bowl, note: { ...note, madeAt: null }, wasEdited: true };
   });
 
   if (restamped.length > 0) {
@@ -75,7 +126,6 @@ export const settleStamps = async (tx, bowls, serverClock) => {
       [JSON.stringify(restamped)],
     );
   }
-  const editedIds = rows.filter((row) => row.made_at).map(({ id }) => id);
   if (editedIds.length > 0) {
     await tx.query(`UPDATE outbox SET made_at = NULL WHERE ${AMONG_IDS}`, [
       JSON.stringify(editedIds),
@@ -98,20 +148,16 @@ export const markSynced = async (tx, ids) => {
   tx.announce(TOPICS.bowls);
 };
 
-// The server holds these bowls as they were sent. One that has changed since stays unsent.
+// The server holds these bowls as they were sent. Gives the ids of those that have changed since,
+// and so stay unsent.
 export const confirmUntouched = async (tx, ids) => {
-  const rows = await tx.query(
-    `SELECT id FROM outbox CROSS JOIN bowls USING (id)
-     WHERE ${AMONG_IDS} AND (made_at IS NOT NULL OR deleted_at IS NOT NULL)`,
-    [JSON.stringify(ids)],
+  const touchedIds = idsOf(
+    await tx.query(`SELECT id FROM outbox WHERE ${AMONG_IDS} AND made_at IS NOT NULL`, [
+      JSON.stringify(ids),
+    ]),
   );
-  await markSynced(
-    tx,
-    difference(
-      ids,
-      rows.map(({ id }) => id),
-    ),
-  );
+  await markSynced(tx, difference(ids, touchedIds));
+  return touchedIds;
 };
 
 export const countFailedTry = async (tx, ids) => {

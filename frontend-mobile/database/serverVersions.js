@@ -1,64 +1,111 @@
-import { isSameVersion, mergeRecords } from "@ramen-log/domain/records/versions";
+// Stores what the server holds. Each function resolves to photo keys that may now be unused.
+// `clock` is the server's: {skewMs, serverNow}.
+import { mergeThreeWays } from "@ramen-log/domain/records/conflicts";
+import { isSameVersion, onServerClock } from "@ramen-log/domain/records/versions";
+import isEmpty from "lodash/isEmpty";
 
 import { eraseBowls, selectBowlsById, writeBowls } from "@/database/bowlRows";
-import { findDeletedIds, keepDeletions } from "@/database/deletedBowls";
-import { leaveOutbox, markSynced, settleStamps } from "@/database/outbox";
+import { importBowls } from "@/database/bowls";
+import { findDeletions, followDeletions, keepDeletions } from "@/database/deletedBowls";
+import { keepLostValues } from "@/database/draftSteps";
+import { leaveOutbox, markSynced, settleStamps, writeNotes } from "@/database/outbox";
+import { TOPICS } from "@/database/topics";
 import { wantThumbnails } from "@/database/wantedThumbnails";
 
 const idsOf = (records) => records.map(({ id }) => id);
 
-// A deletion made here is set aside while merging, as Undo may yet take it back.
-const mergeIntoUnsent = (bowl, record) => ({
-  ...mergeRecords({ ...bowl, deletedAt: null }, record),
-  deletedAt: bowl.deletedAt,
-  syncState: bowl.syncState,
-});
-
-const applyDeletions = async (tx, markers, held) => {
-  await keepDeletions(tx, markers);
-  const erasedIds = idsOf(markers).filter((id) => held.has(id));
-  if (erasedIds.length === 0) return;
-  await eraseBowls(tx, erasedIds);
-  await leaveOutbox(tx, erasedIds);
+// Maps the id of each of these that the journal holds to {bowl, note, wasEdited}.
+const readHeld = async (tx, records, clock) => {
+  const stored = await selectBowlsById(tx, idsOf(records));
+  const held = stored.length > 0 ? await settleStamps(tx, stored, clock) : [];
+  return new Map(held.map((entry) => [entry.bowl.id, entry]));
 };
 
-// Stores what the server holds. With `isReceipt`, the records answer an upload and so confirm it,
-// unless the bowl has changed again since. Resolves to the photo keys that bowls no longer name.
-export const applyServerVersions = async (tx, records, { serverClock, isReceipt }) => {
-  const stored = await selectBowlsById(tx, idsOf(records));
-  const held = new Map(stored.map((bowl) => [bowl.id, { bowl }]));
-  const unsent = stored.filter((bowl) => bowl.syncState !== "synced");
-  if (unsent.length > 0) {
-    for (const entry of await settleStamps(tx, unsent, serverClock)) held.set(entry.bowl.id, entry);
-  }
-  const unknownIds = idsOf(records).filter((id) => !held.has(id));
-  const deletedIds = unknownIds.length > 0 ? await findDeletedIds(tx, unknownIds) : new Set();
+// A deletion beats the version that the user was looking at, whatever the device's clock says.
+export const deletionTimeOf = (bowl, clock) => onServerClock(bowl.deletedAt, clock, bowl.updatedAt);
 
-  const [markers, changed, confirmedIds, withNewPhoto, freedKeys] = [[], [], [], [], []];
+// What the journal should hold once it has met `record`: the `next` bowl and, if that is still to
+// be sent, its `note` and the values that were `lost`. Null leaves the journal as it is.
+const meet = (record, { bowl, note, wasEdited } = {}, { clock, isReceipt }) => {
+  const asStored = { next: { ...record, syncState: "synced" } };
+  if (!bowl) return asStored;
+  if (bowl.deletedAt && deletionTimeOf(bowl, clock) >= record.updatedAt) return null;
+  if (isReceipt && !wasEdited && !bowl.deletedAt) return asStored;
+
+  const mine = { ...bowl, deletedAt: null };
+  const { merged, bases, lost } = mergeThreeWays(mine, record, note.bases ?? {});
+  // A synced bowl knows more than the server only after a restore that is yet to be noticed.
+  if (bowl.syncState === "synced" && isSameVersion(merged, record)) return asStored;
+  return { next: { ...merged, syncState: "pending" }, note: { ...note, bases }, lost };
+};
+
+// With `isReceipt`, the records answer an upload and so confirm it, unless the bowl has changed
+// again since.
+export const applyRecords = async (tx, records, { clock, isReceipt }) => {
+  const held = await readHeld(tx, records, clock);
+  const deletions = await findDeletions(tx, idsOf(records));
+
+  const [changed, notes, losses, confirmedIds, withNewPhoto, freedKeys] = [[], [], [], [], [], []];
   for (const record of records) {
-    const { bowl, wasEdited } = held.get(record.id) ?? {};
-    if (record.deletedAt) {
-      markers.push(record);
-      if (bowl?.photoKey) freedKeys.push(bowl.photoKey);
-      continue;
-    }
-    if (deletedIds.has(record.id)) continue;
+    const entry = held.get(record.id);
+    const outcome = !deletions.has(record.id) && meet(record, entry, { clock, isReceipt });
+    if (!outcome) continue;
+    const { next, note, lost } = outcome;
+    const bowl = entry?.bowl;
 
-    const isUnsent = bowl && bowl.syncState !== "synced";
-    const isConfirmed = isUnsent && isReceipt && !wasEdited && !bowl.deletedAt;
-    const next =
-      isUnsent && !isConfirmed ? mergeIntoUnsent(bowl, record) : { ...record, syncState: "synced" };
-    if (isConfirmed) confirmedIds.push(record.id);
-    if (!bowl || !isSameVersion(bowl, next)) changed.push(next);
+    if (!bowl || bowl.deletedAt || !isSameVersion(bowl, next)) changed.push(next);
+    else if (note && bowl.syncState !== next.syncState) changed.push(next);
+    if (note) notes.push(note);
+    else if (bowl && bowl.syncState !== "synced") confirmedIds.push(bowl.id);
+    if (!isEmpty(lost)) losses.push({ next, lost });
     if (next.photoKey !== bowl?.photoKey) {
       if (next.photoKey) withNewPhoto.push(next);
       if (bowl?.photoKey) freedKeys.push(bowl.photoKey);
     }
+    // A later edit has undone this device's deletion, so what else it changed is still to be sent.
+    if (bowl?.deletedAt) tx.announce(TOPICS.localEdit);
   }
 
-  if (markers.length > 0) await applyDeletions(tx, markers, held);
   if (changed.length > 0) await writeBowls(tx, changed);
+  if (notes.length > 0) await writeNotes(tx, notes);
   if (confirmedIds.length > 0) await markSynced(tx, confirmedIds);
   if (withNewPhoto.length > 0) await wantThumbnails(tx, withNewPhoto);
+  for (const { next, lost } of losses) await keepLostValues(tx, next, lost);
   return freedKeys;
+};
+
+const lastWriteOf = ({ bowl, note }, clock) =>
+  note.importedAt ? onServerClock(note.importedAt, clock, bowl.updatedAt) : bowl.updatedAt;
+
+// Every device derives the same id, so their late edits meet there as edits to one bowl.
+const moveBowl = async (tx, { bowl, note }, { id, bowl: before }, clock) => {
+  const moved = { ...bowl, id, syncState: "pending" };
+  if (before) {
+    const [{ bowl: there }] = await settleStamps(tx, [before], clock);
+    const { merged, lost } = mergeThreeWays(moved, there, note.bases ?? {});
+    await importBowls(tx, [{ before: there, record: merged }], note.importedAt);
+    await keepLostValues(tx, merged, lost);
+  } else {
+    await writeBowls(tx, [moved]);
+    await writeNotes(tx, [{ ...note, id }]);
+  }
+  tx.announce(TOPICS.localEdit);
+};
+
+// A bowl that was edited or imported after its deletion becomes a new bowl.
+export const applyDeletions = async (tx, markers, { clock }) => {
+  await keepDeletions(tx, markers);
+  const held = await readHeld(tx, markers, clock);
+  const ids = [...held.keys()];
+  if (ids.length === 0) return [];
+  await eraseBowls(tx, ids);
+  await leaveOutbox(tx, ids);
+
+  for (const { id, deletedAt } of markers) {
+    const entry = held.get(id);
+    if (!entry || entry.bowl.deletedAt || lastWriteOf(entry, clock) <= deletedAt) continue;
+    const target = (await followDeletions(tx, [id])).get(id);
+    if (lastWriteOf(entry, clock) > target.lastDeletedAt) await moveBowl(tx, entry, target, clock);
+  }
+  return [...held.values()].map(({ bowl }) => bowl.photoKey).filter(Boolean);
 };

@@ -1,114 +1,161 @@
 import { LIMITS } from "@ramen-log/domain/records/fields";
-import { deletionMarker, withoutClaimOnPhoto } from "@ramen-log/domain/records/versions";
+import { deletionMarker, usesField } from "@ramen-log/domain/records/versions";
 import chunk from "lodash/chunk";
+import isEmpty from "lodash/isEmpty";
+import mapValues from "lodash/mapValues";
 import partition from "lodash/partition";
-import times from "lodash/times";
+import pLimit from "p-limit";
 
 import { pushRecordsApi } from "@/api/records";
-import { selectBowlsById } from "@/database/bowlRows";
+import { selectRecordsById } from "@/database/bowlRows";
 import { listDeletionsToResend } from "@/database/deletedBowls";
 import { confirmUntouched, settleStamps } from "@/database/outbox";
-import { hasWholePhoto, uploadPhoto } from "@/sync/photoUpload";
+import { deletionTimeOf } from "@/database/serverVersions";
+import { keepCursorAhead, readSyncState, skipToCursor } from "@/database/syncState";
+import {
+  fetchPhotosOfDrafts,
+  hasWholePhoto,
+  isLackOfRoom,
+  uploadBestCopy,
+} from "@/sync/photoTransfer";
 import { storeRecords } from "@/sync/storeRecords";
 
-// Few enough that badges clear steadily on a slow line.
-const PHOTOS_PER_BATCH = 5;
 // The device reads some batches and stores the answers to others while the server writes one.
-const TEXT_BATCHES_AT_ONCE = 4;
+const TEXT_BATCHES = { size: LIMITS.recordsPerBatch, atOnce: 4 };
+// Few enough that badges clear steadily on a slow line.
+const PHOTO_BATCHES = { size: 5, atOnce: 1 };
+// In one round, for a bowl that another device keeps changing.
+const MOST_MERGES = 3;
 
-// Stores the server's answer, and resolves to its list of rejected records. A `brief` answer is
-// enough for records that are sent just as the journal holds them.
-const sendRecords = async (round, records, { brief } = {}) => {
+const idsOf = (entries) => entries.map(({ id }) => id);
+const among = (records, ids) => records.filter(({ id }) => ids.includes(id));
+
+// `ownWrites` maps the cursor before each of this round's writes to the one after it. Where they
+// join up, nobody else wrote in between.
+const afterOwnWrites = ({ ownWrites }, start) => {
+  let cursor = start;
+  while (ownWrites.has(cursor)) cursor = ownWrites.get(cursor);
+  return cursor;
+};
+
+const storeReceipt = async (round, sent, { cursors, storedAsSent = [], records }) => {
+  const { before, after } = cursors;
+  if (before !== after) round.ownWrites.set(before, after);
+  const touchedIds = await round.journal.transaction(async (tx) => {
+    await keepCursorAhead(tx, { before, after: afterOwnWrites(round, after) });
+    return storedAsSent.length > 0 ? confirmUntouched(tx, storedAsSent) : [];
+  });
+  await storeRecords(round, [...records, ...among(sent, touchedIds)], { isReceipt: true });
+};
+
+// Stores the server's answer, and resolves to its list of rejected records.
+const sendRecords = async (round, records) => {
   if (records.length === 0) return [];
   let receipt;
   try {
-    receipt = await pushRecordsApi(round.client, records, { brief });
+    receipt = await pushRecordsApi(round.client, records);
   } catch (error) {
+    if (isLackOfRoom(error)) {
+      round.lackOfRoom = error;
+      return [];
+    }
     if (error.status !== 413 || records.length === 1) throw error;
     const [first, second] = chunk(records, Math.ceil(records.length / 2));
-    return [
-      ...(await sendRecords(round, first, { brief })),
-      ...(await sendRecords(round, second, { brief })),
-    ];
+    return [...(await sendRecords(round, first)), ...(await sendRecords(round, second))];
   }
-  if (receipt.storedAsSent?.length) {
-    await round.journal.transaction((tx) => confirmUntouched(tx, receipt.storedAsSent));
-  }
-  await storeRecords(round, receipt.records, { isReceipt: true });
-  const { before, after } = receipt.cursors;
-  if (before !== after) round.ownWrites.set(before, after);
+  await storeReceipt(round, records, receipt);
   return receipt.rejected;
 };
 
-const resendWithPhotos = async (round, records, refusedIds) => {
-  const again = [];
-  for (const record of records) {
-    // With no copy here, the rest of the bowl still goes, and a device that has the photo adds it.
-    if (!(await hasWholePhoto(round.photos, record.photoKey)))
-      again.push(withoutClaimOnPhoto(record));
-    else if (await uploadPhoto(round, record)) again.push(record);
-    else refusedIds.push(record.id);
+// With no whole copy here the bowl still goes, and a device that has the photo adds it.
+const resendWithPhotos = async (round, records) => {
+  const rejected = [];
+  for (const batch of chunk(records, PHOTO_BATCHES.size)) {
+    const again = [];
+    for (const record of batch) {
+      if (await uploadBestCopy(round, record)) again.push({ ...record, photoMayBeMissing: true });
+    }
+    rejected.push(...(await sendRecords(round, again)));
   }
-  return sendRecords(round, again);
+  return rejected;
 };
 
-const claimBowls = ({ journal, serverClock, isHeld }, ids) =>
-  journal.transaction(async (tx) => {
-    const bowls = (await selectBowlsById(tx, ids)).filter(({ id }) => !isHeld(id));
-    return settleStamps(tx, bowls, serverClock);
-  });
+// Resolves to whether the bowl, whose photo was changed here, can be sent now.
+const preparePhoto = async (round, { bowl, note }) => {
+  if (note.bases?.photoKey) await fetchPhotosOfDrafts(round, bowl);
+  if (!bowl.photoKey || note.photoKey !== bowl.photoKey) return true;
+  return (await hasWholePhoto(round.photos, bowl.photoKey))
+    ? uploadBestCopy(round, bowl)
+    : round.isPrepared(bowl.photoKey);
+};
 
-const pushBatch = async (round, ids, refusedIds) => {
+const readRecordsToSend = async (round, ids) => {
+  const { journal, readClock, isHeld, unknownFields } = round;
+  const entries = await journal.transaction(async (tx) => {
+    const bowls = (await selectRecordsById(tx, ids)).filter(({ id }) => !isHeld(id));
+    return settleStamps(tx, bowls, readClock());
+  });
   const records = [];
-  for (const { bowl, hasNewPhoto } of await claimBowls(round, ids)) {
-    const { rowId, syncState, ...record } = bowl;
-    if (record.deletedAt) {
-      records.push(deletionMarker(record.id, new Date(round.serverClock.now()).toISOString()));
-    } else if (!hasNewPhoto) {
-      records.push(record);
-    } else if (!(await hasWholePhoto(round.photos, record.photoKey))) {
-      if (round.isPrepared(record.photoKey)) records.push(record);
-    } else if (await uploadPhoto(round, record)) {
-      records.push(record);
-    } else {
-      refusedIds.push(record.id);
+  for (const entry of entries) {
+    const { bowl, note } = entry;
+    const isPhotoChanged = note.photoKey || note.bases?.photoKey;
+    if (bowl.deletedAt) {
+      records.push(deletionMarker(bowl.id, deletionTimeOf(bowl, readClock())));
+    } else if (unknownFields.some((field) => usesField(bowl, field))) {
+      round.isServerOutdated = true;
+    } else if (!isPhotoChanged || (await preparePhoto(round, entry))) {
+      records.push(
+        isEmpty(note.bases) ? bowl : { ...bowl, basedOn: mapValues(note.bases, "stamp") },
+      );
     }
   }
+  return records;
+};
 
-  const [lackingPhoto, rejected] = partition(await sendRecords(round, records, { brief: true }), {
+const pushBatch = async (round, ids, mergesLeft = MOST_MERGES) => {
+  const records = await readRecordsToSend(round, ids);
+  const [lackingPhoto, rejected] = partition(await sendRecords(round, records), {
     code: "photo_missing",
   });
-  const toResend = records.filter(({ id }) => lackingPhoto.some((entry) => entry.id === id));
-  rejected.push(...(await resendWithPhotos(round, toResend, refusedIds)));
-  refusedIds.push(...rejected.map(({ id }) => id));
+  rejected.push(...(await resendWithPhotos(round, among(records, idsOf(lackingPhoto)))));
+
+  const [conflicts, refused] = partition(rejected, ({ stored }) => stored && mergesLeft > 0);
+  round.refusedIds.push(...idsOf(refused));
+  if (conflicts.length === 0) return;
+  const theirs = conflicts.map(({ stored }) => stored);
+  await storeRecords(round, theirs, { isReceipt: false });
+  await pushBatch(round, idsOf(conflicts), mergesLeft - 1);
 };
 
 // After a failure no batch starts, and those under way end before it is passed on.
-const inLanes = async (laneCount, batches, push) => {
-  const failures = [];
-  const runLane = async () => {
-    while (batches.length > 0 && failures.length === 0) {
-      await push(batches.shift()).catch((error) => failures.push(error));
-    }
-  };
-  await Promise.all(times(laneCount, runLane));
-  if (failures.length > 0) throw failures[0];
+const pushInBatches = async (round, unsent, { size, atOnce }) => {
+  let failure;
+  await pLimit(atOnce).map(chunk(idsOf(unsent), size), async (ids) => {
+    if (failure || round.lackOfRoom) return;
+    await pushBatch(round, ids).catch((error) => (failure ??= error));
+  });
+  if (failure) throw failure;
 };
 
-// `unsent` is a list of {id, hasNewPhoto}. Resolves to the ids that the server refused.
+// `unsent` is a list of {id, isDeleted, hasNewPhoto}. What could not be sent is noted on `round`.
 export const pushRecords = async (round, unsent) => {
-  for (const markers of chunk(await listDeletionsToResend(round.journal), LIMITS.recordsPerBatch)) {
-    await sendRecords(round, markers);
-  }
-  const [withPhoto, textOnly] = partition(unsent, "hasNewPhoto");
-  const refusedIds = [];
-  const push = (batch) =>
-    pushBatch(
+  const { journal } = round;
+  for (const markers of chunk(await listDeletionsToResend(journal), TEXT_BATCHES.size)) {
+    // The server had stored these once, and other devices may have acted on that.
+    await sendRecords(
       round,
-      batch.map(({ id }) => id),
-      refusedIds,
+      markers.map((marker) => ({ ...marker, isFinal: true })),
     );
-  await inLanes(TEXT_BATCHES_AT_ONCE, chunk(textOnly, LIMITS.recordsPerBatch), push);
-  await inLanes(1, chunk(withPhoto, PHOTOS_PER_BATCH), push);
-  return refusedIds;
+  }
+  // Deletions go first and alone, as a full account takes nothing else.
+  const [deleted, live] = partition(unsent, "isDeleted");
+  const [withPhoto, textOnly] = partition(live, "hasNewPhoto");
+  await pushInBatches(round, deleted, TEXT_BATCHES);
+  await pushInBatches(round, textOnly, TEXT_BATCHES);
+  await pushInBatches(round, withPhoto, PHOTO_BATCHES);
+
+  // The receipts have brought all that the pull would.
+  await journal.transaction(async (tx) =>
+    skipToCursor(tx, afterOwnWrites(round, (await readSyncState(tx)).cursor)),
+  );
 };

@@ -1,35 +1,36 @@
 import { createStore } from "zustand/vanilla";
 
 import { ApiError } from "@/api/client";
-import { countFailedTry, forgetFailedTries, listUnsent } from "@/database/outbox";
-import { readPullCursor } from "@/database/pullCursor";
+import { forgetFailedTries } from "@/database/outbox";
 import { mergeIndex } from "@/database/searchIndex";
+import { notePulledAll, readSyncState } from "@/database/syncState";
 import { TOPICS } from "@/database/topics";
-import { watchPreparation } from "@/sync/photoUpload";
-import { pullRecords, skipOwnWrites } from "@/sync/pull";
-import { pushRecords } from "@/sync/push";
+import { fetchThumbnails, watchPreparation } from "@/sync/photoTransfer";
+import { exchangeRecords } from "@/sync/round";
 import { createScheduler } from "@/sync/scheduler";
-import { measureServerClock } from "@/sync/serverClock";
-import { fetchThumbnails } from "@/sync/thumbnails";
+import { errorCodeOf } from "@/utils/errors";
 
 // Lets the screen that saved finish its transition first.
 const AFTER_SAVE_MS = 300;
 const FIRST_BACK_OFF_MS = 2000;
 const BETWEEN_ROUNDS_MS = 60_000;
 
-// `clock` is {now, setTimeout, clearTimeout}. `onServerTime(ms)` is awaited at the start of each
-// round that reaches the server, and `onError` hears of failures that are not the network's.
-export const createSyncEngine = ({
-  journal,
-  client,
-  photos,
-  clock,
-  isOnline,
-  onServerTime,
-  onError,
-}) => {
-  // `progress` is {received, total} while a pull takes more than one page.
-  const status = createStore(() => ({ isBusy: false, progress: null }));
+// `clock` is {now, setTimeout, clearTimeout}. In each round that reaches the server,
+// `onServerTime(ms)` is awaited at the start, and `beforeSending({wasReset})` before anything is
+// sent; wasReset holds from a restore of the server until that call has once succeeded.
+// `onError` hears of failures that nobody expected.
+export const createSyncEngine = (parts) => {
+  const { journal, photos, clock, isOnline, onError } = parts;
+  const status = createStore(() => ({
+    isBusy: false,
+    // {received, total} while a pull takes more than one page.
+    progress: null,
+    // Whether any pull has ever reached the end, and the device's time when one last did.
+    hasPulledAll: undefined,
+    lastSyncedAt: null,
+    // The code of what ended the last round, or kept bowls from being sent in it.
+    problem: null,
+  }));
   const heldIds = new Set();
   let callers = [];
   let includesFailed = true;
@@ -44,46 +45,30 @@ export const createSyncEngine = ({
     status.setState({ progress: more ? { received, total: received + remaining } : null });
   };
 
-  const countTry = async (ids) => {
-    if (ids.length > 0) await journal.transaction((tx) => countFailedTry(tx, ids));
-  };
-
   const countsAsTry = (error) =>
     error instanceof ApiError && ![401, 429].includes(error.status) && isOnline() && !isStopped;
 
-  const reachAndPush = async (unsent) => {
-    const serverClock = await measureServerClock(client, clock.now);
-    await onServerTime(serverClock.now());
-    const round = {
-      journal,
-      client,
-      photos,
-      serverClock,
-      isHeld,
-      isPrepared,
-      onPage,
-      ownWrites: new Map(),
-      unansweredUpload: null,
-    };
-    // Only a cursor from before a write can reveal that a restore has undone the write.
-    if (unsent.length > 0 && !(await readPullCursor(journal))) await pullRecords(round, () => true);
-    return { round, refusedIds: await pushRecords(round, unsent) };
+  const reportUnexpected = (error) => {
+    const isExpected = error instanceof ApiError || errorCodeOf(error) !== "unexpected";
+    if (!isExpected && !isStopped) onError(error);
   };
 
-  // Resolves to whether the server took everything.
-  const exchangeRecords = async () => {
-    const listing = listUnsent(journal, { includesFailed });
+  const showSavedState = async () => {
+    const { hasPulledAll, lastSyncedAt, wasReset } = await readSyncState(journal);
+    status.setState({ hasPulledAll, lastSyncedAt });
+    return { wasReset };
+  };
+  showSavedState().catch(reportUnexpected);
+
+  const exchange = async () => {
+    const { isInterrupted } = scheduler;
+    const options = { includesFailed, isHeld, isPrepared, isInterrupted, countsAsTry, onPage };
     includesFailed = false;
-    const unsent = (await listing).filter(({ id }) => !isHeld(id));
-    const { round, refusedIds } = await reachAndPush(unsent).catch(async (error) => {
-      if (countsAsTry(error)) await countTry(unsent.map(({ id }) => id));
-      throw error;
-    });
-    await countTry(refusedIds);
-    await skipOwnWrites(journal, round.ownWrites);
-    if (await pullRecords(round, scheduler.isInterrupted)) scheduler.run();
-    if (round.unansweredUpload) throw round.unansweredUpload;
-    return refusedIds.length === 0;
+    const outcome = await exchangeRecords({ ...parts, ...options });
+    if (outcome.hasPulledAll) await notePulledAll(journal, new Date(clock.now()).toISOString());
+    const { wasReset } = await showSavedState();
+    if (wasReset || !outcome.hasPulledAll) scheduler.run();
+    return outcome;
   };
 
   const nextRound = (hasWorked) => {
@@ -95,19 +80,22 @@ export const createSyncEngine = ({
   const runRound = async () => {
     const waiting = callers;
     callers = [];
-    const answer = (error) => waiting.forEach((resolve) => resolve(error));
+    const answer = (error) => {
+      status.setState({ problem: error && errorCodeOf(error) });
+      waiting.forEach((resolve) => resolve(error));
+    };
     try {
       if (!isOnline()) throw new ApiError({ code: "offline" });
-      const tookEverything = await exchangeRecords();
-      answer(null);
+      const { refusedSome, problem } = await exchange();
+      answer(problem);
       await mergeIndex(journal, scheduler.isInterrupted);
       await fetchThumbnails({ journal, photos }, scheduler.isInterrupted);
-      return nextRound(tookEverything);
+      return nextRound(!refusedSome);
     } catch (error) {
       answer(error);
       // Bowls that failed in an outage go again, with no tap, once the server is back.
       includesFailed = true;
-      if (!(error instanceof ApiError || isStopped)) onError(error);
+      reportUnexpected(error);
       return error.status === 429
         ? { delayMs: error.retryAfterMs, isFirm: true }
         : nextRound(false);
@@ -124,7 +112,7 @@ export const createSyncEngine = ({
     if (topic === TOPICS.localEdit) scheduler.runSoon(AFTER_SAVE_MS);
   });
 
-  // Tries failed bowls too. Never rejects: resolves to the error that ended the round, or null.
+  // Tries failed bowls too. Never rejects: resolves to the round's problem as an error, or null.
   const now = () =>
     new Promise((resolve) => {
       includesFailed = true;

@@ -1,77 +1,69 @@
-import { briefRecord, wholeRecord } from "@ramen-log/domain/records/versions";
-import { sql } from "kysely";
+import { withEveryField } from "@ramen-log/domain/records/versions";
+import { reclaimKeptPhotos } from "./keptPhotoRepository.js";
+import { countThatFit, homeColumnsOf } from "./sharedRecordRepository.js";
 
-const CHANGING_COLUMNS = ["changeNumber", "eatenAt", "isFavorite", "photoKey", "document"];
+const KEY_COLUMNS = ["ownerId", "id"];
 
 const recordsOf = (db, ownerId) => db.selectFrom("records").where("ownerId", "=", ownerId);
 
-const newestFirst = (query) => query.orderBy("eatenAt", "desc").orderBy("id", "desc");
-
-// Documents hold records in their brief form.
-const parseAll = (rows) => rows.map((row) => JSON.parse(row.document));
-
-// A deletion marker has no eatenAt, which keeps it out of this list and the next.
-const recentOf = (db, ownerId, count) =>
-  newestFirst(recordsOf(db, ownerId).where("eatenAt", "is not", null)).limit(count);
-
-// A literal, because SQLite will not pick a partial index for a parameter.
-const favouritesOf = (db, ownerId) => recordsOf(db, ownerId).where("isFavorite", "=", sql.lit(1));
-
-// The two lists as queries, so that whoever defines what is shared does it once.
-export const selectFavouritesAndRecent = (db, ownerId, recentCount) => ({
-  favourites: newestFirst(favouritesOf(db, ownerId)),
-  recent: recentOf(db, ownerId, recentCount),
-});
-
-export const readSelection = async (selection) =>
-  parseAll(await selection.select("document").execute());
-
-export const selectionNamesPhoto = async (db, selection, photoKey) =>
-  Boolean(
-    await db
-      .selectFrom(selection.select("photoKey").as("selection"))
-      .select("photoKey")
-      .where("photoKey", "=", photoKey)
-      .executeTakeFirst(),
-  );
+const parseAll = (rows) => rows.map((row) => withEveryField(JSON.parse(row.document)));
 
 export const findRecords = async (db, ownerId, ids) =>
   ids.length === 0
     ? []
-    : (await readSelection(recordsOf(db, ownerId).where("id", "in", ids))).map(wholeRecord);
+    : parseAll(await recordsOf(db, ownerId).where("id", "in", ids).select("document").execute());
 
-export const upsertRecords = (db, ownerId, records, firstChangeNumber) =>
-  db
+// Of these photo keys: those that the owner has uploaded, those that came whole and not as a
+// thumbnail alone, and the id of the record that names each, or "" if that is another user's.
+export const findPhotoStates = async (transaction, ownerId, keys) => {
+  const states = { ownKeys: new Set(), wholeKeys: new Set(), recordIdByKey: new Map() };
+  if (keys.length === 0) return states;
+  await reclaimKeptPhotos(transaction, ownerId, keys);
+  const photos = transaction.selectFrom("photos").select(["key", "ownerId", "isEnlarged"]);
+  for (const photo of await photos.where("key", "in", keys).execute()) {
+    if (photo.ownerId !== ownerId) continue;
+    states.ownKeys.add(photo.key);
+    if (!photo.isEnlarged) states.wholeKeys.add(photo.key);
+  }
+  const records = transaction.selectFrom("records").select(["id", "ownerId", "photoKey"]);
+  for (const record of await records.where("photoKey", "in", keys).execute()) {
+    states.recordIdByKey.set(record.photoKey, record.ownerId === ownerId ? record.id : "");
+  }
+  return states;
+};
+
+export const upsertRecords = (db, ownerId, records, firstChangeNumber) => {
+  const rows = records.map((record, index) => ({
+    ownerId,
+    id: record.id,
+    changeNumber: firstChangeNumber + index,
+    eatenAt: record.eatenAt ?? null,
+    isFavorite: record.isFavorite ? 1 : 0,
+    photoKey: record.photoKey ?? null,
+    document: JSON.stringify(record),
+    ...homeColumnsOf(record),
+  }));
+  const changing = Object.keys(rows[0]).filter((name) => !KEY_COLUMNS.includes(name));
+  return db
     .insertInto("records")
-    .values(
-      records.map((record, index) => ({
-        ownerId,
-        id: record.id,
-        changeNumber: firstChangeNumber + index,
-        eatenAt: record.eatenAt ?? null,
-        isFavorite: record.isFavorite ? 1 : 0,
-        photoKey: record.photoKey ?? null,
-        document: JSON.stringify(briefRecord(record)),
-      })),
-    )
+    .values(rows)
     .onConflict((conflict) =>
       conflict
-        .columns(["ownerId", "id"])
+        .columns(KEY_COLUMNS)
         .doUpdateSet((eb) =>
-          Object.fromEntries(CHANGING_COLUMNS.map((name) => [name, eb.ref(`excluded.${name}`)])),
+          Object.fromEntries(changing.map((name) => [name, eb.ref(`excluded.${name}`)])),
         ),
     )
     .execute();
+};
 
 const changesAfter = (db, ownerId, changeNumber) =>
   recordsOf(db, ownerId).where("changeNumber", ">", changeNumber);
 
-export const readChanges = async (db, ownerId, after, count) => {
-  const rows = await changesAfter(db, ownerId, after)
-    .select(["changeNumber", "document"])
-    .orderBy("changeNumber")
-    .limit(count)
-    .execute();
+export const readChanges = async (db, ownerId, after, most) => {
+  const inOrder = changesAfter(db, ownerId, after).orderBy("changeNumber");
+  const count = await countThatFit(inOrder, most);
+  const rows = await inOrder.select(["changeNumber", "document"]).limit(count).execute();
   return { records: parseAll(rows), last: rows.at(-1)?.changeNumber ?? after };
 };
 

@@ -1,37 +1,48 @@
+import { CONTENT_FIELDS, LIMITS } from "@ramen-log/domain/records/fields";
+import { findIdProblem } from "@ramen-log/domain/records/incoming";
 import { isUuid } from "@ramen-log/domain/records/validation";
 import {
-  briefRecord,
   deletionMarker,
   isSameVersion,
-  wholeRecord,
+  stampsOf,
+  withEveryField,
 } from "@ramen-log/domain/records/versions";
 import { RECORDS_PER_PAGE } from "../config/limits.js";
-import { readChangeCounter } from "../repositories/identityRepository.js";
+import {
+  numberChanges,
+  readChangeCount,
+  readCursorAt,
+} from "../repositories/identityRepository.js";
 import { removePhotoFiles } from "../repositories/photoFileRepository.js";
-import { deletePhotos, findPhotoUses } from "../repositories/photoRepository.js";
+import { deletePhotos } from "../repositories/photoRepository.js";
 import {
   countChanges,
+  findPhotoStates,
   findRecords,
   readChanges,
   upsertRecords,
 } from "../repositories/recordRepository.js";
-import { changeAccount } from "../repositories/accountRepository.js";
-import { timestampNow } from "../utils/time.js";
 import { mergeBatch } from "./batchMerge.js";
-import { findIdProblem } from "./incomingRecord.js";
+import { requireRoomForRecords } from "./quotaService.js";
 import { refusalFor, writeAsUser } from "./sessionService.js";
 
+// Like any stamp in the future, it is brought back to now, and kept after the last edit.
+const LATEST_STAMP = `${LIMITS.lastYear}-01-01T00:00:00.000Z`;
+
 const inFull = (records, ownerId) =>
-  records.map((record) => (record.deletedAt ? record : { ...wholeRecord(record), ownerId }));
+  records.map((record) =>
+    record.deletedAt ? record : { ...record, editedAt: stampsOf(record), ownerId },
+  );
 
 // The sender already has each record that is stored just as it came, so its id is enough.
 const briefReceipt = (stored, sentById) => {
   const receipt = { records: [], storedAsSent: [] };
   for (const record of stored) {
+    const sent = sentById.get(record.id);
     const isAsSent =
-      !record.deletedAt && isSameVersion(record, wholeRecord(sentById.get(record.id)));
+      !record.deletedAt && !sent.deletedAt && isSameVersion(record, withEveryField(sent));
     if (isAsSent) receipt.storedAsSent.push(record.id);
-    else receipt.records.push(briefRecord(record));
+    else receipt.records.push(record);
   }
   return receipt;
 };
@@ -47,37 +58,39 @@ const sortOutIds = (inputs) => {
   return { byId, rejected };
 };
 
-const cursorAt = (epoch, changeNumber) => `${epoch}.${changeNumber}`;
+// Gives the cursor after them.
+const storeChanges = async (transaction, ownerId, records) => {
+  const { first, cursor } = await numberChanges(transaction, ownerId, records.length);
+  await upsertRecords(transaction, ownerId, records, first);
+  return cursor;
+};
 
-const storeBatch = async (transaction, ownerId, byId) => {
+const storeBatch = async (transaction, ownerId, byId, changeCount) => {
   const inputs = [...byId.values()];
   const stored = await findRecords(transaction, ownerId, [...byId.keys()]);
   const photoKeys = [...inputs, ...stored].map((record) => record.photoKey).filter(isUuid);
   const { changed, displacedKeys, ...outcome } = mergeBatch(
     inputs,
     new Map(stored.map((record) => [record.id, record])),
-    await findPhotoUses(transaction, ownerId, photoKeys),
+    await findPhotoStates(transaction, ownerId, photoKeys),
   );
 
-  const { epoch, changeCount: before } = await readChangeCounter(transaction, ownerId);
-  const after = before + changed.length;
-  if (changed.length > 0) {
-    await upsertRecords(transaction, ownerId, changed, before + 1);
-    await changeAccount(transaction, ownerId, { changeCount: after });
-  }
+  const before = await readCursorAt(transaction, ownerId, changeCount);
+  const after = changed.length > 0 ? await storeChanges(transaction, ownerId, changed) : before;
   return {
     ...outcome,
-    cursors: { before: cursorAt(epoch, before), after: cursorAt(epoch, after) },
+    cursors: { before, after },
     displacedPhotos: await deletePhotos(transaction, displacedKeys),
   };
 };
 
-export const saveRecords = async ({ db, photoFolder }, ownerId, { records, brief }) => {
+export const saveRecords = async (context, ownerId, { records, brief }) => {
+  await requireRoomForRecords(context, ownerId, records);
   const { byId, rejected } = sortOutIds(records);
-  const outcome = await writeAsUser(db, ownerId, (transaction) =>
-    storeBatch(transaction, ownerId, byId),
+  const outcome = await writeAsUser(context.db, ownerId, (transaction, changeCount) =>
+    storeBatch(transaction, ownerId, byId, changeCount),
   );
-  await removePhotoFiles(photoFolder, outcome.displacedPhotos);
+  await removePhotoFiles(context.photoFolder, outcome.displacedPhotos);
   return {
     ...(brief
       ? briefReceipt(outcome.records, byId)
@@ -89,25 +102,25 @@ export const saveRecords = async ({ db, photoFolder }, ownerId, { records, brief
 
 // An id never seen gets its marker too, so an upload that arrives late cannot bring the bowl back.
 export const eraseRecord = async (context, ownerId, id) =>
-  (await saveRecords(context, ownerId, { records: [deletionMarker(id, timestampNow())] }))
-    .records[0];
+  (await saveRecords(context, ownerId, { records: [deletionMarker(id, LATEST_STAMP)] })).records[0];
 
 export const pullChanges = async ({ db }, ownerId, { since, brief }) => {
-  const counter = await readChangeCounter(db, ownerId);
-  if (!counter) throw await refusalFor(db, ownerId);
+  const changeCount = await readChangeCount(db, ownerId);
+  if (changeCount === undefined) throw await refusalFor(db, ownerId);
 
-  // A cursor from the future means that old database files were put back by hand.
-  const [epoch, changeNumber] = since?.split(".") ?? [counter.epoch, 0];
-  const reset = epoch !== counter.epoch || Number(changeNumber) > counter.changeCount;
-  const after = reset ? 0 : Number(changeNumber);
+  const seen = Number(since?.split(".")[1] ?? 0);
+  const reset =
+    Boolean(since) && (seen > changeCount || since !== (await readCursorAt(db, ownerId, seen)));
 
-  const { records, last } = await readChanges(db, ownerId, after, RECORDS_PER_PAGE);
-  const remaining = records.length < RECORDS_PER_PAGE ? 0 : await countChanges(db, ownerId, last);
+  const { records, last } = await readChanges(db, ownerId, reset ? 0 : seen, RECORDS_PER_PAGE);
+  const remaining = last < changeCount ? await countChanges(db, ownerId, last) : 0;
   return {
     records: brief ? records : inFull(records, ownerId),
-    cursor: cursorAt(counter.epoch, last),
+    // Not every change is a record's, and the last page's cursor covers them all.
+    cursor: await readCursorAt(db, ownerId, remaining > 0 ? last : Math.max(last, changeCount)),
     more: remaining > 0,
     remaining,
     reset,
+    fields: CONTENT_FIELDS,
   };
 };

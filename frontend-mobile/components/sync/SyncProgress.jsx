@@ -1,17 +1,39 @@
 import { StyleSheet, View } from "react-native";
-import { useStore } from "zustand";
 
 import { AppText } from "@/components/themed/AppText";
+import { Icon } from "@/components/themed/Icon";
 import { t } from "@/constants/i18n";
-import { SPACE } from "@/constants/sizes";
-import { useAccount } from "@/contexts/AccountContext";
+import { MAX_TEXT_SCALE, RADIUS, SPACE } from "@/constants/sizes";
 import { useColors } from "@/contexts/ColorsContext";
+import { useSyncState } from "@/hooks/sync/useSyncState";
+import { AppError } from "@/utils/errors";
+import { errorText } from "@/utils/errorText";
 
-export const SyncProgress = () => {
+// Unlike an outage, these last until someone acts.
+const LASTING_PROBLEMS = ["server_outdated", "account_full", "server_full", "photos_waiting"];
+
+const ProblemNote = ({ code }) => {
   const colors = useColors();
-  const progress = useStore(useAccount().sync.status, (status) => status.progress);
-  if (!progress) return null;
-  const { received, total } = progress;
+  return (
+    <View
+      testID="sync-problem"
+      role="status"
+      style={[styles.note, { backgroundColor: colors.fill }]}
+    >
+      <Icon name="cloud-off-outline" size={20} />
+      <AppText
+        variant="small"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.header}
+        style={styles.noteText}
+      >
+        {errorText(new AppError(code), "sync")}
+      </AppText>
+    </View>
+  );
+};
+
+const ProgressBar = ({ received, total }) => {
+  const colors = useColors();
   const text = t("sync.progress", { received, total });
   return (
     <View
@@ -34,7 +56,25 @@ export const SyncProgress = () => {
   );
 };
 
+// What Home says about sync: how far a long pull has got, or why the server takes no more.
+export const SyncProgress = () => {
+  const progress = useSyncState((status) => status.progress);
+  const problem = useSyncState((status) => status.problem);
+  if (progress) return <ProgressBar {...progress} />;
+  return LASTING_PROBLEMS.includes(problem) ? <ProblemNote code={problem} /> : null;
+};
+
 const styles = StyleSheet.create({
+  note: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+    marginHorizontal: SPACE.md,
+    marginBottom: SPACE.sm,
+    padding: SPACE.sm,
+    borderRadius: RADIUS.panel,
+  },
+  noteText: { flex: 1 },
   box: { gap: SPACE.xs, paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
   track: { height: 4, flexDirection: "row", borderRadius: 2, overflow: "hidden" },
 });

@@ -121,7 +121,7 @@ export const startDevice = async (serverUrl, token, options = {}) => {
       return id;
     },
     edit: (id, changes) => inJournal(changeBowl, id, changes, deviceTime()),
-    remove: (id) => inJournal(deleteBowl, id),
+    remove: (id) => inJournal(deleteBowl, id, deviceTime()),
     restore: (id) => inJournal(restoreBowl, id),
     bowl: (id) => findBowl(device.journal, id),
     bowls: () => listBowls(device.journal),
