@@ -1,27 +1,44 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { Page } from "@/components/common/Page";
+import { SectionLabel } from "@/components/common/SectionLabel";
 import { DraftShelf } from "@/components/drafts/DraftShelf";
 import { ImportProgress } from "@/components/photo/ImportProgress";
-import { FeedView } from "@/components/search/FeedView";
+import { BowlList } from "@/components/search/BowlList";
 import { FilterBar } from "@/components/search/FilterBar";
 import { RecentSearches } from "@/components/search/RecentSearches";
 import { SearchField } from "@/components/search/SearchField";
+import { ShopList } from "@/components/search/ShopList";
+import { ShopRow } from "@/components/shop/ShopRow";
 import { SyncProgress } from "@/components/sync/SyncProgress";
 import { t } from "@/constants/i18n";
 import { useBackgroundPhotoWork } from "@/hooks/image/useBackgroundPhotoWork";
 import { useYearsQuery } from "@/hooks/queries/useBowlQueries";
+import { useShopHere } from "@/hooks/queries/useShopQueries";
 import { useRecentSearches } from "@/hooks/search/useRecentSearches";
 import { useSearchControls } from "@/hooks/search/useSearchControls";
-import { usePullToSync } from "@/hooks/sync/usePullToRefresh";
 import { isFiltering } from "@/search/criteria";
 
+// At the ticket machine, an empty search offers the shop's page, with what was ordered before.
+const ShopHere = () => {
+  const shop = useShopHere(true);
+  return (
+    shop && (
+      <>
+        <SectionLabel>{t("home.here")}</SectionLabel>
+        <ShopRow testID="shop-here" shop={shop} onOpen={Keyboard.dismiss} />
+      </>
+    )
+  );
+};
+
 export default function HomeScreen({ navigation }) {
-  const [{ text, filters, isOpen, revision }, controls] = useSearchControls();
+  const [{ text, filters, isOpen, hasEdited, revision }, controls] = useSearchControls();
   const { searches, remember, forget } = useRecentSearches();
   const { data: years } = useYearsQuery();
-  const { refreshControl } = usePullToSync();
+  const [listsShops, setListsShops] = useState(false);
+  const List = listsShops ? ShopList : BowlList;
   useBackgroundPhotoWork();
 
   // A search that led somewhere is worth offering again.
@@ -29,11 +46,6 @@ export default function HomeScreen({ navigation }) {
     () => navigation.addListener("blur", () => remember(text)),
     [navigation, remember, text],
   );
-
-  const handleOpen = ({ id }) => {
-    Keyboard.dismiss();
-    navigation.navigate("Bowl", { id });
-  };
 
   return (
     <Page title={t("appName")} isTab>
@@ -47,20 +59,25 @@ export default function HomeScreen({ navigation }) {
         onLeave={controls.leave}
       />
       {(years?.length > 0 || isFiltering(filters)) && (
-        <FilterBar filters={filters} years={years} onChange={controls.filter} />
+        <FilterBar
+          filters={filters}
+          years={years}
+          listsShops={listsShops}
+          onChange={controls.filter}
+          onListShops={setListsShops}
+        />
       )}
       <SyncProgress />
-      <FeedView
+      <List
         search={{ text: text.trim(), filters }}
-        refreshControl={refreshControl}
-        onOpen={handleOpen}
+        whileSearching={hasEdited && <DraftShelf />}
         onUnfilter={controls.unfilter}
-        onCamera={() => navigation.navigate("Camera")}
       >
+        {isOpen && <ShopHere />}
         {isOpen && <RecentSearches searches={searches} onPick={controls.fill} onForget={forget} />}
         <ImportProgress />
         <DraftShelf />
-      </FeedView>
+      </List>
     </Page>
   );
 }

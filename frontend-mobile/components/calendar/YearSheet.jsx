@@ -1,11 +1,14 @@
 import chunk from "lodash/chunk";
+import sumBy from "lodash/sumBy";
 import union from "lodash/union";
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { ActionButton } from "@/components/button/ActionButton";
+import { SectionLabel } from "@/components/common/SectionLabel";
 import { Chip } from "@/components/input/Chip";
 import { Sheet } from "@/components/modals/Sheet";
+import { ShopRow } from "@/components/shop/ShopRow";
 import { AppText } from "@/components/themed/AppText";
 import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
@@ -86,13 +89,31 @@ export const YearSheet = ({ month, onJump, onToday, onClose }) => {
           />
         ))}
       </ScrollView>
-      {summary && <MonthBars months={summary.months} shownMonth={month} onJump={onJump} />}
+      {summary && (
+        <>
+          <AppText testID="year-figures" variant="strong" style={styles.figures}>
+            {[
+              t("bowlCount", { count: sumBy(summary.months, "count") }),
+              t("shopCount", { count: summary.shopCount }),
+              t("calendar.newShops", { count: summary.newShopCount }),
+            ].join(" · ")}
+          </AppText>
+          <MonthBars months={summary.months} shownMonth={month} onJump={onJump} />
+          {summary.mostVisited.length > 0 && (
+            <SectionLabel>{t("calendar.mostVisited")}</SectionLabel>
+          )}
+          {summary.mostVisited.map((shop) => (
+            <ShopRow key={shop.id} shop={shop} onOpen={onClose} />
+          ))}
+        </>
+      )}
     </Sheet>
   );
 };
 
 const styles = StyleSheet.create({
   years: { gap: SPACE.sm },
+  figures: { paddingTop: SPACE.sm },
   line: { flexDirection: "row", paddingTop: SPACE.xs },
   month: {
     flex: 1,

@@ -1,14 +1,15 @@
-import { StyleSheet, View } from "react-native";
+import { useNavigation } from "@react-navigation/native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { BowlRow } from "@/components/bowl/BowlRow";
-import { RowList } from "@/components/common/RowList";
+import { FeedView } from "@/components/search/FeedView";
+import { ResultCount } from "@/components/search/ResultCount";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
+import { useBowlFeed } from "@/hooks/search/useBowlFeed";
 import { monthText } from "@/utils/dateText";
 import { withMonthHeadings } from "@/utils/months";
-
-const SCREENS_READ_AHEAD = 3;
 
 const typeOf = (item) => (item.month ? "heading" : "bowl");
 
@@ -24,18 +25,35 @@ const MonthHeading = ({ heading: { month, count, mayHaveMore } }) => (
 );
 
 // Hits for words are ranked, so only a list with no words runs month by month.
-export const BowlList = ({ feed: { criteria, bowls, isComplete }, onOpen, ...props }) => (
-  <RowList
-    testID="bowl-list"
-    data={criteria?.words.length > 0 ? bowls : withMonthHeadings(bowls, isComplete)}
-    getItemType={typeOf}
-    renderItem={({ item }) =>
-      item.month ? <MonthHeading heading={item} /> : <BowlRow bowl={item} onPress={onOpen} />
-    }
-    onEndReachedThreshold={SCREENS_READ_AHEAD}
-    {...props}
-  />
-);
+const rowsOf = (feed) => {
+  if (!feed) return [];
+  return feed.criteria.words.length > 0
+    ? feed.bowls
+    : withMonthHeadings(feed.bowls, feed.isComplete);
+};
+
+// The bowls that answer `search`.
+export const BowlList = ({ search, ...props }) => {
+  const navigation = useNavigation();
+  const { data: feed, error, refetch, fetchNextPage } = useBowlFeed(search);
+  const handleOpen = ({ id }) => {
+    Keyboard.dismiss();
+    navigation.navigate("Bowl", { id });
+  };
+  return (
+    <FeedView
+      testID="bowl-list"
+      {...{ feed, error, refetch, fetchNextPage }}
+      summary={feed?.criteria.isNarrowed && <ResultCount feed={feed} />}
+      rows={rowsOf(feed)}
+      getItemType={typeOf}
+      renderItem={({ item }) =>
+        item.month ? <MonthHeading heading={item} /> : <BowlRow bowl={item} onPress={handleOpen} />
+      }
+      {...props}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   heading: {

@@ -2,21 +2,32 @@ import { useScrollToTop } from "@react-navigation/native";
 import { useEffect, useLayoutEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { BowlList } from "@/components/search/BowlList";
+import { RowList } from "@/components/common/RowList";
 import { SearchWords } from "@/components/search/Matches";
 import { NoBowls } from "@/components/search/NoBowls";
-import { ResultCount } from "@/components/search/ResultCount";
 import { t } from "@/constants/i18n";
-import { useBowlFeed } from "@/hooks/search/useBowlFeed";
 import { showError } from "@/hooks/store/useNoticeStore";
+import { usePullToSync } from "@/hooks/sync/usePullToRefresh";
 
-const NOT_READ_YET = { criteria: null, bowls: [] };
+const SCREENS_READ_AHEAD = 3;
 const NO_WORDS = [];
 
-// The bowls that answer `search`. `children` stand above them until a search begins.
-export const FeedView = ({ search, refreshControl, onOpen, onUnfilter, onCamera, children }) => {
-  const { data: feed = NOT_READ_YET, error, refetch, fetchNextPage } = useBowlFeed(search);
-  const { criteria, bowls, hiddenByFilters } = feed;
+// Home's list of bowls or of shops, for an infinite query. `children` stand above the rows until a
+// search begins, and `whileSearching` from then on. `summary` stands above any rows.
+export const FeedView = ({
+  feed,
+  error,
+  refetch,
+  fetchNextPage,
+  rows,
+  summary,
+  whileSearching,
+  onUnfilter,
+  children,
+  ...listProps
+}) => {
+  const { criteria, hiddenByFilters } = feed ?? {};
+  const { refreshControl } = usePullToSync();
   const list = useRef(null);
   useScrollToTop(list);
 
@@ -27,7 +38,7 @@ export const FeedView = ({ search, refreshControl, onOpen, onUnfilter, onCamera,
   }, [searchKey]);
 
   // An empty list shows its error in place.
-  const unseenError = bowls.length > 0 ? error : null;
+  const unseenError = rows.length > 0 ? error : null;
   useEffect(() => {
     if (unseenError) showError(unseenError);
   }, [unseenError]);
@@ -39,26 +50,27 @@ export const FeedView = ({ search, refreshControl, onOpen, onUnfilter, onCamera,
   return (
     <View testID="results" role="group" aria-label={label} style={styles.frame}>
       <SearchWords value={words}>
-        <BowlList
+        <RowList
           ref={list}
-          feed={feed}
-          onOpen={onOpen}
+          data={rows}
           onEndReached={() => fetchNextPage({ cancelRefetch: false })}
+          onEndReachedThreshold={SCREENS_READ_AHEAD}
           refreshControl={refreshControl}
+          {...listProps}
         >
-          {!criteria?.isNarrowed && !criteria?.problem && children}
-          {criteria?.isNarrowed && bowls.length > 0 && <ResultCount feed={feed} />}
-          {bowls.length === 0 && (
+          {criteria?.isNarrowed || criteria?.problem ? whileSearching : children}
+          {rows.length > 0 ? (
+            summary
+          ) : (
             <NoBowls
               criteria={criteria}
               hiddenByFilters={hiddenByFilters}
               error={error}
               onRetry={refetch}
               onUnfilter={onUnfilter}
-              onCamera={onCamera}
             />
           )}
-        </BowlList>
+        </RowList>
       </SearchWords>
     </View>
   );

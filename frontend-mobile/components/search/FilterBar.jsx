@@ -1,6 +1,6 @@
 import { LIMITS, SOUP_TYPES } from "@ramen-log/domain/records/fields";
 import range from "lodash/range";
-import { memo, useState } from "react";
+import { useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { Chip } from "@/components/input/Chip";
@@ -18,7 +18,7 @@ const choicesFor = (years) => [
   { name: "year", values: years, textOf: (year) => t("search.year", { year }) },
 ];
 
-const FilterBarView = ({ filters, years, onChange }) => {
+export const FilterBar = ({ filters, years, listsShops, onChange, onListShops }) => {
   const [openName, setOpenName] = useState(null);
   const choices = choicesFor(years);
   const open = choices.find(({ name }) => name === openName);
@@ -55,6 +55,13 @@ const FilterBarView = ({ filters, years, onChange }) => {
         style={styles.bar}
         contentContainerStyle={styles.chips}
       >
+        <Chip
+          testID="list-shops"
+          icon="storefront-outline"
+          text={t("home.shops")}
+          isOn={listsShops}
+          onPress={() => onListShops(!listsShops)}
+        />
         {choices.map(choiceChip)}
         <Chip
           testID="filter-by-favourites"
@@ -74,8 +81,6 @@ const FilterBarView = ({ filters, years, onChange }) => {
     </>
   );
 };
-
-export const FilterBar = memo(FilterBarView);
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0 },

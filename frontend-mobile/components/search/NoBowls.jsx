@@ -1,4 +1,5 @@
 import { QUERY_LIMITS } from "@ramen-log/domain/text/query";
+import { useNavigation } from "@react-navigation/native";
 
 import { ActionButton } from "@/components/button/ActionButton";
 import { BlankSlate } from "@/components/common/BlankSlate";
@@ -6,7 +7,8 @@ import { LoadFailure } from "@/components/common/LoadFailure";
 import { t } from "@/constants/i18n";
 
 // Says why Home's list is empty, and offers the way out.
-export const NoBowls = ({ criteria, hiddenByFilters, error, onRetry, onUnfilter, onCamera }) => {
+export const NoBowls = ({ criteria, hiddenByFilters, error, onRetry, onUnfilter }) => {
+  const navigation = useNavigation();
   if (error) return <LoadFailure error={error} onRetry={onRetry} />;
   if (!criteria) return null;
   if (criteria.problem) {
@@ -38,7 +40,7 @@ export const NoBowls = ({ criteria, hiddenByFilters, error, onRetry, onUnfilter,
         testID="first-bowl"
         icon="camera"
         label={t("search.start")}
-        onPress={onCamera}
+        onPress={() => navigation.navigate("Camera")}
       />
     </BlankSlate>
   );

@@ -1,5 +1,5 @@
 import { useRef } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { Platform, StyleSheet, TextInput, View } from "react-native";
 
 import { IconAction } from "@/components/button/IconAction";
 import { TYPEFACE } from "@/components/themed/AppText";
@@ -53,7 +53,8 @@ export const SearchField = ({ text, isOpen, onOpen, onType, onSubmit, onLeave })
         defaultValue={defaultText}
         autoCapitalize="none"
         autoComplete="off"
-        autoCorrect={false}
+        // On Android, false also turns off the suggestions that kana input needs.
+        autoCorrect={Platform.OS === "android" ? undefined : false}
         enterKeyHint="search"
         onFocus={onOpen}
         onChangeText={onType}

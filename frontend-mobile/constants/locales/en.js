@@ -7,6 +7,7 @@ import crash from "./en/crash.json";
 import editor from "./en/editor.json";
 import friends from "./en/friends.json";
 import guide from "./en/guide.json";
+import home from "./en/home.json";
 import install from "./en/install.json";
 import map from "./en/map.json";
 import photo from "./en/photo.json";
@@ -27,6 +28,7 @@ export const en = {
   editor,
   friends,
   guide,
+  home,
   install,
   map,
   photo,

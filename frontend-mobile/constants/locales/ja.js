@@ -7,6 +7,7 @@ import crash from "./ja/crash.json";
 import editor from "./ja/editor.json";
 import friends from "./ja/friends.json";
 import guide from "./ja/guide.json";
+import home from "./ja/home.json";
 import install from "./ja/install.json";
 import map from "./ja/map.json";
 import photo from "./ja/photo.json";
@@ -27,6 +28,7 @@ export const ja = {
   editor,
   friends,
   guide,
+  home,
   install,
   map,
   photo,

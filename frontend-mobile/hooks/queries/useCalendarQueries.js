@@ -3,6 +3,7 @@ import { useEffect } from "react";
 
 import { useAccount } from "@/contexts/AccountContext";
 import { countBowlsByMonth, summariseMonth } from "@/database/calendar";
+import { summariseShopsOfYear } from "@/database/shopLists";
 import { TOPICS } from "@/database/topics";
 import { JOURNAL_READ, useJournalQuery } from "@/hooks/queries/useJournalQuery";
 import { addMonths } from "@/utils/months";
@@ -29,6 +30,9 @@ export const useMonthSummary = (month, zoneOffset) => {
 export const useYearSummary = (year) =>
   useJournalQuery(
     [TOPICS.bowls, "year", year],
-    async (journal) => ({ months: await countBowlsByMonth(journal, year) }),
+    async (journal) => ({
+      months: await countBowlsByMonth(journal, year),
+      ...(await summariseShopsOfYear(journal, year)),
+    }),
     { placeholderData: keepPreviousData },
   );

@@ -5,13 +5,20 @@ import { BackHandler, Keyboard, Platform } from "react-native";
 import { NO_FILTERS } from "@/database/search";
 import { isFiltering } from "@/search/criteria";
 
-// `revision` rises when the text changes without typing.
-const NO_SEARCH = { text: "", filters: NO_FILTERS, isOpen: false, revision: 0 };
+// `revision` rises when the text changes without typing. `hasEdited` says that the editor has been
+// open since the text last changed.
+const NO_SEARCH = { text: "", filters: NO_FILTERS, isOpen: false, hasEdited: false, revision: 0 };
 
 const controlsFor = (setState) => {
   const change = (changes) => setState((state) => ({ ...state, ...changes }));
   const fill = (text) =>
-    setState((state) => ({ ...state, text, isOpen: text !== "", revision: state.revision + 1 }));
+    setState((state) => ({
+      ...state,
+      text,
+      isOpen: text !== "",
+      hasEdited: false,
+      revision: state.revision + 1,
+    }));
   const unfilter = () => change({ filters: NO_FILTERS });
   const startOver = (text) => {
     fill(text);
@@ -19,7 +26,8 @@ const controlsFor = (setState) => {
   };
   return {
     open: () => change({ isOpen: true }),
-    type: (text) => change({ text }),
+    type: (text) => change({ text, hasEdited: false }),
+    noteEdit: () => change({ hasEdited: true }),
     filter: (filters) => change({ filters }),
     fill,
     unfilter,
@@ -48,7 +56,9 @@ export const useSearchControls = () => {
   useEffect(() => {
     if (!isSearching) return undefined;
     return navigation.getParent()?.addListener("state", ({ data }) => {
-      if (data.state.routes.some(({ name }) => name === "Camera")) controls.leave();
+      const screens = data.state.routes.map(({ name }) => name);
+      if (screens.includes("Camera")) controls.leave();
+      else if (screens.includes("Editor")) controls.noteEdit();
     });
   }, [isSearching, controls, navigation]);
 
