@@ -19,7 +19,28 @@ const jpegIsWhole = (bytes) => {
   return contains(bytes, END_OF_JPEG, at);
 };
 
-const IS_WHOLE = { jpg: jpegIsWhole, png: (bytes) => contains(bytes, END_OF_PNG, 0) };
+const viewOf = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+const boxTypeAt = (bytes, at) => String.fromCharCode(...bytes.subarray(at + 4, at + 8));
 
-// Phones decode half a JPEG or PNG without complaint, and fill the rest with grey.
-export const isCutShort = (bytes, type) => IS_WHOLE[type]?.(bytes) === false;
+// HEIC and AVIF are a row of boxes that state their own lengths. The pixels are in "mdat" boxes.
+const boxesAreWhole = (bytes) => {
+  const view = viewOf(bytes);
+  for (let at = 0; at + 16 <= bytes.length;) {
+    // 1 means that a 64-bit length follows, and 0 that the box runs to the end.
+    const length = view.getUint32(view.getUint32(at) === 1 ? at + 12 : at) || bytes.length - at;
+    // Some phones append data of their own that is no box.
+    if (at + length > bytes.length) return !["mdat", "meta"].includes(boxTypeAt(bytes, at));
+    at += length;
+  }
+  return true;
+};
+
+const IS_WHOLE = {
+  jpg: jpegIsWhole,
+  png: (bytes) => contains(bytes, END_OF_PNG, 0),
+  webp: (bytes) => viewOf(bytes).getUint32(4, true) + 8 <= bytes.length,
+};
+
+// Decoders take half a file without an error, and fill the rest with grey or green.
+export const isCutShort = (bytes, type) =>
+  (boxTypeAt(bytes, 0) === "ftyp" ? boxesAreWhole : IS_WHOLE[type])?.(bytes) === false;
