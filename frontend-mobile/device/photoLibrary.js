@@ -1,8 +1,11 @@
 import { File } from "expo-file-system";
 import { getPendingResultAsync, launchImageLibraryAsync } from "expo-image-picker";
-import { Asset, requestPermissionsAsync } from "expo-media-library";
+import { Asset, getPermissionsAsync, requestPermissionsAsync } from "expo-media-library";
+import { Platform } from "react-native";
 
 import { AppError } from "@/utils/errors";
+
+const ANDROID_13 = 33;
 
 // The picker hands over copies in the cache; `discard` removes one that was not kept.
 const pickOf = ({ uri, fileName }) => {
@@ -18,24 +21,40 @@ const pickOf = ({ uri, fileName }) => {
 
 const picksOf = (result) => (result?.assets ?? []).map(pickOf);
 
-// The system's picker needs no permission. At full quality it passes the files on untouched.
-export const pickPhotos = async (limit) =>
-  picksOf(
+// Neither call names a kind of media to read: the app needs none, and Android's Expo Go refuses it.
+const readPermission = () => getPermissionsAsync(true, []);
+const requestPermission = () => requestPermissionsAsync(true, []);
+
+// Android blanks a photo's position unless the app holds ACCESS_MEDIA_LOCATION. It is asked for
+// once, and picking goes on whatever the answer.
+const askForPositions = async () => {
+  if ((await readPermission()).status === "undetermined") await requestPermission();
+};
+
+// At full quality the system's picker passes the files on untouched.
+export const pickPhotos = async (limit) => {
+  const isAndroid = Platform.OS === "android";
+  if (isAndroid) await askForPositions();
+  return picksOf(
     await launchImageLibraryAsync({
       mediaTypes: ["images"],
       allowsMultipleSelection: limit > 1,
-      selectionLimit: limit,
+      // Android would drop the photos past a limit without a word.
+      selectionLimit: isAndroid ? 0 : limit,
+      // Android's newer picker removes positions, and takes only about a hundred photos.
+      legacy: true,
       quality: 1,
       preferredAssetRepresentationMode: "current",
     }),
   );
+};
 
 // Android may end the app while its picker is open, and then holds the choice for the next start.
 export const takeInterruptedPicks = async () => picksOf(await getPendingResultAsync());
 
 export const saveToLibrary = async (uri) => {
-  // Writing needs no right to read any kind of media, and Android's Expo Go refuses a call naming one.
-  const { granted } = await requestPermissionsAsync(true, []);
-  if (!granted) throw new AppError("library_denied");
+  // From Android 13, saving needs no permission, and the request would be about positions.
+  const needsPermission = Platform.OS !== "android" || Platform.Version < ANDROID_13;
+  if (needsPermission && !(await requestPermission()).granted) throw new AppError("library_denied");
   await Asset.create(uri);
 };

@@ -6,50 +6,68 @@ import { CENTRED, cropOf, scaledSize } from "@/photos/framing";
 import { KINDS } from "@/photos/photoFiles";
 
 const PREVIEW_SIDE = 1200;
+const UNCHANGED = { ...CENTRED, filter: "none" };
 
-// Turns originals into JPEGs.
+// Makes every JPEG: a bowl's two, and the previews that screens show before those exist.
 export const createDarkroom = ({ folders, files, cleanUp, openPicture }) => {
   // A decoded photo is large, so only one is open at a time.
   const queue = pLimit(1);
 
-  const open = async ({ original, pixels }) =>
-    openPicture(await folders.originals.file(original), pixels);
-
-  const writeJpegs = async (picture, recipe, kinds) => {
+  const drawJpegs = async (file, recipe, kinds) => {
+    const picture = await openPicture(file, recipe.pixels);
     try {
-      const jpegs = await picture.draw({
+      return await picture.draw({
         crop: cropOf(picture, recipe),
         turns: recipe.turns,
         matrix: colorMatrixOf(recipe.filter),
         sizes: kinds.map((kind) => PHOTO_SIZES[kind]),
         quality: JPEG_QUALITY,
       });
-      await Promise.all(kinds.map((kind, index) => files.write(recipe.key, kind, jpegs[index])));
     } finally {
       picture.close();
     }
   };
 
+  const makeFrom = (file, recipe, kinds = KINDS) =>
+    queue(async () => {
+      const jpegs = await drawJpegs(file, recipe, kinds);
+      await Promise.all(kinds.map((kind, index) => files.write(recipe.key, kind, jpegs[index])));
+    });
+
+  // Previews that are each drawn once, by `draw(subject)`, and removed together.
+  const openPreviewSet = (draw) => {
+    const names = [];
+    const uris = new Map();
+    const uriOf = async (subject) => {
+      const name = `${cleanUp.newFileId()}.jpg`;
+      names.push(name);
+      await folders.previews.write(name, await draw(subject));
+      return folders.previews.uri(name);
+    };
+    return {
+      uriOf: (subject) => uris.get(subject) ?? uris.set(subject, uriOf(subject)).get(subject),
+      close: async () => {
+        await Promise.allSettled([...uris.values()]);
+        await Promise.allSettled(names.map((name) => folders.previews.remove(name)));
+      },
+    };
+  };
+
   return {
-    make: (recipe) => queue(async () => writeJpegs(await open(recipe), recipe, KINDS)),
+    makeFrom,
+    make: async (recipe) => makeFrom(await folders.originals.file(recipe.original), recipe),
 
     // Makes one size of a finished photo from its other size.
-    resize: (key, { from, to }) =>
-      queue(async () => {
-        const { width, height } = PHOTO_SIZES[from];
-        const picture = await openPicture(await files.file(key, from), width * height);
-        await writeJpegs(picture, { ...CENTRED, key, filter: "none" }, [to]);
-      }),
+    resize: async (key, { from, to }) => {
+      const pixels = PHOTO_SIZES[from].width * PHOTO_SIZES[from].height;
+      await makeFrom(await files.file(key, from), { ...UNCHANGED, key, pixels }, [to]);
+    },
 
     // The whole original, small, in any filter. It stays decoded until it is closed.
-    openPreviews: async (recipe) => {
-      const picture = await open(recipe);
+    openPreviews: async ({ original, pixels }) => {
+      const picture = await openPicture(await folders.originals.file(original), pixels);
       const size = { width: picture.width, height: picture.height };
-      const id = cleanUp.newFileId();
-      const drawn = new Map();
-      const nameOf = (filter) => `${id}.${filter}.jpg`;
-
-      const draw = async (filter) => {
+      const previews = openPreviewSet(async (filter) => {
         const [jpeg] = await picture.draw({
           crop: { x: 0, y: 0, ...size },
           turns: 0,
@@ -57,18 +75,21 @@ export const createDarkroom = ({ folders, files, cleanUp, openPicture }) => {
           sizes: [scaledSize(size, PREVIEW_SIDE / Math.max(size.width, size.height))],
           quality: JPEG_QUALITY,
         });
-        await folders.previews.write(nameOf(filter), jpeg);
-        return folders.previews.uri(nameOf(filter));
-      };
+        return jpeg;
+      });
+      return { ...previews, size, close: () => previews.close().then(picture.close) };
+    },
 
+    // Thumbnails of picked files, each given as {pick, facts}. One whose `signal` is aborted
+    // before its turn is not drawn, so a fast scroll leaves no backlog.
+    openPickPreviews: () => {
+      const previews = openPreviewSet(async ({ pick, facts }) => {
+        const [jpeg] = await drawJpegs(pick.file, { ...UNCHANGED, ...facts }, ["thumbnail"]);
+        return jpeg;
+      });
       return {
-        size,
-        uriOf: (filter) => drawn.get(filter) ?? drawn.set(filter, draw(filter)).get(filter),
-        close: async () => {
-          await Promise.allSettled([...drawn.values()]);
-          picture.close();
-          await Promise.allSettled([...drawn.keys()].map(nameOf).map(folders.previews.remove));
-        },
+        uriOf: (photo, signal) => queue(() => (signal?.aborted ? null : previews.uriOf(photo))),
+        close: () => queue(previews.close),
       };
     },
   };

@@ -2,6 +2,7 @@ import partition from "lodash/partition";
 import { createStore } from "zustand/vanilla";
 
 import { openAccountFolders } from "@/photos/accountFolders";
+import { createBatches } from "@/photos/batches";
 import { createCleanUp } from "@/photos/cleanUp";
 import { createDarkroom } from "@/photos/darkroom";
 import { createDownloads } from "@/photos/downloads";
@@ -24,6 +25,13 @@ export const createPhotoKeeper = ({ journal, download, device }) => {
   const darkroom = createDarkroom({ folders, files, cleanUp, openPicture });
   const jobs = createJobs({ journal, folders, darkroom, cleanUp, onProblem });
   const draftPhotos = createDraftPhotos({ journal, folders, darkroom, jobs, cleanUp, newBowlId });
+  const imports = createImports({ journal, draftPhotos, darkroom, cleanUp, fingerprintOf });
+  const { reportInterruptedBatch, ...batches } = createBatches({
+    journal,
+    imports,
+    darkroom,
+    onProblem,
+  });
 
   // One that is not on this device is fetched, and not kept.
   const readPhoto = async (key, kind) => {
@@ -41,6 +49,11 @@ export const createPhotoKeeper = ({ journal, download, device }) => {
     return key;
   };
 
+  const close = () => {
+    batches.cancelBatch();
+    return folders.close();
+  };
+
   return {
     files,
     problems,
@@ -48,15 +61,17 @@ export const createPhotoKeeper = ({ journal, download, device }) => {
     storePhoto,
     ...draftPhotos,
     openPreviews: darkroom.openPreviews,
-    ...createImports({ journal, draftPhotos, fingerprintOf }),
+    importOne: imports.importOne,
+    matchesBowl: imports.matchesBowl,
+    ...batches,
     ...createDownloads({ folders, files, jobs, download }),
     whenPrepared: jobs.whenPrepared,
     release: cleanUp.release,
-    resumeJobs: () => jobs.resume().catch(onProblem),
+    resumeJobs: () => Promise.all([jobs.resume(), reportInterruptedBatch()]).catch(onProblem),
     sweep: () => cleanUp.sweep().catch(onProblem),
-    close: folders.close,
+    close,
     erase: async () => {
-      await folders.close();
+      await close();
       await folders.erase();
     },
   };

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import groupBy from "lodash/groupBy";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
@@ -21,29 +22,46 @@ const refusalLines = (refused) =>
     },
   );
 
-const reportOf = ({ total, done, repeats, refused }) =>
-  [
-    repeats > 0 && t("photo.batch.repeats", { count: repeats }),
-    ...refusalLines(refused),
-    done < total && t("photo.batch.left", { count: total - done }),
-  ].filter(Boolean);
+// Each stage gives a `heading`, and either the `share` that is done or `lines` of detail.
+const STAGES = {
+  reading: ({ read, total }) => ({ heading: t("photo.batch.reading"), share: read / total }),
+  review: ({ review }) => ({ heading: t("photo.batch.matched", { count: review.pairs.length }) }),
+  adding: ({ done, total }) => ({
+    heading: t("photo.batch.running", { done, total }),
+    share: done / total,
+  }),
+  ended: ({ total, done, joined, added, repeats, refused }) => {
+    const [heading, ...lines] = [
+      joined > 0 && t("photo.batch.joined", { count: joined }),
+      (added > 0 || joined === 0) && t("photo.batch.added", { count: added }),
+      repeats > 0 && t("photo.batch.repeats", { count: repeats }),
+      ...refusalLines(refused),
+      done < total && t("photo.batch.left", { count: total - done }),
+    ].filter(Boolean);
+    return { heading, lines };
+  },
+  interrupted: ({ total }) => ({
+    heading: t("photo.batch.interrupted", { count: total }),
+    lines: [t("photo.batch.pickAgain")],
+  }),
+};
 
 // A batch of library photos: how far it is, and afterwards what was left out and why.
 export const ImportProgress = () => {
   const colors = useColors();
+  const navigation = useNavigation();
   const { photos } = useAccount();
   const { batch } = useStore(photos.progress);
   if (!batch) return null;
 
-  const { total, done, added, isRunning } = batch;
-  const heading = isRunning
-    ? t("photo.batch.running", { done, total })
-    : t("photo.batch.added", { count: added });
+  const { stage, isRunning } = batch;
+  const { heading, share, lines = [] } = STAGES[stage](batch);
+  const isCounting = share !== undefined;
 
   return (
     <View testID="import-progress" style={[styles.card, { backgroundColor: colors.accentWash }]}>
       <View style={styles.headline}>
-        <AppText role={isRunning ? undefined : "alert"} variant="strong" style={styles.heading}>
+        <AppText role={isCounting ? undefined : "alert"} variant="strong" style={styles.heading}>
           {heading}
         </AppText>
         <ActionButton
@@ -53,17 +71,24 @@ export const ImportProgress = () => {
           onPress={isRunning ? photos.cancelBatch : photos.dismissBatch}
         />
       </View>
-      {isRunning ? (
+      {isCounting && (
         <View aria-hidden style={[styles.detail, styles.track, { backgroundColor: colors.page }]}>
-          <View style={{ flex: done / total, backgroundColor: colors.accent }} />
+          <View style={{ flex: share, backgroundColor: colors.accent }} />
         </View>
-      ) : (
-        reportOf(batch).map((line) => (
-          <AppText key={line} variant="small" style={styles.detail}>
-            {line}
-          </AppText>
-        ))
       )}
+      {stage === "review" && (
+        <ActionButton
+          testID="review-pairs"
+          label={t("photo.batch.review")}
+          onPress={() => navigation.navigate("PhotoPairs")}
+          style={styles.detail}
+        />
+      )}
+      {lines.map((line) => (
+        <AppText key={line} variant="small" style={styles.detail}>
+          {line}
+        </AppText>
+      ))}
     </View>
   );
 };
@@ -75,7 +100,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.panel,
   },
   headline: { flexDirection: "row", alignItems: "center" },
-  heading: { flex: 1 },
-  detail: { marginRight: SPACE.lg, marginBottom: SPACE.md },
+  heading: { flex: 1, paddingVertical: SPACE.sm },
+  detail: { marginRight: SPACE.md, marginBottom: SPACE.md },
   track: { flexDirection: "row", height: 4, borderRadius: 2, overflow: "hidden" },
 });

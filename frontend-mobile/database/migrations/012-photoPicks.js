@@ -1,1 +1,4 @@
-export const PHOTO_PICKS_SCHEMA = [];
+export const PHOTO_PICKS_SCHEMA = [
+  // One row while a batch of picked photos is being added. At a start, it tells of one cut off.
+  "CREATE TABLE photo_batch (id INTEGER PRIMARY KEY CHECK (id = 1), photos_left INTEGER NOT NULL)",
+];

@@ -17,6 +17,19 @@ export const pickOf = (bytes, name = "photo.jpg") => ({
   discard: () => {},
 });
 
+// Resolves to the batch once it is at `stage`.
+export const reachStage = ({ progress }, stage) =>
+  new Promise((resolve) => {
+    const check = ({ batch }) => batch?.stage === stage && resolve(batch);
+    progress.subscribe(check);
+    check(progress.getState());
+  });
+
+export const runBatch = (photos, picks) => {
+  photos.startBatch(picks, "none");
+  return reachStage(photos, "ended");
+};
+
 // A promise that the test settles, to hold a step while something else happens.
 export const gate = () => {
   let open;
