@@ -4,11 +4,12 @@ import { describe, test } from "node:test";
 import fc from "fast-check";
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 
-import { excerptOf, markMatches } from "../text/excerpt.js";
+import { excerptOf, markMatches } from "../search/excerpt.js";
 import { foldText, nameKey } from "../text/fold.js";
-import { findMatches } from "../text/highlight.js";
+import { findMatches } from "../search/highlight.js";
 import { nameAlternatives } from "../text/nameMatch.js";
-import { findQueryProblem, parseQuery } from "../text/query.js";
+import { parseQuery } from "../search/parseQuery.js";
+import { findQueryProblem } from "../text/query.js";
 import { respell } from "../text/terms.js";
 import { VOCABULARY } from "../text/vocabulary.js";
 
@@ -33,7 +34,8 @@ const anyText = fc.string({
   ),
 });
 
-const runsFor = (text, query) => markMatches(text, findMatches(text, parseQuery(query)));
+const runsFor = (text, query) => markMatches(text, findMatches(text, parseQuery(query), "prose"));
+const excerptFor = (text, query) => excerptOf(text, findMatches(text, parseQuery(query), "prose"));
 const shown = (runs) => runs.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join("");
 
 describe("folding", () => {
@@ -126,11 +128,8 @@ describe("highlights", () => {
 
   test("a long memo shows the stretch around its match", () => {
     const memo = `${"あ".repeat(500)}🍜🍜\n煮干し${"い".repeat(400)}`;
-    assert.equal(
-      shown(excerptOf(runsFor(memo, "niboshi"))),
-      `…あああああ🍜🍜 [煮干し]${"い".repeat(42)}…`,
-    );
-    assert.equal(shown(excerptOf(runsFor("少し煮干し", "煮干"))), "少し[煮干]し");
+    assert.equal(shown(excerptFor(memo, "niboshi")), `…あああああ🍜🍜 [煮干し]${"い".repeat(42)}…`);
+    assert.equal(shown(excerptFor("少し煮干し", "煮干")), "少し[煮干]し");
   });
 });
 

@@ -1,8 +1,6 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 
-// Raise this whenever foldText or the use of the vocabulary gives a different answer:
-// stored keys and indexes then rebuild.
-export const FOLDING_VERSION = 2;
+import KANJI_FORMS from "../generated/kanjiForms.js";
 
 const KATAKANA_TO_HIRAGANA = -0x60;
 
@@ -11,11 +9,16 @@ const ALIKE = {
   ー: "-‐‑‒–—―−⁃~˜∼〜〰─━",
   "'": "‘’‚‛ʼ′´`",
   '"': "“”„‟″〝〞〟",
+  "・": "·•‧∙⋅",
+  ゝ: "ヽ",
+  ゞ: "ヾ",
   あ: "ぁ",
   い: "ぃ",
   う: "ぅ",
   え: "ぇ",
   お: "ぉ",
+  か: "ゕ",
+  け: "ゖ",
   ss: "ß",
   ae: "æ",
   oe: "œ",
@@ -24,22 +27,26 @@ const ALIKE = {
   l: "ł",
   i: "ı",
   σ: "ς",
-  麺: "麵麪",
-  醤: "醬",
-  鶏: "鷄",
-  担: "擔",
+  // Forms kept in surnames, which the table of old forms lacks.
   高: "髙",
   崎: "﨑",
+  吉: "𠮷",
+  辺: "邉",
+  浜: "濵",
+  // Invisible: a soft hyphen, spaces and joiners of no width, and marks of direction.
+  "": "\u00ad\u200b\u200c\u200d\u200e\u200f\u202a\u202b\u202c\u202d\u202e\u2060\u2066\u2067\u2068\u2069\ufeff",
   // SQLite ends text at NUL, and reads the two non-characters as U+FFFD.
   " ": "\0",
   "\ufffd": "\ufffe\uffff",
 };
-const STAND_INS = new Map(
-  Object.entries(ALIKE).flatMap(([usual, others]) => [...others].map((other) => [other, usual])),
-);
+const STAND_INS = new Map([
+  ...Object.entries(KANJI_FORMS),
+  ...Object.entries(ALIKE).flatMap(([usual, others]) => [...others].map((other) => [other, usual])),
+]);
 
 const SELECTORS = "\\ufe00-\\ufe0f\\u{e0100}-\\u{e01ef}";
-const MARKS = `\\u0300-\\u036f\\u3099\\u309a\\uff9e\\uff9f${SELECTORS}`;
+// What joins the character before it: accents, the rest of a Hangul syllable and voicing marks.
+const MARKS = `\\u0300-\\u036f\\u1160-\\u11ff\\u3099\\u309a\\uff9e\\uff9f${SELECTORS}`;
 // Most of any text is already folded, and the pattern steps over it without a call.
 const FOLDED = " -,.-@a-zあいうえお-ゖ゛゜ー、。\\u4e00-\\u9fff";
 const UNFOLDED = new RegExp(

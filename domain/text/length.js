@@ -3,6 +3,8 @@ import { countGraphemes, splitGraphemes } from "unicode-segmenter/grapheme";
 // The longest emoji takes 15 UTF-16 units. The cap stops one "character" of endless accents.
 const MAX_UNITS_PER_CHARACTER = 16;
 
+export { countGraphemes as lengthOf };
+
 export const isLongerThan = (text, limit) =>
   text.length > limit &&
   (text.length > limit * MAX_UNITS_PER_CHARACTER || countGraphemes(text) > limit);

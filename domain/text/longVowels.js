@@ -8,6 +8,10 @@ const KANA_BY_LENGTHENER = [
 const LENGTHENERS = new Map(
   KANA_BY_LENGTHENER.flatMap(([vowels, row]) => [...row].map((kana) => [kana, [...vowels]])),
 );
+const NO_VOWELS = [];
+
+// The vowels that make this kana long.
+export const lengthenersOf = (kana) => LENGTHENERS.get(kana) ?? NO_VOWELS;
 
 // Shorter words would turn into others (そう, ソース), and longer ones are quoted, not recalled.
 const SHORTEST_WORD = 3;

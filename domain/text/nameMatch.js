@@ -1,5 +1,5 @@
 import { combinations } from "./longVowels.js";
-import { parseQuery } from "./query.js";
+import { parseQuery } from "../search/parseQuery.js";
 import { splitAtTerms, unmistakableSpellings } from "./terms.js";
 
 const MOST_SPELLINGS = 100;
@@ -15,4 +15,4 @@ const spellOut = ({ text, isRespelled }) => {
 
 // For each word of the query, the texts of which a matching nameKey holds at least one.
 export const nameAlternatives = (query) =>
-  parseQuery(query).map(({ needles }) => [...new Set(needles.flatMap(spellOut))]);
+  parseQuery(query).map(({ spellings }) => [...new Set(spellings.flatMap(spellOut))]);

@@ -1,4 +1,4 @@
-import { toHiragana } from "wanakana";
+import { toHiragana, toRomaji } from "wanakana";
 
 import { foldText } from "./fold.js";
 import { combinations, longVowelSpellings } from "./longVowels.js";
@@ -24,14 +24,18 @@ const HOMOGRAPHS = new Map([
   ["にょ", "んよ"],
 ]);
 
+// Sounds of loan words, which wanakana would spell out as two syllables.
+const LOAN_SOUNDS = { ふぁ: "fa", ふぃ: "fi", ふぇ: "fe", ふぉ: "fo", てぃ: "ti", でぃ: "di" };
+
 // Hepburn writes ん as m before b and p, and っち as tchi. A keyboard's habit writes ん as nn.
-// In English l is no small kana.
-const kanaOf = (romaji) =>
+// Passports write おう as oh. In English l is no small kana.
+export const kanaOf = (romaji) =>
   foldText(
     toHiragana(
       romaji
         .replace(/m(?=[bp])|nn(?![aiueoy])/g, "n")
         .replace(/tch/g, "cch")
+        .replace(/oh(?=[^aiueoy])/g, "ou")
         .replace(/l/g, "r"),
       {
         convertLongVowelMark: false,
@@ -72,3 +76,14 @@ export const withoutOpenSyllable = (word) => {
   const stem = word.replace(OPEN_SYLLABLE, "");
   return /[あ-ゖー]$/.test(stem) && !/[a-z]ー$/.test(stem) ? stem : word;
 };
+
+// A reading as English shows it: めんや むさし is Menya Musashi. Latin letters stay as they are.
+export const romanise = (reading) =>
+  reading
+    .normalize("NFKC")
+    .replaceAll("・", " ")
+    .replace(/[ぁ-ゖァ-ヶ][ぁ-ゖァ-ヶー]*/g, (kana) => {
+      // Signs write ラーメン as Ramen.
+      const romaji = toRomaji(kana.replaceAll("ー", ""), { customRomajiMapping: LOAN_SOUNDS });
+      return romaji.charAt(0).toUpperCase() + romaji.slice(1);
+    });

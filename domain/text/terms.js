@@ -121,6 +121,9 @@ export const splitAtTerms = (text) => {
   return pieces;
 };
 
+// Whether a folded word is nothing but terms: miso, misoramen.
+export const isVocabulary = (word) => splitAtTerms(word).every(({ usual }) => usual);
+
 // Folded text with every term in its usual spelling.
 export const respell = (text, pieces = splitAtTerms(text)) =>
   pieces.map(({ start, end, usual }) => usual ?? text.slice(start, end)).join("");

@@ -96,7 +96,7 @@ export const VOCABULARY = [
   "替え玉, 替玉, かえだま, kaedama",
   "大盛り, 大盛, おおもり, omori, oomori",
   "特製, とくせい, tokusei",
-  "限定, げんてい, gentei",
+  "限定, げんてい, gentei, [limited]",
   "全部のせ, 全部乗せ, ぜんぶのせ, zenbu nose",
   "行列, ぎょうれつ, gyoretsu, queue",
   // Toppings

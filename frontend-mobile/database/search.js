@@ -1,37 +1,21 @@
-import { matchInDetails, matchInShop } from "@/database/searchIndex";
+import { SEARCHED_FIELDS } from "@ramen-log/domain/records/fields";
+
+import { readRows } from "@/database/jsonRows";
+import { completeIndex } from "@/database/searchRebuild";
+import { allOf, anyOf, waysToMatch } from "@/database/searchTokens";
 
 export const NO_FILTERS = { soupType: null, leastStars: null, favouritesOnly: false, year: null };
 
-const SHOP_HIT = 0;
-const OTHER_HIT = 1;
-const START = { tier: SHOP_HIT, rowId: Number.MAX_SAFE_INTEGER };
+const START = { tier: 0, rowId: Number.MAX_SAFE_INTEGER };
 
-// `hits` is SQL that gives (tier, row_id) in order. A page crosses to JavaScript as one JSON
-// text, which costs far less than a value for each cell. A memo shows only beside a match.
-export const readListRows = async (db, hits, params, { withMemo }) => {
-  const [{ page }] = await db.query(
-    `SELECT json_group_array(json_array(
-       tier, row_id, id, shop_name, soup_type, soup_tags, stars, is_favorite, eaten_at,
-       eaten_offset, photo_key, sync_state, ${withMemo ? "memo" : "''"}
-     )) AS page FROM (${hits}) CROSS JOIN bowls USING (row_id)`,
-    params,
-  );
-  return JSON.parse(page).map((cells) => ({
-    tier: cells[0],
-    rowId: cells[1],
-    id: cells[2],
-    shopName: cells[3],
-    soupType: cells[4],
-    soupTags: JSON.parse(cells[5]),
-    stars: cells[6],
-    isFavorite: cells[7] === 1,
-    eatenAt: cells[8],
-    eatenOffset: cells[9],
-    photoKey: cells[10],
-    syncState: cells[11],
-    memo: cells[12],
-  }));
-};
+const LIST_NAMES = [
+  ...["tier", "rowId", "id", "stars", "isFavorite", "eatenAt", "eatenOffset", "photoKey"],
+  ...["syncState", "town", "areaMarks", ...SEARCHED_FIELDS],
+];
+
+// What a row shows of each bowl. `hits` is SQL that gives (tier, row_id) in order.
+export const readListRows = (db, hits, params) =>
+  readRows(db, LIST_NAMES, `SELECT * FROM (${hits}) CROSS JOIN bowls USING (row_id)`, params);
 
 const filterConditions = ({ soupType, leastStars, favouritesOnly, year }) => {
   const conditions = [
@@ -46,17 +30,27 @@ const filterConditions = ({ soupType, leastStars, favouritesOnly, year }) => {
   };
 };
 
-// FTS5 expressions. A shop hit has every word, and at least one of them in the shop's name.
-const expressionsFor = (words) => {
-  const inShop = words.map(matchInShop);
-  const inDetails = words.map(matchInDetails);
-  const anyInShop = `(${inShop.join(" OR ")})`;
-  const all = words.map((_, index) => `(${inShop[index]} OR ${inDetails[index]})`).join(" AND ");
-  return {
-    all,
-    [SHOP_HIT]: words.length === 1 ? anyInShop : `${anyInShop} AND ${all}`,
-    [OTHER_HIT]: `(${inDetails.join(" AND ")}) NOT ${anyInShop}`,
-  };
+// The ways of waysToMatch, from the surest. A bowl ranks by the least sure of its words.
+const PLAIN = ["shop", "details", "place"];
+const GUESSED = [...PLAIN, "shopReading", "labelReading"];
+const ANY_WAY = [...GUESSED, "placeBegun"];
+
+const someWord = (words, ways) => anyOf(words.flatMap((word) => ways.flatMap((way) => word[way])));
+const everyWord = (words, ways) => allOf(words.map((word) => someWord([word], ways)));
+
+// The bowls of `wider` that `narrower` lacks, or nothing where the two are the same.
+const beyond = (narrower, wider) => (wider === narrower ? [] : [`${wider} NOT ${narrower}`]);
+
+// An expression for each tier of hits. The first has a word in the shop's name.
+const tiersFor = (words) => {
+  const inShop = someWord(words, ["shop"]);
+  const [plain, guessed, all] = [PLAIN, GUESSED, ANY_WAY].map((ways) => everyWord(words, ways));
+  return [
+    words.length === 1 ? inShop : `${inShop} AND ${plain}`,
+    `${everyWord(words, ["details", "place"])} NOT ${inShop}`,
+    ...beyond(plain, guessed),
+    ...beyond(guessed, all),
+  ];
 };
 
 const fromMatches = (conditions) =>
@@ -67,48 +61,82 @@ const fromMatches = (conditions) =>
 const fromBowls = (conditions) =>
   `FROM bowls NOT INDEXED WHERE deleted_at IS NULL${conditions.sql}`;
 
-const readMatches = (db, words, conditions, after, limit) => {
-  const expressions = expressionsFor(words);
-  const tiers = [SHOP_HIT, OTHER_HIT].filter((tier) => tier >= after.tier);
+const fromCriteria = ({ words, filters = NO_FILTERS }) => {
+  const conditions = filterConditions(filters);
+  if (words.length === 0) return { from: fromBowls(conditions), params: conditions.params };
+  const expression = everyWord(words.map(waysToMatch), ANY_WAY);
+  return { from: fromMatches(conditions), params: [expression, ...conditions.params] };
+};
+
+const readMatches = async (db, words, conditions, after, limit) => {
+  await completeIndex(db);
+  const tiers = tiersFor(words.map(waysToMatch)).slice(after.tier);
   // Phones bind every number as a float, and FTS5 ignores a row id bound that is not an integer.
   const selects = tiers.map(
-    (tier) => `SELECT * FROM (
-      SELECT ${tier} AS tier, -bowl_text.rowid AS row_id ${fromMatches(conditions)}
+    (_, at) => `SELECT * FROM (
+      SELECT ${after.tier + at} AS tier, -bowl_text.rowid AS row_id ${fromMatches(conditions)}
       AND bowl_text.rowid > -CAST(? AS INTEGER) ORDER BY bowl_text.rowid LIMIT ${limit})`,
   );
-  const params = tiers.flatMap((tier) => [
-    expressions[tier],
+  const params = tiers.flatMap((expression, at) => [
+    expression,
     ...conditions.params,
-    tier === after.tier ? after.rowId : START.rowId,
+    at === 0 ? after.rowId : START.rowId,
   ]);
-  return readListRows(db, `${selects.join(" UNION ALL ")} LIMIT ${limit}`, params, {
-    withMemo: true,
-  });
+  return readListRows(db, `${selects.join(" UNION ALL ")} LIMIT ${limit}`, params);
 };
 
 const readNewest = (db, conditions, after, limit) =>
   readListRows(
     db,
-    `SELECT ${SHOP_HIT} AS tier, row_id ${fromBowls(conditions)}
+    `SELECT 0 AS tier, row_id ${fromBowls(conditions)}
      AND row_id < ? ORDER BY row_id DESC LIMIT ${limit}`,
     [...conditions.params, after.rowId],
-    { withMemo: false },
   );
 
-// Shop-name hits first, then the rest, each newest first. `words` come from parseQuery, and with
-// none every bowl is listed. `after` is the last row of the page before.
+// Shop-name hits, other plain hits, then guesses, each newest first. With no `words` every bowl is
+// listed. `after` is the last row of the page before.
 export const searchBowls = (db, { words, filters = NO_FILTERS }, { after = START, limit }) =>
   words.length > 0
     ? readMatches(db, words, filterConditions(filters), after, limit)
     : readNewest(db, filterConditions(filters), after, limit);
 
-export const countBowls = async (db, { words, filters = NO_FILTERS }) => {
-  const conditions = filterConditions(filters);
-  const [from, params] =
-    words.length > 0
-      ? [fromMatches(conditions), [expressionsFor(words).all, ...conditions.params]]
-      : [fromBowls(conditions), conditions.params];
+export const countBowls = async (db, criteria) => {
+  if (criteria.words.length > 0) await completeIndex(db);
+  const { from, params } = fromCriteria(criteria);
   return (await db.query(`SELECT count(*) AS count ${from}`, params))[0].count;
+};
+
+export const findsAnyBowl = async (db, word) => {
+  const { from, params } = fromCriteria({ words: [word] });
+  return (await db.query(`SELECT 1 ${from} LIMIT 1`, params)).length > 0;
+};
+
+// {sql, params}: a SELECT of the row_id of every bowl that meets what findCriteria gave.
+export const matchingBowls = (criteria) => {
+  const { from, params } = fromCriteria(criteria);
+  const rowId = criteria.words.length > 0 ? "-bowl_text.rowid" : "row_id";
+  return { sql: `SELECT ${rowId} AS row_id ${from}`, params };
+};
+
+// The same for the bowls whose shop's name or place matches each word, and its name at least one.
+// There is a SELECT for plain hits, then one for any guesses, each newest first.
+export const bowlsOfMatchingShops = (queryWords) => {
+  const words = queryWords.map(waysToMatch);
+  const [plain, guessed] = [
+    [["shop"], ["place"]],
+    [
+      ["shop", "shopReading"],
+      ["place", "placeBegun"],
+    ],
+  ].map(([byName, byPlace]) =>
+    words.length === 1
+      ? someWord(words, byName)
+      : allOf([someWord(words, byName), everyWord(words, [...byName, ...byPlace])]),
+  );
+  return [plain, ...beyond(plain, guessed)].map((expression) => ({
+    sql: "SELECT -rowid AS row_id FROM bowl_text WHERE bowl_text MATCH ? ORDER BY rowid",
+    params: [expression],
+  }));
 };
 
 // The years that have a bowl, newest first, as text. Each costs one step in the index of days.

@@ -1,7 +1,7 @@
 import { PAGE_SIZE } from "@/database/bowls";
 import { countBowls, searchBowls } from "@/database/search";
 import { TOPICS } from "@/database/topics";
-import { criteriaFor } from "@/search/criteria";
+import { findCriteria } from "@/search/criteria";
 
 // A change in the journal reads every loaded page again, so a long scroll should leave few.
 const LATER_PAGE_SIZE = 10 * PAGE_SIZE;
@@ -13,7 +13,7 @@ const readPage = async (journal, criteria, { after, limit }) => {
 };
 
 const readFirstPage = async (journal, { text, filters }) => {
-  const criteria = criteriaFor(text, filters);
+  const criteria = await findCriteria(journal, text, filters);
   const page = await readPage(journal, criteria, { limit: PAGE_SIZE });
   const mayHide = page.bowls.length === 0 && criteria.isFiltered && !criteria.problem;
   const hiddenByFilters = mayHide ? await countBowls(journal, { words: criteria.words }) : 0;

@@ -1,97 +1,92 @@
-import { memo } from "react";
+import { memo, use } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Stars } from "@/components/bowl/Stars";
 import { BowlPhoto } from "@/components/image/BowlPhoto";
-import { MatchedTags, MatchedText, MemoExcerpt } from "@/components/search/Matches";
+import { MarkedText, SearchWords } from "@/components/search/Matches";
 import { SyncBadge } from "@/components/sync/SyncBadge";
-import { AppText } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
 import { Tappable } from "@/components/themed/Tappable";
-import { t } from "@/constants/i18n";
-import { PHOTO_RATIO, RADIUS, SPACE } from "@/constants/sizes";
+import { language, t } from "@/constants/i18n";
+import { RADIUS, SPACE } from "@/constants/sizes";
 import { useColors } from "@/contexts/ColorsContext";
+import { useTownText } from "@/hooks/queries/useTowns";
+import { rowTextsOf } from "@/search/rowTexts";
 import { eatenDayText } from "@/utils/dateText";
+import { tagLabel } from "@/utils/tagRules";
 
-// A friend's bowl carries `friendId`. `onPress` gets the bowl.
-const BowlRowView = ({ bowl, onPress, testID = "bowl-row" }) => {
+const RowTexts = ({ bowl, town }) => {
   const colors = useColors();
-  const soupColor = colors.soups[bowl.soupType];
-  const stars = <Stars count={bowl.stars} />;
+  const texts = rowTextsOf(bowl, use(SearchWords), {
+    day: eatenDayText(bowl),
+    town,
+    tags: bowl.friendId ? bowl.soupTags.map((tag) => tagLabel(tag, language)) : bowl.soupTags,
+    language,
+  });
+  const soup = {
+    text: t(`soups.${bowl.soupType}`),
+    isMatch: texts.isSoupMatch,
+    style: { color: colors.soups[bowl.soupType], fontWeight: "700" },
+  };
+  const flavours = texts.tags.length > 0 ? [soup, { text: " · " }, ...texts.tags] : [soup];
   return (
-    <View
-      testID={testID}
-      style={[styles.card, { backgroundColor: colors.card, borderColor: colors.divider }]}
-    >
-      <Tappable onPress={() => onPress(bowl)} style={[styles.row, { borderLeftColor: soupColor }]}>
-        <BowlPhoto
-          photoKey={bowl.photoKey}
-          friendId={bowl.friendId}
-          kind="thumbnail"
-          style={styles.photo}
-        />
-        <View style={styles.text}>
-          <View style={styles.line}>
-            <MatchedText
-              variant="label"
-              style={{ color: soupColor }}
-              text={t(`soups.${bowl.soupType}`)}
-            />
-            <AppText variant="caption" tone="muted">
-              {eatenDayText(bowl)}
-            </AppText>
+    <View style={styles.texts}>
+      <MarkedText variant="caption" tone="muted" lines={2} runs={texts.dateline} />
+      <MarkedText variant="strong" lines={2} runs={texts.shopName} />
+      <MarkedText variant="small" lines={1} runs={texts.dish} />
+      <View style={styles.verdict}>
+        <Stars count={bowl.stars} />
+        {bowl.isFavorite && (
+          <View role="img" aria-label={t("favourite")}>
+            <Icon name="heart" size={14} tone="error" />
           </View>
-          <MatchedText variant="strong" text={bowl.shopName} />
-          {bowl.isFavorite ? (
-            <View style={styles.rating}>
-              {stars}
-              <View role="img" aria-label={t("favourite")}>
-                <Icon name="heart" size={14} tone="error" />
-              </View>
-            </View>
-          ) : (
-            stars
-          )}
-          {bowl.soupTags.length > 0 && <MatchedTags tags={bowl.soupTags} />}
-          <MemoExcerpt memo={bowl.memo} />
-        </View>
-      </Tappable>
-      <SyncBadge bowl={bowl} style={styles.badge} />
+        )}
+        <MarkedText
+          variant="caption"
+          tone="muted"
+          lines={1}
+          runs={flavours}
+          style={styles.flavours}
+        />
+      </View>
+      <MarkedText variant="small" tone="muted" lines={1} runs={texts.memo} />
+      <MarkedText testID="excerpt" variant="small" runs={texts.excerpt} />
     </View>
   );
 };
 
+const TextsWithTownLookedUp = ({ bowl }) => <RowTexts bowl={bowl} town={useTownText(bowl)} />;
+
+// `bowl.town` is the journal's cell. A friend's bowl has none, and carries `friendId`.
+// `onPress` gets the bowl.
+const BowlRowView = ({ bowl, onPress, testID = "bowl-row" }) => (
+  <View testID={testID} style={[styles.frame, { borderColor: useColors().divider }]}>
+    <Tappable onPress={() => onPress(bowl)} style={styles.row}>
+      <BowlPhoto
+        photoKey={bowl.photoKey}
+        friendId={bowl.friendId}
+        kind="thumbnail"
+        style={styles.photo}
+      />
+      {bowl.town === undefined ? (
+        <TextsWithTownLookedUp bowl={bowl} />
+      ) : (
+        <RowTexts bowl={bowl} town={JSON.parse(bowl.town)?.[language] ?? ""} />
+      )}
+    </Tappable>
+    <SyncBadge bowl={bowl} style={styles.badge} />
+  </View>
+);
+
 export const BowlRow = memo(BowlRowView);
 
 const styles = StyleSheet.create({
-  card: { marginBottom: 10, borderWidth: 1, borderRadius: RADIUS.card, overflow: "hidden" },
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACE.sm,
-    paddingLeft: SPACE.sm,
-    borderLeftWidth: 5,
-  },
-  photo: {
-    width: 108,
-    alignSelf: "flex-start",
-    aspectRatio: PHOTO_RATIO,
-    marginVertical: SPACE.sm,
-    borderRadius: RADIUS.card,
-  },
-  text: {
-    flex: 1,
-    gap: 2,
-    paddingVertical: SPACE.sm,
-    paddingLeft: SPACE.xs,
-    paddingRight: SPACE.md,
-  },
-  line: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    columnGap: SPACE.sm,
-  },
-  rating: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
-  badge: { position: "absolute", left: 17, top: SPACE.md },
+  frame: { borderBottomWidth: StyleSheet.hairlineWidth },
+  row: { flexDirection: "row", alignItems: "flex-start", gap: SPACE.md, paddingVertical: SPACE.md },
+  photo: { width: "35%", borderRadius: RADIUS.card },
+  texts: { flex: 1, gap: 2 },
+  verdict: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
+  // With large text it drops below the stars.
+  flavours: { flexGrow: 1, flexBasis: 96 },
+  badge: { position: "absolute", left: SPACE.xs, top: SPACE.lg },
 });

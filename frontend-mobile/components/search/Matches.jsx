@@ -1,35 +1,45 @@
-import { excerptOf } from "@ramen-log/domain/text/excerpt";
-import { createContext, use } from "react";
+import { markMatches } from "@ramen-log/domain/search/excerpt";
+import { findMatches } from "@ramen-log/domain/search/highlight";
+import isEqual from "lodash/isEqual";
+import { createContext, memo, use } from "react";
+import { Text } from "react-native";
 
-import { MarkedText } from "@/components/search/MarkedText";
-import { hasMatch, markedRuns, markedTags } from "@/search/markedRuns";
+import { AppText } from "@/components/themed/AppText";
+import { useColors } from "@/contexts/ColorsContext";
 
-// The words that the texts below mark. A keystroke reaches those texts without drawing their rows.
+// The words that the rows below mark.
 export const SearchWords = createContext([]);
 
-// Shown whole during a search, since the match may be at its end.
-export const MatchedText = ({ text, ...props }) => {
-  const words = use(SearchWords);
-  const lines = words.length > 0 ? undefined : 2;
-  return <MarkedText numberOfLines={lines} runs={markedRuns(text, words)} {...props} />;
-};
-
-export const MatchedTags = ({ tags }) => {
-  const words = use(SearchWords);
-  const lines = words.length > 0 ? 2 : 1;
+// `runs` are {text, isMatch, style?}, in order. Text with a match is never cut to its `lines`,
+// since the match may be at its end.
+const MarkedTextView = ({ runs, lines, ...props }) => {
+  const colors = useColors();
+  if (runs.length === 0) return null;
+  const marked = { color: colors.text, backgroundColor: colors.highlight };
   return (
-    <MarkedText
-      variant="caption"
-      tone="muted"
-      numberOfLines={lines}
-      runs={markedTags(tags, words)}
-    />
+    <AppText numberOfLines={runs.some(({ isMatch }) => isMatch) ? undefined : lines} {...props}>
+      {runs.map(({ text, isMatch, style }, index) =>
+        isMatch || style ? (
+          <Text
+            key={index}
+            testID={isMatch ? "match" : undefined}
+            style={[style, isMatch && marked]}
+          >
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
+    </AppText>
   );
 };
 
-export const MemoExcerpt = ({ memo }) => {
-  const words = use(SearchWords);
-  const runs = words.length > 0 ? markedRuns(memo, words) : [];
-  if (!hasMatch(runs)) return null;
-  return <MarkedText testID="excerpt" variant="small" numberOfLines={2} runs={excerptOf(runs)} />;
+// Most keystrokes leave most texts as they were.
+export const MarkedText = memo(MarkedTextView, isEqual);
+
+// A shop's name, with the search's words marked.
+export const MatchedText = ({ text, ...props }) => {
+  const runs = markMatches(text, findMatches(text, use(SearchWords), "shop"));
+  return <MarkedText lines={2} runs={runs} {...props} />;
 };

@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import { addBowl } from "@/database/bowls";
 import { searchBowls } from "@/database/search";
-import { criteriaFor } from "@/search/criteria";
+import { findCriteria } from "@/search/criteria";
+import { rowTextsOf } from "@/search/rowTexts";
 
 import { openMemoryJournal } from "./memoryJournal.js";
 
@@ -28,10 +29,22 @@ export const journalWith = async (contents) => {
   });
   const places = new Map(ids.map((id, place) => [id, place]));
   const find = async (query, filters) => {
-    const hits = await searchBowls(journal, criteriaFor(query, filters), { limit: ids.length });
+    const criteria = await findCriteria(journal, query, filters);
+    const hits = await searchBowls(journal, criteria, { limit: ids.length });
     return hits.map(({ id }) => places.get(id));
   };
   return { journal, ids, find };
+};
+
+// The texts that a hit's row marks, from the top. Its day and soup are named as such.
+export const marksOnRow = (bowl, words, language = "en") => {
+  const town = JSON.parse(bowl.town)?.[language] ?? "";
+  const texts = rowTextsOf(bowl, words, { day: "DAY", town, tags: bowl.soupTags, language });
+  const soup = [{ text: "SOUP", isMatch: texts.isSoupMatch }];
+  return [texts.dateline, texts.shopName, texts.dish, soup, texts.tags, texts.excerpt]
+    .flat()
+    .filter(({ isMatch }) => isMatch)
+    .map(({ text }) => text);
 };
 
 // A search looks in each of them.

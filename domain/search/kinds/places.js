@@ -1,0 +1,62 @@
+import { toRomaji } from "wanakana";
+
+import { foldText } from "../../text/fold.js";
+import { loosenName } from "../../text/loosen.js";
+import { respell } from "../../text/terms.js";
+
+// How much of a name must be typed before its start is enough.
+const FEWEST_LETTERS = 3;
+const FEWEST_CHARACTERS = 2;
+
+// Model-written, by each country's name in the table of towns.
+const OTHER_NAMES = new Map([
+  ["United Kingdom", ["UK", "Britain", "英国"]],
+  ["United States", ["US", "USA", "America", "アメリカ", "米国"]],
+  ["South Korea", ["Korea"]],
+  ["Japan", ["Nihon", "Nippon"]],
+]);
+const LEVELS = ["town", "city", "region", "country"];
+
+const KIND_OF_PLACE = /(?:[都府県州郡市区町村]|city)$/;
+const PART_OF_ADDRESS = /北海道|東京都|[^\s,]{2,3}?[府県]|[^\s,]+?[郡市区]+|[^\s,]+/g;
+
+// Romaji marks long vowels and ん in many ways: Ōsaka, Oosaka; Namba, Nanba.
+const keyOf = (folded) =>
+  loosenName(folded)
+    .replace(/[,、]$/, "")
+    .replace(/o[ou]|uu/g, (long) => long[0])
+    .replace(/m(?=[bmp])/g, "n");
+
+const keysOf = (names) => {
+  const keys = names.map((name) => keyOf(foldText(name)));
+  return [...new Set(keys.flatMap((key) => [key, key.replace(KIND_OF_PLACE, "")]))].filter(Boolean);
+};
+
+// A town of domain/geo as the areas that it lies in, smallest first, each as {en, ja, keys}.
+export const areasOfTown = ({ en, ja }) =>
+  LEVELS.filter((level) => en[level]).map((level) => ({
+    en: en[level],
+    ja: ja[level],
+    keys: keysOf([en[level], ja[level], ...(OTHER_NAMES.get(en[level]) ?? [])]),
+  }));
+
+// A listing's district is named from the start of any of its parts: 東京都港区 by 港区, not by 京都.
+export const areaOfDistrict = (district) => {
+  const parts = district.match(PART_OF_ADDRESS) ?? [];
+  return { keys: keysOf([...parts, ...parts.map((_, at) => parts.slice(at).join(""))]) };
+};
+
+const isLongEnough = (key) => key.length >= (key < "\u3000" ? FEWEST_LETTERS : FEWEST_CHARACTERS);
+
+// The known areas whose names the word begins, as {area, isWhole}.
+export const findPlaces = ({ typed, phrases }, { lexicon }) => {
+  const inRomaji = /^[あ-ゖ]{2,}$/.test(typed) ? [toRomaji(typed)] : [];
+  const places = new Map();
+  for (const start of new Set([typed, respell(typed), ...inRomaji, ...phrases].map(keyOf))) {
+    for (const { key, area } of lexicon.areasStartingWith(start)) {
+      if (key === start) places.set(area, { area, isWhole: true });
+      else if (isLongEnough(start) && !places.has(area)) places.set(area, { area, isWhole: false });
+    }
+  }
+  return [...places.values()];
+};

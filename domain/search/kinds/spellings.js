@@ -1,0 +1,70 @@
+import { longVowelSpellings } from "../../text/longVowels.js";
+import { loosen } from "../../text/loosen.js";
+import { numeralSpellings } from "../../text/numerals.js";
+import { kanaOf, withoutOpenSyllable } from "../../text/romaji.js";
+import { isVocabulary, respell, splitAtTerms, termsStartingWith } from "../../text/terms.js";
+
+// How much of a term must be typed before it is completed.
+const FEWEST_LETTERS = 3;
+const FEWEST_KANA = 2;
+// Many English words read as two kana, which most sentences hold: tea in 買ってある.
+const FEWEST_KANA_IN_PROSE = 3;
+
+const plainNeedle = (text) => ({ text, isRespelled: false, isForProse: true });
+const respelledNeedle = (text) => ({ text: loosen(text), isRespelled: true, isForProse: true });
+
+const needleFor = (spelling) => {
+  const pieces = splitAtTerms(spelling);
+  return pieces.some(({ usual }) => usual)
+    ? respelledNeedle(respell(spelling, pieces))
+    : plainNeedle(loosen(spelling));
+};
+
+const completionsOf = (word) =>
+  word.length >= (/^[a-z]/.test(word) ? FEWEST_LETTERS : FEWEST_KANA)
+    ? termsStartingWith(word).map(respelledNeedle)
+    : [];
+
+const needlesForRomaji = (word, kana) => {
+  if (kana.length === 0) return [];
+  const isForProse = kanaOf(word).replace(/[a-z]/g, "").length >= FEWEST_KANA_IN_PROSE;
+  return kana.flatMap((spelling) => [
+    { ...plainNeedle(spelling), isForProse },
+    { ...needleFor(spelling), isForProse: isForProse || isVocabulary(spelling) },
+  ]);
+};
+
+const needlesForWord = (word, kana) => {
+  if (isVocabulary(word)) return [plainNeedle(word), needleFor(word)];
+  const stem = withoutOpenSyllable(word);
+  return [
+    plainNeedle(word),
+    plainNeedle(loosen(word)),
+    ...[...longVowelSpellings(word), loosen(word), ...numeralSpellings(word)].map(needleFor),
+    ...needlesForRomaji(word, kana),
+    ...completionsOf(word),
+    ...(stem === word ? [] : needlesForWord(stem, [])),
+  ];
+};
+
+const covers = (needle, other) =>
+  other.text.includes(needle.text) &&
+  (needle.isRespelled || !other.isRespelled) &&
+  (needle.isForProse || !other.isForProse);
+
+const withoutCovered = (needles) =>
+  needles.reduce(
+    (kept, needle) =>
+      kept.some((other) => covers(other, needle))
+        ? kept
+        : [...kept.filter((other) => !covers(needle, other)), needle],
+    [],
+  );
+
+// The texts to look for, as {text, isRespelled, isForProse}. Each is looked for in a field's folded
+// and loosened forms, and one that `isRespelled` in its respelled form too.
+export const findSpellings = ({ typed, kana, phrases }) =>
+  withoutCovered([
+    ...needlesForWord(typed, kana),
+    ...phrases.flatMap(termsStartingWith).map(respelledNeedle),
+  ]);

@@ -1,0 +1,80 @@
+// What a row of bowl_text holds, and the FTS5 expressions that find it.
+import { SOUP_TYPES } from "@ramen-log/domain/records/fields";
+import { dateOfDay } from "@ramen-log/domain/search/kinds/dates";
+
+// A trigram index cannot find a word of one or two characters, so a separator stands on both
+// sides of each character. 味噌 is indexed as T味T噌T, whose trigrams are its characters, T味T and
+// T噌T, and its pair, 味T噌. Folded text has no capitals to confuse with a separator.
+// Each scope has its own, so hits in shop names are read without touching memos.
+const SEPARATORS = { shop: "S", label: "N", prose: "T" };
+
+const separated = (text, separator) =>
+  text && `${separator}${Array.from(text).join(separator)}${separator}`;
+
+// A text's part of each column. Two separators meet between texts, so no match spans two.
+export const columnsOf = ({ folded, loosened, respelled }, scope) =>
+  [folded, loosened, respelled].map((form) => separated(form, SEPARATORS[scope]));
+
+// A mark is one trigram that stands for a soup, a part of a date or an area.
+const MARK_LETTERS = { soup: "U", year: "Y", month: "M", day: "D" };
+const numberMark = (kind, number) =>
+  MARK_LETTERS[kind] + String.fromCharCode(0x100 + number) + MARK_LETTERS[kind];
+
+const soupMark = (soupType) => numberMark("soup", SOUP_TYPES.indexOf(soupType));
+const dateMarks = (date) => Object.entries(date).map(([unit, number]) => numberMark(unit, number));
+
+// Twenty bits of an FNV-1a hash, as one character.
+const hashCharacter = (text, prime) => {
+  let hash = 0x811c9dc5;
+  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), prime);
+  return String.fromCodePoint(0x10000 + (hash >>> 12));
+};
+
+export const areaMark = ({ en, ja }) =>
+  `A${[0x01000193, 0x9e3779b1].map((prime) => hashCharacter(`${en}|${ja}|`, prime)).join("")}`;
+
+export const marksOf = ({ soupType, localDay, areaMarks }) =>
+  soupMark(soupType) + dateMarks(dateOfDay(localDay)).join("") + areaMarks;
+
+const quoted = (text) => `"${text.replaceAll('"', '""')}"`;
+
+export const anyOf = (expressions) => `(${expressions.join(" OR ")})`;
+export const allOf = (expressions) => `(${expressions.join(" AND ")})`;
+
+// Single characters have the longest lists in the index, so longer text is sought by its pairs.
+// Pairs that lie as close together as they can must spell the text, unless a character repeats.
+const matchText = (text, scope) => {
+  const [characters, separator] = [Array.from(text), SEPARATORS[scope]];
+  if (characters.length === 1) return quoted(separated(text, separator));
+  if (characters.length === 2 || new Set(characters).size < characters.length) {
+    return quoted(characters.join(separator));
+  }
+  const pairs = characters.slice(1).map((next, at) => quoted(characters[at] + separator + next));
+  return `NEAR(${pairs.join(" ")}, ${2 * pairs.length - 3})`;
+};
+
+const matchSpellings = ({ spellings }, scope) =>
+  spellings
+    .filter(({ isForProse }) => isForProse || scope !== "prose")
+    .map(({ text, isRespelled }) => (isRespelled ? "" : "-respelled:") + matchText(text, scope));
+
+const matchReadings = ({ readings }, scope) =>
+  readings.map(({ text }) => `folded:${matchText(text, scope)}`);
+
+const matchPlaces = ({ places }, isWhole) =>
+  places.filter((place) => place.isWhole === isWhole).map(({ area }) => quoted(areaMark(area)));
+
+// The ways in which a word can match a bowl, each as a list of expressions of which one must hold.
+export const waysToMatch = (word) => ({
+  shop: matchSpellings(word, "shop"),
+  details: [
+    ...matchSpellings(word, "label"),
+    ...matchSpellings(word, "prose"),
+    ...word.soups.map(soupMark).map(quoted),
+    ...word.dates.map((date) => allOf(dateMarks(date).map(quoted))),
+  ],
+  place: matchPlaces(word, true),
+  shopReading: matchReadings(word, "shop"),
+  labelReading: matchReadings(word, "label"),
+  placeBegun: matchPlaces(word, false),
+});

@@ -1,0 +1,59 @@
+import { hasPosition } from "@ramen-log/domain/geo/distance";
+import { loadTowns, townText } from "@ramen-log/domain/geo/towns";
+import { areasOfTown } from "@ramen-log/domain/search/kinds/places";
+import memoize from "lodash/memoize";
+
+import { readRows } from "@/database/jsonRows";
+import { areaMark } from "@/database/searchTokens";
+
+// Announced when a bowl was written before its town could be looked up.
+export const TOWN_MISSING = "townMissing";
+
+const NO_TOWN = { town: "null", areaMarks: "", areaEntries: [] };
+const NOT_LOOKED_UP = { ...NO_TOWN, town: null };
+
+let towns;
+
+// Whether the table of towns is at hand. A write never waits for it, so call this before a long run
+// of writes, which would otherwise be indexed twice.
+export const prepareTowns = async () => Boolean((towns ??= await loadTowns().catch(() => null)));
+
+const describeTown = memoize((town) => {
+  const areas = areasOfTown(town);
+  return {
+    labels: JSON.stringify({ en: townText(town, "en"), ja: townText(town, "ja") }),
+    marks: areas.map(areaMark),
+    entries: areas.map((area) => JSON.stringify(area)),
+  };
+});
+
+const lookUp = (bowl) => {
+  const around = towns.around(bowl).map(describeTown);
+  if (around.length === 0) return NO_TOWN;
+  return {
+    town: around[0].labels,
+    areaMarks: [...new Set(around.flatMap(({ marks }) => marks))].join(""),
+    areaEntries: around.flatMap(({ entries }) => entries),
+  };
+};
+
+// Without the table, a bowl that has not moved keeps what is stored.
+const recall = async (tx, bowls) => {
+  const rows = await readRows(
+    tx,
+    ["id", "lat", "lng", "town", "areaMarks"],
+    "SELECT * FROM bowls WHERE town IS NOT NULL AND id IN (SELECT value FROM json_each(?))",
+    [JSON.stringify(bowls.map(({ id }) => id))],
+  );
+  const stored = new Map(rows.map((row) => [row.id, row]));
+  return (bowl) => {
+    if (!hasPosition(bowl)) return NO_TOWN;
+    const { lat, lng, town, areaMarks } = stored.get(bowl.id) ?? {};
+    if (lat === bowl.lat && lng === bowl.lng) return { ...NO_TOWN, town, areaMarks };
+    tx.announce(TOWN_MISSING);
+    return NOT_LOOKED_UP;
+  };
+};
+
+// For each bowl, {town, areaMarks} as their columns hold them, and its areas' entries in the lexicon.
+export const findTowns = async (tx, bowls) => bowls.map(towns ? lookUp : await recall(tx, bowls));
