@@ -4,6 +4,7 @@ import { LeaveRows } from "@/components/account/LeaveRows";
 import { ListRow } from "@/components/common/ListRow";
 import { Page } from "@/components/common/Page";
 import { PersonLine } from "@/components/friends/PersonLine";
+import { SyncStatus } from "@/components/sync/SyncStatus";
 import { APP_VERSION } from "@/config/version";
 import { t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
@@ -19,6 +20,7 @@ const ROWS = [
       `${t(`settings.themes.${theme}`)} · ${t(`settings.accents.${accent}`)}`,
   },
   { id: "guide", screen: "Guide", icon: "book-open-page-variant-outline" },
+  { id: "privacy", screen: "Privacy", icon: "shield-lock-outline" },
   { id: "version", screen: "Version", icon: "information-outline", detail: () => APP_VERSION },
 ];
 
@@ -29,6 +31,7 @@ export default function SettingsScreen({ navigation }) {
     <Page isTab title={t("tabs.settings")}>
       <ScrollView contentContainerStyle={styles.content}>
         <PersonLine person={user} detail={t("settings.code", { code: user.friendCode })} />
+        <SyncStatus />
         {ROWS.map(({ id, screen, icon, detail }) => (
           <ListRow
             key={id}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { RowList } from "@/components/common/RowList";
 import { SearchWords } from "@/components/search/Matches";
 import { NoBowls } from "@/components/search/NoBowls";
+import { SearchNotes } from "@/components/search/ResultCount";
 import { t } from "@/constants/i18n";
 import { showError } from "@/hooks/store/useNoticeStore";
 import { usePullToSync } from "@/hooks/sync/usePullToRefresh";
@@ -59,6 +60,7 @@ export const FeedView = ({
           {...listProps}
         >
           {criteria?.isNarrowed || criteria?.problem ? whileSearching : children}
+          {criteria && <SearchNotes criteria={criteria} />}
           {rows.length > 0 ? (
             summary
           ) : (

@@ -5,10 +5,42 @@ import { ActionButton } from "@/components/button/ActionButton";
 import { BlankSlate } from "@/components/common/BlankSlate";
 import { LoadFailure } from "@/components/common/LoadFailure";
 import { t } from "@/constants/i18n";
+import { useAccount } from "@/contexts/AccountContext";
+import { useSyncState } from "@/hooks/sync/useSyncState";
+
+// Until one pull has reached its end, an empty journal says nothing about the diary.
+const EmptyJournal = () => {
+  const navigation = useNavigation();
+  const { sync } = useAccount();
+  const hasPulledAll = useSyncState((status) => status.hasPulledAll);
+  const problem = useSyncState((status) => status.problem);
+  if (hasPulledAll === undefined) return null;
+  if (!hasPulledAll && !problem) return <BlankSlate title={t("home.fetching")} />;
+  if (!hasPulledAll) {
+    return (
+      <BlankSlate
+        icon="cloud-off-outline"
+        title={t("home.notFetched")}
+        hint={t("home.notFetchedHint")}
+      >
+        <ActionButton testID="retry-pull" label={t("retry")} onPress={sync.now} />
+      </BlankSlate>
+    );
+  }
+  return (
+    <BlankSlate title={t("search.noBowls")} hint={t("search.firstBowl")}>
+      <ActionButton
+        testID="first-bowl"
+        icon="camera"
+        label={t("search.start")}
+        onPress={() => navigation.navigate("Camera")}
+      />
+    </BlankSlate>
+  );
+};
 
 // Says why Home's list is empty, and offers the way out.
 export const NoBowls = ({ criteria, hiddenByFilters, error, onRetry, onUnfilter }) => {
-  const navigation = useNavigation();
   if (error) return <LoadFailure error={error} onRetry={onRetry} />;
   if (!criteria) return null;
   if (criteria.problem) {
@@ -34,14 +66,5 @@ export const NoBowls = ({ criteria, hiddenByFilters, error, onRetry, onUnfilter 
   if (criteria.words.length > 0) {
     return <BlankSlate icon="magnify" title={t("search.noMatches")} hint={t("search.tryOther")} />;
   }
-  return (
-    <BlankSlate title={t("search.noBowls")} hint={t("search.firstBowl")}>
-      <ActionButton
-        testID="first-bowl"
-        icon="camera"
-        label={t("search.start")}
-        onPress={() => navigation.navigate("Camera")}
-      />
-    </BlankSlate>
-  );
+  return <EmptyJournal />;
 };
