@@ -1,36 +1,47 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+
+import { WEB_APP_DIR } from "../scripts/lib/appBuild.js";
+import { filesIn } from "../scripts/lib/project.js";
 import { expect, screenshot, test } from "./support/fixtures.js";
 import { bowlRow, logBowl, openTab } from "./support/screens.js";
 
+// Each part, with a piece of text that only its code holds.
 const LOADED_ON_DEMAND = {
   map: "leaflet-container",
-  decoder: "heif_context_alloc",
+  "HEIC decoder": "heif_context_alloc",
   licences: "Permission is hereby granted",
   Sentry: "sentry_key",
 };
 
-test("start-up loads no map, decoder, licence text or Sentry", async ({
+const partsIn = (files) => {
+  const scripts = files.filter((file) => file.endsWith(".js"));
+  const code = scripts.map((file) => readFileSync(file, "utf8")).join();
+  return Object.keys(LOADED_ON_DEMAND).filter((part) => code.includes(LOADED_ON_DEMAND[part]));
+};
+
+test("start-up loads none of the parts that only some screens need", async ({
   page,
   context,
   account,
   openApp,
 }) => {
   await (await account()).addBowls([{ shopName: "月影", photo: true, lat: 35, lng: 139 }]);
-  const urls = new Set();
-  context.on("request", (request) => urls.add(request.url()));
+  const loaded = [];
+  context.on("request", (request) =>
+    loaded.push(path.join(WEB_APP_DIR, new URL(request.url()).pathname)),
+  );
   await openApp();
   await expect(bowlRow(page, "月影").locator("img").first()).toBeVisible();
-  await expect.poll(() => [...urls].some((url) => url.includes("imagingWorker"))).toBe(true);
 
-  const scriptUrls = [...urls].filter((url) => url.endsWith(".js"));
-  const scripts = await Promise.all(scriptUrls.map(async (url) => (await fetch(url)).text()));
-  const loaded = (marker) => scripts.some((script) => script.includes(marker));
-  expect([...urls].filter((url) => url.endsWith(".wasm"))).toEqual([
+  expect(partsIn(filesIn(WEB_APP_DIR, /^\./))).toEqual(Object.keys(LOADED_ON_DEMAND));
+  for (const name of ["/index-", "/sqliteWorker-", "/imagingWorker-"]) {
+    expect(loaded).toContainEqual(expect.stringContaining(name));
+  }
+  expect(partsIn(loaded)).toEqual([]);
+  expect(loaded.filter((file) => file.endsWith(".wasm"))).toEqual([
     expect.stringContaining("sqlite3"),
   ]);
-  expect(loaded("No bowls yet")).toBe(true);
-  expect(Object.keys(LOADED_ON_DEMAND).filter((name) => loaded(LOADED_ON_DEMAND[name]))).toEqual(
-    [],
-  );
 });
 
 test("a reload while the journal is busy loses nothing", async ({ page, openApp, server }) => {

@@ -1,7 +1,7 @@
 import { ensureChromium } from "../../scripts/lib/chromium.js";
-import { buildWebApp } from "../../scripts/lib/appBuild.js";
+import { bundleWebApp } from "../../scripts/lib/appBuild.js";
 
 export default function globalSetup() {
   ensureChromium();
-  buildWebApp();
+  bundleWebApp();
 }
