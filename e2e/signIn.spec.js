@@ -1,5 +1,5 @@
 import { expect, expectAccessible, screenshot, test } from "./support/fixtures.js";
-import { onScreen, signIn, signOut } from "./support/screens.js";
+import { giveName, onScreen, openSignInPopup, signIn, signOut } from "./support/screens.js";
 
 test("acceptance 1: on a fresh install, signing in leads to an empty Home", async ({ page }) => {
   await page.goto("/");
@@ -22,15 +22,59 @@ const WAYS_TO_CANCEL = {
 for (const [way, cancel] of Object.entries(WAYS_TO_CANCEL)) {
   test(`cancelling by ${way} changes nothing`, async ({ page }) => {
     await page.goto("/");
-    const popupOpened = page.waitForEvent("popup");
-    await onScreen(page, "sign-in").click();
-    const popup = await popupOpened;
-    await popup.locator("input[name=name]").waitFor();
-    await cancel(popup);
+    await cancel(await openSignInPopup(page));
 
     await expect(onScreen(page, "sign-in")).toBeEnabled();
     await expect(page.getByRole("alert")).toHaveCount(0);
     await signIn(page);
+  });
+}
+
+const WITHOUT_POPUP = {
+  "an app on an iPhone's Home Screen": () => (navigator.standalone = true),
+  "a browser that blocks popups": () => (window.open = () => null),
+};
+for (const [where, pretend] of Object.entries(WITHOUT_POPUP)) {
+  test(`${where} signs in within its own window`, async ({ page, context, server }) => {
+    await page.addInitScript(pretend);
+    await page.goto("/");
+    const goToProvider = async () => {
+      await onScreen(page, "sign-in").click();
+      await page.locator("input[name=name]").waitFor();
+    };
+    for (const cancel of [() => page.goBack(), () => page.getByText("Cancel").click()]) {
+      await goToProvider();
+      await cancel();
+      await expect(onScreen(page, "sign-in")).toBeEnabled();
+      await expect(page.getByRole("alert")).toHaveCount(0);
+    }
+
+    await goToProvider();
+    await giveName(page);
+    await expect(page.getByText("No bowls yet")).toBeVisible();
+    expect(context.pages()).toHaveLength(1);
+
+    const cdp = await context.newCDPSession(page);
+    const { entries, currentIndex } = await cdp.send("Page.getNavigationHistory");
+    const urls = entries.map(({ url }) => url);
+    expect(urls.slice(0, currentIndex + 1)).toEqual(["about:blank", `${server.url}/`]);
+    expect(urls + (await page.evaluate(() => JSON.stringify(sessionStorage)))).not.toMatch(
+      /id_token/,
+    );
+  });
+}
+
+const WAYS_TO_LOSE_THE_OPENER = {
+  "was cut off from its opener": ({ popup }) => popup.evaluate(() => (window.opener = null)),
+  "finds its opener reloaded": ({ page }) => page.reload(),
+};
+for (const [way, lose] of Object.entries(WAYS_TO_LOSE_THE_OPENER)) {
+  test(`a popup that ${way} finishes the sign-in itself`, async ({ page }) => {
+    await page.goto("/");
+    const popup = await openSignInPopup(page);
+    await lose({ page, popup });
+    await giveName(popup);
+    await expect(popup.getByText("No bowls yet")).toBeVisible();
   });
 }
 

@@ -1,4 +1,4 @@
-// Draws the icons in frontend-mobile/assets/. The picture is components/common/BowlMark.jsx's.
+// Draws the phones' and the browser's icons. The picture is components/common/BowlMark.jsx's.
 import path from "node:path";
 
 import sharp from "sharp";
@@ -21,17 +21,21 @@ const MARK = `
     <path d="M8 49h80c0 15-9 27-23 33v6H31v-6C17 76 8 64 8 49z" fill="#1D8FC0"/>
   </g>`;
 
+const CREAM = "#FFF6E5";
 // Android may cut its icon, and the splash, down to a circle.
 const ICONS = {
-  icon: { margin: 16, background: "#FFF6E5" },
-  adaptiveIcon: { margin: 48 },
-  mark: { margin: 2 },
+  "assets/icon": { margin: 16, background: CREAM },
+  "assets/adaptiveIcon": { margin: 48 },
+  "assets/mark": { margin: 2 },
+  "public/icons/any-192": { margin: 16, background: CREAM, size: 192 },
+  "public/icons/any-512": { margin: 16, background: CREAM, size: 512 },
+  "public/icons/maskable-512": { margin: 28, background: CREAM, size: 512 },
 };
 
-for (const [name, { margin, background }] of Object.entries(ICONS)) {
+for (const [name, { margin, background, size = 1024 }] of Object.entries(ICONS)) {
   const box = [-margin, -margin, 96 + 2 * margin, 96 + 2 * margin].join(" ");
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024" viewBox="${box}">${MARK}</svg>`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="${box}">${MARK}</svg>`;
   const image = sharp(Buffer.from(svg));
   if (background) image.flatten({ background });
-  await image.png({ palette: true }).toFile(path.join(APP_DIR, `assets/${name}.png`));
+  await image.png({ palette: true }).toFile(path.join(APP_DIR, `${name}.png`));
 }

@@ -10,7 +10,7 @@ import { startScratchServer } from "./server.js";
 
 const BEYOND_LOOPBACK = /^(https?|wss?):\/\/(?!(localhost|127\.0\.0\.1)[:/])/;
 
-const watchForProblems = (context, problems) => {
+export const watchForProblems = (context, problems) => {
   context.on("weberror", (event) => problems.push(`Page error: ${event.error().stack}`));
   context.on("request", (request) => {
     if (BEYOND_LOOPBACK.test(request.url())) problems.push(`Outside request: ${request.url()}`);

@@ -4,13 +4,22 @@ export const DEFAULT_USER = "Aiko";
 export const onScreen = (page, testId) =>
   page.locator(`[data-testid="${testId}"]:visible:not([aria-hidden="true"] *)`);
 
-export const signIn = async (page, name = DEFAULT_USER) => {
+// On the local provider's page. A popup closes itself, which can be before a click reports back.
+export const giveName = async (page, name = DEFAULT_USER) => {
+  await page.locator("input[name=name]").fill(name);
+  await page.locator("form").evaluate((form) => setTimeout(() => form.requestSubmit()));
+};
+
+export const openSignInPopup = async (page) => {
   const popupOpened = page.waitForEvent("popup");
   await onScreen(page, "sign-in").click();
   const popup = await popupOpened;
-  await popup.locator("input[name=name]").fill(name);
-  // The popup closes itself, which can be before the click reports back.
-  await popup.locator("form").evaluate((form) => setTimeout(() => form.requestSubmit()));
+  await popup.locator("input[name=name]").waitFor();
+  return popup;
+};
+
+export const signIn = async (page, name) => {
+  await giveName(await openSignInPopup(page), name);
   await onScreen(page, "tab-home").waitFor();
 };
 

@@ -1,4 +1,6 @@
-import { getCalendars } from "expo-localization";
-
 // 0 for Sunday. Browsers number the days from Monday = 1, and some do not say.
-export const firstWeekday = () => (getCalendars()[0].firstWeekday ?? 0) % 7;
+// expo-localization reads only `weekInfo`, which today's browsers have made a method.
+export const firstWeekday = () => {
+  const locale = new Intl.Locale(navigator.language);
+  return ((locale.getWeekInfo?.() ?? locale.weekInfo)?.firstDay ?? 0) % 7;
+};

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { t } from "@/constants/i18n";
 import { useColors } from "@/contexts/ColorsContext";
+import { withBackSteps } from "@/navigation/backSteps";
 import { TabNavigator } from "@/navigation/TabNavigator";
 import AdjustPhotoScreen from "@/screens/AdjustPhotoScreen";
 import AppearanceScreen from "@/screens/AppearanceScreen";
@@ -14,6 +15,7 @@ import ExportScreen from "@/screens/ExportScreen";
 import FriendScreen from "@/screens/FriendScreen";
 import GuideScreen from "@/screens/GuideScreen";
 import ImportScreen from "@/screens/ImportScreen";
+import PhotoPairsScreen from "@/screens/PhotoPairsScreen";
 import PhotoZoomScreen from "@/screens/PhotoZoomScreen";
 import PrivacyScreen from "@/screens/PrivacyScreen";
 import ShopScreen from "@/screens/ShopScreen";
@@ -22,13 +24,14 @@ import VersionScreen from "@/screens/VersionScreen";
 
 const Stack = createNativeStackNavigator();
 
-const SIGNED_OUT_SCREENS = { SignIn: SignInScreen };
+const SIGNED_OUT_SCREENS = { SignIn: SignInScreen, Privacy: PrivacyScreen };
 const SIGNED_IN_SCREENS = {
   Tabs: TabNavigator,
   Camera: CameraScreen,
   Editor: EditorScreen,
   Drafts: DraftsScreen,
   AdjustPhoto: AdjustPhotoScreen,
+  PhotoPairs: PhotoPairsScreen,
   Bowl: BowlScreen,
   Shop: ShopScreen,
   PhotoZoom: PhotoZoomScreen,
@@ -51,9 +54,15 @@ export const RootNavigator = ({ isSignedIn }) => {
   const screens = isSignedIn ? SIGNED_IN_SCREENS : SIGNED_OUT_SCREENS;
   return (
     <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} layout={withBackSteps}>
         {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+          // With its navigationKey, a screen of both lists closes on signing in or out.
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            navigationKey={String(isSignedIn)}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,6 +1,13 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useEffect } from "react";
+import { useStore } from "zustand";
 
 import { WhatsNew } from "@/components/settings/WhatsNew";
+import { useAccount } from "@/contexts/AccountContext";
+import { useOfflineCopy } from "@/device/browser";
+import { watchCameraLink } from "@/device/cameraLink";
+import { useNoticeStore } from "@/hooks/store/useNoticeStore";
+import { withBackSteps } from "@/navigation/backSteps";
 import { TabBar } from "@/navigation/TabBar";
 import CalendarScreen from "@/screens/CalendarScreen";
 import FriendsScreen from "@/screens/FriendsScreen";
@@ -24,13 +31,26 @@ const TABS = [
   { name: "Settings", component: SettingsScreen, id: "settings", icon: "cog" },
 ];
 
-export const TabNavigator = () => (
-  <>
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />}>
-      {TABS.map(({ name, component, ...options }) => (
-        <Tabs.Screen key={name} name={name} component={component} options={options} />
-      ))}
-    </Tabs.Navigator>
-    <WhatsNew />
-  </>
-);
+// Mounted for as long as an account is open.
+export const TabNavigator = ({ navigation }) => {
+  const { photos } = useAccount();
+  const isAddingPhotos = useStore(photos.progress, ({ batch }) => Boolean(batch?.isRunning));
+  const offersUndo = useNoticeStore(({ notice }) => Boolean(notice?.action));
+  useOfflineCopy({ isBusy: isAddingPhotos || offersUndo });
+  useEffect(() => watchCameraLink(() => navigation.navigate("Camera")), [navigation]);
+
+  return (
+    <>
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={withBackSteps}
+        tabBar={(bar) => <TabBar {...bar} />}
+      >
+        {TABS.map(({ name, component, ...options }) => (
+          <Tabs.Screen key={name} name={name} component={component} options={options} />
+        ))}
+      </Tabs.Navigator>
+      <WhatsNew />
+    </>
+  );
+};

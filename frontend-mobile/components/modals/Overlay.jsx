@@ -1,10 +1,12 @@
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
 
 import { useColors } from "@/contexts/ColorsContext";
+import { useBackStep } from "@/device/browser";
 
 // What sheets and dialogs stand on: a scrim that closes them when tapped, as Back does.
 export const Overlay = ({ label, onClose, style, children }) => {
   const colors = useColors();
+  useBackStep(true, onClose);
   return (
     <Modal
       transparent

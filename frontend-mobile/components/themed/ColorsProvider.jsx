@@ -2,33 +2,33 @@ import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, useMemo } from "react";
 import { Appearance, useColorScheme } from "react-native";
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from "react-native-paper";
+import { DefaultTheme, ThemeProvider } from "react-native-paper";
 
 import { RADIUS } from "@/constants/sizes";
 import { ColorsContext } from "@/contexts/ColorsContext";
+import { setBrowserBarColor } from "@/device/browser";
 import { usePrefsStore } from "@/hooks/store/usePrefsStore";
 import { colorsFor } from "@/utils/theme";
 
-const paperThemeFor = (colors, inverse) => {
-  const base = colors.isDark ? MD3DarkTheme : MD3LightTheme;
-  return {
-    ...base,
-    roundness: RADIUS.input,
-    colors: {
-      ...base.colors,
-      primary: colors.accent,
-      background: colors.page,
-      surface: colors.card,
-      onSurface: colors.text,
-      onSurfaceVariant: colors.muted,
-      outline: colors.outline,
-      error: colors.error,
-      inverseSurface: inverse.fill,
-      inverseOnSurface: inverse.text,
-      inversePrimary: inverse.accent,
-    },
-  };
-};
+// Importing Paper's dark theme would bundle all of Paper, so each colour that it draws is set here.
+const paperThemeFor = (colors, inverse) => ({
+  ...DefaultTheme,
+  dark: colors.isDark,
+  roundness: RADIUS.input,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.accent,
+    background: colors.page,
+    surface: colors.card,
+    onSurface: colors.text,
+    onSurfaceVariant: colors.muted,
+    outline: colors.outline,
+    error: colors.error,
+    inverseSurface: inverse.fill,
+    inverseOnSurface: inverse.text,
+    inversePrimary: inverse.accent,
+  },
+});
 
 export const ColorsProvider = ({ children }) => {
   const theme = usePrefsStore((prefs) => prefs.theme);
@@ -45,6 +45,7 @@ export const ColorsProvider = ({ children }) => {
   }, [theme]);
   useEffect(() => {
     setBackgroundColorAsync(colors.page);
+    setBrowserBarColor(colors.bar);
   }, [colors]);
 
   return (

@@ -1,3 +1,5 @@
+import { Linking } from "react-native";
+
 const listeners = new Set();
 let latestUrl = null;
 
@@ -7,11 +9,17 @@ export const deliverLink = (url) => {
   listeners.forEach((listener) => listener({ url }));
 };
 
+const addListener = (_type, listener) => {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+};
+
+// expo-linking's addEventListener is React Native's.
+Linking.addEventListener = addListener;
+
 // The native half of expo-linking.
 export default {
   getLinkingURL: () => latestUrl,
-  addListener: (_type, listener) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  },
+  clearInitialURL: () => (latestUrl = null),
+  addListener,
 };

@@ -1,0 +1,79 @@
+// The service worker keeps one whole release. A new one is downloaded beside it and waits, so an
+// open page can fetch its own files until it lets the new one take over.
+import { useEffect } from "react";
+import { createStore } from "zustand/vanilla";
+
+import { backSteps } from "@/device/browserHistory.web";
+
+// A cached copy would hide a developer's edits.
+const workers = __DEV__ ? undefined : navigator.serviceWorker;
+
+const page = createStore(() => ({
+  registration: null,
+  hasJournal: false,
+  isBusy: false,
+  isTouched: false,
+  isOutdated: false,
+}));
+
+const updateIfSafe = () => {
+  const { registration, hasJournal, isBusy, isTouched, isOutdated } = page.getState();
+  if (isBusy || backSteps.getState().length > 0) return;
+  if (isOutdated) location.reload();
+  // Another tab cannot know what is open in the one that has the journal.
+  else if (hasJournal && (document.hidden || !isTouched)) {
+    registration?.waiting?.postMessage({ type: "SKIP_WAITING" });
+  }
+};
+
+const keepsThisRelease = async () =>
+  Boolean(await caches.match([...document.querySelectorAll("script[src^='/_expo/']")].at(-1).src));
+
+export const followReleases = () => {
+  if (!workers) return;
+  let hadWorker = Boolean(workers.controller);
+  workers.addEventListener("controllerchange", async () => {
+    // Even the first worker is newer than a page that was loaded before the server was upgraded.
+    page.setState({ isOutdated: hadWorker || !(await keepsThisRelease()) });
+    hadWorker = true;
+  });
+  for (const type of ["pointerdown", "keydown", "wheel"]) {
+    const options = { capture: true, once: true, passive: true };
+    window.addEventListener(type, () => page.setState({ isTouched: true }), options);
+  }
+  document.addEventListener("visibilitychange", updateIfSafe);
+  // Steps pass through none when a screen takes a sheet's place, so the render must end first.
+  for (const store of [page, backSteps]) store.subscribe(() => setTimeout(updateIfSafe));
+};
+
+const fetchLatestRelease = async () => {
+  try {
+    const registration = await workers.register("/sw.js");
+    const watchDownload = () =>
+      registration.installing?.addEventListener("statechange", updateIfSafe);
+    registration.onupdatefound = watchDownload;
+    watchDownload();
+    page.setState({ registration });
+    await registration.update();
+  } catch {
+    // With no signal, it is tried again at the next reconnection or return to the app.
+  }
+};
+
+// Keeps the app's files for use with no signal, and up to date. No update comes while `isBusy`.
+export const useOfflineCopy = ({ isBusy }) => {
+  useEffect(() => {
+    page.setState({ hasJournal: true, isBusy });
+    return () => page.setState({ hasJournal: false, isBusy: false });
+  }, [isBusy]);
+
+  useEffect(() => {
+    if (!workers) return undefined;
+    const listening = new AbortController();
+    for (const type of ["online", "visibilitychange"]) {
+      window.addEventListener(type, fetchLatestRelease, { signal: listening.signal });
+    }
+    fetchLatestRelease();
+    return () => listening.abort();
+  }, []);
+};
