@@ -12,6 +12,8 @@ const findOnPath = (names) =>
 
 export const findChromium = () => process.env.CHROMIUM_PATH || findOnPath(NAMES);
 
+export const findFirefox = () => process.env.FIREFOX_PATH || findOnPath(["firefox-esr", "firefox"]);
+
 export const ensureChromium = () => {
   const found = findChromium();
   if (found && !existsSync(found)) fail(`CHROMIUM_PATH names ${found}, which does not exist.`);
