@@ -20,16 +20,20 @@ test("shop, stars, soup and Save fit a small phone without scrolling", async ({
   }
 });
 
-test("the keyboard hides neither Save nor the field in use", async ({ page, openApp }) => {
+test("the keyboard hides neither Save nor the field in use, nor the stars under the shop", async ({
+  page,
+  openApp,
+}) => {
   await openApp();
   await startBowl(page);
   await fillBowl(page, { memo: "長いメモ\n".repeat(30) });
-  for (const testId of ["shop-name", "memo", "new-tag"]) {
+  for (const testId of ["shop-name", "dish", "memo", "new-tag"]) {
     await page.setViewportSize(SMALL_PHONE);
     await onScreen(page, testId).click();
     await page.setViewportSize(WITH_KEYBOARD);
     await expectWhollyShown(page, testId);
     await expectWhollyShown(page, "save");
+    if (testId === "shop-name") await expectWhollyShown(page, "star-5");
   }
 });
 

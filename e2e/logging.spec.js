@@ -1,4 +1,5 @@
 import { PHONE } from "./support/browser.js";
+import { countInput, deliverFix, holdBackFixes, tapsOnly } from "./support/editor.js";
 import { expect, test } from "./support/fixtures.js";
 import { syncedBowl } from "./support/photos.js";
 import {
@@ -7,6 +8,7 @@ import {
   logBowl,
   onScreen,
   openTab,
+  reconnect,
   saveBowl,
   startBowl,
 } from "./support/screens.js";
@@ -15,46 +17,84 @@ const HERE = { lat: PHONE.geolocation.latitude, lng: PHONE.geolocation.longitude
 const NEXT_DOOR = { lat: HERE.lat + 0.0002, lng: HERE.lng };
 const NAGI = { shopName: "煮干ラーメン凪", soupType: "shoyu", soupTags: ["煮干し"], ...NEXT_DOOR };
 
-// Counts what really reaches the page from here on.
-const countInput = async (page) => {
-  await page.evaluate(() => {
-    window.inputCounts = { pointerdown: 0, keydown: 0, input: 0 };
-    for (const type of Object.keys(window.inputCounts)) {
-      addEventListener(type, () => (window.inputCounts[type] += 1), true);
-    }
-  });
-  return () => page.evaluate(() => window.inputCounts);
-};
-const tapsOnly = (count) => ({ pointerdown: count, keydown: 0, input: 0 });
-
-const holdBackFixes = (page) =>
-  page.addInitScript(() => {
-    const waiting = [];
-    navigator.geolocation.getCurrentPosition = (deliver) => waiting.push(deliver);
-    window.deliverFix = (coords) => waiting.splice(0).map((deliver) => deliver({ coords })).length;
-  });
-const deliverFix = (page) =>
-  expect
-    .poll(() =>
-      page.evaluate((fix) => window.deliverFix(fix), { latitude: 43, longitude: 141, accuracy: 5 }),
-    )
-    .toBeGreaterThan(0);
-
-test("a known shop with a fix takes 4 taps and no typing", async ({ page, openApp, account }) => {
+test("a known shop takes 4 taps, and 5 with a dish, with no typing", async ({
+  page,
+  openApp,
+  account,
+}) => {
   const user = await account();
-  await user.addBowls([NAGI, { ...NAGI, stars: 2 }, { shopName: "遠い店", lat: 34.7, lng: 135.5 }]);
+  const tsukemen = { dish: "つけ麺", soupType: "tsukemen", soupTags: ["太麺"] };
+  await user.addBowls([
+    { ...NAGI, dish: "特製", eatenAt: "2025-03-08T03:00:00.000Z" },
+    { ...NAGI, ...tsukemen, stars: 2, eatenAt: "2025-03-01T03:00:00.000Z" },
+    { shopName: "遠い店", lat: 34.7, lng: 135.5, eatenAt: "2025-04-01T03:00:00.000Z" },
+  ]);
   await openApp();
   await expect(bowlRow(page, "凪")).toHaveCount(2);
   const counts = await countInput(page);
 
   await startBowl(page);
-  await expect(onScreen(page, "visit-note")).toHaveText("3rd visit, last time 4 stars");
+  await expect(onScreen(page, "visit-note")).toContainText("3rd visit, last time 4 stars");
+  await expect(onScreen(page, "visit-note")).toContainText("Mar 8, 2025 · 特製");
   await onScreen(page, "star-5").click();
   await saveBowl(page);
 
+  await expect(page.getByText("Saved. Your 1st bowl this year.")).toBeVisible();
   expect(await counts()).toEqual(tapsOnly(4));
   const bowl = await syncedBowl(user, ({ stars }) => stars === 5);
-  expect(bowl).toMatchObject({ ...NAGI, photoKey: expect.any(String) });
+  expect(bowl).toMatchObject({ ...NAGI, ...HERE, dish: "", photoKey: expect.any(String) });
+
+  await startBowl(page);
+  await expect(onScreen(page, "dish-suggestion")).toHaveText(["特製 ★4", "つけ麺 ★2"]);
+  await onScreen(page, "dish-suggestion").last().click();
+  await expect(onScreen(page, "dish")).toHaveValue("つけ麺");
+  await onScreen(page, "star-3").click();
+  await saveBowl(page);
+
+  expect(await counts()).toEqual(tapsOnly(4 + 5));
+  expect(await syncedBowl(user, ({ stars }) => stars === 3)).toMatchObject(tsukemen);
+});
+
+test("a first visit takes 5 taps at a listed shop, and at a friend's with no signal", async ({
+  page,
+  context,
+  server,
+  openApp,
+  account,
+}) => {
+  const [user, ben] = [await account(), await account("Ben")];
+  const soho = { lat: 51.5136, lng: -0.1365 };
+  await user.befriend(ben);
+  await ben.addBowls([{ shopName: "Kanada-Ya", isFavorite: true, ...soho }]);
+  await user.addBowls([{ shopName: "遠い店", lat: 34.7, lng: 135.5 }]);
+  await openApp();
+  const counts = await countInput(page);
+  const offers = page.getByTestId(/^(shop|place)-suggestion$/);
+  const logAtFirstOffer = async (text) => {
+    await startBowl(page);
+    await expect(offers.first()).toHaveText(text);
+    await expect(offers.last()).toHaveText(/遠い店.*Osaka/);
+    await offers.first().click();
+    await expect(onScreen(page, "visit-note")).toHaveText("First visit");
+    await onScreen(page, "star-5").click();
+    await saveBowl(page);
+  };
+
+  await logAtFirstOffer(/^六厘舎 東京駅店160 m/);
+  expect(await counts()).toEqual(tapsOnly(5));
+  expect(await syncedBowl(user, "六厘舎 東京駅店")).toMatchObject({
+    shopReading: "ろくりんしゃ とうきょうえきてん",
+    placeIsApproximate: false,
+    ...HERE,
+  });
+
+  await server.stop();
+  await context.setGeolocation({ latitude: soho.lat, longitude: soho.lng + 0.0003 });
+  await logAtFirstOffer(/^Kanada-Ya20 m · Ben went here/);
+  expect(await counts()).toEqual(tapsOnly(5 + 5));
+  await server.start();
+  await reconnect(page);
+  expect(await syncedBowl(user, "Kanada-Ya")).toMatchObject(soho);
 });
 
 test.describe("without a fix", () => {
@@ -86,14 +126,14 @@ test("2 taps park a draft, which keeps its place and can be discarded", async ({
   await openApp();
   const counts = await countInput(page);
   await startBowl(page);
-  await expect(onScreen(page, "shot-summary")).toContainText("Location saved");
+  await expect(onScreen(page, "shot-summary")).toContainText("Tokyo");
   expect(await counts()).toEqual(tapsOnly(2));
   await onScreen(page, "back").click();
 
   await context.setGeolocation({ latitude: 43, longitude: 141 });
   await expect(onScreen(page, "bowl-row")).toHaveCount(0);
   await onScreen(page, "draft-row").click();
-  await expect(onScreen(page, "place-summary")).toContainText(HERE.lat.toFixed(5));
+  await expect(onScreen(page, "place-summary")).toContainText("Tokyo");
 
   await onScreen(page, "discard-draft").click();
   await onScreen(page, "confirm").click();
@@ -112,7 +152,12 @@ test("a new shop is typed with no tap, and Save returns to the tab", async ({
   await expect(onScreen(page, "shop-name")).toBeFocused();
   await page.keyboard.type("Tsukikage");
   await fillBowl(page, { stars: 3, soupType: "miso", memo: "ねぎ多め", isFavorite: true });
+  await onScreen(page, "soup-miso").click();
+  await expect(onScreen(page, "soup-miso")).not.toBeChecked();
+  await onScreen(page, "soup-miso").click();
+  await onScreen(page, "dish").fill("味玉味噌");
   await onScreen(page, "tag").getByText("rich").click();
+  await onScreen(page, "tag").getByText("limited").click();
   await onScreen(page, "new-tag").fill("海苔増し");
   await onScreen(page, "add-tag").click();
   await onScreen(page, "new-tag").fill("never added");
@@ -124,7 +169,8 @@ test("a new shop is typed with no tap, and Save returns to the tab", async ({
     shopName: "Tsukikage",
     stars: 3,
     soupType: "miso",
-    soupTags: ["rich", "海苔増し", "never added"],
+    dish: "味玉味噌",
+    soupTags: ["rich", "limited", "海苔増し", "never added"],
     memo: "ねぎ多め",
     isFavorite: true,
     eatenAt: "2026-03-31T15:30:00.000Z",
@@ -143,7 +189,7 @@ test("one tap clears a shop that was filled in", async ({ page, openApp, account
   await expect(onScreen(page, "shop-name")).toHaveValue("");
   await expect(onScreen(page, "shop-name")).toBeFocused();
   await expect(onScreen(page, "soup-shoyu")).not.toBeChecked();
-  await expect(onScreen(page, "place-summary")).toContainText(HERE.lat.toFixed(5));
+  await expect(onScreen(page, "place-summary")).toContainText("Tokyo");
 });
 
 test("acceptance 3: Save without a shop name is blocked", async ({ page, openApp }) => {
@@ -173,6 +219,7 @@ test("text at its limit is accepted, and one character more is refused and kept"
   await expect(page.getByText("A memo can have up to 1000 characters")).toBeInViewport();
   await expect(page.getByText("A tag can have up to 15 characters")).toBeVisible();
   await expect(onScreen(page, "memo")).toHaveValue(`${memo}。`);
+  await expect(onScreen(page, "memo-count")).toHaveText("1001 / 1000");
 
   await fillBowl(page, { memo });
   await onScreen(page, "new-tag").fill(tag);
@@ -217,7 +264,7 @@ test("Save never waits for a fix, and a late one still places the bowl", async (
   await syncedBowl(user, ({ lat }) => lat === 43);
 });
 
-test("a late fix never replaces a place that the user chose", async ({
+test("a chain that is picked before a fix far from its branch is a new branch", async ({
   page,
   openApp,
   account,
@@ -228,10 +275,16 @@ test("a late fix never replaces a place that the user chose", async ({
   await openApp();
   await startBowl(page);
   await onScreen(page, "shop-suggestion").click();
-  await deliverFix(page);
+  await expect(onScreen(page, "shot-summary")).toContainText("Tokyo");
+  await deliverFix(page, { latitude: 43.01, accuracy: 1400 });
+  await expect(onScreen(page, "shot-summary")).toContainText("Hokkaido (approximate)");
   await fillBowl(page, { stars: 1 });
   await saveBowl(page);
-  expect(await syncedBowl(user, ({ stars }) => stars === 1)).toMatchObject(NEXT_DOOR);
+  await deliverFix(page);
+  expect(await syncedBowl(user, ({ lat }) => lat === 43)).toMatchObject({
+    shopName: NAGI.shopName,
+    placeIsApproximate: false,
+  });
 });
 
 test("a late fix fills in the shop and leaves the memo in use", async ({
@@ -256,7 +309,7 @@ test("a fix found while the user aims goes with the shot", async ({ page, openAp
   await onScreen(page, "open-camera").last().click();
   await deliverFix(page);
   await onScreen(page, "shutter").click();
-  await expect(onScreen(page, "place-summary")).toContainText("43.00000");
+  await expect(onScreen(page, "place-summary")).toContainText("Hokkaido");
 });
 
 test("a draft with no fix that is finished elsewhere stays without a place", async ({

@@ -1,14 +1,14 @@
 // The steps that turn drafts into bowls and bowls into drafts. Each takes a transaction.
+import { mergeTags } from "@ramen-log/domain/records/conflicts";
 import { CONTENT_FIELDS, groupOf } from "@ramen-log/domain/records/fields";
-import difference from "lodash/difference";
 import isEqual from "lodash/isEqual";
 import omit from "lodash/omit";
 import pick from "lodash/pick";
 import union from "lodash/union";
 
 import { addBowl, changeBowl, findBowl } from "@/database/bowls";
+import { followDeletions } from "@/database/deletedBowls";
 import {
-  addDraft,
   changesIn,
   emptyDraft,
   findDraft,
@@ -20,17 +20,8 @@ import {
   valuesOf,
   withChanges,
 } from "@/database/drafts";
-import {
-  addingFix,
-  FIX_SEARCH_MS,
-  fixRequestsOf,
-  pickingShop,
-  reviseDraft,
-} from "@/utils/draftEvidence";
+import { addingFix, FIX_SEARCH_MS, fixRequestsOf, reviseDraft } from "@/utils/draftEvidence";
 import { placeFrom } from "@/utils/draftPlace";
-
-const mergeTags = (base, mine, theirs) =>
-  difference(union(theirs, difference(mine, base)), difference(base, mine));
 
 const editOf = (bowl, id, origin) => {
   const draft = emptyDraft(id, origin);
@@ -44,9 +35,6 @@ export const beginEdit = async (tx, bowl) => {
   const draft = await findDraft(tx, bowl.id);
   if (!draft || isUntouched(draft)) await putDraft(tx, editOf(bowl, bowl.id, "edit"));
 };
-
-export const beginRepeatVisit = (tx, id, shop) =>
-  addDraft(tx, { id, origin: "again", content: pickingShop({ ...shop, isOwn: true }) });
 
 // `lost` holds a memo, a photo or the tags that did not fit, which lost to `bowl` in a merge.
 // They wait as an unsaved edit of their own, so another edit of the bowl stays as it is.
@@ -87,10 +75,13 @@ const rebased = (draft, bowl) => {
   };
 };
 
+// {id, bowl}. If another device has deleted the bowl, the edit brings it back under a new id.
+const findEditedBowl = async (tx, { bowlId }) => (await followDeletions(tx, [bowlId])).get(bowlId);
+
 // Gives the draft for the editor to show, or null.
 export const resumeDraft = async (tx, id) => {
   const draft = await findDraft(tx, id);
-  const bowl = draft?.bowlId && (await findBowl(tx, draft.bowlId));
+  const bowl = draft?.bowlId && (await findEditedBowl(tx, draft)).bowl;
   const isBehind = bowl && !isEqual(pick(bowl, CONTENT_FIELDS), draft.evidence.saved);
   return isBehind ? putDraft(tx, rebased(draft, bowl)) : draft;
 };
@@ -111,14 +102,12 @@ const keepForLateFix = async (tx, draft, bowlId) => {
 };
 
 // Gives {bowlId, photoKeys}: the keys may now be unused. A second call for one draft does nothing.
-// `spareId` is for an edit whose bowl was deleted on another device: it is saved as a new bowl.
-export const saveDraft = async (tx, id, { values, spareId }) => {
+export const saveDraft = async (tx, id, changes) => {
   const [stored] = await takeDrafts(tx, [id]);
   if (!stored) return { bowlId: null, photoKeys: [] };
-  const draft = withChanges(stored, values);
-  const edited = draft.bowlId && (await findBowl(tx, draft.bowlId));
-  const bowlId = edited?.id ?? (draft.bowlId ? spareId : id);
-  if (edited) await saveEdit(tx, draft, edited);
+  const draft = withChanges(stored, changes);
+  const { id: bowlId, bowl } = draft.bowlId ? await findEditedBowl(tx, draft) : { id };
+  if (bowl) await saveEdit(tx, draft, bowl);
   else await addBowl(tx, bowlId, draft.content);
   await keepForLateFix(tx, draft, bowlId);
   return { bowlId, photoKeys: photoKeysOf([stored]) };
@@ -149,5 +138,3 @@ export const addFix = async (tx, id, fix) => {
   if (!isEqual(revised, draft)) await putDraft(tx, revised);
   return true;
 };
-
-export const placeLateFix = () => {};

@@ -1,5 +1,5 @@
 // A draft is {id, origin, bowlId, content, evidence, base, createdAt}.
-//   origin   "camera", "library", "blank" or "again" for a new bowl, which gets the draft's id;
+//   origin   "camera", "library" or "blank" for a new bowl, which gets the draft's id;
 //            "edit" or "conflict" for a change to the bowl `bowlId`
 //   base     the content as it began, unless it began with a new photo
 import { FIELD_DEFAULTS, FIELD_GROUPS } from "@ramen-log/domain/records/fields";
@@ -44,6 +44,10 @@ export const changesIn = ({ base, content }) =>
     FIELD_GROUPS.filter((group) => !isEqual(pick(base, group), pick(content, group))).flat(),
   );
 
+// Which of the fields that can lose a merge a "conflict" draft holds.
+export const lostFieldsOf = (draft) =>
+  ["memo", "photoKey", "soupTags"].filter((field) => field in changesIn(draft));
+
 // A draft that holds neither a new photo nor anything that the user entered is not worth keeping.
 export const isUntouched = (draft) => {
   const { base, bowlId, content, evidence } = draft;
@@ -58,6 +62,9 @@ export const findDraft = async (db, id) =>
 
 // Unsaved edits, the latest first, then new bowls by their time.
 export const listDrafts = (db, limit = -1) => selectDrafts(db, `${LISTED} LIMIT ?`, [limit]);
+
+export const countDrafts = async (db) =>
+  (await db.query("SELECT count(*) AS count FROM drafts WHERE is_touched"))[0].count;
 
 export const listDraftIds = async (db) => {
   const sql = `SELECT json_group_array(id) AS ids FROM (SELECT id FROM drafts ${LISTED})`;

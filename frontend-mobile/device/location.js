@@ -111,8 +111,3 @@ export const searchForFix = async (endsAt, onFix) => {
     await new Promise((resolve) => setTimeout(resolve, RETRY_PAUSE_MS));
   }
 };
-
-export const currentPosition = async ({ insist } = {}) =>
-  insist
-    ? (await askForFix()).fix
-    : ((await takeEarlyFix()) ?? ((await allowLocation()) ? locate() : null));

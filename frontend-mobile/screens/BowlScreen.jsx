@@ -13,7 +13,7 @@ import { ZoomablePhoto } from "@/components/image/ZoomablePhoto";
 import { t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
 import { usePhotoExport } from "@/hooks/image/usePhotoExport";
-import { useBowlQuery, useDraftsQuery } from "@/hooks/queries/useBowlQueries";
+import { useBowlQuery, useIsBeingEditedQuery } from "@/hooks/queries/useBowlQueries";
 import { useBowlActions } from "@/hooks/useBowlActions";
 import { eatenDayText } from "@/utils/dateText";
 import { errorText } from "@/utils/errorText";
@@ -21,9 +21,7 @@ import { errorText } from "@/utils/errorText";
 export default function BowlScreen({ navigation, route }) {
   const { id } = route.params;
   const { data: bowl, error, isPending } = useBowlQuery(id);
-  const { data: isBeingEdited } = useDraftsQuery((drafts) =>
-    drafts.some((draft) => draft.id === id),
-  );
+  const { data: isBeingEdited } = useIsBeingEditedQuery(id);
   const { edit, logAgain, toggleFavourite } = useBowlActions();
   const { share, saveToLibrary } = usePhotoExport();
   const [isDeleting, setDeleting] = useState(false);

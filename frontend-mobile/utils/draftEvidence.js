@@ -45,6 +45,8 @@ export const NO_EVIDENCE = {
   fixes: [],
 };
 
+export const timeFrom = ({ eatenAt, eatenOffset = null }) => ({ eatenAt, eatenOffset });
+
 const timeOf = (values) => {
   const { entered, saved, photo, shots, begun } = values.evidence;
   const ranked = [
@@ -54,8 +56,7 @@ const timeOf = (values) => {
     shots.at(-1),
     begun,
   ];
-  const { eatenAt, eatenOffset = null } = ranked.find(Boolean);
-  return { eatenAt, eatenOffset };
+  return timeFrom(ranked.find(Boolean));
 };
 
 export const isDateGuessed = ({ photoKey, evidence: { photo, saved, entered } }) =>

@@ -18,8 +18,9 @@ export const tagIdentity = (tag) => READY_MADE_BY_KEY.get(nameKey(tag)) ?? nameK
 
 export const distinctTags = (tags) => uniqBy(tags, tagIdentity);
 
-export const withTypedTag = (tags, typed) =>
-  typed.trim() ? distinctTags([...tags, typed.trim()]) : tags;
+// The changes that add the tag which is being typed.
+export const addingTypedTag = ({ soupTags, newTag }) =>
+  newTag.trim() ? { soupTags: distinctTags([...soupTags, newTag.trim()]), newTag: "" } : {};
 
 // Tags that are on offer keep their place when tapped; the bowl's other tags come first.
 export const tagsOnOffer = ({ chosen, mostUsed, language }) => {

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { BowlPhoto } from "@/components/image/BowlPhoto";
@@ -8,11 +7,25 @@ import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
 import { PHOTO_RATIO, RADIUS, SPACE } from "@/constants/sizes";
 import { useColors } from "@/contexts/ColorsContext";
+import { lostFieldsOf, valuesOf } from "@/database/drafts";
+import { useTownText } from "@/hooks/queries/useTowns";
 import { eatenDayText, eatenTimeText } from "@/utils/dateText";
+import { isDateGuessed } from "@/utils/draftEvidence";
+import { conflictText } from "@/utils/editorText";
 
-const DraftCardView = ({ draft, onPress, style }) => {
+const PHOTO_WIDTH = 80;
+export const DRAFT_CARD_HEIGHT = PHOTO_WIDTH / PHOTO_RATIO + 2 * SPACE.sm;
+
+const detailOf = (draft) => {
+  if (draft.origin === "conflict") return conflictText(lostFieldsOf(draft));
+  if (isDateGuessed(valuesOf(draft))) return t("editor.dateIsGuess");
+  return `${eatenDayText(draft.content)} ${eatenTimeText(draft.content)}`;
+};
+
+export const DraftCard = ({ draft, onPress, style }) => {
   const colors = useColors();
   const { content } = draft;
+  const town = useTownText(content);
   return (
     <Tappable
       testID="draft-row"
@@ -21,22 +34,22 @@ const DraftCardView = ({ draft, onPress, style }) => {
     >
       <BowlPhoto photoKey={content.photoKey} kind="thumbnail" style={styles.photo} />
       <View style={styles.text}>
-        <AppText variant="label" tone="accent">
-          {t(draft.origin === "edit" ? "editor.unsavedChanges" : "editor.draft")}
+        <AppText variant="label" tone="accent" numberOfLines={1}>
+          {draft.bowlId
+            ? t("editor.unsavedChanges")
+            : [t("editor.draft"), town].filter(Boolean).join(" · ")}
         </AppText>
         <AppText variant="strong" numberOfLines={1}>
           {content.shopName.trim() || t("editor.finishDraft")}
         </AppText>
-        <AppText variant="caption" tone="muted" numberOfLines={1}>
-          {eatenDayText(content)} {eatenTimeText(content)}
+        <AppText variant="caption" tone="muted" numberOfLines={2}>
+          {detailOf(draft)}
         </AppText>
       </View>
       <Icon name="chevron-right" tone="accent" />
     </Tappable>
   );
 };
-
-export const DraftCard = memo(DraftCardView);
 
 const styles = StyleSheet.create({
   card: {
@@ -46,6 +59,6 @@ const styles = StyleSheet.create({
     padding: SPACE.sm,
     borderRadius: RADIUS.card,
   },
-  photo: { width: 80, aspectRatio: PHOTO_RATIO, borderRadius: RADIUS.card },
+  photo: { width: PHOTO_WIDTH, borderRadius: RADIUS.card },
   text: { flex: 1, gap: 1, paddingLeft: SPACE.xs },
 });

@@ -1,3 +1,4 @@
+import { NEARBY_METRES } from "@ramen-log/domain/shops/sameShop";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { AppText } from "@/components/themed/AppText";
@@ -5,56 +6,56 @@ import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
 import { RADIUS, SPACE } from "@/constants/sizes";
 import { useColors } from "@/contexts/ColorsContext";
+import { useTownTexts } from "@/hooks/queries/useTowns";
+import { distanceText, visitsText } from "@/utils/shopText";
 
-const distanceText = (metres) =>
-  metres < 995
-    ? `${Math.max(Math.round(metres / 10), 1) * 10} m`
-    : `${Number((metres / 1000).toFixed(1))} km`;
+// One line that scrolls sideways, out to the screen's edges.
+export const OfferRow = ({ children }) => (
+  <ScrollView
+    horizontal
+    keyboardShouldPersistTaps="handled"
+    showsHorizontalScrollIndicator={false}
+    style={styles.row}
+    contentContainerStyle={styles.content}
+  >
+    {children}
+  </ScrollView>
+);
 
-const detailOf = ({ visits, metres, district }) => {
-  if (!visits) return district;
-  const visited = t("editor.visitCount", { count: visits });
-  return metres === null ? visited : `${distanceText(metres)} · ${visited}`;
-};
+const detailOf = (shop, town) =>
+  [
+    shop.metres <= NEARBY_METRES && distanceText(shop.metres),
+    shop.isOwn && visitsText(shop.visits),
+    shop.friendName && t("editor.friendWent", { name: shop.friendName }),
+    town || shop.district,
+  ]
+    .filter(Boolean)
+    .join(" · ");
 
-// One row of fixed height, so that the stars below never move under a thumb.
+// A name is never cut short: its end is what tells a chain's branches apart.
 export const ShopSuggestions = ({ shops, onChoose }) => {
   const colors = useColors();
-  return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.content}
+  const townOf = useTownTexts();
+  return shops.map((shop) => (
+    <Tappable
+      key={shop.id}
+      testID={shop.isOwn ? "shop-suggestion" : "place-suggestion"}
+      onPress={() => onChoose(shop)}
+      style={[styles.shop, { backgroundColor: shop.isOwn ? colors.accentWash : colors.fill }]}
     >
-      {shops.map((shop) => (
-        <Tappable
-          key={shop.visits ? shop.rowId : shop.placeId}
-          testID={shop.visits ? "shop-suggestion" : "place-suggestion"}
-          onPress={() => onChoose(shop)}
-          style={[styles.shop, { backgroundColor: shop.visits ? colors.accentWash : colors.fill }]}
-        >
-          <AppText numberOfLines={1} style={styles.name}>
-            {shop.shopName}
-          </AppText>
-          <AppText variant="caption" tone="muted" numberOfLines={1}>
-            {detailOf(shop)}
-          </AppText>
-        </Tappable>
-      ))}
-    </ScrollView>
-  );
+      <AppText numberOfLines={1} style={styles.name}>
+        {shop.shopName}
+      </AppText>
+      <AppText variant="caption" tone="muted" numberOfLines={1}>
+        {detailOf(shop, townOf(shop))}
+      </AppText>
+    </Tappable>
+  ));
 };
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, marginHorizontal: -SPACE.lg },
   content: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
-  shop: {
-    maxWidth: 240,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.xs,
-    borderRadius: RADIUS.panel,
-  },
+  shop: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs, borderRadius: RADIUS.panel },
   name: { fontSize: 14, fontWeight: "600" },
 });

@@ -1,13 +1,14 @@
 import { SOUP_TYPES } from "@ramen-log/domain/records/fields";
-import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
 import { Chip } from "@/components/input/Chip";
 import { ChipGroup } from "@/components/input/ChipGroup";
 import { t } from "@/constants/i18n";
+import { useDraftForm, useDraftValue } from "@/hooks/editor/useDraftForm";
 
-export const SoupPicker = ({ control }) => {
-  const { field } = useController({ control, name: "soupType" });
+export const SoupPicker = () => {
+  const { change } = useDraftForm();
+  const chosen = useDraftValue(({ soupType }) => soupType);
   return (
     <ChipGroup role="radiogroup" aria-label={t("bowl.soup")}>
       {SOUP_TYPES.map((soup) => (
@@ -16,8 +17,8 @@ export const SoupPicker = ({ control }) => {
           testID={`soup-${soup}`}
           role="radio"
           text={t(`soups.${soup}`)}
-          isOn={field.value === soup}
-          onPress={() => field.onChange(soup)}
+          isOn={chosen === soup}
+          onPress={() => change({ soupType: chosen === soup ? null : soup })}
           style={styles.soup}
         />
       ))}

@@ -1,22 +1,24 @@
 import { LIMITS } from "@ramen-log/domain/records/fields";
 import range from "lodash/range";
-import { useController } from "react-hook-form";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { IconAction } from "@/components/button/IconAction";
 import { FieldError } from "@/components/input/FieldError";
 import { t } from "@/constants/i18n";
 import { feelTick } from "@/device/haptics";
+import { useDraftForm, useDraftValue, useFieldError } from "@/hooks/editor/useDraftForm";
 
 const RATINGS = range(1, LIMITS.stars + 1);
 
-export const StarPicker = ({ control }) => {
-  const { field, fieldState } = useController({ control, name: "stars" });
+export const StarPicker = () => {
+  const { change } = useDraftForm();
+  const given = useDraftValue(({ stars }) => stars);
+  const error = useFieldError("stars");
 
   const handlePick = (stars) => {
     feelTick();
     Keyboard.dismiss();
-    field.onChange(stars);
+    change({ stars });
   };
 
   return (
@@ -27,17 +29,17 @@ export const StarPicker = ({ control }) => {
             key={stars}
             testID={`star-${stars}`}
             role="radio"
-            aria-checked={field.value === stars}
+            aria-checked={given === stars}
             label={t("starCount", { count: stars })}
-            icon={stars <= field.value ? "star" : "star-outline"}
-            tone={stars <= field.value ? "star" : "outline"}
+            icon={stars <= given ? "star" : "star-outline"}
+            tone={stars <= given ? "star" : "outline"}
             size={42}
             onPress={() => handlePick(stars)}
             style={styles.star}
           />
         ))}
       </View>
-      <FieldError message={fieldState.error?.message} />
+      <FieldError message={error} />
     </>
   );
 };

@@ -1,32 +1,37 @@
 import { LIMITS } from "@ramen-log/domain/records/fields";
 import { useState } from "react";
-import { useController } from "react-hook-form";
 
 import { SectionLabel } from "@/components/common/SectionLabel";
 import { Chip } from "@/components/input/Chip";
 import { ChipGroup } from "@/components/input/ChipGroup";
 import { language, t } from "@/constants/i18n";
-import { problemText } from "@/hooks/editor/useDraftForm";
-import { useMostUsedTagsQuery } from "@/hooks/queries/useShopQueries";
+import { listMostUsedTags } from "@/database/editorHints";
+import { TOPICS } from "@/database/topics";
+import {
+  problemText,
+  useDraftForm,
+  useDraftValue,
+  useEditorQuery,
+} from "@/hooks/editor/useDraftForm";
 import { showNotice } from "@/hooks/store/useNoticeStore";
 import { tagIdentity, tagsOnOffer } from "@/utils/tagRules";
 
 const SHOWN_AT_FIRST = 10;
 
-export const TagPicker = ({ control }) => {
-  const { field } = useController({ control, name: "soupTags" });
-  const { data: mostUsed = [] } = useMostUsedTagsQuery();
+export const TagPicker = () => {
+  const { change } = useDraftForm();
+  const chosen = useDraftValue(({ soupTags }) => soupTags);
+  const { data: mostUsed = [] } = useEditorQuery([TOPICS.bowls, "tags"], listMostUsedTags);
   const [showsAll, setShowsAll] = useState(false);
-  const chosen = field.value;
   const identities = new Set(chosen.map(tagIdentity));
   const isChosen = (tag) => identities.has(tagIdentity(tag));
   const offered = tagsOnOffer({ chosen, mostUsed, language });
   const shown = offered.filter((tag, index) => showsAll || index < SHOWN_AT_FIRST || isChosen(tag));
 
   const handleToggle = (tag) => {
-    if (isChosen(tag))
-      field.onChange(chosen.filter((own) => tagIdentity(own) !== tagIdentity(tag)));
-    else if (chosen.length < LIMITS.tagCount) field.onChange([...chosen, tag]);
+    const others = chosen.filter((own) => tagIdentity(own) !== tagIdentity(tag));
+    if (isChosen(tag)) change({ soupTags: others });
+    else if (chosen.length < LIMITS.tagCount) change({ soupTags: [...chosen, tag] });
     else showNotice({ text: problemText({ field: "soupTags", code: "too_many" }) });
   };
 

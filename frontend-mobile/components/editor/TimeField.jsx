@@ -1,34 +1,34 @@
 import { deviceOffsetAt, eatenAtWallClock, wallClockOf } from "@ramen-log/domain/records/localTime";
-import { useFormState, useWatch } from "react-hook-form";
 
 import { SectionLabel } from "@/components/common/SectionLabel";
 import { Chip } from "@/components/input/Chip";
 import { ChipGroup } from "@/components/input/ChipGroup";
 import { FieldError } from "@/components/input/FieldError";
+import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
 import { useColors } from "@/contexts/ColorsContext";
 import { DateTimeInput } from "@/device/DateTimeInput";
-import { applyChanges } from "@/hooks/editor/useDraftForm";
+import { useDraftForm, useDraftValue, useFieldError } from "@/hooks/editor/useDraftForm";
 import { eatenDayText, eatenTimeText } from "@/utils/dateText";
+import { isDateGuessed, timeFrom } from "@/utils/draftEvidence";
 
 const BUTTONS = {
   date: { icon: "calendar-outline", textOf: eatenDayText },
   time: { icon: "clock-outline", textOf: eatenTimeText },
 };
 
-export const TimeField = ({ form }) => {
-  const { control } = form;
+export const TimeField = () => {
   const colors = useColors();
-  const { errors } = useFormState({ control, name: "eatenAt" });
-  const [eatenAt, eatenOffset, pickedAt] = useWatch({
-    control,
-    name: ["eatenAt", "eatenOffset", "pickedAt"],
-  });
+  const { change } = useDraftForm();
+  const { eatenAt, eatenOffset } = useDraftValue(timeFrom);
+  const photoKey = useDraftValue((values) => values.photoKey);
+  const isGuess = useDraftValue(isDateGuessed);
+  const error = useFieldError("eatenAt");
 
   // A bowl from abroad keeps its zone; one from home follows the clocks, summer time included.
   const handleChange = (wallClock) => {
     const foreignOffset = eatenOffset === deviceOffsetAt(eatenAt) ? null : eatenOffset;
-    applyChanges(form, { ...eatenAtWallClock(wallClock, foreignOffset), isTimeChosen: true });
+    change(eatenAtWallClock(wallClock, foreignOffset));
   };
 
   return (
@@ -36,7 +36,8 @@ export const TimeField = ({ form }) => {
       <SectionLabel>{t("bowl.eaten")}</SectionLabel>
       <ChipGroup>
         <DateTimeInput
-          key={pickedAt}
+          // A browser's input owns its text, and only another photo changes the time under it.
+          key={photoKey}
           label={t("bowl.eaten")}
           wallClock={wallClockOf({ eatenAt, eatenOffset })}
           colors={colors}
@@ -52,7 +53,12 @@ export const TimeField = ({ form }) => {
           )}
         />
       </ChipGroup>
-      <FieldError message={errors.eatenAt?.message} />
+      {isGuess && (
+        <AppText variant="small" tone="muted">
+          {t("editor.dateGuessHint")}
+        </AppText>
+      )}
+      <FieldError message={error} />
     </>
   );
 };

@@ -1,58 +1,72 @@
-import { useWatch } from "react-hook-form";
+import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
-import { IconAction } from "@/components/button/IconAction";
 import { AppText } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
+import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
 import { RADIUS, SPACE } from "@/constants/sizes";
 import { useColors } from "@/contexts/ColorsContext";
-import { useEarlierVisitsQuery } from "@/hooks/queries/useShopQueries";
+import { findEarlierVisits } from "@/database/shops";
+import { useShopHistory } from "@/hooks/editor/useShopOffers";
+import { eatenDayText } from "@/utils/dateText";
+import { visitText } from "@/utils/editorText";
 
-// Phones have no Intl.PluralRules.
-const ordinalKind = (number) =>
-  (Math.floor(number / 10) % 10 !== 1 && ["", "first", "second", "third"][number % 10]) || "other";
-
-const visitText = (earlier) => {
-  if (!earlier) return t("editor.firstVisit");
-  const number = earlier.visits + 1;
-  return t("editor.visit", {
-    nth: t(`editor.nth.${ordinalKind(number)}`, { number }),
-    stars: t("starCount", { count: earlier.stars }),
-  });
+const EarlierVisits = ({ shop }) => {
+  const navigation = useNavigation();
+  return (
+    <Tappable
+      testID="visit-note"
+      onPress={() => navigation.push("Shop", { bowlId: shop.id })}
+      style={styles.visits}
+    >
+      <View style={styles.lines}>
+        <AppText style={styles.title}>{visitText(shop)}</AppText>
+        <AppText variant="caption" tone="muted" numberOfLines={1}>
+          {[eatenDayText(shop.last), shop.last.dish].filter(Boolean).join(" · ")}
+        </AppText>
+      </View>
+      <Icon name="chevron-right" size={20} tone="accent" />
+    </Tappable>
+  );
 };
 
-export const VisitNote = ({ control, onClear }) => {
+export const VisitNote = ({ onChange }) => {
   const colors = useColors();
-  const [shopName, lat, lng, eatenAt] = useWatch({
-    control,
-    name: ["shopName", "lat", "lng", "eatenAt"],
-  });
-  const { data: earlier, isPending } = useEarlierVisitsQuery({ shopName, lat, lng, eatenAt });
+  const earlier = useShopHistory("earlierVisits", findEarlierVisits);
   return (
-    <View style={[styles.note, { backgroundColor: colors.accentWash }]}>
-      <Icon name="history" size={18} tone="accent" />
-      <AppText testID="visit-note" aria-live="polite" style={styles.text}>
-        {!isPending && visitText(earlier)}
-      </AppText>
-      <IconAction
+    <View style={styles.row}>
+      <View aria-live="polite" style={[styles.note, { backgroundColor: colors.accentWash }]}>
+        {earlier && <EarlierVisits shop={earlier} />}
+        {earlier === null && (
+          <AppText testID="visit-note" style={styles.title}>
+            {visitText(null)}
+          </AppText>
+        )}
+      </View>
+      <Tappable
         testID="clear-shop"
-        icon="close"
-        size={20}
-        label={t("editor.clearShop")}
-        onPress={onClear}
-      />
+        label={t("editor.changeShopLabel")}
+        onPress={onChange}
+        style={[styles.change, { backgroundColor: colors.fill }]}
+      >
+        <AppText style={styles.title}>{t("editor.changeShop")}</AppText>
+      </Tappable>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: SPACE.sm },
   note: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACE.sm,
+    flex: 1,
+    justifyContent: "center",
     paddingLeft: SPACE.md,
+    paddingRight: SPACE.xs,
     borderRadius: RADIUS.panel,
   },
-  text: { flex: 1, fontSize: 14 },
+  visits: { flexDirection: "row", alignItems: "center", paddingVertical: SPACE.xs },
+  lines: { flex: 1 },
+  title: { fontSize: 14, fontWeight: "500" },
+  change: { alignItems: "center", paddingHorizontal: SPACE.md, borderRadius: RADIUS.panel },
 });

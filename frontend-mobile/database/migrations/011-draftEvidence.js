@@ -91,5 +91,6 @@ export const DRAFT_EVIDENCE_SCHEMA = [
     draft_values TEXT NOT NULL,
     saved_at TEXT NOT NULL
   )`,
+  "UPDATE drafts SET origin = 'blank' WHERE origin = 'again'",
   addEvidence,
 ];

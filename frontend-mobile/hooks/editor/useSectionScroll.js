@@ -16,15 +16,19 @@ export const useSectionScroll = () => {
     if (y !== offset) scrollRef.current?.scrollTo({ y, animated: false });
   };
 
-  const noteLayout = (name, layout) => {
-    known.current.sections[name] = layout;
-    if (known.current.inUse === name) reveal(name);
-  };
-
-  const noteUse = (name) => {
+  const show = (name) => {
     known.current.inUse = name;
     reveal(name);
   };
+
+  // For a direct child of the scroll view, and for a text field inside it.
+  const sectionProps = (name) => ({
+    onLayout: ({ nativeEvent }) => {
+      known.current.sections[name] = nativeEvent.layout;
+      if (known.current.inUse === name) reveal(name);
+    },
+  });
+  const focusProps = (name) => ({ onFocus: () => show(name), onBlur: () => show(null) });
 
   const scrollProps = {
     ref: scrollRef,
@@ -38,5 +42,5 @@ export const useSectionScroll = () => {
     },
   };
 
-  return { scrollProps, noteLayout, noteUse };
+  return { scrollProps, sectionProps, focusProps, show };
 };

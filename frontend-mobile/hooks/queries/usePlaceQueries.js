@@ -1,6 +1,6 @@
 import { hasPosition } from "@ramen-log/domain/geo/distance";
 import { findQueryProblem } from "@ramen-log/domain/text/query";
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import round from "lodash/round";
 import { useEffect, useState } from "react";
 
@@ -14,32 +14,35 @@ const FRESH_FOR_MS = 60_000;
 const POSITION_DECIMALS = 3;
 const NO_PLACES = [];
 
-const isSearchable = (text) => text !== "" && !findQueryProblem(text);
-
-// The server's shops that match `text`, nearest first. Offline there are none, and no error.
+// The server's shops that match `text`, nearest first. With no text, those around `near`.
+// `status` is "idle", "pending", "success" or "error", and the places are never an earlier text's.
 export const usePlaceSearch = (text, near) => {
   const { client } = useAccount();
-  const typed = text.trim();
-  const [q, setQ] = useState("");
+  const q = text.trim();
+  const [pausedAt, setPausedAt] = useState(q);
   useEffect(() => {
-    const timer = setTimeout(() => setQ(typed), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setPausedAt(q), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [typed]);
+  }, [q]);
 
-  const search = hasPosition(near)
-    ? { q, lat: round(near.lat, POSITION_DECIMALS), lng: round(near.lng, POSITION_DECIMALS) }
-    : { q };
-  const isWanted = isSearchable(typed) && isSearchable(q);
-  const { data } = useQuery({
+  const search = {
+    ...(q && { q }),
+    ...(hasPosition(near) && {
+      lat: round(near.lat, POSITION_DECIMALS),
+      lng: round(near.lng, POSITION_DECIMALS),
+    }),
+  };
+  const isSearchable = q ? !findQueryProblem(q) : hasPosition(near);
+  const { data, status } = useQuery({
     queryKey: ["places", search],
     queryFn: ({ signal }) => fetchPlaces(client, search, signal),
-    enabled: isWanted,
-    placeholderData: keepPreviousData,
+    enabled: isSearchable && pausedAt === q,
     staleTime: FRESH_FOR_MS,
     networkMode: "always",
+    refetchOnReconnect: true,
     retry: false,
   });
-  return (isWanted && data?.places) || NO_PLACES;
+  return { places: data?.places ?? NO_PLACES, status: isSearchable ? status : "idle" };
 };
 
 // The credits for what is bundled, then those of the lists that the server has imported.

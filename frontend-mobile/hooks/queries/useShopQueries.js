@@ -3,15 +3,7 @@ import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 
 import { useAccount } from "@/contexts/AccountContext";
 import { listBowlsAtPins, listPins } from "@/database/pins";
-import { summariseShopsOfYear } from "@/database/shopLists";
-import {
-  findEarlierVisits,
-  findNearestShop,
-  findShop,
-  listShopDishes,
-  suggestShops,
-} from "@/database/shops";
-import { listMostUsedTags } from "@/database/tags";
+import { findNearestShop, findShop, suggestShops } from "@/database/shops";
 import { TOPICS } from "@/database/topics";
 import { shopFeedQuery } from "@/hooks/queries/shopFeed";
 import { JOURNAL_READ, useJournalQuery } from "@/hooks/queries/useJournalQuery";
@@ -25,14 +17,7 @@ const useBowlsRead = (name, read, input, options) =>
 export const useShopSuggestionsQuery = (typed, near) =>
   useBowlsRead("shops", suggestShops, { text: typed.slice(0, LIMITS.shopName), near }, AS_TYPED);
 
-export const useEarlierVisitsQuery = (bowl) =>
-  useBowlsRead("earlierVisits", findEarlierVisits, bowl, AS_TYPED);
-
-export const useDishesQuery = (bowl) => useBowlsRead("dishes", listShopDishes, bowl, AS_TYPED);
-
 export const useShopQuery = (bowlId) => useBowlsRead("shop", findShop, bowlId, { gcTime: 0 });
-
-export const useYearShopsQuery = (year) => useBowlsRead("yearShops", summariseShopsOfYear, year);
 
 // The user's own shop at which they stand, or null. Never prompts.
 export const useShopHere = (enabled) => {
@@ -48,8 +33,6 @@ export const useShopListQuery = (search, order) =>
     ...shopFeedQuery(useAccount().journal, search, order),
     placeholderData: keepPreviousData,
   });
-
-export const useMostUsedTagsQuery = () => useJournalQuery([TOPICS.bowls, "tags"], listMostUsedTags);
 
 export const useOwnPins = (enabled) =>
   useJournalQuery([TOPICS.bowls, "pins"], listPins, { enabled });

@@ -112,7 +112,7 @@ test("a chain picked far from its known branch is a new branch, however late the
 });
 
 test("logging again takes the place of a fresh shot, and with no photo the shop's", async () => {
-  const draft = await newDraft("again", pickingShop(OWN_SHOP));
+  const draft = await newDraft("blank", pickingShop(OWN_SHOP));
   const deliverHere = await draft.locate();
   await deliverHere(YOKOHAMA);
   assert.deepEqual(await draft.place(), TOKYO);

@@ -71,7 +71,7 @@ const controlsOf = (id) => {
     save: async () => {
       const { shopName, stars } = await values();
       const required = { ...(!shopName && { shopName: "月影" }), ...(!stars && { stars: 4 }) };
-      await run(saveDraft, id, { values: required });
+      await run(saveDraft, id, required);
       return bowl();
     },
   };

@@ -6,6 +6,7 @@ import pick from "lodash/pick";
 
 import { eraseBowls } from "@/database/bowlRows";
 import { addBowl, changeBowl, findBowl } from "@/database/bowls";
+import { derivedIdOf, keepDeletions } from "@/database/deletedBowls";
 import {
   findDraft,
   findPileAround,
@@ -14,8 +15,9 @@ import {
   removeDrafts,
 } from "@/database/drafts";
 import { beginEdit, keepLostValues, resumeDraft, saveDraft } from "@/database/draftSteps";
-import { listMostUsedTags } from "@/database/tags";
+import { findNumberInYear, listMostUsedTags } from "@/database/editorHints";
 import { findingShop, pickingShop } from "@/utils/draftEvidence";
+import { arrangeOffers } from "@/utils/shopOffers";
 import { tagLabel, tagsOnOffer } from "@/utils/tagRules";
 
 import { editOfBowl, journal, newDraft, OSAKA, OWN_SHOP, run, TOKYO } from "./draftSupport.js";
@@ -29,7 +31,7 @@ beforeEach(() => journal.query("DELETE FROM drafts"));
 test("saving a draft twice gives one bowl and leaves no draft", async () => {
   const draft = await newDraft();
   await draft.save();
-  const again = await run(saveDraft, draft.id, { values: { shopName: "again", stars: 1 } });
+  const again = await run(saveDraft, draft.id, { shopName: "again", stars: 1 });
   assert.equal(again.bowlId, null);
   assert.equal((await draft.bowl()).shopName, "月影");
   assert.deepEqual(await waiting(), []);
@@ -37,7 +39,7 @@ test("saving a draft twice gives one bowl and leaves no draft", async () => {
 
 test("a draft that cannot be saved stays", async () => {
   const { id } = await newDraft("camera", { memo: "half" });
-  await assert.rejects(run(saveDraft, id, { values: {} }), { code: "invalid_bowl" });
+  await assert.rejects(run(saveDraft, id, {}), { code: "invalid_bowl" });
   assert.equal((await findDraft(journal, id)).content.memo, "half");
 });
 
@@ -75,10 +77,10 @@ test("a memo that a sync brought under an edit waits on Home once Save replaces 
 
 test("an edit of a bowl that another device deleted is saved as a new bowl", async () => {
   const { id } = await editOfBowl();
-  const spareId = randomUUID();
   await run(eraseBowls, [id]);
-  await run(saveDraft, id, { values: { memo: "kept" }, spareId });
-  assert.equal((await findBowl(journal, spareId)).memo, "kept");
+  await run(keepDeletions, [{ id, deletedAt: new Date().toISOString() }]);
+  await run(saveDraft, id, { memo: "kept" });
+  assert.equal((await findBowl(journal, derivedIdOf(id))).memo, "kept");
 });
 
 test("each value that lost a merge waits once, beside the user's own edit", async () => {
@@ -98,13 +100,13 @@ test("each value that lost a merge waits once, beside the user's own edit", asyn
       ["won", "warm", 8],
     ],
   );
-  await run(saveDraft, drafts.find(({ content }) => content.photoKey).id, { values: {} });
+  await run(saveDraft, drafts.find(({ content }) => content.photoKey).id, {});
   assert.deepEqual(pick(await edit.bowl(), "memo", "photoKey"), { memo: "won", photoKey });
 });
 
 test("logging again repeats the shop, soup, tags and place, and nothing else", async () => {
   const bowl = { ...OWN_SHOP, dish: "特製", memo: "old", stars: 5, isFavorite: true };
-  const values = await (await newDraft("again", pickingShop(bowl))).values();
+  const values = await (await newDraft("blank", pickingShop(bowl))).values();
   const { isOwn, ...repeated } = OWN_SHOP;
   const fresh = { dish: "", memo: "", stars: null, photoKey: null, isFavorite: false };
   assert.deepEqual(values, { ...values, ...repeated, ...fresh });
@@ -154,4 +156,40 @@ test("the user's most used tags lead, and a ready-made tag is offered in one lan
   const offered = tagsOnOffer({ chosen: ["mine", "Rich"], mostUsed, language: "en" });
   assert.deepEqual(offered.slice(0, 4), ["mine", "海苔増し", "こってり", "light"]);
   assert.deepEqual([tagLabel("限定", "en"), tagLabel("mine", "ja")], ["limited", "mine"]);
+});
+
+test("nearby shops are offered by distance and each once, then only the user's own", () => {
+  const north = (shopName, metres, rest) => ({
+    ...TOKYO,
+    lat: TOKYO.lat + metres / 111_195,
+    shopName,
+    ...rest,
+  });
+  const shops = {
+    own: [north("recent", 9e5, { isOwn: true }), north("regular", 200, { isOwn: true })],
+    ofFriends: [north("abroad", 9e5), north("favourite", 20)],
+    listed: [north("listed", 100), north("Regular", 900, { placeIsApproximate: true })],
+  };
+  const names = (accuracy, isTyped) =>
+    arrangeOffers({ ...shops, near: { ...TOKYO, accuracy }, isTyped }).map((shop) => shop.shopName);
+  assert.deepEqual(names(10), ["favourite", "listed", "regular", "recent"]);
+  assert.deepEqual(names(500), ["regular", "favourite", "listed", "recent"]);
+  assert.deepEqual(names(10, true), ["recent", "regular", "favourite", "abroad", "listed"]);
+});
+
+test("a bowl's number counts the earlier bowls of its own year", async () => {
+  const ids = [];
+  for (const eatenAt of [
+    "1999-12-31T14:00Z",
+    "1999-12-31T16:00Z",
+    "2000-09-01T03:00Z",
+    "2000-05-01T03:00Z",
+  ]) {
+    ids.push((await editOfBowl({ eatenAt, eatenOffset: 540 })).id);
+  }
+  const found = await Promise.all(ids.map((id) => findNumberInYear(journal, id)));
+  assert.deepEqual(
+    found.map(({ year, number }) => `${year} ${number}`),
+    ["1999 1", "2000 1", "2000 3", "2000 2"],
+  );
 });

@@ -10,7 +10,7 @@ import { usePrefsStore } from "@/hooks/store/usePrefsStore";
 
 import { launch, setUpWholeApp, shownThumbnail, signIn, tap, type } from "./support/app";
 import { filesUnder } from "./support/fakes/cacheFiles";
-import { locationPermission } from "./support/fakes/location";
+import { getCurrentPositionAsync, locationPermission } from "./support/fakes/location";
 import { openDatabases } from "./support/fakes/sqlite";
 
 jest.mock("expo-haptics", () => ({
@@ -37,11 +37,12 @@ const editBowl = async (name, bowl) => {
 };
 
 // Resolves to the time that the system's picker opened at.
-const pickTime = async (date) => {
+const pickTime = async (date, mode = "time") => {
   let picker;
   if (Platform.OS === "android") {
-    await tap("eaten-time");
+    await tap(`eaten-${mode}`);
     [picker] = DateTimePickerAndroid.open.mock.lastCall;
+    expect(picker.mode).toBe(mode);
   } else {
     picker = (await screen.findByTestId("eaten-at")).props;
   }
@@ -88,6 +89,37 @@ test("the system's picker shows and changes a bowl's time in the bowl's own zone
   expect(shown.toISOString()).toBe("2026-03-31T21:15:00.000Z");
   await tap("save");
   await expectOnServer(account, { eatenAt: "2026-03-31T06:15:00.000Z", eatenOffset: 345 });
+});
+
+test("a day in the future is saved only after a question", async () => {
+  const account = await editBowl("Gen", { eatenAt: "2026-03-31T03:00:00.000Z", eatenOffset: 345 });
+  await pickTime(new Date("2072-03-31T08:45:00Z"), "date");
+  await tap("save");
+  await screen.findByText("This date is in the future");
+  await tap("confirm");
+  await expectOnServer(account, { eatenAt: "2072-03-31T03:00:00.000Z" });
+});
+
+test("the fix for Where I am places the bowl even after Save", async () => {
+  locationPermission.status = "granted";
+  const account = await editBowl("Hana", { lat: 34.7, lng: 135.5 });
+  let deliver;
+  const lateFix = new Promise((resolve) => (deliver = resolve));
+  await screen.findByTestId("use-position");
+  getCurrentPositionAsync.mockReturnValueOnce(lateFix);
+  await tap("use-position");
+  await screen.findByText("Locating…");
+  await tap("save");
+  await screen.findByText("Saved");
+  deliver({ coords: { latitude: 43, longitude: 141, accuracy: 5 } });
+  await expectOnServer(account, { lat: 43, lng: 141 });
+});
+
+test("no text field turns suggestions off, which can take kana input away on Android", async () => {
+  await editBowl("Iku");
+  for (const testID of ["shop-name", "dish", "memo", "new-tag"]) {
+    expect((await screen.findByTestId(testID)).props.autoCorrect).toBeUndefined();
+  }
 });
 
 test("a saved bowl gains a tag by tap and loses its photo, here and on the server", async () => {

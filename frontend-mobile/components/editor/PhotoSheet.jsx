@@ -7,18 +7,17 @@ import { Sheet } from "@/components/modals/Sheet";
 import { t } from "@/constants/i18n";
 import { useAccount } from "@/contexts/AccountContext";
 import { pickPhotos } from "@/device/photoLibrary";
+import { usePhotoExport } from "@/hooks/image/usePhotoExport";
 import { useRecipe } from "@/hooks/image/useRecipe";
-import { useSaveToLibrary } from "@/hooks/image/useSaveToLibrary";
 import { useSoleTask } from "@/hooks/image/useSoleTask";
+import { showError, showNotice } from "@/hooks/store/useNoticeStore";
 import { errorText } from "@/utils/errorText";
 
 // It stays open while a picked photo is read, so that Save cannot overtake the photo.
-export const PhotoSheet = ({ draft, onShot, onClose }) => {
-  const { id: draftId, content } = draft;
-  const { photoKey } = content;
+export const PhotoSheet = ({ draftId, photoKey, onClose }) => {
   const { photos } = useAccount();
   const navigation = useNavigation();
-  const saveToLibrary = useSaveToLibrary();
+  const { saveToLibrary } = usePhotoExport();
   const recipe = useRecipe(photoKey);
   const [error, setError] = useState(null);
   const [isReading, setIsReading] = useState(false);
@@ -34,12 +33,19 @@ export const PhotoSheet = ({ draft, onShot, onClose }) => {
     if (!picked) return;
     setError(null);
     setIsReading(true);
-    const { shot } = await photos
-      .importOne(picked, { draftId, filter: "none" })
-      .finally(() => setIsReading(false));
-    onShot(shot);
+    await photos.importOne(picked, { draftId, filter: "none" }).finally(() => setIsReading(false));
     onClose();
   };
+
+  const offerUndo = () =>
+    new Promise((resolve) => {
+      onClose();
+      showNotice({
+        text: t("editor.photoRemoved"),
+        action: { label: t("bowl.undo"), onPress: () => resolve(true) },
+        onEnd: () => resolve(false),
+      });
+    });
 
   const rows = [
     recipe && { id: "adjust", icon: "crop-rotate", act: () => open("AdjustPhoto") },
@@ -54,7 +60,7 @@ export const PhotoSheet = ({ draft, onShot, onClose }) => {
       id: "remove",
       icon: "trash-can-outline",
       tone: "error",
-      act: () => photos.removeFromDraft(draftId).then(onClose),
+      act: () => photos.removeFromDraft(draftId, offerUndo).catch(showError),
     },
   ];
 
