@@ -4,6 +4,7 @@ import { Keyboard } from "react-native";
 import { Page } from "@/components/common/Page";
 import { SectionLabel } from "@/components/common/SectionLabel";
 import { DraftShelf } from "@/components/drafts/DraftShelf";
+import { StorageWarning } from "@/components/install/StorageWarning";
 import { ImportProgress } from "@/components/photo/ImportProgress";
 import { BowlList } from "@/components/search/BowlList";
 import { FilterBar } from "@/components/search/FilterBar";
@@ -77,6 +78,7 @@ export default function HomeScreen({ navigation }) {
         {isOpen && <RecentSearches searches={searches} onPick={controls.fill} onForget={forget} />}
         <ImportProgress />
         <DraftShelf />
+        <StorageWarning />
       </List>
     </Page>
   );

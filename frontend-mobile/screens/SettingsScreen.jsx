@@ -4,6 +4,7 @@ import { LeaveRows } from "@/components/account/LeaveRows";
 import { ListRow } from "@/components/common/ListRow";
 import { Page } from "@/components/common/Page";
 import { PersonLine } from "@/components/friends/PersonLine";
+import { InstallRow } from "@/components/install/InstallRow";
 import { SyncStatus } from "@/components/sync/SyncStatus";
 import { APP_VERSION } from "@/config/version";
 import { t } from "@/constants/i18n";
@@ -42,6 +43,7 @@ export default function SettingsScreen({ navigation }) {
             onPress={() => navigation.navigate(screen)}
           />
         ))}
+        <InstallRow />
         <LeaveRows />
       </ScrollView>
     </Page>

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useMemo, useState } from "react";
 import { BackHandler, Keyboard, Platform } from "react-native";
 
 import { NO_FILTERS } from "@/database/search";
+import { useBackStep } from "@/device/browser";
 import { isFiltering } from "@/search/criteria";
 
 // `revision` rises when the text changes without typing. `hasEdited` says that the editor has been
@@ -51,6 +52,7 @@ export const useSearchControls = () => {
   }, [asked, controls, navigation]);
 
   const isSearching = state.isOpen || isFiltering(state.filters);
+  useBackStep(isSearching, controls.leave);
 
   // A search would hide the draft, the batch or the bowl that comes of opening the camera.
   useEffect(() => {
