@@ -26,6 +26,7 @@ describe("a CSV list", () => {
     "other headings": PLAIN.replace("name,city,lat,lng", " Shop Name ,CITY,Latitude,Lon"),
     "Japanese headings": PLAIN.replace("name,city,lat,lng", "店名,市区町村,緯度,経度"),
     "units in the headings": PLAIN.replace("lat,lng", "緯度（度）,Longitude [deg]"),
+    "a code fence and a trailing minus": `\`\`\`\n${PLAIN.replace("-155.09", "155.09-")}\`\`\``,
     "quotes and padding": PLAIN.replace(/[^,\n]+/g, ' "$&"'),
     "full-width digits": PLAIN.replace("35.658", "３５．６５８").replace("-155", "−155"),
     "decomposed accents": PLAIN.normalize("NFD"),

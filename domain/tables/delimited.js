@@ -44,3 +44,16 @@ export const delimitedRows = (lines, separator, firstLine) => {
   if (errors.length > 0) throw new UnclosedQuoteError(rows[errors[0].row].line);
   return rows;
 };
+
+// A spreadsheet runs a cell that starts like this. Papa's own pattern misses text of several lines.
+const FORMULA = /^[=+\-@\t\r＝＋－＠]/;
+
+// One row of CSV. A text that could run gets an apostrophe in front.
+export const csvLine = (cells) => {
+  // Where Excel splits at semicolons or tabs, what follows one must not become a cell either.
+  const quotes = (cell) => /[;\t]/.test(cell);
+  return `${Papa.unparse([cells], { escapeFormulae: FORMULA, quotes })}\r\n`;
+};
+
+export const withoutFormulaGuard = (cell) =>
+  cell.startsWith("'") && FORMULA.test(cell.slice(1)) ? cell.slice(1) : cell;

@@ -9,6 +9,7 @@ import { markdownTables } from "./markdown.js";
 // `findColumns` comes from createColumnFinder. It tells a header from the titles above it.
 
 const ROWS_TO_SEARCH = 30;
+const CODE_FENCE = /^```\w*|(?<=\n)```\s*$/g;
 
 const isFilled = (cell) => cell.trim() !== "";
 
@@ -99,7 +100,7 @@ const rowsFromHeader = (lines, findColumns) => {
 
 // Reads CSV, TSV or Markdown. Gives null for an empty text, and throws an UnclosedQuoteError.
 export const readTextTable = (text, findColumns) => {
-  const lines = text.split(/\r{0,2}\n|\r/);
+  const lines = text.replace(CODE_FENCE, "").split(/\r{0,2}\n|\r/);
   const tables = markdownTables(lines);
   return joinTables(tables.length > 0 ? tables : [rowsFromHeader(lines, findColumns)], findColumns);
 };
@@ -118,10 +119,12 @@ export const readSheetsTable = (sheets, findColumns) =>
   );
 
 // No coordinate or rating reaches a thousand, so a comma can only be a decimal one.
-const DECIMAL = /^([+-]?(?:\d+|\d*[.,]\d+)(?:e[+-]?\d+)?)°?$/i;
+const DECIMAL = /^([+-]?(?:\d+|\d*[.,]\d+)(?:e[+-]?\d+)?)°? ?[NE]?$/i;
+// An accounting format's (73.9) and 73.9-, and a map's 73.9° W.
+const NEGATIVE = /^\((.+)\)$|^(.+)[-SW]$/i;
 
 // NaN unless the whole cell is one number.
 export const decimalOf = (cell) => {
-  const parts = DECIMAL.exec(cell.normalize("NFKC").replace("−", "-"));
+  const parts = DECIMAL.exec(cell.normalize("NFKC").replace("−", "-").replace(NEGATIVE, "-$1$2"));
   return parts ? Number(parts[1].replace(",", ".")) : NaN;
 };

@@ -1,0 +1,63 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import { ActionButton } from "@/components/button/ActionButton";
+import { TakeBackDialog } from "@/components/transfer/TransferRows";
+import { countLines, TransferStatus } from "@/components/transfer/TransferStatus";
+import { t } from "@/constants/i18n";
+import { useAccount } from "@/contexts/AccountContext";
+import { pickPhotos } from "@/device/photoLibrary";
+import { showError } from "@/hooks/store/useNoticeStore";
+import { PHOTO_LIMITS } from "@/photos/inspection";
+
+export const ImportResult = ({ fileName, result }) => {
+  const { id, added, updated, photos: copied, known, skipped, sheet } = result;
+  const { photos } = useAccount();
+  const navigation = useNavigation();
+  const [isAsking, setIsAsking] = useState(false);
+  const offersPhotos = Boolean(sheet) && added > 0;
+  const goHome = () => navigation.popTo("Tabs", { screen: "Home" });
+
+  // Home shows how far the photos are, and which bowls they found.
+  const addPhotos = async () => {
+    const picks = await pickPhotos(PHOTO_LIMITS.batch);
+    if (picks.length === 0) return;
+    goHome();
+    await photos.startBatch(picks, "none");
+  };
+
+  return (
+    <TransferStatus
+      icon="check-circle-outline"
+      title={t("transfer.result.added", { count: added })}
+      lines={[
+        ...countLines("result", { updated, photos: copied, known, skipped: skipped.length }),
+        offersPhotos && t("transfer.import.photosHint"),
+      ]}
+      actions={[
+        { testID: "import-done", label: t("transfer.done"), onPress: goHome },
+        offersPhotos && {
+          testID: "import-add-photos",
+          label: t("transfer.import.addPhotos"),
+          onPress: () => addPhotos().catch((error) => showError(error, "photo")),
+        },
+      ].filter(Boolean)}
+    >
+      {added > 0 && (
+        <ActionButton
+          testID="import-take-back"
+          kind="plain"
+          label={t("transfer.takeBack.this")}
+          onPress={() => setIsAsking(true)}
+        />
+      )}
+      {isAsking && (
+        <TakeBackDialog
+          imported={{ id, fileName, count: added }}
+          onTaken={() => navigation.goBack()}
+          onCancel={() => setIsAsking(false)}
+        />
+      )}
+    </TransferStatus>
+  );
+};
