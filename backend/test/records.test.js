@@ -2,12 +2,13 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { it } from "node:test";
 import { CONTENT_FIELDS, tidyContent } from "@ramen-log/domain/records/fields";
-import { createRecord, editRecord, stampEveryField } from "@ramen-log/domain/records/versions";
+import { createRecord, editRecord } from "@ramen-log/domain/records/versions";
 import { join } from "./support/apiUser.js";
 import { describeOnEachDatabase } from "./support/eachDatabase.js";
 import { minute, sampleRecord } from "./support/samples.js";
 
 const edit = (record, fields, time) => editRecord(record, { ...record, ...fields }, time);
+const stampEveryField = (stamp) => Object.fromEntries(CONTENT_FIELDS.map((name) => [name, stamp]));
 const manyRecords = (count) => Array.from({ length: count }, () => sampleRecord());
 
 describeOnEachDatabase("records", (server) => {
@@ -31,6 +32,7 @@ describeOnEachDatabase("records", (server) => {
         ...{ id, ownerId: user.id, shopName: "<b>月 & 星</b>", stars: 5, eatenAt: minute(0) },
         ...{ soupType: "other", soupTags: [], memo: "", isFavorite: false, eatenOffset: null },
         ...{ lat: null, lng: null, placeId: null, photoKey: null, filter: "none" },
+        ...{ dish: "", shopReading: "", atHome: false, placeIsApproximate: false },
         ...{ createdAt: updatedAt, updatedAt, deletedAt: null },
         editedAt: stampEveryField(updatedAt),
       },
@@ -70,6 +72,8 @@ describeOnEachDatabase("records", (server) => {
       [{ deletedAt: "yesterday" }, "deletedAt", "invalid"],
       [{ editedAt: [] }, "editedAt", "invalid"],
       [{ editedAt: { memo: 5 } }, "editedAt", "invalid"],
+      [{ basedOn: "memo" }, "basedOn", "invalid"],
+      [{ basedOn: { memo: 5 } }, "basedOn", "invalid"],
       [{ photoKey: "../secret" }, "photoKey", "invalid"],
       [{ photoKey: randomUUID() }, "photoKey", "photo_missing"],
     ];
@@ -131,6 +135,52 @@ describeOnEachDatabase("records", (server) => {
     assert.deepEqual(Object.keys(stored.editedAt), CONTENT_FIELDS);
   });
 
+  it("never changes a field that a write leaves out, whatever its stamps say", async () => {
+    const user = await join(server.url);
+    const record = sampleRecord({ lat: 35, lng: 139 });
+    const first = await pushOne(user, { ...record, dish: "特製", placeIsApproximate: true });
+    const moved = { ...record, lat: 36, updatedAt: minute(1) };
+    await user.push(moved);
+    await user.push({ ...moved, editedAt: stampEveryField(minute(2)) });
+    const stored = await pushOne(user, { id: record.id, stars: 1, updatedAt: minute(3) });
+    assert.deepEqual(tidyContent(stored), { ...tidyContent(first), lat: 36, stars: 1 });
+    assert.equal(stored.editedAt.dish, minute(0));
+
+    assert.equal((await pushOne(user, { ...record, dish: "", updatedAt: minute(4) })).dish, "");
+    assert.deepEqual((await user.pull()).fields, CONTENT_FIELDS);
+  });
+
+  it("refuses an edit to a value that has changed since, and says what is stored", async () => {
+    const user = await join(server.url);
+    const base = await pushOne(user, sampleRecord());
+    const editFrom = (stamp, memo, time) => ({
+      ...edit(base, { memo }, time),
+      basedOn: { memo: stamp },
+    });
+    const first = editFrom("2024-01-01T09:00+09:00", "first", minute(1));
+    const { ownerId, ...stored } = await pushOne(user, first);
+    assert.deepEqual((await user.push(first)).rejected, []);
+
+    const { rejected } = await user.push(editFrom(minute(0), "second", minute(2)));
+    assert.deepEqual(rejected, [{ id: base.id, field: "memo", code: "conflict", stored }]);
+    assert.equal((await pushOne(user, editFrom(minute(1), "second", minute(2)))).memo, "second");
+  });
+
+  it("ignores a deletion from before the last edit, unless it is final", async () => {
+    const user = await join(server.url);
+    const [a, b] = (
+      await user.push(...manyRecords(2).map((each) => ({ ...each, updatedAt: minute(5) })))
+    ).records;
+    assert.deepEqual(await pushOne(user, { id: a.id, deletedAt: minute(4) }), a);
+    await user.push(
+      { id: a.id, deletedAt: minute(5) },
+      { id: b.id, deletedAt: minute(4), isFinal: true },
+    );
+    await user.push({ id: a.id, deletedAt: minute(9), isFinal: true });
+    const times = (await user.pullAll()).map(({ deletedAt }) => deletedAt);
+    assert.deepEqual(times, [minute(5), minute(4)]);
+  });
+
   it("brings a fast clock's stamps back, so that later edits still win", async () => {
     const user = await join(server.url);
     const base = await pushOne(user, sampleRecord());
@@ -161,6 +211,17 @@ describeOnEachDatabase("records", (server) => {
     }
   });
 
+  it("takes a record without its photo when asked to, but never one that another record names", async () => {
+    const [owner, other] = [await join(server.url), await join(server.url)];
+    const lacking = { photoKey: randomUUID(), photoMayBeMissing: true };
+    const stored = await pushOne(owner, sampleRecord(lacking));
+    const edited = await pushOne(owner, { id: stored.id, memo: "塩", updatedAt: minute(1) });
+    assert.deepEqual([edited.memo, edited.photoKey], ["塩", lacking.photoKey]);
+    for (const user of [owner, other]) {
+      assert.equal((await user.push(sampleRecord(lacking))).rejected[0].code, "photo_in_use");
+    }
+  });
+
   it("keeps two users' records apart when they share an id", async () => {
     const [owner, other] = [await join(server.url), await join(server.url)];
     const original = await pushOne(owner, sampleRecord());
@@ -187,9 +248,22 @@ describeOnEachDatabase("records", (server) => {
     );
   });
 
+  it("ends a page of the longest memos early", async () => {
+    const user = await join(server.url);
+    const memo = "👨‍👩‍👧‍👦".repeat(1000);
+    for (const count of [200, 100])
+      await user.push(...manyRecords(count).map((each) => ({ ...each, memo })));
+    const { records, remaining } = await user.pull();
+    assert.deepEqual([remaining > 0, records.length + remaining], [true, 300]);
+    assert.equal((await user.pullAll()).length, 300);
+  });
+
   it("in brief, repeats only what the sender does not have, and no implied stamps", async () => {
     const user = await join(server.url);
-    const whole = () => createRecord(randomUUID(), tidyContent(sampleRecord()), minute(0));
+    const whole = () => ({
+      ...createRecord(randomUUID(), tidyContent(sampleRecord()), minute(0)),
+      editedAt: stampEveryField(minute(0)),
+    });
     const [fresh, untidy, stale] = [whole(), { ...whole(), memo: " 塩 " }, whole()];
     const newer = edit(stale, { stars: 1 }, minute(9));
     await user.push(newer);

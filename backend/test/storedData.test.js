@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
-import { cp, readFile, writeFile } from "node:fs/promises";
+import { cp, readdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { it } from "node:test";
+import { CONTENT_FIELDS } from "@ramen-log/domain/records/fields";
 import { DAY_MS } from "../src/config/limits.js";
 import { readSettings } from "../src/config/settings.js";
 import { withStorage } from "../src/repositories/storage.js";
@@ -30,11 +31,38 @@ const assertRefusedUntouched = async ({ run, settings }) => {
   assert.deepEqual(await readFiles(settings.dataDir), before);
 };
 
-for (const release of ["1.0", "1.0.1"]) {
+// Each fixture's expected.json is what its own release answered. These have come since.
+const ADDED_FIELDS = { dish: "", shopReading: "", atHome: false, placeIsApproximate: false };
+
+const withAddedFields = (record) => {
+  if (record.deletedAt) return record;
+  const { createdAt, editedAt } = record;
+  const stamps = { dish: createdAt, shopReading: createdAt, atHome: createdAt };
+  return {
+    ...ADDED_FIELDS,
+    ...record,
+    ...(editedAt && { editedAt: { ...stamps, placeIsApproximate: editedAt.lat, ...editedAt } }),
+  };
+};
+
+const asAnsweredToday = ({ pulled, shared, ...rest }) => ({
+  ...rest,
+  pulled: { ...pulled, records: pulled.records.map(withAddedFields), fields: CONTENT_FIELDS },
+  shared: {
+    ...shared,
+    favourites: shared.favourites.map(withAddedFields),
+    recent: shared.recent.map(withAddedFields),
+  },
+});
+
+// A folder that fixtures/writeFixture.js adds is tested with no change here.
+const RELEASES = (await readdir(fixtureFile("", ""))).filter((name) => !name.endsWith(".js"));
+
+for (const release of RELEASES) {
   it(`opens the database and photo folder that ${release} wrote, whole`, async (t) => {
     const { url } = await (await installFixture(t, "SQLite", release)).serve();
     const expected = JSON.parse(await readFile(fixtureFile(release, "expected.json")));
-    assert.deepEqual(await readEverything(url), expected);
+    assert.deepEqual(await readEverything(url), asAnsweredToday(expected));
   });
 }
 

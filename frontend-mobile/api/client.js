@@ -40,7 +40,8 @@ const readReply = (response) => {
   if (status === 413) throw new ApiError({ code: "too_large", status });
   const wantsBytes = config.responseType === "arraybuffer";
   if (wantsBytes && status === 200 && hasType(response, "image/jpeg")) {
-    return new Uint8Array(response.data);
+    const bytes = new Uint8Array(response.data);
+    return headers["photo-enlarged"] ? Object.assign(bytes, { isEnlarged: true }) : bytes;
   }
   const envelope = envelopeOf(response);
   if (!envelope || (wantsBytes && status < 400)) throw new ApiError({ code: "offline" });

@@ -3,12 +3,13 @@ import { localDayOf } from "@ramen-log/domain/records/localTime";
 import { nameKey } from "@ramen-log/domain/text/fold";
 
 import { columnOf, readRows, selectJsonRows } from "@/database/jsonRows";
-import { addToIndex, removeFromIndex } from "@/database/searchIndex";
+import { findTowns } from "@/database/searchTowns";
+import { addToIndex, removeFromIndex } from "@/database/searchWrites";
 import { TOPICS } from "@/database/topics";
 
 const RECORD_NAMES = ["id", ...CONTENT_FIELDS, "createdAt", "updatedAt", "deletedAt", "editedAt"];
-const NAMES = [...RECORD_NAMES, "rowId", "syncState"];
-const WRITTEN_COLUMNS = [...NAMES, "shopKey", "localDay"].map((name) => columnOf(name));
+const NAMES = [...RECORD_NAMES, "rowId", "syncState", "town"];
+const WRITTEN_NAMES = [...NAMES, "shopKey", "localDay", "areaMarks"];
 
 // Row ids are eaten_at in seconds, times this, plus a turn among the bowls of that second.
 const ROW_IDS_PER_SECOND = 2 ** 18;
@@ -35,7 +36,7 @@ export const selectRecordsById = (db, ids) =>
 const firstRowIdOf = (bowl) => Math.floor(Date.parse(bowl.eatenAt) / 1000) * ROW_IDS_PER_SECOND;
 
 // A bowl keeps its row id while its second stays the same, so an edit never reorders a list.
-const withRowIds = async (tx, bowls, replaced) => {
+const chooseRowIds = async (tx, bowls, replaced) => {
   const held = new Map(replaced.map(({ id, rowId }) => [id, rowId]));
   const taken = await tx.query(
     `SELECT value AS first, (SELECT max(row_id) FROM bowls
@@ -47,26 +48,31 @@ const withRowIds = async (tx, bowls, replaced) => {
   return bowls.map((bowl) => {
     const first = firstRowIdOf(bowl);
     const rowId = held.get(bowl.id);
-    if (rowId >= first && rowId < first + ROW_IDS_PER_SECOND) return { ...bowl, rowId };
+    if (rowId >= first && rowId < first + ROW_IDS_PER_SECOND) return rowId;
     lastTaken.set(first, lastTaken.get(first) + 1);
-    return { ...bowl, rowId: lastTaken.get(first) };
+    return lastTaken.get(first);
   });
 };
 
-const INSERT_BOWLS = `INSERT OR REPLACE INTO bowls (${WRITTEN_COLUMNS.join(", ")})
-  ${selectJsonRows(WRITTEN_COLUMNS.length)}`;
+const INSERT_BOWLS = `INSERT OR REPLACE INTO bowls (${WRITTEN_NAMES.map(columnOf).join(", ")})
+  ${selectJsonRows(WRITTEN_NAMES.length)}`;
 
 // The one way in which a bowl's content is written. Each bowl is a whole record with a syncState.
 export const writeBowls = async (tx, bowls) => {
   const replaced = await tx.query(`SELECT id, row_id AS rowId FROM bowls ${AMONG_IDS}`, [
     JSON.stringify(bowls.map(({ id }) => id)),
   ]);
-  const placed = await withRowIds(tx, bowls, replaced);
-  const rows = placed.map((bowl) => [
-    ...NAMES.map((name) => (name === "editedAt" ? (bowl.editedAt ?? "") : bowl[name])),
-    nameKey(bowl.shopName),
-    localDayOf(bowl),
-  ]);
+  const rowIds = await chooseRowIds(tx, bowls, replaced);
+  const towns = await findTowns(tx, bowls);
+  const placed = bowls.map((bowl, at) => ({
+    ...bowl,
+    ...towns[at],
+    rowId: rowIds[at],
+    editedAt: bowl.editedAt ?? "",
+    shopKey: nameKey(bowl.shopName),
+    localDay: localDayOf(bowl),
+  }));
+  const rows = placed.map((bowl) => WRITTEN_NAMES.map((name) => bowl[name]));
   await tx.query(INSERT_BOWLS, [JSON.stringify(rows)]);
   await removeFromIndex(tx, replaced);
   await addToIndex(

@@ -14,7 +14,7 @@ import { DRAFT_EVIDENCE_SCHEMA } from "@/database/migrations/011-draftEvidence";
 import { PHOTO_PICKS_SCHEMA } from "@/database/migrations/012-photoPicks";
 import { IMPORTS_SCHEMA } from "@/database/migrations/013-imports";
 import { ACCOUNT_SCHEMA } from "@/database/migrations/014-account";
-import { refreshIndex } from "@/database/searchIndex";
+import { refreshIndex } from "@/database/searchRebuild";
 import { NewerDataError } from "@/utils/errors";
 
 // A journal's format version is the number of these that it has run. Only ever append.

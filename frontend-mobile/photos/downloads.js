@@ -7,14 +7,19 @@ export const createDownloads = ({ folders, files, jobs, download }) => {
 
   const filesOf = (friendId) => (friendId ? photoFilesIn(folders.friends, `${friendId}.`) : files);
 
+  // Resolves to the files among which the picture now is.
   const bring = async (key, kind, friendId) => {
     if (!friendId) await jobs.whenPrepared(key);
-    if (await filesOf(friendId).has(key, kind)) return;
+    if (await filesOf(friendId).has(key, kind)) return filesOf(friendId);
     const revocationsBefore = revocations;
     const bytes = await download(key, kind);
     // The friendship may have ended while the reply was on its way, so the server is asked again.
     if (friendId && revocations !== revocationsBefore) return bring(key, kind, friendId);
-    await filesOf(friendId).write(key, kind, bytes);
+    // An enlarged thumbnail is not kept past this run, as some device may yet send the photo.
+    const holder =
+      bytes.isEnlarged && !friendId ? photoFilesIn(folders.previews) : filesOf(friendId);
+    await holder.write(key, kind, bytes);
+    return holder;
   };
 
   const fetch = (key, kind, friendId) => {
@@ -37,8 +42,8 @@ export const createDownloads = ({ folders, files, jobs, download }) => {
     fetch,
     uriOf: async (key, kind, friendId) => {
       // Looking first keeps a list's thumbnails out of the journal's queue.
-      if (!(await filesOf(friendId).has(key, kind))) await fetch(key, kind, friendId);
-      return filesOf(friendId).uri(key, kind);
+      const isHere = await filesOf(friendId).has(key, kind);
+      return (isHere ? filesOf(friendId) : await fetch(key, kind, friendId)).uri(key, kind);
     },
     keepOnlyFriends: (friendIds) => keepFriendFiles((owner) => friendIds.includes(owner)),
     keepOnlyFriendPhotos: (friendId, keys) =>

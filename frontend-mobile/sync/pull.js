@@ -1,4 +1,7 @@
+import { hasPosition } from "@ramen-log/domain/geo/distance";
+
 import { pullRecordsApi } from "@/api/records";
+import { prepareTowns } from "@/database/searchTowns";
 import {
   forgetCursorsAhead,
   listCursorsAhead,
@@ -18,6 +21,7 @@ const pullPages = async (round, shouldPause) => {
     if (goesOn) (nextPage = pullRecordsApi(client, page.cursor)).catch(() => {});
 
     if (page.reset) await journal.transaction(startOver);
+    if (page.records.some(hasPosition)) await prepareTowns();
     await storeRecords(round, page.records, { isReceipt: false });
     await savePullCursor(journal, page.cursor);
     onPage(page);

@@ -1,7 +1,7 @@
 import chunk from "lodash/chunk";
 import partition from "lodash/partition";
 
-import { indexingAtEnd } from "@/database/searchIndex";
+import { indexingAtEnd } from "@/database/searchWrites";
 import { applyDeletions, applyRecords } from "@/database/serverVersions";
 
 // A save or a search waits for at most one step of this size, and a commit.

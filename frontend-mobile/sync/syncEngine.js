@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import { ApiError } from "@/api/client";
 import { forgetFailedTries } from "@/database/outbox";
-import { mergeIndex } from "@/database/searchIndex";
+import { mergeIndex } from "@/database/searchWrites";
 import { notePulledAll, readSyncState } from "@/database/syncState";
 import { TOPICS } from "@/database/topics";
 import { fetchThumbnails, watchPreparation } from "@/sync/photoTransfer";

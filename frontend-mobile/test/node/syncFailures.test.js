@@ -159,3 +159,66 @@ test("a session in use outlives its 90 days, even on a phone a year slow", async
   assert.equal(phone.network.countOf("POST /auth"), 2);
   assert.equal((await tablet.syncNow()).status, 401);
 });
+
+test("a full account keeps its bowls pending and says why, while deletions and the pull go on", async (t) => {
+  const { server, phone, tablet, shareBowl, syncBoth } = await setUpOwner(t);
+  await phone.remove(await shareBowl());
+  await tablet.log({ memo: "pulled" });
+  await tablet.syncNow();
+  const { settings } = server.context;
+  const { accountStorageBytes } = settings;
+  settings.accountStorageBytes = 1;
+
+  const photoKey = await phone.takePhoto();
+  for (const content of [{ photoKey }, { memo: "text" }]) {
+    await phone.log(content);
+    for (let round = 0; round < 3; round++) assert.equal((await phone.syncNow()).status, 507);
+    assert.equal(phone.sync.status.getState().problem, "account_full");
+  }
+  assert.deepEqual(await statesOn(phone), ["pending", "synced", "pending"]);
+  assert.equal((await phone.bowlsOnServer()).length, 1);
+
+  Object.assign(settings, { accountStorageBytes });
+  await syncBoth();
+  assert.deepEqual(await statesOn(tablet), Array(3).fill("synced"));
+  assert.deepEqual(await tablet.readPhoto(photoKey), jpegFor(photoKey, "photo"));
+});
+
+test("the status tells a failed first pull from an empty diary, and remembers the last sync", async (t) => {
+  const { phone, passTime } = await setUpOwner(t);
+  const readStatus = () => {
+    const { hasPulledAll, lastSyncedAt, problem } = phone.sync.status.getState();
+    return [hasPulledAll, lastSyncedAt, problem];
+  };
+  phone.network.once("GET /records", FAULTS.dropRequest);
+  await phone.syncNow();
+  assert.deepEqual(readStatus(), [false, null, "offline"]);
+  await phone.syncNow();
+  assert.deepEqual(readStatus(), [true, "2030-01-01T00:00:00.000Z", null]);
+
+  passTime(DAY_MS);
+  phone.network.isOnline = false;
+  await phone.restart();
+  await phone.log();
+  await phone.syncNow();
+  assert.deepEqual(readStatus(), [true, "2030-01-01T00:00:00.000Z", "offline"]);
+});
+
+test("an unexpected error is reported, also from a photo's upload, and a full disk is not", async (t) => {
+  const { phone } = await setUpOwner(t);
+  await phone.log({ photoKey: await phone.takePhoto() });
+  const bug = new TypeError("a bug");
+  const failOnce = (error) => () => {
+    phone.beforeStatement = null;
+    throw error;
+  };
+  phone.beforeStatement = failOnce(new Error("database or disk is full"));
+  await phone.syncNow();
+  assert.equal(phone.sync.status.getState().problem, "disk_full");
+
+  phone.beforeStatement = failOnce(bug);
+  await assert.rejects(phone.syncNow(), bug);
+  phone.photos.files.formPart = failOnce(bug);
+  await assert.rejects(phone.syncNow(), bug);
+  assert.deepEqual(phone.errors, [bug, bug]);
+});

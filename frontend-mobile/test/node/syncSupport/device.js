@@ -3,7 +3,9 @@ import { randomUUID } from "node:crypto";
 import memoize from "lodash/memoize";
 
 import { downloadPhotoApi } from "@/api/photos";
+import { pullRecordsApi } from "@/api/records";
 import { addBowl, changeBowl, deleteBowl, findBowl, restoreBowl } from "@/database/bowls";
+import { listDrafts } from "@/database/drafts";
 import { openJournal } from "@/database/journal";
 import { KINDS } from "@/photos/photoFiles";
 import { createPhotoKeeper } from "@/photos/photoKeeper";
@@ -32,6 +34,7 @@ export const startDevice = async (serverUrl, token, options = {}) => {
     refusal: null,
     errors: [],
     beforeStatement: null,
+    beforeSending: null,
     // Once set, no statement runs until a restart.
     isDead: false,
   };
@@ -57,7 +60,7 @@ export const startDevice = async (serverUrl, token, options = {}) => {
     const photos = createPhotoKeeper({
       journal,
       download: (key, kind) => downloadPhotoApi(client, key, kind),
-      device: { openFolder },
+      device: { openFolder, newId: randomUUID },
     });
     const sync = createSyncEngine({
       journal,
@@ -66,6 +69,7 @@ export const startDevice = async (serverUrl, token, options = {}) => {
       clock,
       isOnline: () => device.network.isOnline,
       onServerTime: session.renewIfDue,
+      beforeSending: (facts) => device.beforeSending?.(facts),
       onError: (error) => device.isDead || device.errors.push(error),
     });
     Object.assign(device, { journal, client, photos, sync });
@@ -112,10 +116,8 @@ export const startDevice = async (serverUrl, token, options = {}) => {
       for (const kind of KINDS) await device.photos.files.write(key, kind, jpegFor(key, kind));
       return key;
     },
-    readPhoto: async (key, kind = "photo") => {
-      await device.photos.fetch(key, kind);
-      return device.photos.files.read(key, kind);
-    },
+    readPhoto: async (key, kind = "photo") =>
+      (await device.photos.fetch(key, kind)).read(key, kind),
     log: async (content, id = randomUUID()) => {
       await inJournal(addBowl, id, { ...USUAL_CONTENT, ...content }, deviceTime());
       return id;
@@ -125,5 +127,9 @@ export const startDevice = async (serverUrl, token, options = {}) => {
     restore: (id) => inJournal(restoreBowl, id),
     bowl: (id) => findBowl(device.journal, id),
     bowls: () => listBowls(device.journal),
+    bowlsOnServer: async () =>
+      (await pullRecordsApi(device.client)).records.filter(({ deletedAt }) => !deletedAt),
+    // The content of each unsaved edit that Home would show.
+    drafts: async () => (await listDrafts(device.journal)).map(({ content }) => content),
   });
 };

@@ -32,11 +32,13 @@ export const createMemoryFolder = () => {
   };
 };
 
-// Timers that go off only when a test says so. `offsetMs` is how wrong the clock is.
-export const createClock = (offsetMs) => {
+// Timers that go off only when a test says so. The offset is how wrong the clock is.
+export const createClock = (firstOffsetMs) => {
   const timers = new Set();
+  let offsetMs = firstOffsetMs;
   return {
     now: () => Date.now() + offsetMs,
+    setOffset: (ms) => (offsetMs = ms),
     setTimeout: (callback, delayMs) => {
       const timer = { callback, delayMs };
       timers.add(timer);

@@ -22,12 +22,23 @@ export const FAULTS = {
 // "PUT /photos", without the key.
 const routeOf = ({ method, url }) => `${method.toUpperCase()} /${url.split("/")[1]}`;
 
+const sendTranslated = async (config, translate) => {
+  const body = config.data && JSON.parse(config.data);
+  const data = body && JSON.stringify({ ...body, records: body.records.map(translate.request) });
+  const response = await sendOverHttp({ ...config, data });
+  const envelope = JSON.parse(response.data);
+  envelope.data &&= translate.reply(envelope.data);
+  return { ...response, data: JSON.stringify(envelope) };
+};
+
 // Sits between a client and the server. `meddle({route, config, send})` may answer in its place.
 export const createNetwork = () => {
   const network = {
     isOnline: true,
     routes: [],
     meddle: null,
+    // {request(record), reply(data)}, applied to the calls for records.
+    translate: null,
     // Applies `fault` to the next call on that route only.
     once: (route, fault) => {
       network.meddle = (call) => {
@@ -42,7 +53,9 @@ export const createNetwork = () => {
       network.routes.push(route);
       if (!network.isOnline) throw new Error("no network");
       // Without the signal, a call goes on after the app has hung up, as a slow one does.
-      const send = () => sendOverHttp({ ...config, proxy: false, signal: undefined });
+      const sent = { ...config, proxy: false, signal: undefined };
+      const translate = route.endsWith("/records") && network.translate;
+      const send = () => (translate ? sendTranslated(sent, translate) : sendOverHttp(sent));
       return network.meddle ? network.meddle({ route, config, send }) : send();
     },
   };

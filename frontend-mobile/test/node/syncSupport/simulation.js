@@ -1,58 +1,28 @@
-import assert from "node:assert/strict";
+import { signOutApi } from "@/api/account";
 
-import { CONTENT_FIELDS } from "@ramen-log/domain/records/fields";
-import pick from "lodash/pick";
-import sortBy from "lodash/sortBy";
-
-import { deleteAccountApi, signOutApi } from "@/api/account";
-import { pullRecordsApi } from "@/api/records";
-
-import { restoreBackup, writeBackup } from "../../../../backend/src/services/backupService.js";
 import { signIn } from "../../../../backend/test/support/signIn.js";
 import { seededRandom } from "../../../../bench/lib/random.js";
-import { scratchFolder } from "../../../../scripts/lib/scratch.js";
 import { startDevice } from "./device.js";
 import { createDiarist } from "./diarist.js";
-import { jpegFor } from "./hardware.js";
+import { expectNothingLost } from "./expectations.js";
 import { FAULTS } from "./network.js";
+import { OLDER_APP, upgradeApp } from "./olderVersions.js";
+import { DAY_MS } from "./owner.js";
+import { backUp, prepareToLose, takeSnapshot } from "./serverState.js";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const CLOCK_OFFSETS_MS = [0, 365 * DAY_MS, -365 * DAY_MS, 90_000, -90_000];
-const STEPS = 40;
+const STEPS = 48;
 const QUIET_ROUNDS = 3;
 
-const byId = (records) => sortBy(records, "id");
-const contentOf = (record) => pick(record, "id", CONTENT_FIELDS);
-const versionOf = (record) => pick(record, "id", CONTENT_FIELDS, "updatedAt", "editedAt");
-
-const expectAgreement = async (devices, expected) => {
-  const { records } = await pullRecordsApi(devices[0].client);
-  const onServer = byId(records.filter(({ deletedAt }) => !deletedAt));
-  assert.deepEqual(onServer.map(contentOf), byId(expected).map(contentOf));
-
-  const photoKeys = onServer.map(({ photoKey }) => photoKey).filter(Boolean);
-  for (const device of devices) {
-    const bowls = byId(await device.bowls());
-    assert.deepEqual(bowls.map(versionOf), onServer.map(versionOf));
-    assert.deepEqual(
-      bowls.filter(({ syncState }) => syncState !== "synced"),
-      [],
-    );
-    // Every thumbnail has come unasked, and a replaced or deleted photo has gone.
-    await device.photos.sweep();
-    assert.deepEqual((await device.photos.files.keys()).sort(), [...photoKeys].sort());
-    for (const key of photoKeys)
-      assert.deepEqual(await device.readPhoto(key), jpegFor(key, "photo"));
-  }
-};
-
-// One user on three devices, through whatever `seed` brings. `passTime(ms)` moves the true clock.
+// One user on three devices, through whatever `seed` brings. The third knows only the original
+// fields until it is upgraded. `passTime(ms)` moves the true clock.
 // `tally` counts what happened, so that a caller can see that every mishap was met.
 export const simulate = async ({ server, seed, passTime, tally }) => {
   const random = seededRandom(seed);
   const note = (name) => (tally[name] = (tally[name] ?? 0) + 1);
   const newToken = async () => (await signIn(server.url, `Diarist ${seed}`)).token;
 
+  const loseServer = await prepareToLose(server);
   const token = await newToken();
   const devices = [];
   while (devices.length < 3) {
@@ -60,7 +30,10 @@ export const simulate = async ({ server, seed, passTime, tally }) => {
       await startDevice(server.url, token, { clockOffsetMs: random.pick(CLOCK_OFFSETS_MS) }),
     );
   }
-  const diarist = createDiarist({ random, passTime, note });
+  const older = devices[2];
+  older.network.translate = OLDER_APP;
+  const upgradeStep = STEPS / 4 + random.below((STEPS * 3) / 4);
+  const diarist = createDiarist({ devices, random, passTime, note });
   const stragglers = [];
 
   const mishapsFor = (device) => ({
@@ -103,7 +76,7 @@ export const simulate = async ({ server, seed, passTime, tally }) => {
       await restart(device, device.refusal && (await newToken()));
   };
 
-  const inStorm = (start) => async (device) => {
+  const withFaults = (start) => async (device) => {
     device.losesThumbnails = random() < 0.25;
     device.network.meddle = meddleWith(device);
     await start(device);
@@ -111,18 +84,28 @@ export const simulate = async ({ server, seed, passTime, tally }) => {
     await recover(device);
   };
 
-  let backup;
-  const backUpOrRestore = async () => {
-    if (!backup) return writeBackup(server.context, (backup = scratchFolder()));
-    note("restore");
-    await restoreBackup(server.context, backup, { replace: true });
+  const setbacks = { restore: backUp, snapshot: takeSnapshot, lostServer: () => loseServer };
+  const isServerSafe = random() < 0.3;
+  let setback;
+  let restoredAt = 0;
+  const prepareOrSetBack = async () => {
+    if (isServerSafe) return;
+    if (setback) {
+      note(setback.name);
+      await setback.happen();
+      restoredAt = diarist.turn();
+    }
+    if (!setback || random() < 0.5) {
+      const [name, prepare] = random.pick(Object.entries(setbacks));
+      setback = { name, happen: await prepare(server) };
+    }
   };
 
   const events = [
-    backUpOrRestore,
-    ...Array(9).fill(diarist.act),
-    ...Array(5).fill(inStorm((device) => device.syncNow())),
-    ...Array(3).fill(inStorm((device) => device.waitForTimer())),
+    prepareOrSetBack,
+    ...Array(11).fill(diarist.act),
+    ...Array(5).fill(withFaults((device) => device.syncNow())),
+    ...Array(3).fill(withFaults((device) => device.waitForTimer())),
     (device) => (device.network.isOnline = !device.network.isOnline),
     restart,
     () => stragglers.shift()?.(),
@@ -130,9 +113,19 @@ export const simulate = async ({ server, seed, passTime, tally }) => {
   ];
 
   try {
-    for (let step = 0; step < STEPS; step++) await random.pick(events)(random.pick(devices));
+    if (random() < 0.3) await prepareOrSetBack();
+    for (const device of devices.slice(0, 2)) await diarist.log(device);
+    for (const device of [...devices, devices[0]]) await device.syncNow();
 
-    // The storm ends. From here on nobody taps anything: timers alone must finish the job.
+    for (let step = 0; step < STEPS; step++) {
+      await random.pick(events)(random.pick(devices));
+      if (step === upgradeStep) {
+        diarist.loseUndo(older);
+        await upgradeApp(older);
+      }
+    }
+
+    // The faults end. From here on nobody taps anything: timers alone must finish the job.
     for (const device of devices) {
       device.network.isOnline = true;
       diarist.letUndoPass(device);
@@ -145,10 +138,9 @@ export const simulate = async ({ server, seed, passTime, tally }) => {
     for (let round = 0; round < QUIET_ROUNDS; round++) {
       for (const device of devices) await device.waitForTimer();
     }
-    await expectAgreement(devices, diarist.expectedBowls());
-    // Keeps the next run's backups small.
-    await deleteAccountApi(devices[0].client);
+    await expectNothingLost({ devices, diarist, restoredAt, note });
   } finally {
     for (const device of devices) await device.discard();
+    await loseServer();
   }
 };
