@@ -6,6 +6,7 @@ import { Page } from "@/components/common/Page";
 import { PersonLine } from "@/components/friends/PersonLine";
 import { InstallRow } from "@/components/install/InstallRow";
 import { SyncStatus } from "@/components/sync/SyncStatus";
+import { TransferRows } from "@/components/transfer/TransferRows";
 import { APP_VERSION } from "@/config/version";
 import { t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
@@ -33,6 +34,7 @@ export default function SettingsScreen({ navigation }) {
       <ScrollView contentContainerStyle={styles.content}>
         <PersonLine person={user} detail={t("settings.code", { code: user.friendCode })} />
         <SyncStatus />
+        <TransferRows />
         {ROWS.map(({ id, screen, icon, detail }) => (
           <ListRow
             key={id}
