@@ -32,4 +32,4 @@ export const readRows = async (db, names, select, params) => {
 // once, into JSONB: reading cells straight from json_each would parse it again for each cell.
 export const selectJsonRows = (width) =>
   `WITH sent (cells) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
-   SELECT ${Array.from({ length: width }, (_, index) => `cells ->> ${index}`).join(", ")} FROM sent`;
+   SELECT ${Array.from({ length: width }, (_, index) => `cells ->> '$[${index}]'`).join(", ")} FROM sent`;

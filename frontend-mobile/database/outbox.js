@@ -12,7 +12,7 @@ import difference from "lodash/difference";
 import intersection from "lodash/intersection";
 import omit from "lodash/omit";
 
-import { selectJsonRows } from "@/database/jsonRows";
+import { readRows, selectJsonRows } from "@/database/jsonRows";
 import { TOPICS } from "@/database/topics";
 
 const TRIES_BEFORE_FAILED = 3;
@@ -93,9 +93,11 @@ export const countUnsyncedBowls = async (db) =>
 
 // Those that have failed least go first, so that a bowl in trouble holds up no other.
 export const listUnsent = (db, { includesFailed }) =>
-  db.query(
-    `SELECT id, deleted_at IS NOT NULL AS isDeleted,
-       outbox.photo_key = bowls.photo_key AS hasNewPhoto
+  readRows(
+    db,
+    ["id", "isDeleted", "hasNewPhoto"],
+    `SELECT id, deleted_at IS NOT NULL AS is_deleted,
+       outbox.photo_key = bowls.photo_key AS has_new_photo
      FROM bowls INDEXED BY bowls_unsynced LEFT JOIN outbox USING (id)
      WHERE sync_state <> 'synced' AND (sync_state = 'pending' OR ?)
      ORDER BY coalesce(tries, 0), row_id DESC`,

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { ProgressBar } from "@/components/common/ProgressBar";
 import { AppText } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
 import { t } from "@/constants/i18n";
@@ -32,35 +33,21 @@ const ProblemNote = ({ code }) => {
   );
 };
 
-const ProgressBar = ({ received, total }) => {
-  const colors = useColors();
-  const text = t("sync.progress", { received, total });
-  return (
-    <View
-      testID="sync-progress"
-      role="progressbar"
-      aria-label={text}
-      aria-valuemin={0}
-      aria-valuemax={total}
-      aria-valuenow={received}
-      style={styles.box}
-    >
-      <AppText variant="small" tone="muted">
-        {text}
-      </AppText>
-      <View style={[styles.track, { backgroundColor: colors.accentWash }]}>
-        <View style={{ flex: received, backgroundColor: colors.accent }} />
-        <View style={{ flex: total - received }} />
-      </View>
-    </View>
-  );
-};
-
 // What Home says about sync: how far a long pull has got, or why the server takes no more.
 export const SyncProgress = () => {
   const progress = useSyncState((status) => status.progress);
   const problem = useSyncState((status) => status.problem);
-  if (progress) return <ProgressBar {...progress} />;
+  if (progress) {
+    return (
+      <ProgressBar
+        testID="sync-progress"
+        text={t("sync.progress", progress)}
+        done={progress.received}
+        total={progress.total}
+        style={styles.bar}
+      />
+    );
+  }
   return LASTING_PROBLEMS.includes(problem) ? <ProblemNote code={problem} /> : null;
 };
 
@@ -75,6 +62,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.panel,
   },
   noteText: { flex: 1 },
-  box: { gap: SPACE.xs, paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
-  track: { height: 4, flexDirection: "row", borderRadius: 2, overflow: "hidden" },
+  bar: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
 });
