@@ -1,5 +1,6 @@
 import { metresBetween } from "@ramen-log/domain/geo/distance";
 
+import { audit } from "./support/audit.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
 import { bowlRow, fillBowl, onScreen, openTab, saveBowl, startBowl } from "./support/screens.js";
 
@@ -32,7 +33,7 @@ test("acceptance 4: a favourite with a location is a gold pin that opens its rec
   await expect(page.getByText("Bowls that you log with a place appear here.")).toBeVisible();
   await startBowl(page);
   await fillBowl(page, { shopName: "月影", stars: 5, memo: "煮干しの香り", isFavorite: true });
-  await expect(onScreen(page, "place-summary")).toContainText("35.68");
+  await expect(onScreen(page, "place-summary")).toContainText("Tokyo");
   await saveBowl(page);
 
   const pin = onScreen(page, "pin-favourite");
@@ -47,6 +48,47 @@ test("acceptance 4: a favourite with a location is a gold pin that opens its rec
   await expect(detail).toContainText("煮干しの香り");
   await expect(detail.getByTestId("mini-map").getByTestId("pin-favourite")).toBeVisible();
   await expectAccessible(page);
+});
+
+test("the map shows where I am, goes to a bowl, holds still on a deletion, and finds friends", async ({
+  page,
+  openApp,
+  account,
+}) => {
+  const [aiko, ben] = [await account(), await account("Ben")];
+  await aiko.addBowls([
+    { shopName: "月影", ...SAPPORO },
+    { shopName: "博多", lat: 33.59, lng: 130.42 },
+    { shopName: "雪", ...offset(0.008) },
+  ]);
+  await ben.addBowls([{ shopName: "星", lat: 34.7, lng: 135.5 }]);
+  await aiko.befriend(ben);
+  await openApp();
+  await bowlRow(page, "月影").click();
+  await expect(onScreen(page, "bowl-place")).toHaveText("Near Sapporo, Hokkaido");
+  await onScreen(page, "mini-map").click();
+  const pinOf = (name) => page.getByRole("button", { name: `${name}, 1 bowl` });
+  await expectCentredOn(page, pinOf("月影"));
+
+  const before = await boxOf(pinOf("雪"));
+  await pinOf("月影").click();
+  await onScreen(page, "pin-bowl").click();
+  await onScreen(page, "delete-bowl").click();
+  await onScreen(page, "confirm").click();
+  await expect(onScreen(page, "pin-own")).toHaveText(["雪"]);
+  expect(await boxOf(pinOf("雪"))).toEqual(before);
+
+  const dot = onScreen(page, "you-are-here");
+  await expect(dot).not.toBeInViewport();
+  await onScreen(page, "map-locate").click();
+  await expect(dot).toBeInViewport();
+
+  await onScreen(page, "friend-layer").click();
+  await expect(onScreen(page, "friends-elsewhere")).toContainText("all elsewhere");
+  await audit(page, "map-friends-elsewhere");
+  await onScreen(page, "friends-elsewhere").click();
+  await expectCentredOn(page, onScreen(page, "pin-friend"));
+  await expect(onScreen(page, "friends-elsewhere")).toHaveCount(0);
 });
 
 test.describe("with location denied", () => {
@@ -87,15 +129,18 @@ test.describe("with location denied", () => {
       { shopName: "Upstairs", ...SAPPORO },
       { shopName: "Downstairs", isFavorite: true, ...SAPPORO },
       { shopName: "Down the road", ...offset(0.003) },
+      { shopName: "Down the road", ...offset(0.0035) },
     ]);
     await openMapWith(page, openApp, "Upstairs");
-    const cluster = page.getByRole("button", { name: "3 pins" });
+    const cluster = page.getByRole("button", { name: "4 bowls" });
+    await expect(cluster).toHaveText("4");
     const ring = cluster.locator("circle[fill=none]");
     await expect(ring.first()).toHaveCSS("stroke", "rgb(201, 48, 44)");
     await expect(ring.last()).toHaveCSS("stroke", "rgb(245, 185, 21)");
     await cluster.click();
-    await expect(onScreen(page, "pin-own")).toHaveAccessibleName("Down the road, 1 bowl");
-    await page.getByRole("button", { name: "2 pins" }).click();
+    await expect(onScreen(page, "pin-own")).toHaveAccessibleName("Down the road, 2 bowls");
+    await expect(onScreen(page, "pin-own").locator(".pin-count")).toHaveText("2");
+    await page.getByRole("button", { name: "2 bowls", exact: true }).click();
     await expect(onScreen(page, "pin-bowl")).toHaveText([/Upstairs/, /Downstairs/]);
   });
 
@@ -140,9 +185,9 @@ test.describe("with location denied", () => {
     await openApp();
     await startBowl(page);
     await fillBowl(page, { shopName: "yoshimuraya" });
-    await onScreen(page, "place-suggestion").click();
+    await onScreen(page, "place-suggestion").filter({ hasText: "吉村家" }).click();
     await expect(onScreen(page, "shop-name")).toHaveValue("家系総本山 吉村家");
-    await expect(onScreen(page, "place-summary")).toHaveText("No location");
+    await expect(onScreen(page, "place-summary")).toContainText("(approximate)");
 
     await onScreen(page, "pick-place").click();
     const picker = onScreen(page, "place-picker");

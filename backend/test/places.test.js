@@ -31,11 +31,51 @@ describeOnEachDatabase("place search", (server) => {
     assert.equal(typeof id, "string");
     assert.deepEqual(place, {
       name: "月影",
+      reading: "つきかげ",
       district: "渋谷区",
       lat: 35.658034,
       lng: 139.701636,
       approximate: false,
     });
+  });
+
+  it("finds a shop by its district, its town and a reading that nobody listed", async () => {
+    const user = await joinWithShops("鶴亀食堂,43.06,141.35,,狸小路");
+    const expected = {
+      "一蘭 福岡": ["一蘭 本社総本店"],
+      "ichiran tokyo": ["一蘭 渋谷店"],
+      fuunji: ["風雲児"],
+      tsurukame: ["鶴亀食堂"],
+      "鶴亀 狸小路": ["鶴亀食堂"],
+      "つるかめ sapporo": ["鶴亀食堂"],
+      "鶴亀 東京": [],
+    };
+    for (const [q, names] of Object.entries(expected)) {
+      assert.deepEqual(await findNames(user, { q }), names, q);
+    }
+  });
+
+  it("puts a guessed reading after plain matches, unless it is nearby", async () => {
+    const plain = Array.from({ length: 10 }, (_, index) => `ゆきぐも${index},36.${index},139`);
+    const user = await joinWithShops("雪雲,34.7,135.5", ...plain);
+    assert.ok(!(await findNames(user, { q: "yukigumo", lat: 34, lng: 135 })).includes("雪雲"));
+    assert.equal((await findNames(user, { q: "yukigumo", ...OSAKA }))[0], "雪雲");
+  });
+
+  it("gives the shops within 3 km, nearest first, when it is given only a position", async () => {
+    const user = await joinWithShops("遠,10.03,10", "中,10.02,10", "近,10.001,10,ちかい");
+    const here = { lat: 10, lng: 10 };
+    for (const query of [here, { ...here, q: " " }]) {
+      const places = await findPlaces(user, query);
+      assert.deepEqual(
+        places.map(({ name, reading }) => [name, reading]),
+        [
+          ["近", "ちかい"],
+          ["中", ""],
+        ],
+      );
+    }
+    assert.deepEqual(await findPlaces(user, { lat: -40, lng: -120 }), []);
   });
 
   it("folds as the diary's search does, and wants every word", async () => {
@@ -90,6 +130,7 @@ describeOnEachDatabase("place search", (server) => {
       [`q=${"a".repeat(201)}`]: ["too_long", "q"],
       "q=a&lat=91&lng=0": ["out_of_range", "lat"],
       "q=a&lat=1&lng=east": ["invalid", "lng"],
+      "lat=1": ["invalid", undefined],
       "q=a&lat=1": ["invalid", undefined],
     };
     for (const [query, expected] of Object.entries(refusals)) {

@@ -14,17 +14,19 @@ const ORDERS = {
   visits: (a, b) => byVisits(a, b) || byStars(a, b),
 };
 
-// `hits` is a SELECT of row ids. Gives for each shop {bowls, isNew}: its bowls among the hits, and
-// whether its very first is one of them.
+const EVERY_BOWL = "SELECT *, TRUE AS is_hit FROM bowls NOT INDEXED WHERE deleted_at IS NULL";
+
+const bowlsNamedLike = (hits) =>
+  `WITH hits AS MATERIALIZED (${hits.sql})
+   SELECT *, row_id IN hits AS is_hit FROM bowls WHERE deleted_at IS NULL
+     AND shop_key IN (SELECT shop_key FROM hits CROSS JOIN bowls USING (row_id))`;
+
+// `hits` is a SELECT of row ids, or null for every bowl. Gives for each shop {bowls, isNew}: its
+// bowls among the hits, and whether its very first is one of them.
 export const rankShops = async (db, hits, order) => {
-  const shops = await readShops(
-    db,
-    `WITH hits AS MATERIALIZED (${hits.sql})
-     SELECT *, row_id IN hits AS is_hit FROM bowls WHERE deleted_at IS NULL
-       AND shop_key IN (SELECT shop_key FROM hits CROSS JOIN bowls USING (row_id))`,
-    hits.params,
-    ["isHit"],
-  );
+  const shops = await readShops(db, hits ? bowlsNamedLike(hits) : EVERY_BOWL, hits?.params, [
+    "isHit",
+  ]);
   return shops
     .flatMap((all) => {
       const bowls = all.filter(({ isHit }) => isHit);

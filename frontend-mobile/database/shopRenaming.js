@@ -4,12 +4,8 @@ import isMatch from "lodash/isMatch";
 import pick from "lodash/pick";
 
 import { selectBowlsById } from "@/database/bowlRows";
-import { changeBowl, findBowl } from "@/database/bowls";
+import { changeBowls, findBowl } from "@/database/bowls";
 import { listOtherBowlsAtShop } from "@/database/shops";
-
-const changeBowls = async (tx, edits) => {
-  for (const { id, changes } of edits) await changeBowl(tx, id, changes);
-};
 
 const selectLiveBowls = async (tx, ids) =>
   (await selectBowlsById(tx, ids)).filter(({ deletedAt }) => !deletedAt);

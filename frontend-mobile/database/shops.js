@@ -1,5 +1,6 @@
 // The user's own shops, one at a time or as suggestions. domain/shops says what a shop is.
 import { hasPosition, METRES_PER_DEGREE, metresBetween } from "@ramen-log/domain/geo/distance";
+import { LIMITS } from "@ramen-log/domain/records/fields";
 import {
   findBranch,
   groupSortedByShop,
@@ -9,10 +10,14 @@ import {
 } from "@ramen-log/domain/shops/sameShop";
 import { isHome, isSameSitting, listDishes, summariseShop } from "@ramen-log/domain/shops/summary";
 import { nameKey } from "@ramen-log/domain/text/fold";
-import { nameAlternatives } from "@ramen-log/domain/text/nameMatch";
+import { cutToLength } from "@ramen-log/domain/text/length";
 import sortBy from "lodash/sortBy";
+import uniqBy from "lodash/uniqBy";
 
 import { selectBowls } from "@/database/bowlRows";
+import { readRows } from "@/database/jsonRows";
+import { bowlsOfMatchingShops } from "@/database/search";
+import { findWords } from "@/database/searchWords";
 import { DETAILS, readShopsNamed, summariseShops } from "@/database/shopBowls";
 
 const NEARBY_COUNT = 5;
@@ -24,37 +29,32 @@ const LIKELY_METRES = 120;
 const readKeys = async (db, sql, params) =>
   (await db.query(sql, params)).map((row) => row.shop_key);
 
-const nameCondition = (text) => {
-  const words = nameAlternatives(text);
-  const anyOf = (spellings) => spellings.map(() => "instr(shop_key, ?)").join(" OR ");
-  return {
-    sql: words.map((spellings) => `AND (${anyOf(spellings)})`).join(" "),
-    params: words.flat(),
-  };
-};
-
-const ANY_NAME = { sql: "", params: [] };
-
-const nearbyKeys = (db, { lat, lng }, metres, named = ANY_NAME) => {
+// `hits` below is a SELECT of row ids, newest first. Without it, every bowl counts.
+const nearbyKeys = (db, { lat, lng }, metres, hits) => {
   const latReach = metres / METRES_PER_DEGREE;
   const lngScale = Math.cos((lat * Math.PI) / 180);
+  const lngReach = latReach / lngScale;
+  const box = [lat - latReach, lat + latReach, lng - lngReach, lng + lngReach];
   return readKeys(
     db,
-    `SELECT shop_key FROM bowls INDEXED BY bowls_by_place
-     WHERE deleted_at IS NULL AND lat BETWEEN ?1 - ?4 AND ?1 + ?4 AND lng BETWEEN ?2 - ?5 AND ?2 + ?5
-       ${named.sql}
-     GROUP BY shop_key ORDER BY min((lat - ?1) * (lat - ?1) + (lng - ?2) * (lng - ?2) * ?3)
-     LIMIT ${NEARBY_COUNT}`,
-    [lat, lng, lngScale ** 2, latReach, latReach / lngScale, ...named.params],
+    `SELECT shop_key FROM (
+       SELECT shop_key, lat - ? AS north, (lng - ?) * ? AS east FROM bowls INDEXED BY bowls_by_place
+       WHERE deleted_at IS NULL AND lat BETWEEN ? AND ? AND lng BETWEEN ? AND ?
+       ${hits ? `AND +row_id IN (${hits.sql})` : ""}
+     ) GROUP BY shop_key ORDER BY min(north * north + east * east) LIMIT ${NEARBY_COUNT}`,
+    [lat, lng, lngScale, ...box, ...(hits?.params ?? [])],
   );
 };
 
-const recentKeys = (db, named) =>
+const recentKeys = (db, hits) =>
   readKeys(
     db,
-    `SELECT DISTINCT shop_key FROM bowls NOT INDEXED WHERE deleted_at IS NULL ${named.sql}
-     ORDER BY row_id DESC LIMIT ${SUGGESTION_COUNT}`,
-    named.params,
+    `SELECT DISTINCT shop_key FROM ${
+      hits
+        ? `(${hits.sql}) CROSS JOIN bowls USING (row_id)`
+        : "bowls NOT INDEXED WHERE deleted_at IS NULL ORDER BY row_id DESC"
+    } LIMIT ${SUGGESTION_COUNT}`,
+    hits?.params,
   );
 
 const metresTo = (place, near) =>
@@ -62,14 +62,39 @@ const metresTo = (place, near) =>
 
 const isNearby = (metres) => metres !== null && metres <= NEARBY_METRES;
 
-// The user's own shops that match `text`: the nearest to `near`, then the most recent.
-export const suggestShops = async (db, { text, near }) => {
-  const named = nameCondition(text);
-  const found = await Promise.all([
-    hasPosition(near) ? nearbyKeys(db, near, NEARBY_METRES, named) : [],
-    recentKeys(db, named),
+const readCandidates = async (db, near, hits) => {
+  const keys = await Promise.all([
+    hasPosition(near) ? nearbyKeys(db, near, NEARBY_METRES, hits) : [],
+    recentKeys(db, hits),
   ]);
-  const ordered = sortBy(await readShopsNamed(db, found.flat()), (bowls) => {
+  return readShopsNamed(db, keys.flat());
+};
+
+// Among several words, one may name a town and so rule out a chain's other branches.
+const withHitsOnly = async (db, shops, hits) => {
+  if (uniqBy(shops, ([{ shopKey }]) => shopKey).length === shops.length) return shops;
+  const rows = await readRows(db, ["rowId"], hits.sql, hits.params);
+  const rowIds = new Set(rows.map(({ rowId }) => rowId));
+  return shops.filter((bowls) => bowls.some(({ rowId }) => rowIds.has(rowId)));
+};
+
+// Guessed readings only fill up what plain matches leave.
+const readMatchingShops = async (journal, text, near) => {
+  const words = await findWords(journal, cutToLength(text, LIMITS.shopName));
+  if (words.length === 0) return readCandidates(journal, near);
+  const shops = [];
+  for (const hits of bowlsOfMatchingShops(words)) {
+    const found = await readCandidates(journal, near, hits);
+    shops.push(...(words.length > 1 ? await withHitsOnly(journal, found, hits) : found));
+    if (shops.length >= SUGGESTION_COUNT) break;
+  }
+  return uniqBy(shops, ([{ rowId }]) => rowId);
+};
+
+// The user's own shops that match `text`: the nearest to `near`, then the most recent.
+// With a text it cannot run inside a transaction.
+export const suggestShops = async (db, { text, near }) => {
+  const ordered = sortBy(await readMatchingShops(db, text, near), (bowls) => {
     const metres = metresTo(placedBowlOf(bowls), near);
     return isNearby(metres) ? metres : Infinity;
   });
@@ -140,9 +165,4 @@ export const findShop = async (db, bowlId) => {
   const shops = await selectShopsOf(db, "id = ?", [bowlId]);
   const bowls = shops.find((some) => some.some(({ id }) => id === bowlId));
   return bowls ? { ...summariseShop(bowls), dishes: listDishes(bowls), bowls } : null;
-};
-
-export const sharesPlace = async (db, { id, lat, lng }) => {
-  const sql = "SELECT 1 FROM bowls WHERE deleted_at IS NULL AND lat = ? AND lng = ? AND id <> ?";
-  return (await db.query(`${sql} LIMIT 1`, [lat, lng, id])).length > 0;
 };

@@ -1,6 +1,7 @@
 import { hasPosition } from "@ramen-log/domain/geo/distance";
+import { romanise } from "@ramen-log/domain/text/romaji";
 
-import { t } from "@/constants/i18n";
+import { language, t } from "@/constants/i18n";
 
 export const distanceText = (metres) => {
   if (metres < 995) return `${Math.max(Math.round(metres / 10), 1) * 10} m`;
@@ -10,7 +11,7 @@ export const distanceText = (metres) => {
 
 export const visitsText = (count) => t("shop.visitCount", { count });
 
-export const readingText = (reading) => reading;
+export const readingText = (reading) => (language === "ja" ? reading : romanise(reading));
 
 // Where a bowl or a shop is, in words. `town` is "" when none is known.
 export const placeText = (place, town) =>

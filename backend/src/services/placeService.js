@@ -1,6 +1,8 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
-import { nameKey } from "@ramen-log/domain/text/fold";
-import { nameAlternatives } from "@ramen-log/domain/text/nameMatch";
+import { metresBetween } from "@ramen-log/domain/geo/distance";
+import { loadTowns } from "@ramen-log/domain/geo/towns";
+import { createNameMatcher } from "@ramen-log/domain/search/nameMatcher";
+import { NEARBY_METRES } from "@ramen-log/domain/shops/sameShop";
 import {
   countImports,
   readPlacesInPages,
@@ -19,63 +21,69 @@ const pointOnGlobe = ({ lat, lng }) => {
   return { x: radius * Math.cos(east), y: radius * Math.sin(east), z: Math.sin(north) };
 };
 
-// Keys hold no white space, so no match spans the name and its reading.
-const entryOf = (place) => {
-  const { x, y, z } = pointOnGlobe(place);
-  const key = [nameKey(place.name), nameKey(place.reading)].join(" ");
-  return { place, key, x, y, z, nameLength: place.name.length };
-};
-
-const loadEntries = async (db) => {
+const loadPlaces = async (db) => {
+  const towns = await loadTowns();
+  const matcher = createNameMatcher();
+  const entries = [];
+  const add = (place) => {
+    const { x, y, z } = pointOnGlobe(place);
+    const entry = { place, x, y, z };
+    entries.push(entry);
+    matcher.add(entry, { ...place, towns: towns.around(place) });
+  };
   const { places: starters } = readPlaceList(await readStarterList());
-  const entries = starters.map((place) => entryOf({ ...place, approximate: true }));
+  starters.forEach((place) => add({ ...place, approximate: true }));
   for await (const page of readPlacesInPages(db)) {
-    entries.push(...page.map(entryOf));
+    page.forEach(add);
     await letOthersRun();
   }
-  return entries;
+  return { entries, matcher };
 };
 
 // Each process searches its own copy in memory, and reads it again after any import.
 const loaded = new WeakMap();
 
-const currentEntries = async (db) => {
+const currentPlaces = async (db) => {
   const imports = await countImports(db);
   if (loaded.get(db)?.imports !== imports) {
-    const entries = loadEntries(db);
-    loaded.set(db, { imports, entries });
-    entries.catch(() => loaded.delete(db));
+    const places = loadPlaces(db);
+    loaded.set(db, { imports, places });
+    places.catch(() => loaded.delete(db));
   }
-  return loaded.get(db).entries;
+  return loaded.get(db).places;
 };
-
-const escapeForPattern = (text) => text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
-
-// One pattern for each word. That with the fewest spellings is the quickest to rule a place out.
-const patternsFor = (query) =>
-  nameAlternatives(query)
-    .sort((a, b) => a.length - b.length)
-    .map((spellings) => new RegExp(spellings.map(escapeForPattern).join("|")));
 
 const distanceFrom = (near) => {
   const { x, y, z } = pointOnGlobe(near);
   return (entry) => (entry.x - x) ** 2 + (entry.y - y) ** 2 + (entry.z - z) ** 2;
 };
 
-// Nearest first. With no position, the shortest names are the closest to what was typed.
-export const searchPlaces = async ({ db }, { q, lat, lng }) => {
-  const patterns = patternsFor(q);
-  const rankOf = lat === undefined ? (entry) => entry.nameLength : distanceFrom({ lat, lng });
+// The places of the entries with the lowest ranks, in order.
+const bestOf = (entries, rankOf) => {
   const best = [];
-  let rankToBeat = Infinity;
-  for (const entry of await currentEntries(db)) {
+  for (const entry of entries) {
     const rank = rankOf(entry);
-    if (rank >= rankToBeat || !patterns.every((pattern) => pattern.test(entry.key))) continue;
+    if (rank >= best[MOST_RESULTS - 1]?.rank) continue;
     best.push({ rank, place: entry.place });
     best.sort((a, b) => a.rank - b.rank).splice(MOST_RESULTS);
-    if (best.length === MOST_RESULTS) rankToBeat = best.at(-1).rank;
   }
-  return best.map(({ place: { reading, ...place } }) => place);
+  return best.map(({ place }) => place);
+};
+
+// With no position, the shortest names are the closest to what was typed.
+const nameLengthOf = ({ place }) => place.name.length;
+
+export const searchPlaces = async ({ db }, { q, lat, lng }) => {
+  const { entries, matcher } = await currentPlaces(db);
+  const near = lat === undefined ? null : { lat, lng };
+  const rankOf = near ? distanceFrom(near) : nameLengthOf;
+  const isNearby = (place) => near && metresBetween(near, place) <= NEARBY_METRES;
+  if (!q) return bestOf(entries, rankOf).filter(isNearby);
+
+  const [plain, guessed, byPlace] = (await matcher.find(q)).map((found) => bestOf(found, rankOf));
+  // The shop next door is likelier than a plain match in another city, even by a guessed reading.
+  const byName = [...plain, ...guessed];
+  return [...new Set([...byName.filter(isNearby), ...byName, ...byPlace])].slice(0, MOST_RESULTS);
 };
 
 export const listPlaceCredits = ({ db }) => selectCredits(db);

@@ -9,7 +9,7 @@ const degrees = (limit) => Joi.number().unsafe().min(-limit).max(limit);
 export const placeSearchSchema = Joi.object({
   q: Joi.string()
     .trim()
-    .required()
+    .when("lat", { is: Joi.exist(), then: Joi.allow(""), otherwise: Joi.required() })
     .custom(withinQueryLimits)
     .messages({
       "string.max": `"q" must be at most ${QUERY_LIMITS.characters} characters and ${QUERY_LIMITS.words} words`,

@@ -43,10 +43,10 @@ export const ShopFigures = ({ shop }) => (
       </Figure>
     </View>
     <View style={styles.line}>
-      <Figure name="firstVisit">
+      <Figure name="first">
         <AppText>{eatenDayText(shop.first)}</AppText>
       </Figure>
-      <Figure name="lastVisit">
+      <Figure name="last">
         <AppText>{eatenDayText(shop.last)}</AppText>
       </Figure>
     </View>

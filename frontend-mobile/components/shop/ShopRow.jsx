@@ -29,7 +29,7 @@ export const ShopRow = ({ shop, caption, friendId, onOpen, onPress, testID = "sh
     <Tappable
       testID={testID}
       onPress={onPress ? () => onPress(shop) : open}
-      style={[styles.row, { backgroundColor: colors.card, borderColor: colors.divider }]}
+      style={[styles.row, { borderColor: colors.divider }]}
     >
       <BowlPhoto
         photoKey={shop.photoKey}
@@ -68,10 +68,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    marginBottom: 10,
-    padding: SPACE.sm,
-    borderWidth: 1,
-    borderRadius: RADIUS.card,
+    paddingVertical: SPACE.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
   },
   photo: { width: 88, alignSelf: "flex-start", borderRadius: RADIUS.card },
   text: { flex: 1, gap: 2, paddingLeft: SPACE.md },

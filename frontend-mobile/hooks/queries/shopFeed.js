@@ -1,7 +1,7 @@
-import { searchBowls } from "@/database/search";
+import { countBowls, matchingBowls } from "@/database/search";
 import { rankShops, summariseRanked } from "@/database/shopLists";
 import { TOPICS } from "@/database/topics";
-import { criteriaFor } from "@/search/criteria";
+import { findCriteria } from "@/search/criteria";
 
 const PAGE_SIZE = 50;
 
@@ -11,18 +11,17 @@ const readPage = async (journal, ranked) => ({
 });
 
 export const readFirstShops = async (journal, { text, filters }, order) => {
-  const criteria = criteriaFor(text, filters);
-  const rows = await searchBowls(journal, criteria, { limit: -1 });
-  const hits = {
-    sql: "SELECT value AS row_id FROM json_each(?)",
-    params: [JSON.stringify(rows.map(({ rowId }) => rowId))],
-  };
+  const criteria = await findCriteria(journal, text, filters);
+  const hits = criteria.isNarrowed ? matchingBowls(criteria) : null;
   const ranked = criteria.problem ? [] : await rankShops(journal, hits, order);
-  return { ...(await readPage(journal, ranked)), criteria, total: ranked.length };
+  const mayHide = ranked.length === 0 && criteria.isFiltered && !criteria.problem;
+  const hiddenByFilters = mayHide ? await countBowls(journal, { words: criteria.words }) : 0;
+  return { ...(await readPage(journal, ranked)), criteria, hiddenByFilters, total: ranked.length };
 };
 
 const joinPages = ({ pages }) => ({
   criteria: pages[0].criteria,
+  hiddenByFilters: pages[0].hiddenByFilters,
   total: pages[0].total,
   shops: pages.flatMap(({ shops }) => shops),
 });

@@ -1,4 +1,3 @@
-import { LIMITS } from "@ramen-log/domain/records/fields";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 
 import { useAccount } from "@/contexts/AccountContext";
@@ -14,8 +13,8 @@ const AS_TYPED = { placeholderData: keepPreviousData, gcTime: 0 };
 const useBowlsRead = (name, read, input, options) =>
   useJournalQuery([TOPICS.bowls, name, input], (journal) => read(journal, input), options);
 
-export const useShopSuggestionsQuery = (typed, near) =>
-  useBowlsRead("shops", suggestShops, { text: typed.slice(0, LIMITS.shopName), near }, AS_TYPED);
+export const useShopSuggestionsQuery = (text, near) =>
+  useBowlsRead("shops", suggestShops, { text, near }, AS_TYPED);
 
 export const useShopQuery = (bowlId) => useBowlsRead("shop", findShop, bowlId, { gcTime: 0 });
 

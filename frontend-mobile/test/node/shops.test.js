@@ -66,6 +66,42 @@ test("typing narrows the shops under the folding of search", async () => {
   assert.deepEqual(await namesFor(journal, "a ".repeat(30)), ["ﾗｰﾒﾝ ＳＯＲＡ"]);
 });
 
+test("suggestions know readings and towns, put plain matches first, and ignore memos", async () => {
+  const [shibuya, hakata] = [
+    { lat: 35.661, lng: 139.701 },
+    { lat: 33.593, lng: 130.405 },
+  ];
+  const journal = await journalOf([
+    { shopName: "むさし坊" },
+    { shopName: "麺屋武蔵" },
+    { shopName: "月影", shopReading: "ムーンライト", memo: "むさしより好き" },
+    { shopName: "一蘭", ...hakata },
+    { shopName: "一蘭", ...shibuya },
+  ]);
+  assert.deepEqual(await namesFor(journal, "musashi"), ["むさし坊", "麺屋武蔵"]);
+  assert.deepEqual(await namesFor(journal, "むーんらいと"), ["月影"]);
+  assert.deepEqual(await namesFor(journal, "福岡"), []);
+  const latsFor = async (text, near) =>
+    (await suggestShops(journal, { text, near })).map(({ lat }) => lat);
+  assert.deepEqual(await latsFor("一蘭 福岡", shibuya), [hakata.lat]);
+  assert.deepEqual(await latsFor("ichiran tokyo"), [shibuya.lat]);
+  assert.deepEqual(await latsFor("ichiran", hakata), [hakata.lat, shibuya.lat]);
+});
+
+test("a typed name gives the ten latest of its many matches, and a nearby one however old", async () => {
+  const chain = Array.from({ length: 30 }, (_, index) => ({ shopName: `山岡家 ${index}` }));
+  const journal = await journalOf([{ shopName: "山岡家 近所", ...north(10) }, ...chain]);
+  const latest = chain
+    .slice(-10)
+    .reverse()
+    .map(({ shopName }) => shopName);
+  assert.deepEqual(await namesFor(journal, "山岡"), latest);
+  assert.deepEqual(await namesFor(journal, "yamaoka", north(0)), [
+    "山岡家 近所",
+    ...latest.slice(0, 9),
+  ]);
+});
+
 test("spellings that fold alike are one shop, and far branches stay apart", async () => {
   const journal = await journalOf([
     { shopName: "イチラン", ...north(5000) },
