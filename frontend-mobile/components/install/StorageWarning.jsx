@@ -11,7 +11,7 @@ import { useColors } from "@/contexts/ColorsContext";
 import { countUnsyncedBowls } from "@/database/outbox";
 import { TOPICS } from "@/database/topics";
 import { useInstallation } from "@/device/browser";
-import { useDraftsQuery } from "@/hooks/queries/useBowlQueries";
+import { useFirstDraftsQuery } from "@/hooks/queries/useBowlQueries";
 import { useJournalQuery } from "@/hooks/queries/useJournalQuery";
 import { useIsOnline } from "@/hooks/sync/useIsOnline";
 
@@ -32,7 +32,7 @@ const useHasUnsyncedBowls = () => {
 
 const Warning = () => {
   const colors = useColors();
-  const { data: hasDrafts } = useDraftsQuery((drafts) => drafts.length > 0);
+  const hasDrafts = useFirstDraftsQuery().data?.count > 0;
   const hasUnsyncedBowls = useHasUnsyncedBowls();
   const [isOpen, setIsOpen] = useState(false);
   return (
