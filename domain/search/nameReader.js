@@ -1,11 +1,10 @@
-import { canBecome, CUT_SHORT, followSound, soundOf } from "../text/sounds.js";
+import { lengthenersAfter, mayDouble, silentAmong, soundOf, voicingsOf } from "../text/sounds.js";
 
+export const KANJI = /[々\u3400-\u9fff]/;
 const SPOKEN = /[0-9a-zあ-ゖゝゞー々\u3400-\u9fff\uac00-\udfff]/;
-const KANJI = /[々\u3400-\u9fff]/;
-// A reading that starts with one of these may only lengthen the sound before it.
-const VOWELS = "あいうえおー";
-// After a kanji, け may be a folded ヶ.
-const READINGS_OF_KE = [..."けがか"].map((sound) => ({ rest: "", sound }));
+const REPEAT_MARKS = [..."々ゝゞ"].map((mark) => mark.charCodeAt(0));
+// Nearly all the work lies in a sound's first two kana, and there are few such pairs.
+const KEPT = /^(?:.|[あ-ゖ][あ-ゖー])$/;
 
 // "麦そば" is a word's other characters, then its sound.
 const parseEntries = (entries, isRare) =>
@@ -14,76 +13,129 @@ const parseEntries = (entries, isRare) =>
     return { rest: entry.slice(0, at), sound: entry.slice(at), isRare };
   });
 
-// Gives a function from a sound to the nodes of `tree` whose stretches can be read so, each as
-// {node, isCutShort}. Any reading of each kanji will do, since nobody says which a name uses.
+// A character's readings, by each kana with which they can begin.
+const describe = (character, table) => {
+  const [usual, rare] = (table[character] ?? "|").split("|");
+  const itself = { rest: "", sound: soundOf(character), isRare: false };
+  const isKanji = KANJI.test(character);
+  const readings = new Map();
+  for (const reading of [itself, ...parseEntries(usual, false), ...parseEntries(rare, true)]) {
+    for (const kana of [reading.sound[0], ...(isKanji ? voicingsOf(reading.sound[0]) : [])]) {
+      readings.set(kana, [...(readings.get(kana) ?? []), reading]);
+    }
+  }
+  return { readings, isKanji, isSilent: !SPOKEN.test(character) };
+};
+
+// A path is one way to read the stretch of `node`. It is `at` some kana of the last character's
+// `sound`, and `isRare` if any reading on the way was.
+const pathOf = (node, sound, at, isKanji, isRare) => ({ node, sound, at, isKanji, isRare });
+
+// の is often spoken between two kanji and not written: 石巻 is いしのまき.
+const UNWRITTEN = "_";
+
+// Gives a function from sounds to the nodes of `tree` whose stretches can be read as one of them,
+// each as {sound, node, isCutShort, isRare}. Any reading of each kanji will do, since nobody says
+// which a name uses. All the ways are followed together, one kana at a time.
 export const createNameReader = (tree, table) => {
-  const parsed = new Map();
-  const stepsByNode = new Map();
+  const described = new Map();
+  const kept = new Map();
 
-  const readingsOf = (character) => {
-    if (!parsed.has(character)) {
-      const [usual, rare] = (table[character] ?? "|").split("|");
-      const itself = { rest: "", sound: SPOKEN.test(character) ? soundOf(character) : "" };
-      parsed.set(character, [itself, ...parseEntries(usual, false), ...parseEntries(rare, true)]);
-    }
-    return parsed.get(character);
+  const characterOf = (unit) => {
+    if (!described.has(unit)) described.set(unit, describe(String.fromCharCode(unit), table));
+    return described.get(unit);
   };
 
-  const readingsAfter = (before, character) => {
-    if ("々ゝゞ".includes(character) && before) return readingsOf(before);
-    return character === "け" && KANJI.test(before) ? READINGS_OF_KE : readingsOf(character);
-  };
+  // Each character's node, with all its sounds as one text, so that few need to be described.
+  let initials;
 
-  const findSteps = (node, heard) => {
-    const before = node.stretch.slice(-1);
-    const fits = before
-      ? (sound) => sound === "" || canBecome(sound[0], heard) || VOWELS.includes(sound[0])
-      : (sound) => sound[0] === heard;
-    const steps = [];
-    for (const child of tree.childrenOf(node).values()) {
-      const character = child.stretch.slice(-1);
-      // The root has every character below it, and most need not be parsed.
-      if (!before && !table[character]?.includes(heard) && soundOf(character) !== heard) continue;
-      const isKanji = KANJI.test(character);
-      for (const { rest, sound, isRare } of readingsAfter(before, character)) {
-        const end = fits(sound) && tree.follow(child, rest);
-        if (end)
-          steps.push({ end, sound, isRare, isKanji, mayChange: isKanji || character === "ゞ" });
-      }
-    }
-    return steps;
-  };
+  const firstPaths = (kana) =>
+    (initials ??= Array.from(tree.childrenOf(tree.root), ([unit, child]) => ({
+      unit,
+      child,
+      sounds: soundOf(child.stretch) + (table[child.stretch] ?? ""),
+    })))
+      .filter(({ sounds }) => sounds.includes(kana))
+      .flatMap(({ unit, child }) => {
+        const { readings, isKanji } = characterOf(unit);
+        return (readings.get(kana) ?? []).map(({ rest, sound, isRare }) =>
+          pathOf(tree.follow(child, rest), sound, 1, isKanji, isRare),
+        );
+      })
+      .filter(({ node, sound }) => node && sound[0] === kana);
 
-  // The ways on from a node that may begin with the kana `heard`. Each keystroke asks again.
-  const stepsFrom = (node, heard) => {
-    if (!stepsByNode.has(node)) stepsByNode.set(node, {});
-    return (stepsByNode.get(node)[heard] ??= findSteps(node, heard));
-  };
+  const nextPaths = (paths, heard, kana) => {
+    const lengtheners = lengthenersAfter(heard);
+    const silent = silentAmong(lengtheners);
+    const isLong = lengtheners.includes(kana);
+    const openings = [...(isLong ? lengtheners : kana + silent)];
+    const next = [];
+    const [left, leftRarely] = [new Set(), new Set()];
 
-  return (heard, { usesRare }) => {
-    const found = new Map();
-    const visited = Array.from({ length: heard.length }, () => new Set());
-
-    const take = (step, at) => {
-      if (step.isRare && !usesRare) return;
-      for (const next of followSound(heard, at, step.sound, step)) {
-        if (next === heard.length) found.set(step.end, false);
-        else if (next !== CUT_SHORT) walk(step.end, next);
-        else if (!found.has(step.end)) found.set(step.end, true);
+    const readOn = (node, sound, at, isKanji, isRare) => {
+      if (at === sound.length) return leave(node, isKanji, isRare, sound === UNWRITTEN);
+      if (silent.includes(sound[at])) readOn(node, sound, at + 1, isKanji, isRare);
+      if (
+        sound[at] === kana ||
+        (isLong && lengtheners.includes(sound[at])) ||
+        (isKanji && kana === "っ" && at > 0 && at === sound.length - 1 && mayDouble(sound[at]))
+      ) {
+        next.push(pathOf(node, sound, at + 1, isKanji, isRare));
       }
     };
 
-    const walk = (node, at) => {
-      if (visited[at].has(node)) return;
-      visited[at].add(node);
-      for (const step of stepsFrom(node, heard[at])) take(step, at);
-      // の is often spoken between two kanji and not written: 石巻 is いしのまき.
-      if (heard[at] === "の" && at + 1 < heard.length && KANJI.test(node.stretch.slice(-1))) {
-        for (const step of stepsFrom(node, heard[at + 1])) if (step.isKanji) take(step, at + 1);
+    const enter = (child, { readings, isKanji }, wasRare) => {
+      for (const opening of openings) {
+        for (const { rest, sound, isRare } of readings.get(opening) ?? []) {
+          const node = tree.follow(child, rest);
+          if (!node) continue;
+          if (opening === sound[0]) readOn(node, sound, 0, isKanji, wasRare || isRare);
+          else next.push(pathOf(node, sound, 1, isKanji, wasRare || isRare));
+        }
       }
     };
 
-    walk(tree.root, 0);
-    return Array.from(found, ([node, isCutShort]) => ({ node, isCutShort }));
+    const leave = (node, isKanji, isRare, needsKanji) => {
+      if (left.has(node) || (isRare && leftRarely.has(node))) return;
+      if (!needsKanji) (isRare ? leftRarely : left).add(node);
+      if (isKanji && kana === "の") next.push(pathOf(node, UNWRITTEN, 1, false, isRare));
+      const lastUnit = node.stretch.charCodeAt(node.stretch.length - 1);
+      // After a kanji, け may be a folded ヶ.
+      const ke = isKanji && "がか".includes(kana) && tree.follow(node, "け");
+      if (ke) next.push(pathOf(ke, kana, 1, false, isRare));
+      tree.childrenOf(node).forEach((child, unit) => {
+        const character = characterOf(REPEAT_MARKS.includes(unit) ? lastUnit : unit);
+        if (needsKanji && !character.isKanji) return;
+        if (character.isSilent) leave(child, false, isRare, false);
+        enter(child, character, isRare);
+      });
+    };
+
+    for (const { node, sound, at, isKanji, isRare } of paths) readOn(node, sound, at, isKanji, isRare);
+    return next;
+  };
+
+  return (sounds) => {
+    const longer = new Map();
+    const pathsFor = (sound) => {
+      const known = KEPT.test(sound) ? kept : longer;
+      if (!known.has(sound)) {
+        const [heard, kana] = [sound.slice(0, -1), sound.slice(-1)];
+        const before = heard && pathsFor(heard);
+        if (!heard) known.set(sound, firstPaths(kana));
+        else known.set(sound, before.length > 0 ? nextPaths(before, heard, kana) : before);
+      }
+      return known.get(sound);
+    };
+
+    return sounds.flatMap((heard) => {
+      const silent = silentAmong(lengthenersAfter(heard));
+      return pathsFor(heard)
+        .filter(({ sound }) => sound !== UNWRITTEN)
+        .map(({ node, sound, at, isRare }) => {
+          const isCutShort = [...sound.slice(at)].some((kana) => !silent.includes(kana));
+          return { sound: heard, node, isCutShort, isRare };
+        });
+    });
   };
 };

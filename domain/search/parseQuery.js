@@ -1,5 +1,4 @@
 import { phrasesAround, wordsOf } from "../text/query.js";
-import { kanaReadings } from "../text/romaji.js";
 import { findDates } from "./kinds/dates.js";
 import { findPlaces } from "./kinds/places.js";
 import { findReadings } from "./kinds/readings.js";
@@ -22,7 +21,6 @@ const KINDS = Object.entries({
 export const parseQuery = (query, { lexicon = EMPTY_LEXICON, now = new Date() } = {}) => {
   const words = wordsOf(query).map((typed, index, all) => ({
     typed,
-    kana: kanaReadings(typed),
     phrases: phrasesAround(all, index),
   }));
   for (const [kind, find] of KINDS) {

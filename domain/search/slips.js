@@ -41,9 +41,9 @@ function* nearestWords(typed, lexicon) {
     if (HEPBURN.test(edit) && readsAsWord(lexicon, kanaOf(edit))) yield edit;
 }
 
-const maySlip = ({ typed, dates }) =>
+const maySlip = ({ typed, readings, places, dates }) =>
   CORRECTABLE.test(typed) &&
-  dates.length === 0 &&
+  readings.length + places.length + dates.length === 0 &&
   !isVocabulary(typed) &&
   termsStartingWith(typed).length === 0;
 

@@ -58,18 +58,36 @@ const waysToRead = (syllable, index) => {
 const homographsOf = (kana) =>
   combinations(kana.match(/に[ゃゅょ]|./g).map(waysToRead), MOST_HOMOGRAPHS);
 
-const completions = (romaji) =>
-  OPEN_SYLLABLE.test(romaji) && isKanaWord(kanaOf(romaji.replace(OPEN_SYLLABLE, "")))
-    ? [..."aiueo"].map((vowel) => kanaOf(romaji + vowel)).filter(isKanaWord)
-    : [];
+const syllables = new Map();
 
-// The folded kana that a folded Latin word may stand for. "hanad" gives はなだ, はなで and so on.
-export const kanaReadings = (word) => {
+// The five syllables that begin with these consonants.
+const syllablesOf = (consonants) => {
+  if (!syllables.has(consonants)) {
+    const kana = [..."aiueo"].map((vowel) => kanaOf(consonants + vowel));
+    syllables.set(consonants, kana.filter((one) => KANA.test(one)));
+  }
+  return syllables.get(consonants);
+};
+
+const completions = (romaji) => {
+  const [open] = OPEN_SYLLABLE.exec(romaji) ?? [];
+  const stem = open ? kanaOf(romaji.slice(0, -open.length)) : "";
+  return isKanaWord(stem) ? syllablesOf(open).map((syllable) => stem + syllable) : [];
+};
+
+const readRomaji = (word, spellingsOf) => {
   if (!ROMAJI.test(word)) return [];
   const kana = kanaOf(word);
-  const whole = isKanaWord(kana) ? [...longVowelSpellings(kana), withDroppedVowels(kana)] : [];
+  const whole = isKanaWord(kana) ? spellingsOf(kana) : [];
   return [...new Set([...whole, ...completions(word)])].flatMap(homographsOf);
 };
+
+// The folded kana that a folded Latin word may stand for. "hanad" gives はなだ, はなで and so on.
+export const kanaSounds = (word) => readRomaji(word, (kana) => [kana]);
+
+// The same, with each way to write its long vowels.
+export const kanaSpellings = (word) =>
+  readRomaji(word, (kana) => [...longVowelSpellings(kana), withDroppedVowels(kana)]);
 
 // While にぼし is being typed on a romaji keyboard, the field holds にぼs and then にぼsh.
 export const withoutOpenSyllable = (word) => {

@@ -1,6 +1,7 @@
 import { loosen } from "../../text/loosen.js";
-import { kanaReadings, withoutOpenSyllable } from "../../text/romaji.js";
+import { kanaSounds, withoutOpenSyllable } from "../../text/romaji.js";
 import { soundOf } from "../../text/sounds.js";
+import { KANJI } from "../nameReader.js";
 
 // Lengths in beats: きょ is one, きょう two. Nearly any kanji has some reading as short as this, so
 // a short sound must begin a word, and in a rare reading it must be the whole word.
@@ -8,7 +9,6 @@ const SHORT = 2;
 // From this length a sound that stops inside a kanji's reading may begin anywhere.
 const LONG = 5;
 
-const KANJI = /[々\u3400-\u9fff]/;
 const SCRIPTS = [KANJI, /[あ-ゖゝゞー]/, /[a-z]/, /\d/];
 // The ends of 麺屋, 麺処, 麺房, 麺家, 拉麺 and 蕎麦, which a name often follows with no space.
 const ENDS_OF_TITLES = "屋処房家麺麦";
@@ -38,60 +38,43 @@ const atWordEdges = ({ joined }, { stretch, starts }, { mustEnd = false } = {}) 
   return atEdges.length === seen.size ? [anywhere(stretch)] : atEdges;
 };
 
-const findWholeWords = (lexicon, sound) =>
-  lexicon
-    .stretchesReadAs(sound, { usesRare: true })
-    .filter(({ isCutShort }) => !isCutShort)
-    .flatMap(({ node }) => atWordEdges(lexicon.tree, node, { mustEnd: true }));
-
-const findShortStretches = (lexicon, sound) => [
-  ...lexicon
-    .stretchesReadAs(sound, { usesRare: false })
-    .filter(({ isCutShort }) => !isCutShort)
-    .flatMap(({ node }) => atWordEdges(lexicon.tree, node)),
-  ...findWholeWords(lexicon, sound),
-];
-
-// Romaji is read, and a space crossed, only from the start of a word.
-const findStretches = (lexicon, sound) => {
+// Where in a name a match of the name reader counts. Romaji is read, and a space crossed, only from
+// the start of a word.
+const placementsOf = (tree, { sound, node, isCutShort, isRare }) => {
   const beats = sound.replace(/[ゃゅょ]/g, "").length;
-  if (beats <= SHORT) return findShortStretches(lexicon, sound);
-  return lexicon
-    .stretchesReadAs(sound, { usesRare: true })
-    .flatMap(({ node, isCutShort }) =>
-      (isCutShort && beats < LONG) || /^[a-z]| /.test(node.stretch)
-        ? atWordEdges(lexicon.tree, node)
-        : [anywhere(node.stretch)],
-    );
+  if (beats <= SHORT) return isCutShort ? [] : atWordEdges(tree, node, { mustEnd: isRare });
+  return (isCutShort && beats < LONG) || /^[a-z]| /.test(node.stretch)
+    ? atWordEdges(tree, node)
+    : [anywhere(node.stretch)];
 };
 
-const soundsOf = (word, kana = kanaReadings(word)) => {
+const soundsOf = (word) => {
   const loosened = loosen(withoutOpenSyllable(word));
-  const spellings = /[あ-ゖ]/.test(word)
-    ? [loosened]
-    : [...kana, ...(loosened === word ? [] : kanaReadings(loosened))];
+  const spellings = /[あ-ゖ]/.test(word) ? [loosened] : [...new Set([word, loosened])].flatMap(kanaSounds);
   return spellings.filter(({ length }) => length > 1).map(soundOf);
 };
 
-// The stretches of known names that may be read as the word, as {text, lead, stretch, trail}. A
-// name matches if its folded form holds the text, which is the other three together.
+// The stretches of known names that may be read as the word, as {text, lead, trail}. A name matches
+// if its folded form holds the text, whose lead and trail are only the stretch's neighbours.
 // What the word's spellings find anyway is left out.
 export const findReadings = (word, { words, lexicon }) => {
-  const sounds = soundsOf(word.typed, word.kana);
   const before = words[words.indexOf(word) - 1];
-  if (before && ENDING.test(word.typed)) sounds.push(...soundsOf(before.typed + word.typed));
-
+  const sounds = [
+    ...soundsOf(word.typed),
+    ...(before && ENDING.test(word.typed) ? soundsOf(before.typed + word.typed) : []),
+  ];
   const found = new Map();
-  for (const sound of new Set(sounds)) {
-    for (const one of findStretches(lexicon, sound)) {
-      const text = one.lead + one.stretch + one.trail;
-      if (!found.has(one.stretch)) found.set(text, { ...one, text });
+  for (const match of lexicon.stretchesReadAs(sounds)) {
+    for (const { lead, stretch, trail } of placementsOf(lexicon.tree, match)) {
+      if (found.has(stretch) || word.spellings.some(({ text }) => stretch.includes(text))) continue;
+      found.set(lead + stretch + trail, { text: lead + stretch + trail, lead, trail });
     }
   }
-  return [...found.values()].filter(
-    ({ stretch }) => !word.spellings.some(({ text }) => stretch.includes(text)),
-  );
+  return [...found.values()];
 };
 
 // Whether a whole word of a known name may be read as this kana.
-export const readsAsWord = (lexicon, kana) => findWholeWords(lexicon, soundOf(kana)).length > 0;
+export const readsAsWord = ({ stretchesReadAs, tree }, kana) =>
+  stretchesReadAs([soundOf(kana)]).some(
+    ({ node, isCutShort }) => !isCutShort && atWordEdges(tree, node, { mustEnd: true }).length > 0,
+  );

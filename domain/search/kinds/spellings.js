@@ -1,7 +1,7 @@
 import { longVowelSpellings } from "../../text/longVowels.js";
 import { loosen } from "../../text/loosen.js";
 import { numeralSpellings } from "../../text/numerals.js";
-import { kanaOf, withoutOpenSyllable } from "../../text/romaji.js";
+import { kanaOf, kanaSpellings, withoutOpenSyllable } from "../../text/romaji.js";
 import { isVocabulary, respell, splitAtTerms, termsStartingWith } from "../../text/terms.js";
 
 // How much of a term must be typed before it is completed.
@@ -25,7 +25,8 @@ const completionsOf = (word) =>
     ? termsStartingWith(word).map(respelledNeedle)
     : [];
 
-const needlesForRomaji = (word, kana) => {
+const needlesForRomaji = (word) => {
+  const kana = kanaSpellings(word);
   if (kana.length === 0) return [];
   const isForProse = kanaOf(word).replace(/[a-z]/g, "").length >= FEWEST_KANA_IN_PROSE;
   return kana.flatMap((spelling) => [
@@ -34,16 +35,17 @@ const needlesForRomaji = (word, kana) => {
   ]);
 };
 
-const needlesForWord = (word, kana) => {
+const needlesForWord = (word) => {
   if (isVocabulary(word)) return [plainNeedle(word), needleFor(word)];
   const stem = withoutOpenSyllable(word);
+  const spellings = new Set([...longVowelSpellings(word), loosen(word), ...numeralSpellings(word)]);
   return [
     plainNeedle(word),
     plainNeedle(loosen(word)),
-    ...[...longVowelSpellings(word), loosen(word), ...numeralSpellings(word)].map(needleFor),
-    ...needlesForRomaji(word, kana),
+    ...Array.from(spellings, needleFor),
+    ...needlesForRomaji(word),
     ...completionsOf(word),
-    ...(stem === word ? [] : needlesForWord(stem, [])),
+    ...(stem === word ? [] : needlesForWord(stem)),
   ];
 };
 
@@ -63,8 +65,8 @@ const withoutCovered = (needles) =>
 
 // The texts to look for, as {text, isRespelled, isForProse}. Each is looked for in a field's folded
 // and loosened forms, and one that `isRespelled` in its respelled form too.
-export const findSpellings = ({ typed, kana, phrases }) =>
+export const findSpellings = ({ typed, phrases }) =>
   withoutCovered([
-    ...needlesForWord(typed, kana),
+    ...needlesForWord(typed),
     ...phrases.flatMap(termsStartingWith).map(respelledNeedle),
   ]);

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
@@ -23,14 +23,11 @@ export const SearchNotes = ({ criteria: { words, lacksTables } }) => {
 export const ResultCount = ({ feed }) => {
   const count = useFeedCount(feed);
   return (
-    <View>
-      <SearchNotes criteria={feed.criteria} />
       <AppText testID="result-count" role="status" variant="label" tone="muted">
         {count === undefined
           ? t("search.atLeast", { count: feed.bowls.length })
           : t("bowlCount", { count })}
       </AppText>
-    </View>
   );
 };
 
