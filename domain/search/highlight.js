@@ -76,15 +76,22 @@ const besides = (surer, others) => [
 // For each of parseQuery's words, the stretches {start, end} of stored text that it matches, in
 // whole characters. It reads the forms that textForms.js gives to the index for that `scope`.
 export const findMatches = (text, words, scope) => {
-  const isName = scope !== "prose";
+  const sought = words.map(({ typed, spellings, readings }) => ({
+    typed,
+    spellings: spellings.filter(({ scopes }) => scopes.includes(scope)),
+    readings: readings.filter((reading) => reading.scope === scope),
+  }));
+  if (sought.every(({ spellings, readings }) => spellings.length + readings.length === 0)) {
+    return words.map(() => []);
+  }
+
   const folded = foldText(text).replace(/\s/g, " ");
-  const steps = isName ? [CLOSING_GAPS, LOOSENING] : [LOOSENING];
+  const steps = scope === "prose" ? [LOOSENING] : [CLOSING_GAPS, LOOSENING];
   const loosened = steps.reduce(replacedForm, foldedForm(folded));
   let respelled;
 
   const inForm = (form, needle) => occurrences(form.text, needle).map(form.toFolded);
-  const spelledAs = ({ text: needle, isRespelled, isForProse }) => {
-    if (!isName && !isForProse) return [];
+  const spelledAs = ({ text: needle, isRespelled }) => {
     if (isRespelled) respelled ??= steps.reduce(replacedForm, respelledForm(folded));
     return [
       ...occurrences(folded, needle),
@@ -98,11 +105,11 @@ export const findMatches = (text, words, scope) => {
       end: end - 1 - trail.length,
     }));
 
-  return words.map(({ typed, spellings, readings }) => {
+  return sought.map(({ typed, spellings, readings }) => {
     const ranges = [
       occurrences(folded, typed),
       spellings.flatMap(spelledAs),
-      isName ? readings.flatMap(readAs) : [],
+      readings.flatMap(readAs),
     ].reduce(besides);
     if (ranges.length === 0) return ranges;
     const originOf = traceFolding(text);

@@ -12,10 +12,23 @@ export const loadReadings = async () =>
     () => null,
   ));
 
+const createNameSet = (scope, names, table) => {
+  const trees = ["folded", "loosened", "respelled"].map((form) =>
+    createTextTree(names.map((name) => name[form])),
+  );
+  const unrespelled = trees.slice(0, 2);
+  return {
+    scope,
+    tree: trees[0],
+    treesFor: ({ isRespelled }) => (isRespelled ? trees : unrespelled),
+    stretchesReadAs: table ? createNameReader(trees[0], table) : () => [],
+  };
+};
+
 // The distinct names and areas among which a search looks, so that a reading or a place is worked
-// out once for a query, and not for each bowl. `names` are the `folded` of nameForms.
-export const createLexicon = ({ names, areas, readings }) => {
-  const tree = createTextTree(names);
+// out once for a query, and not for each bowl. `shops` and `labels` are what nameForms gave.
+export const createLexicon = ({ shops = [], labels = [], areas = [], readings: table }) => {
+  const nameSets = [createNameSet("shop", shops, table), createNameSet("label", labels, table)];
   const areasByInitial = new Map();
   for (const area of areas) {
     for (const key of area.keys) {
@@ -23,18 +36,18 @@ export const createLexicon = ({ names, areas, readings }) => {
       areasByInitial.get(key[0]).push({ key, area });
     }
   }
+
   let latinWords;
-  const findLatinWords = () =>
-    new Set(`${tree.joined} ${foldText(areas.map(({ en }) => en).join())}`.match(/[a-z]+/g));
+  const findLatinWords = () => {
+    const places = foldText(areas.map(({ en }) => en).join());
+    return new Set([...nameSets.map(({ tree }) => tree.joined), places].join().match(/[a-z]+/g));
+  };
 
   return {
-    tree,
-    hasReadings: Boolean(readings),
-    stretchesReadAs: readings ? createNameReader(tree, readings) : () => [],
+    nameSets,
+    hasReadings: Boolean(table),
     areasStartingWith: (start) =>
       (areasByInitial.get(start[0]) ?? []).filter(({ key }) => key.startsWith(start)),
     hasLatinWord: (word) => (latinWords ??= findLatinWords()).has(word),
   };
 };
-
-export const EMPTY_LEXICON = createLexicon({ names: [], areas: [], readings: null });

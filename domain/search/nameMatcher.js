@@ -2,58 +2,49 @@ import { areaOfDistrict, areasOfTown } from "./kinds/places.js";
 import { createLexicon, loadReadings } from "./lexicon.js";
 import { parseCorrectedQuery } from "./slips.js";
 import { nameForms } from "./textForms.js";
-import { createTextTree } from "./textTree.js";
 
 // How a word matches a shop, as bits.
 const [SPELLED, READ, PLACE, PLACE_BEGUN] = [1, 2, 4, 8];
 
-// Gives a function that calls `visit` with the index of each text that holds a stretch.
-const createFinder = (tree, texts) => {
-  const textAt = new Uint32Array(tree.joined.length);
-  let start = 0;
-  texts.forEach(({ length }, index) => textAt.fill(index, start, (start += length + 1)));
-  return (stretch, visit) =>
-    tree.follow(tree.root, stretch)?.starts.forEach((at) => visit(textAt[at]));
+const intersection = (some, others) => {
+  const known = new Set(others);
+  return some.filter((one) => known.has(one));
 };
 
 // Matches shops that are held in memory by the rules of the journal's search.
 export const createNameMatcher = () => {
   const items = [];
-  const forms = { folded: [], loosened: [], respelled: [] };
+  const names = [];
   const itemOfName = [];
-  // A town or a district, to {areas, indexes}.
-  const places = new Map();
-  let index;
+  // Each area once, with the `indexes` of the items in it.
+  const areas = new Map();
+  const areasByPlace = new Map();
+  let lexicon;
+
+  const knownArea = (area) => {
+    const id = area.keys.join();
+    if (!areas.has(id)) areas.set(id, { ...area, indexes: [] });
+    return areas.get(id);
+  };
 
   const addPlace = (place, areasOf) => {
-    if (!places.has(place)) places.set(place, { areas: [areasOf(place)].flat(), indexes: [] });
-    places.get(place).indexes.push(items.length);
-  };
-
-  const buildIndex = (readings) => {
-    const areas = [...places.values()].flatMap(({ areas, indexes }) =>
-      areas.map((area) => ({ ...area, indexes })),
-    );
-    const lexicon = createLexicon({ names: forms.folded, areas, readings });
-    return {
-      lexicon,
-      inFolded: createFinder(lexicon.tree, forms.folded),
-      inLoosened: createFinder(createTextTree(forms.loosened), forms.loosened),
-      inRespelled: createFinder(createTextTree(forms.respelled), forms.respelled),
-    };
-  };
-
-  const matchWord = ({ inFolded, inLoosened, inRespelled }, word) => {
-    const ways = new Uint8Array(items.length);
-    const noting = (way) => (name) => (ways[itemOfName[name]] |= way);
-    for (const { text, isRespelled } of word.spellings) {
-      inFolded(text, noting(SPELLED));
-      inLoosened(text, noting(SPELLED));
-      if (isRespelled) inRespelled(text, noting(SPELLED));
+    if (!areasByPlace.has(place)) areasByPlace.set(place, [areasOf(place)].flat().map(knownArea));
+    for (const { indexes } of areasByPlace.get(place)) {
+      if (indexes[indexes.length - 1] !== items.length) indexes.push(items.length);
     }
-    for (const { text } of word.readings) inFolded(text, noting(READ));
-    for (const { area, isWhole } of word.places) {
-      for (const at of area.indexes) ways[at] |= isWhole ? PLACE : PLACE_BEGUN;
+  };
+
+  const matchWord = ({ tree, treesFor }, word) => {
+    const ways = new Uint8Array(items.length);
+    const note = (inTree, { text }, way) =>
+      inTree.forEachHolding(text, (name) => (ways[itemOfName[name]] |= way));
+    for (const spelling of word.spellings) {
+      for (const form of treesFor(spelling)) note(form, spelling, SPELLED);
+    }
+    for (const reading of word.readings) note(tree, reading, READ);
+    for (const place of word.places) {
+      const inEach = place.areas.map(({ indexes }) => indexes).reduce(intersection);
+      for (const at of inEach) ways[at] |= place.isWhole ? PLACE : PLACE_BEGUN;
     }
     return ways;
   };
@@ -61,38 +52,34 @@ export const createNameMatcher = () => {
   return {
     // `towns` are those of domain/geo.
     add: (item, { name, reading = "", district = "", towns = [] }) => {
-      for (const { folded, loosened, respelled } of [name, reading]
-        .filter(Boolean)
-        .map(nameForms)) {
-        forms.folded.push(folded);
-        forms.loosened.push(loosened);
-        forms.respelled.push(respelled);
+      for (const text of [name, reading].filter(Boolean)) {
+        names.push(nameForms(text));
         itemOfName.push(items.length);
       }
       addPlace(district, areaOfDistrict);
       for (const town of towns) addPlace(town, areasOfTown);
       items.push(item);
-      index = undefined;
+      lexicon = undefined;
     },
 
     // The items that match every word, in the order added and in three ranks: by names that
     // plainly match, by guesses, and by place alone.
     find: async (query) => {
       const readings = await loadReadings();
-      if (index?.lexicon.hasReadings !== Boolean(readings)) index = buildIndex(readings);
-      const current = index;
-      const match = (word) => matchWord(current, word);
-      const words = await parseCorrectedQuery(query, current, (word) => match(word).some(Boolean));
+      if (lexicon?.hasReadings !== Boolean(readings)) { lexicon = createLexicon({ shops: names, areas: [...areas.values()], readings }); }
+      const [shops] = lexicon.nameSets;
+      const match = (word) => matchWord(shops, word);
+      const words = await parseCorrectedQuery(query, { lexicon }, (word) => match(word).some(Boolean));
       if (words.length === 0) return [[...items], [], []];
 
       const waysByWord = words.map(match);
       const [plain, guessed, placed] = [[], [], []];
-      const has = (at, way) => (ways) => ways[at] & way;
-      items.forEach((item, at) => {
-        if (!waysByWord[0][at] || !waysByWord.every((ways) => ways[at])) return;
-        if (!waysByWord.some(has(at, SPELLED | READ))) placed.push(item);
-        else (waysByWord.every(has(at, SPELLED | PLACE)) ? plain : guessed).push(item);
-      });
+      const rankOf = (at) => {
+        if (!waysByWord.every((ways) => ways[at])) return null;
+        if (!waysByWord.some((ways) => ways[at] & (SPELLED | READ))) return placed;
+        return waysByWord.every((ways) => ways[at] & (SPELLED | PLACE)) ? plain : guessed;
+      };
+      for (let at = 0; at < items.length; at++) if (waysByWord[0][at]) rankOf(at)?.push(items[at]);
       return [plain, guessed, placed];
     },
   };

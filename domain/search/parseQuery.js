@@ -4,7 +4,6 @@ import { findPlaces } from "./kinds/places.js";
 import { findReadings } from "./kinds/readings.js";
 import { findSoups } from "./kinds/soups.js";
 import { findSpellings } from "./kinds/spellings.js";
-import { EMPTY_LEXICON } from "./lexicon.js";
 
 // Each kind of match is a function from (word, {words, lexicon, now}) to a list of what the word
 // may mean. It can read the lists of the kinds above it.
@@ -17,8 +16,8 @@ const KINDS = Object.entries({
 });
 
 // Each word of a query as {typed, spellings, readings, soups, places, dates}. A bowl matches a
-// word if it has any one of these. With no lexicon, no readings or places are found.
-export const parseQuery = (query, { lexicon = EMPTY_LEXICON, now = new Date() } = {}) => {
+// word if it has any one of these.
+export const parseQuery = (query, { lexicon, now = new Date() }) => {
   const words = wordsOf(query).map((typed, index, all) => ({
     typed,
     phrases: phrasesAround(all, index),

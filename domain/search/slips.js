@@ -41,9 +41,11 @@ function* nearestWords(typed, lexicon) {
     if (HEPBURN.test(edit) && readsAsWord(lexicon, kanaOf(edit))) yield edit;
 }
 
-const maySlip = ({ typed, readings, places, dates }) =>
+// A word that means something, or that a known name holds, is no slip.
+const maySlip = ({ typed, spellings, readings, places, dates }) =>
   CORRECTABLE.test(typed) &&
   readings.length + places.length + dates.length === 0 &&
+  spellings.every(({ scopes }) => scopes.every((scope) => scope === "prose")) &&
   !isVocabulary(typed) &&
   termsStartingWith(typed).length === 0;
 

@@ -31,5 +31,19 @@ export const createTextTree = (texts) => {
     return node;
   };
 
-  return { joined, root, childrenOf, follow };
+  let textAt;
+  const numberTexts = () => {
+    const numbers = new Uint32Array(joined.length);
+    let start = 0;
+    texts.forEach(({ length }, index) => numbers.fill(index, start, (start += length + 1)));
+    return numbers;
+  };
+
+  // Calls `visit` with the index of each text that holds the stretch, as often as it does.
+  const forEachHolding = (stretch, visit) => {
+    textAt ??= numberTexts();
+    follow(root, stretch)?.starts.forEach((start) => visit(textAt[start]));
+  };
+
+  return { joined, root, childrenOf, follow, forEachHolding };
 };

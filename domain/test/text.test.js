@@ -5,11 +5,14 @@ import fc from "fast-check";
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 
 import { excerptOf, markMatches } from "../search/excerpt.js";
-import { foldText, nameKey } from "../text/fold.js";
 import { findMatches } from "../search/highlight.js";
-import { nameAlternatives } from "../text/nameMatch.js";
+import { createLexicon } from "../search/lexicon.js";
 import { parseQuery } from "../search/parseQuery.js";
+import { foldText, nameKey } from "../text/fold.js";
+import { loosen } from "../text/loosen.js";
+import { numeralSpellings, withDigits } from "../text/numerals.js";
 import { findQueryProblem } from "../text/query.js";
+import { romanise } from "../text/romaji.js";
 import { respell } from "../text/terms.js";
 import { VOCABULARY } from "../text/vocabulary.js";
 
@@ -25,6 +28,12 @@ const AWKWARD = [
   "ΟΣ",
   "İ",
   "ㄱㅏ",
+  "국".normalize("NFD"),
+  "\u200b",
+  "濱",
+  "々",
+  "ヴィ",
+  "・",
   "葛\u{e0100}",
 ];
 const anyText = fc.string({
@@ -34,8 +43,10 @@ const anyText = fc.string({
   ),
 });
 
-const runsFor = (text, query) => markMatches(text, findMatches(text, parseQuery(query), "prose"));
-const excerptFor = (text, query) => excerptOf(text, findMatches(text, parseQuery(query), "prose"));
+const lexicon = createLexicon({});
+const matchesIn = (memo, query) => findMatches(memo, parseQuery(query, { lexicon }), "prose");
+const runsFor = (memo, query) => markMatches(memo, matchesIn(memo, query));
+const excerptFor = (memo, query) => excerptOf(memo, matchesIn(memo, query));
 const shown = (runs) => runs.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join("");
 
 describe("folding", () => {
@@ -48,9 +59,16 @@ describe("folding", () => {
       ["joe's", "Joe’s", "Joe´s"],
       ["strasse", "Straße"],
       ["❤", "❤️"],
+      ["横浜桜沢国広竜", "橫濱櫻澤國廣龍"],
+      ["夕凪", "夕\u200b凪", "\ufeff夕\u00ad凪\u200e"],
+      ["국물", "국물".normalize("NFD")],
     ]) {
       for (const other of others) assert.equal(foldText(other), foldText(first), other);
     }
+  });
+
+  test("gives spellings of one name one key", () => {
+    assert.equal(nameKey("横濱軒\u200b　本店"), nameKey("横浜軒本店"));
   });
 
   test("keeps these apart", () => {
@@ -83,16 +101,6 @@ describe("the vocabulary", () => {
       const spellings = line.replace(/[()[\]]/g, "").split(", ");
       for (const spelling of spellings) assert.equal(respell(spelling), spellings[0], spelling);
     }
-  });
-
-  test("matches shop names in other spellings", () => {
-    const matches = (query, name) =>
-      nameAlternatives(query).every((texts) => texts.some((text) => nameKey(name).includes(text)));
-    assert.ok(matches("ramen jiro", "らぁ麺　二郎"));
-    assert.ok(matches("一蘭", "Ichiran Shibuya"));
-    assert.ok(matches("hanada", "麺屋 はなだ"));
-    assert.ok(!matches("塩", "Toshio's"));
-    assert.ok(!matches("ramen jiro", "ラーメン月"));
   });
 });
 
@@ -131,6 +139,14 @@ describe("highlights", () => {
     assert.equal(shown(excerptFor(memo, "niboshi")), `…あああああ🍜🍜 [煮干し]${"い".repeat(42)}…`);
     assert.equal(shown(excerptFor("少し煮干し", "煮干")), "少し[煮干]し");
   });
+
+  test("a long memo shows a stretch for each word", () => {
+    const memo = `柚子${"あ".repeat(300)}替え玉${"い".repeat(300)}`;
+    assert.equal(
+      shown(excerptFor(memo, "kaedama yuzu")),
+      `[柚子]${"あ".repeat(10)}…${"あ".repeat(8)}[替え玉]${"い".repeat(9)}…`,
+    );
+  });
 });
 
 test("a query may have 200 characters and 20 words", () => {
@@ -138,4 +154,32 @@ test("a query may have 200 characters and 20 words", () => {
   assert.equal(findQueryProblem("あ".repeat(201)), "too_long");
   assert.equal(findQueryProblem("a　".repeat(20)), null);
   assert.equal(findQueryProblem("a　".repeat(21)), "too_many_words");
+});
+
+test("loosening leaves long vowels, numbers and everyday kana alone", () => {
+  for (const text of ["らーめん", "3.5", "1ー2", "つけ麺", "々", "味...薄い", "'quoted'"]) {
+    assert.equal(loosen(text), text);
+  }
+});
+
+test("a number written in kanji reads back as itself", () => {
+  assert.deepEqual(numeralSpellings("21番"), ["二一番", "弐壱番", "二十一番"]);
+  for (let number = 1; number <= 9999; number++) {
+    for (const spelling of numeralSpellings(`${number}番`)) {
+      assert.equal(withDigits(spelling), `${number}番`);
+    }
+  }
+});
+
+test("a reading is shown in romaji", () => {
+  for (const [reading, romaji] of [
+    ["めんや むさし", "Menya Musashi"],
+    ["ラーメン　ジロウ", "Ramen Jirou"],
+    ["ﾁｭｳｶｿﾊﾞ･ｲｯﾍﾟｲ", "Chuukasoba Ippei"],
+    ["らぁめん カフェ", "Ramen Kafe"],
+    ["AFURI えびす", "AFURI Ebisu"],
+    ["", ""],
+  ]) {
+    assert.equal(romanise(reading), romaji);
+  }
 });

@@ -29,7 +29,7 @@ const LOAN_SOUNDS = { ふぁ: "fa", ふぃ: "fi", ふぇ: "fe", ふぉ: "fo", �
 
 // Hepburn writes ん as m before b and p, and っち as tchi. A keyboard's habit writes ん as nn.
 // Passports write おう as oh. In English l is no small kana.
-export const kanaOf = (romaji) =>
+const convert = (romaji) =>
   foldText(
     toHiragana(
       romaji
@@ -42,6 +42,14 @@ export const kanaOf = (romaji) =>
       },
     ),
   );
+
+let last = { romaji: "", kana: "" };
+
+// Each kind of match asks about the same word.
+export const kanaOf = (romaji) => {
+  if (romaji !== last.romaji) last = { romaji, kana: convert(romaji) };
+  return last.kana;
+};
 
 const isKanaWord = (kana) => kana.length >= FEWEST_KANA && KANA.test(kana);
 
@@ -101,7 +109,8 @@ export const romanise = (reading) =>
     .normalize("NFKC")
     .replaceAll("・", " ")
     .replace(/[ぁ-ゖァ-ヶ][ぁ-ゖァ-ヶー]*/g, (kana) => {
-      // Signs write ラーメン as Ramen.
-      const romaji = toRomaji(kana.replaceAll("ー", ""), { customRomajiMapping: LOAN_SOUNDS });
+      // Signs write ラーメン and らぁめん as Ramen, and めんや with no apostrophe.
+      const short = kana.replace(/ー|(?<=[らラ])[ぁァ]/g, "");
+      const romaji = toRomaji(short, { customRomajiMapping: LOAN_SOUNDS }).replaceAll("'", "");
       return romaji.charAt(0).toUpperCase() + romaji.slice(1);
     });

@@ -25,38 +25,37 @@ const entriesOfTerm = (line) =>
   });
 
 const spelledOut = (entry) =>
-  entry.usual ? waysToWrite(entry.text).map((text) => ({ ...entry, text })) : [entry];
+  entry.usual ? waysToWrite(entry.text).map((text) => ({ text, scope: entry.scope, usual: entry.usual })) : [entry];
 
 // The dictionary is a tree with one level for each character, so that a scan costs one look-up at
 // most places. A node's children are made at its first visit, so a first search builds few of them.
-const createNode = (depth, entries) => {
-  // The ways to write an entry all share its first character.
-  const spellings = depth === 1 ? entries.flatMap(spelledOut) : entries;
-  const spelling = spellings.find(({ text }) => text.length === depth);
-  return { depth, spellings, spelling, groups: null };
-};
+const createNode = (depth, spellings) => ({ depth, spellings, spelling: null, children: null });
 
-const groupByUnit = ({ depth, spellings }) => {
-  const groups = new Map();
-  for (const spelling of spellings.filter(({ text }) => text.length > depth)) {
+const visit = (node) => {
+  const { depth } = node;
+  // The ways to write an entry all share its first character.
+  if (depth === 1) node.spellings = node.spellings.flatMap(spelledOut);
+  node.children = new Map();
+  for (const spelling of node.spellings) {
     const unit = spelling.text.charCodeAt(depth);
-    if (groups.has(unit)) groups.get(unit).push(spelling);
-    else groups.set(unit, [spelling]);
+    if (spelling.text.length === depth) node.spelling ??= spelling;
+    else if (node.children.has(unit)) node.children.get(unit).spellings.push(spelling);
+    else node.children.set(unit, createNode(depth + 1, [spelling]));
   }
-  return groups;
+  return node;
 };
 
 const childOf = (node, unit) => {
-  const group = (node.groups ??= groupByUnit(node)).get(unit);
-  return group && (group.node ??= createNode(node.depth + 1, group));
+  const child = node.children.get(unit);
+  return child && (child.children ? child : visit(child));
 };
 
 let root;
 const dictionary = () =>
-  (root ??= createNode(0, [
+  (root ??= visit(createNode(0, [
     ...VOCABULARY.flatMap(entriesOfTerm),
     ...LOOKALIKES.map((text) => ({ text, scope: ANYWHERE, usual: null })),
-  ]));
+  ])));
 
 // The longest spelling that begins at `start` and passes `fits`.
 const spellingAt = (text, start, fits) => {

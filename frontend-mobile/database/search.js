@@ -1,21 +1,22 @@
 import { SEARCHED_FIELDS } from "@ramen-log/domain/records/fields";
 
-import { readRows } from "@/database/jsonRows";
+import { columnOf, readRows } from "@/database/jsonRows";
 import { completeIndex } from "@/database/searchRebuild";
-import { allOf, anyOf, waysToMatch } from "@/database/searchTokens";
+import { allOf, anyOf, butNot, waysToMatch } from "@/database/searchTokens";
 
 export const NO_FILTERS = { soupType: null, leastStars: null, favouritesOnly: false, year: null };
 
 const START = { tier: 0, rowId: Number.MAX_SAFE_INTEGER };
 
-const LIST_NAMES = [
-  ...["tier", "rowId", "id", "stars", "isFavorite", "eatenAt", "eatenOffset", "photoKey"],
-  ...["syncState", "town", "areaMarks", ...SEARCHED_FIELDS],
+const ROW_NAMES = [
+  ...["rowId", "id", "stars", "isFavorite", "eatenAt", "eatenOffset", "photoKey", "syncState"],
+  ...["town", "areaMarks", ...SEARCHED_FIELDS],
 ];
+const ROW_COLUMNS = ROW_NAMES.map((name) => `bowls.${columnOf(name)}`).join(", ");
 
-// What a row shows of each bowl. `hits` is SQL that gives (tier, row_id) in order.
-export const readListRows = (db, hits, params) =>
-  readRows(db, LIST_NAMES, `SELECT * FROM (${hits}) CROSS JOIN bowls USING (row_id)`, params);
+// What a row shows of each bowl. `tier` and `from` are SQL, and the latter includes `bowls`.
+export const readListRows = (db, { tier, from }, params) =>
+  readRows(db, ["tier", ...ROW_NAMES], `SELECT ${tier} AS tier, ${ROW_COLUMNS} ${from}`, params);
 
 const filterConditions = ({ soupType, leastStars, favouritesOnly, year }) => {
   const conditions = [
@@ -35,22 +36,22 @@ const PLAIN = ["shop", "details", "place"];
 const GUESSED = [...PLAIN, "shopReading", "labelReading"];
 const ANY_WAY = [...GUESSED, "placeBegun"];
 
+// FTS5 refuses an empty expression, and finds nothing for an empty phrase.
+const NOTHING = '""';
+
 const someWord = (words, ways) => anyOf(words.flatMap((word) => ways.flatMap((way) => word[way])));
 const everyWord = (words, ways) => allOf(words.map((word) => someWord([word], ways)));
 
-// The bowls of `wider` that `narrower` lacks, or nothing where the two are the same.
-const beyond = (narrower, wider) => (wider === narrower ? [] : [`${wider} NOT ${narrower}`]);
-
-// An expression for each tier of hits. The first has a word in the shop's name.
+// An expression for each tier that can have hits. The first has a word in the shop's name.
 const tiersFor = (words) => {
   const inShop = someWord(words, ["shop"]);
   const [plain, guessed, all] = [PLAIN, GUESSED, ANY_WAY].map((ways) => everyWord(words, ways));
   return [
-    words.length === 1 ? inShop : `${inShop} AND ${plain}`,
-    `${everyWord(words, ["details", "place"])} NOT ${inShop}`,
-    ...beyond(plain, guessed),
-    ...beyond(guessed, all),
-  ];
+    words.length === 1 ? inShop : allOf([inShop, plain]),
+    butNot(everyWord(words, ["details", "place"]), inShop),
+    butNot(guessed, plain),
+    butNot(all, guessed),
+  ].filter(Boolean);
 };
 
 const fromMatches = (conditions) =>
@@ -64,34 +65,27 @@ const fromBowls = (conditions) =>
 const fromCriteria = ({ words, filters = NO_FILTERS }) => {
   const conditions = filterConditions(filters);
   if (words.length === 0) return { from: fromBowls(conditions), params: conditions.params };
-  const expression = everyWord(words.map(waysToMatch), ANY_WAY);
+  const expression = everyWord(words.map(waysToMatch), ANY_WAY) || NOTHING;
   return { from: fromMatches(conditions), params: [expression, ...conditions.params] };
 };
 
+// CROSS JOIN keeps its loops in order: tier by tier, and each in the index's order, newest first.
+// Phones bind every number as a float, and FTS5 ignores a row id bound that is not an integer.
 const readMatches = async (db, words, conditions, after, limit) => {
   await completeIndex(db);
-  const tiers = tiersFor(words.map(waysToMatch)).slice(after.tier);
-  // Phones bind every number as a float, and FTS5 ignores a row id bound that is not an integer.
-  const selects = tiers.map(
-    (_, at) => `SELECT * FROM (
-      SELECT ${after.tier + at} AS tier, -bowl_text.rowid AS row_id ${fromMatches(conditions)}
-      AND bowl_text.rowid > -CAST(? AS INTEGER) ORDER BY bowl_text.rowid LIMIT ${limit})`,
-  );
-  const params = tiers.flatMap((expression, at) => [
-    expression,
-    ...conditions.params,
-    at === 0 ? after.rowId : START.rowId,
-  ]);
-  return readListRows(db, `${selects.join(" UNION ALL ")} LIMIT ${limit}`, params);
+  const from = `FROM json_each(?) AS tiers CROSS JOIN bowl_text CROSS JOIN bowls
+    WHERE tiers.key >= ? AND bowl_text MATCH tiers.value AND row_id = -bowl_text.rowid
+      AND bowl_text.rowid > -CAST(iif(tiers.key = ?, ?, ${START.rowId}) AS INTEGER)
+      ${conditions.sql} LIMIT ${limit}`;
+  const tiers = JSON.stringify(tiersFor(words.map(waysToMatch)));
+  const params = [tiers, after.tier, after.tier, after.rowId, ...conditions.params];
+  return readListRows(db, { tier: "tiers.key", from }, params);
 };
 
-const readNewest = (db, conditions, after, limit) =>
-  readListRows(
-    db,
-    `SELECT 0 AS tier, row_id ${fromBowls(conditions)}
-     AND row_id < ? ORDER BY row_id DESC LIMIT ${limit}`,
-    [...conditions.params, after.rowId],
-  );
+const readNewest = (db, conditions, after, limit) => {
+  const from = `${fromBowls(conditions)} AND row_id < ? ORDER BY row_id DESC LIMIT ${limit}`;
+  return readListRows(db, { tier: 0, from }, [...conditions.params, after.rowId]);
+};
 
 // Shop-name hits, other plain hits, then guesses, each newest first. With no `words` every bowl is
 // listed. `after` is the last row of the page before.
@@ -119,7 +113,7 @@ export const matchingBowls = (criteria) => {
 };
 
 // The same for the bowls whose shop's name or place matches each word, and its name at least one.
-// There is a SELECT for plain hits, then one for any guesses, each newest first.
+// There is a SELECT for plain hits, then one for guesses, each newest first.
 export const bowlsOfMatchingShops = (queryWords) => {
   const words = queryWords.map(waysToMatch);
   const [plain, guessed] = [
@@ -133,9 +127,9 @@ export const bowlsOfMatchingShops = (queryWords) => {
       ? someWord(words, byName)
       : allOf([someWord(words, byName), everyWord(words, [...byName, ...byPlace])]),
   );
-  return [plain, ...beyond(plain, guessed)].map((expression) => ({
+  return [plain, butNot(guessed, plain)].map((expression) => ({
     sql: "SELECT -rowid AS row_id FROM bowl_text WHERE bowl_text MATCH ? ORDER BY rowid",
-    params: [expression],
+    params: [expression || NOTHING],
   }));
 };
 

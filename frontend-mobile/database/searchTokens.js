@@ -33,20 +33,36 @@ const hashCharacter = (text, prime) => {
 export const areaMark = ({ en, ja }) =>
   `A${[0x01000193, 0x9e3779b1].map((prime) => hashCharacter(`${en}|${ja}|`, prime)).join("")}`;
 
-export const marksOf = ({ soupType, localDay, areaMarks }) =>
-  soupMark(soupType) + dateMarks(dateOfDay(localDay)).join("") + areaMarks;
+export const marksOf = ({ soupType, localDay, areaMarks }) => {
+  const { year, month, day } = dateOfDay(localDay);
+  const date = numberMark("year", year) + numberMark("month", month) + numberMark("day", day);
+  return soupMark(soupType) + date + areaMarks;
+};
 
 const quoted = (text) => `"${text.replaceAll('"', '""')}"`;
 
-export const anyOf = (expressions) => `(${expressions.join(" OR ")})`;
-export const allOf = (expressions) => `(${expressions.join(" AND ")})`;
+// An empty expression matches nothing.
+export const anyOf = (expressions) => {
+  const possible = expressions.filter(Boolean);
+  return possible.length > 0 ? `(${possible.join(" OR ")})` : "";
+};
+
+export const allOf = (expressions) =>
+  expressions.every(Boolean) ? `(${expressions.join(" AND ")})` : "";
+
+export const butNot = (wanted, unwanted) => {
+  if (wanted === unwanted) return "";
+  return wanted && unwanted ? `${wanted} NOT ${unwanted}` : wanted;
+};
 
 // Single characters have the longest lists in the index, so longer text is sought by its pairs.
-// Pairs that lie as close together as they can must spell the text, unless a character repeats.
+// Pairs that lie as close together as they can must spell the text, unless they also fit together
+// in another order. That takes two repeats, or the same character at both ends.
 const matchText = (text, scope) => {
   const [characters, separator] = [Array.from(text), SEPARATORS[scope]];
   if (characters.length === 1) return quoted(separated(text, separator));
-  if (characters.length === 2 || new Set(characters).size < characters.length) {
+  const repeats = characters.length - new Set(characters).size;
+  if (characters.length === 2 || repeats > 1 || text.endsWith(characters[0])) {
     return quoted(characters.join(separator));
   }
   const pairs = characters.slice(1).map((next, at) => quoted(characters[at] + separator + next));
@@ -55,14 +71,14 @@ const matchText = (text, scope) => {
 
 const matchSpellings = ({ spellings }, scope) =>
   spellings
-    .filter(({ isForProse }) => isForProse || scope !== "prose")
+    .filter(({ scopes }) => scopes.includes(scope))
     .map(({ text, isRespelled }) => (isRespelled ? "" : "-respelled:") + matchText(text, scope));
 
 const matchReadings = ({ readings }, scope) =>
-  readings.map(({ text }) => `folded:${matchText(text, scope)}`);
+  readings.filter((reading) => reading.scope === scope).map(({ text }) => `folded:${matchText(text, scope)}`);
 
 const matchPlaces = ({ places }, isWhole) =>
-  places.filter((place) => place.isWhole === isWhole).map(({ area }) => quoted(areaMark(area)));
+  places.filter((place) => place.isWhole === isWhole).map(({ areas }) => allOf(areas.map(areaMark).map(quoted)));
 
 // The ways in which a word can match a bowl, each as a list of expressions of which one must hold.
 export const waysToMatch = (word) => ({

@@ -2,6 +2,7 @@ import { hasPosition } from "@ramen-log/domain/geo/distance";
 import { loadTowns, townText } from "@ramen-log/domain/geo/towns";
 import { areasOfTown } from "@ramen-log/domain/search/kinds/places";
 import memoize from "lodash/memoize";
+import uniqueId from "lodash/uniqueId";
 
 import { readRows } from "@/database/jsonRows";
 import { areaMark } from "@/database/searchTokens";
@@ -18,23 +19,28 @@ let towns;
 // of writes, which would otherwise be indexed twice.
 export const prepareTowns = async () => Boolean((towns ??= await loadTowns().catch(() => null)));
 
-const describeTown = memoize((town) => {
-  const areas = areasOfTown(town);
-  return {
-    labels: JSON.stringify({ en: townText(town, "en"), ja: townText(town, "ja") }),
-    marks: areas.map(areaMark),
-    entries: areas.map((area) => JSON.stringify(area)),
-  };
-});
+const idOf = memoize(() => uniqueId());
+
+const areasOf = memoize((town) =>
+  areasOfTown(town).map((area) => ({ mark: areaMark(area), entry: JSON.stringify(area) })),
+);
+
+// A bowl near a border has the towns of both sides, the nearest first.
+const describe = memoize(
+  (around) => {
+    const areas = around.flatMap((town) => areasOf(town));
+    return {
+      town: JSON.stringify({ en: townText(around[0], "en"), ja: townText(around[0], "ja") }),
+      areaMarks: [...new Set(areas.map(({ mark }) => mark))].join(""),
+      areaEntries: areas.map(({ entry }) => entry),
+    };
+  },
+  (around) => around.map((town) => idOf(town)).join(),
+);
 
 const lookUp = (bowl) => {
-  const around = towns.around(bowl).map(describeTown);
-  if (around.length === 0) return NO_TOWN;
-  return {
-    town: around[0].labels,
-    areaMarks: [...new Set(around.flatMap(({ marks }) => marks))].join(""),
-    areaEntries: around.flatMap(({ entries }) => entries),
-  };
+  const around = towns.around(bowl);
+  return around.length > 0 ? describe(around) : NO_TOWN;
 };
 
 // Without the table, a bowl that has not moved keeps what is stored.

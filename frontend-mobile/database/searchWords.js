@@ -20,8 +20,12 @@ const readLexicon = async (journal) => {
   const [{ entries }] = await journal.query(
     "SELECT group_concat(entry) AS entries FROM search_lexicon",
   );
-  const [areas, names] = partition(JSON.parse(`[${entries ?? ""}]`), (entry) => entry.keys);
-  const lexicon = createLexicon({ names, areas, readings });
+  const [names, areas] = partition(JSON.parse(`[${entries ?? ""}]`), Array.isArray);
+  const namesIn = (wanted) =>
+    names
+      .filter((cells) => cells[0] === wanted)
+      .map((cells) => ({ folded: cells[1], loosened: cells[2], respelled: cells[3] }));
+  const lexicon = createLexicon({ shops: namesIn("shop"), labels: namesIn("label"), areas, readings });
   lexicons.set(journal, lexicon);
   return lexicon;
 };

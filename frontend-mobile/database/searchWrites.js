@@ -19,7 +19,7 @@ const createBatch = () => {
   const nameColumns = (scope) =>
     memoize((name) => {
       const forms = nameForms(name);
-      entries.add(JSON.stringify(forms.folded));
+      entries.add(JSON.stringify([scope, forms.folded, forms.loosened, forms.respelled]));
       return columnsOf(forms, scope);
     });
   const columnsIn = {

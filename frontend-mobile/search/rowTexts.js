@@ -22,17 +22,17 @@ const joined = (texts) =>
 
 const isMatched = (matchesByWord) => matchesByWord.some((matches) => matches.length > 0);
 
-// The name of the bowl's area that the word matches, if there is one.
-const areaNamedBy = ({ places }, { areaMarks }, language) => {
-  const own = places.filter(({ area }) => areaMarks?.includes(areaMark(area)));
-  return (own.find(({ isWhole }) => isWhole) ?? own[0])?.area[language];
+// The names of the bowl's areas that the word matches.
+const areasNamedBy = ({ places }, { areaMarks }, language) => {
+  const own = places.filter(({ areas }) => areas.every((area) => areaMarks?.includes(areaMark(area))));
+  return (own.find(({ isWhole }) => isWhole) ?? own[0])?.areas.map((area) => area[language]) ?? [];
 };
 
 // An area that the town's label does not name, such as its country or a neighbour, follows it.
 const markTown = (town, names) => {
   const matches = [];
   const others = [];
-  for (const name of new Set(names.filter(Boolean))) {
+  for (const name of new Set(names)) {
     const shown = [name, name.replace(/[都府県]$/, "")].find((text) => town.includes(text));
     if (!shown) others.push(whole(name, true));
     else matches.push({ start: town.indexOf(shown), end: town.indexOf(shown) + shown.length });
@@ -53,8 +53,8 @@ export const rowTextsOf = (bowl, words, { day, town, tags, language }) => {
   };
   const mark = (text = "", scope) => markMatches(text, match(text, scope));
 
-  const areas = words.map((word) => areaNamedBy(word, bowl, language));
-  explaining((_, at) => areas[at]);
+  const areas = words.map((word) => areasNamedBy(word, bowl, language));
+  explaining((_, at) => areas[at].length > 0);
   const isDayMatch = explaining(({ dates }) =>
     dates.some((date) => isOnDate(localDayOf(bowl), date)),
   );
@@ -65,7 +65,7 @@ export const rowTextsOf = (bowl, words, { day, town, tags, language }) => {
   );
   const inMemo = match(bowl.memo, "prose");
   const texts = {
-    dateline: joined([whole(day, isDayMatch), ...markTown(town, areas)]),
+    dateline: joined([whole(day, isDayMatch), ...markTown(town, areas.flat())]),
     shopName: mark(bowl.shopName, "shop"),
     dish: mark(bowl.dish, "label"),
     isSoupMatch: explaining(({ soups }) => soups.includes(bowl.soupType)),

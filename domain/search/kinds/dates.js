@@ -104,6 +104,9 @@ const PARTS = [
   ),
 ].map(([pattern, read]) => ({ pattern: new RegExp(`^(?:${pattern})の?`), read }));
 
+// Rules most words out in one step.
+const ANY_PART = new RegExp(PARTS.map(({ pattern }) => pattern.source).join("|"));
+
 // The number of a part whose 月 or 日 has not been typed yet.
 const UNFINISHED = /^\d{0,2}$/;
 
@@ -126,10 +129,10 @@ const tidied = (text) => text.replace(/,$/, "").replace(/[^昨]+[年月日]/g, w
 
 // The dates that the word may name, each with some of {year, month, day}.
 export const findDates = ({ typed, phrases }, { now }) =>
-  [typed, ...phrases].flatMap((text) => readDates(tidied(text), now)).filter(isPossible);
+  [typed, ...phrases].map(tidied).filter((text) => ANY_PART.test(text)).flatMap((text) => readDates(text, now)).filter(isPossible);
 
 // `localDay` is as "2024-12-14".
-export const dateOfDay = (localDay) => dateOf(...localDay.split("-"));
+export const dateOfDay = (localDay) => ({ year: Number(localDay.slice(0, 4)), month: Number(localDay.slice(5, 7)), day: Number(localDay.slice(8)) });
 
 export const isOnDate = (localDay, date) =>
   Object.entries(dateOfDay(localDay)).every(([unit, value]) => (date[unit] ?? value) === value);

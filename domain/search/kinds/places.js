@@ -46,17 +46,33 @@ export const areaOfDistrict = (district) => {
   return { keys: keysOf([...parts, ...parts.map((_, at) => parts.slice(at).join(""))]) };
 };
 
-const isLongEnough = (key) => key.length >= (key < "\u3000" ? FEWEST_LETTERS : FEWEST_CHARACTERS);
+const isLatin = (text) => text < "\u3000";
 
-// The known areas whose names the word begins, as {area, isWhole}.
+const isLongEnough = (key) => key.length >= (isLatin(key) ? FEWEST_LETTERS : FEWEST_CHARACTERS);
+
+const areasNamed = (lexicon, start) =>
+  [...new Set(lexicon.areasStartingWith(start).map(({ area }) => area))]
+    .map((area) => ({ areas: [area], isWhole: area.keys.includes(start) }))
+    .filter(({ isWhole }) => isWhole || isLongEnough(start));
+
+// Japanese runs two names together: 東京都豊島区, 東京・池袋.
+const pairsNamed = (lexicon, key) =>
+  lexicon
+    .areasStartingWith(key.slice(0, FEWEST_CHARACTERS))
+    .filter((wider) => key !== wider.key && key.startsWith(wider.key))
+    .flatMap((wider) =>
+      areasNamed(lexicon, key.slice(wider.key.length)).map(({ areas, isWhole }) => ({
+        areas: [wider.area, ...areas],
+        isWhole,
+      })),
+    );
+
+// The known places whose names the word begins, as {areas, isWhole}. A bowl must lie in each area.
 export const findPlaces = ({ typed, phrases }, { lexicon }) => {
   const inRomaji = /^[あ-ゖ]{2,}$/.test(typed) ? [toRomaji(typed)] : [];
-  const places = new Map();
-  for (const start of new Set([typed, respell(typed), ...inRomaji, ...phrases].map(keyOf))) {
-    for (const { key, area } of lexicon.areasStartingWith(start)) {
-      if (key === start) places.set(area, { area, isWhole: true });
-      else if (isLongEnough(start) && !places.has(area)) places.set(area, { area, isWhole: false });
-    }
-  }
-  return [...places.values()];
+  const keys = new Set([typed, respell(typed), ...inRomaji, ...phrases].map(keyOf));
+  return [
+    ...[...keys].flatMap((key) => areasNamed(lexicon, key)),
+    ...(isLatin(typed) ? [] : pairsNamed(lexicon, keyOf(typed))),
+  ];
 };

@@ -54,8 +54,20 @@ const soundsOf = (word) => {
   return spellings.filter(({ length }) => length > 1).map(soundOf);
 };
 
-// The stretches of known names that may be read as the word, as {text, lead, trail}. A name matches
-// if its folded form holds the text, whose lead and trail are only the stretch's neighbours.
+const findInNames = ({ scope, tree, stretchesReadAs }, sounds, spellings) => {
+  const found = new Map();
+  for (const match of stretchesReadAs(sounds)) {
+    for (const { lead, stretch, trail } of placementsOf(tree, match)) {
+      if (found.has(stretch) || spellings.some(({ text }) => stretch.includes(text))) continue;
+      const text = lead + stretch + trail;
+      found.set(text, { text, lead, trail, scope });
+    }
+  }
+  return [...found.values()];
+};
+
+// The stretches of known names that may be read as the word, as {text, lead, trail, scope}. A name
+// matches if its folded form holds the text, whose lead and trail are only the stretch's neighbours.
 // What the word's spellings find anyway is left out.
 export const findReadings = (word, { words, lexicon }) => {
   const before = words[words.indexOf(word) - 1];
@@ -63,18 +75,14 @@ export const findReadings = (word, { words, lexicon }) => {
     ...soundsOf(word.typed),
     ...(before && ENDING.test(word.typed) ? soundsOf(before.typed + word.typed) : []),
   ];
-  const found = new Map();
-  for (const match of lexicon.stretchesReadAs(sounds)) {
-    for (const { lead, stretch, trail } of placementsOf(lexicon.tree, match)) {
-      if (found.has(stretch) || word.spellings.some(({ text }) => stretch.includes(text))) continue;
-      found.set(lead + stretch + trail, { text: lead + stretch + trail, lead, trail });
-    }
-  }
-  return [...found.values()];
+  if (sounds.length === 0) return [];
+  return lexicon.nameSets.flatMap((names) => findInNames(names, sounds, word.spellings));
 };
 
 // Whether a whole word of a known name may be read as this kana.
-export const readsAsWord = ({ stretchesReadAs, tree }, kana) =>
-  stretchesReadAs([soundOf(kana)]).some(
-    ({ node, isCutShort }) => !isCutShort && atWordEdges(tree, node, { mustEnd: true }).length > 0,
+export const readsAsWord = ({ nameSets }, kana) =>
+  nameSets.some(({ stretchesReadAs, tree }) =>
+    stretchesReadAs([soundOf(kana)]).some(
+      ({ node, isCutShort }) => !isCutShort && atWordEdges(tree, node, { mustEnd: true }).length > 0,
+    ),
   );

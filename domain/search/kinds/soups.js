@@ -5,7 +5,7 @@ import { respell } from "../../text/terms.js";
 const WORDS_FOR_RAMEN = ["ramen", "らーめん", "蕎麦", "中華蕎麦", "麺"];
 
 const begins = (name, { spellings }) =>
-  spellings.some(({ text, isForProse }) => isForProse && name.startsWith(text));
+  spellings.some(({ text, scopes }) => name.startsWith(text) && scopes.includes("prose"));
 
 let soupNames;
 

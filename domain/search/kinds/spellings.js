@@ -63,10 +63,18 @@ const withoutCovered = (needles) =>
     [],
   );
 
-// The texts to look for, as {text, isRespelled, isForProse}. Each is looked for in a field's folded
-// and loosened forms, and one that `isRespelled` in its respelled form too.
-export const findSpellings = ({ typed, phrases }) =>
+const scopesOf = (needle, { nameSets }) => [
+  ...nameSets
+    .filter(({ treesFor }) => treesFor(needle).some((tree) => tree.follow(tree.root, needle.text)))
+    .map(({ scope }) => scope),
+  ...(needle.isForProse ? ["prose"] : []),
+];
+
+// The texts to look for, as {text, isRespelled, scopes}. Each is looked for in a field's folded and
+// loosened forms, and one that `isRespelled` in its respelled form too. A scope in which no known
+// name holds the text is left out.
+export const findSpellings = ({ typed, phrases }, { lexicon }) =>
   withoutCovered([
     ...needlesForWord(typed),
     ...phrases.flatMap(termsStartingWith).map(respelledNeedle),
-  ]);
+  ]).map((needle) => ({ text: needle.text, isRespelled: needle.isRespelled, scopes: scopesOf(needle, lexicon) }));

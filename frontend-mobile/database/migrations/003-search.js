@@ -1,5 +1,5 @@
 export const SEARCH_SCHEMA = [
-  // database/searchIndex.js says what the rows hold. The text itself stays in `bowls`.
+  // database/searchTokens.js says what the rows hold. The text itself stays in `bowls`.
   `CREATE VIRTUAL TABLE bowl_text USING fts5(
     folded, respelled,
     content = '', contentless_delete = 1, tokenize = 'trigram case_sensitive 1'

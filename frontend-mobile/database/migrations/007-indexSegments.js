@@ -6,7 +6,7 @@ export const INDEX_SEGMENTS_SCHEMA = [
   setting("pgsz", 1000),
   // Enough for a pulled page of bowls to make one segment.
   setting("hashsize", 8 * 2 ** 20),
-  // database/searchIndex.js merges any two segments of a size. FTS5 steps in only in a long pull.
+  // database/searchWrites.js merges any two segments of a size. FTS5 steps in only in a long pull.
   setting("usermerge", 2),
   setting("automerge", 16),
   setting("crisismerge", 32),

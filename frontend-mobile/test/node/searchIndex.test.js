@@ -105,16 +105,16 @@ const rankOf = (bowl, word) => {
       word.soups.includes(bowl.soupType) ||
       word.dates.some((date) => isOnDate(localDayOf(bowl), date)) ||
       word.places.some(({ isWhole }) => isWhole),
-    holds([...shop, ...labels], "label", word),
+    holds(shop, "shop", word) || holds(labels, "label", word),
     word.places.length > 0,
   ].indexOf(true);
 };
 
 // Reads a bowl as if it were the only one, and knows nothing of the index.
 const scannerOf = (bowl) => {
-  const names = [bowl.shopName, bowl.shopReading, bowl.dish, ...bowl.soupTags];
   const lexicon = createLexicon({
-    names: names.map((name) => nameForms(name).folded),
+    shops: [bowl.shopName, bowl.shopReading].map(nameForms),
+    labels: [bowl.dish, ...bowl.soupTags].map(nameForms),
     areas: towns.around(bowl).flatMap(areasOfTown),
     readings,
   });
