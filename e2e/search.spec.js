@@ -1,3 +1,4 @@
+import { audit } from "./support/audit.js";
 import { expect, expectAccessible, screenshot, test } from "./support/fixtures.js";
 import { bowlRow, logBowl, onScreen, openTab, searchFor, startBowl } from "./support/screens.js";
 
@@ -13,6 +14,13 @@ const openWith = async ({ page, account, openApp }, contents) => {
   await expect(bowlRow(page, contents[0].shopName)).toBeVisible();
   return aiko;
 };
+
+const tablesLoaded = (page) =>
+  page.evaluate(() =>
+    performance
+      .getEntriesByType("resource")
+      .flatMap(({ name }) => /\/(readings|towns)-\w+\.js/.exec(name)?.[1] ?? []),
+  );
 
 const DIARY = [
   {
@@ -70,6 +78,38 @@ test("marks the stored characters that matched", async ({ page, account, openApp
   await expect(onScreen(page, "result-count")).toHaveText("2 bowls");
   await expectAccessible(page);
   await screenshot(page, "search");
+});
+
+test("finds a bowl by how its shop sounds, where and when, and shows why", async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const sapporo = { lat: 43.055, lng: 141.353, soupType: "miso" };
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openWith({ page, account, openApp }, [
+    { shopName: "麺屋武蔵", dish: "濃厚つけ麺", soupType: "tonkotsu", lat: 35.73, lng: 139.711 },
+    { shopName: "すみれ", ...sapporo, eatenAt: "2025-08-02T03:00:00.000Z" },
+    { shopName: "彩未", ...sapporo, eatenAt: "2024-12-14T03:00:00.000Z", memo: "生姜\n雪の日" },
+  ]);
+
+  await page.reload();
+  await expect(bowlRow(page, "麺屋武蔵")).toHaveText(/Ikebukuro, Tokyo.*濃厚つけ麺/);
+  expect(await tablesLoaded(page)).toEqual([]);
+
+  for (const [query, shop, matches] of [
+    ["musashi", /麺屋武蔵/, ["武蔵"]],
+    ["札幌 冬 味噌", /彩未/, ["Dec 14, 2024", "Sapporo", "Miso"]],
+    ["japan 2025", /すみれ/, ["Aug 2, 2025", "Japan"]],
+    ["tonkostu", /麺屋武蔵/, ["Tonkotsu"]],
+  ]) {
+    await searchFor(page, query);
+    await expect(onScreen(page, "match")).toHaveText(matches);
+    await expect(onScreen(page, "bowl-row")).toHaveText([shop]);
+  }
+  await expect(onScreen(page, "search-note")).toHaveText(/results for “tonkotsu”/);
+  expect(await tablesLoaded(page)).toEqual(["readings"]);
+  await audit(page, "corrected-search");
 });
 
 test("says why nothing is shown", async ({ page, account, openApp }) => {

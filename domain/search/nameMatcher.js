@@ -66,10 +66,14 @@ export const createNameMatcher = () => {
     // plainly match, by guesses, and by place alone.
     find: async (query) => {
       const readings = await loadReadings();
-      if (lexicon?.hasReadings !== Boolean(readings)) { lexicon = createLexicon({ shops: names, areas: [...areas.values()], readings }); }
+      if (lexicon?.hasReadings !== Boolean(readings)) {
+        lexicon = createLexicon({ shops: names, areas: [...areas.values()], readings });
+      }
       const [shops] = lexicon.nameSets;
       const match = (word) => matchWord(shops, word);
-      const words = await parseCorrectedQuery(query, { lexicon }, (word) => match(word).some(Boolean));
+      const words = await parseCorrectedQuery(query, { lexicon }, (word) =>
+        match(word).some(Boolean),
+      );
       if (words.length === 0) return [[...items], [], []];
 
       const waysByWord = words.map(match);

@@ -111,7 +111,8 @@ export const createNameReader = (tree, table) => {
       });
     };
 
-    for (const { node, sound, at, isKanji, isRare } of paths) readOn(node, sound, at, isKanji, isRare);
+    for (const { node, sound, at, isKanji, isRare } of paths)
+      readOn(node, sound, at, isKanji, isRare);
     return next;
   };
 

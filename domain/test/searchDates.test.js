@@ -21,7 +21,8 @@ const daysNamed = (query, today) => {
 const check = (name, today, cases) =>
   test(name, () => {
     for (const [expected, queries] of Object.entries(cases)) {
-      for (const query of queries.split("|")) assert.equal(daysNamed(query, today), expected, query);
+      for (const query of queries.split("|"))
+        assert.equal(daysNamed(query, today), expected, query);
     }
   });
 

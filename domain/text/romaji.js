@@ -72,12 +72,16 @@ const syllables = new Map();
 const syllablesOf = (consonants) => {
   if (!syllables.has(consonants)) {
     const kana = [..."aiueo"].map((vowel) => kanaOf(consonants + vowel));
-    syllables.set(consonants, kana.filter((one) => KANA.test(one)));
+    syllables.set(
+      consonants,
+      kana.filter((one) => KANA.test(one)),
+    );
   }
   return syllables.get(consonants);
 };
 
-const completions = (romaji) => {
+// むさs may become むささ, むさし and so on.
+export const completions = (romaji) => {
   const [open] = OPEN_SYLLABLE.exec(romaji) ?? [];
   const stem = open ? kanaOf(romaji.slice(0, -open.length)) : "";
   return isKanaWord(stem) ? syllablesOf(open).map((syllable) => stem + syllable) : [];

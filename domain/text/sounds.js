@@ -19,7 +19,8 @@ export const voicingsOf = (kana) => [VOICED.get(kana), HALF_VOICED.get(kana)].fi
 export const mayDouble = (kana) => "きくちつ".includes(kana);
 
 // The kana that would only lengthen the last vowel of this sound.
-export const lengthenersAfter = (sound) => `${lengthenersOf(sound.replace(/ー+$/, "").slice(-1)).join("")}ー`;
+export const lengthenersAfter = (sound) =>
+  `${lengthenersOf(sound.replace(/ー+$/, "").slice(-1)).join("")}ー`;
 
 // Those that are often left unwritten. Nobody writes けい as ke.
 export const silentAmong = (lengtheners) => lengtheners.replace("いえ", "え");

@@ -25,7 +25,9 @@ const entriesOfTerm = (line) =>
   });
 
 const spelledOut = (entry) =>
-  entry.usual ? waysToWrite(entry.text).map((text) => ({ text, scope: entry.scope, usual: entry.usual })) : [entry];
+  entry.usual
+    ? waysToWrite(entry.text).map((text) => ({ text, scope: entry.scope, usual: entry.usual }))
+    : [entry];
 
 // The dictionary is a tree with one level for each character, so that a scan costs one look-up at
 // most places. A node's children are made at its first visit, so a first search builds few of them.
@@ -52,10 +54,12 @@ const childOf = (node, unit) => {
 
 let root;
 const dictionary = () =>
-  (root ??= visit(createNode(0, [
-    ...VOCABULARY.flatMap(entriesOfTerm),
-    ...LOOKALIKES.map((text) => ({ text, scope: ANYWHERE, usual: null })),
-  ])));
+  (root ??= visit(
+    createNode(0, [
+      ...VOCABULARY.flatMap(entriesOfTerm),
+      ...LOOKALIKES.map((text) => ({ text, scope: ANYWHERE, usual: null })),
+    ]),
+  ));
 
 // The longest spelling that begins at `start` and passes `fits`.
 const spellingAt = (text, start, fits) => {

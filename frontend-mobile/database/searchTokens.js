@@ -75,10 +75,14 @@ const matchSpellings = ({ spellings }, scope) =>
     .map(({ text, isRespelled }) => (isRespelled ? "" : "-respelled:") + matchText(text, scope));
 
 const matchReadings = ({ readings }, scope) =>
-  readings.filter((reading) => reading.scope === scope).map(({ text }) => `folded:${matchText(text, scope)}`);
+  readings
+    .filter((reading) => reading.scope === scope)
+    .map(({ text }) => `folded:${matchText(text, scope)}`);
 
 const matchPlaces = ({ places }, isWhole) =>
-  places.filter((place) => place.isWhole === isWhole).map(({ areas }) => allOf(areas.map(areaMark).map(quoted)));
+  places
+    .filter((place) => place.isWhole === isWhole)
+    .map(({ areas }) => allOf(areas.map(areaMark).map(quoted)));
 
 // The ways in which a word can match a bowl, each as a list of expressions of which one must hold.
 export const waysToMatch = (word) => ({

@@ -25,7 +25,12 @@ const readLexicon = async (journal) => {
     names
       .filter((cells) => cells[0] === wanted)
       .map((cells) => ({ folded: cells[1], loosened: cells[2], respelled: cells[3] }));
-  const lexicon = createLexicon({ shops: namesIn("shop"), labels: namesIn("label"), areas, readings });
+  const lexicon = createLexicon({
+    shops: namesIn("shop"),
+    labels: namesIn("label"),
+    areas,
+    readings,
+  });
   lexicons.set(journal, lexicon);
   return lexicon;
 };

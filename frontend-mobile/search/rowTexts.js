@@ -24,7 +24,9 @@ const isMatched = (matchesByWord) => matchesByWord.some((matches) => matches.len
 
 // The names of the bowl's areas that the word matches.
 const areasNamedBy = ({ places }, { areaMarks }, language) => {
-  const own = places.filter(({ areas }) => areas.every((area) => areaMarks?.includes(areaMark(area))));
+  const own = places.filter(({ areas }) =>
+    areas.every((area) => areaMarks?.includes(areaMark(area))),
+  );
   return (own.find(({ isWhole }) => isWhole) ?? own[0])?.areas.map((area) => area[language]) ?? [];
 };
 

@@ -112,7 +112,8 @@ export default () => {
   const words = [...vocabularyWords(), ...placeWords()].filter(([text]) => KANJI_WORD.test(text));
   const read = createNameReader(createTextTree(words.map(([text]) => text)), packed());
   for (const [text, kana] of words) {
-    if (!read([soundOf(kana)]).some(({ node, isCutShort }) => node.stretch === text && !isCutShort)) add(text, kana);
+    if (!read([soundOf(kana)]).some(({ node, isCutShort }) => node.stretch === text && !isCutShort))
+      add(text, kana);
   }
   return packed();
 };

@@ -13,6 +13,7 @@ const SEASONS = [
 const PERIODS = [...MONTHS.map((name, at) => ({ names: [name], months: [at + 1] })), ...SEASONS];
 const COUNTS = "one two three four five six seven eight nine ten".split(" ");
 const YEAR_BEFORE_ERA = { 平成: 1988, 令和: 2018 };
+const COUNTERS = { year: "年", month: "[かけ]月", week: "週間", day: "日" };
 // For each unit, the words for this one, the last one and the one before.
 const WORDS_BACK = {
   year: ["今年|ことし", "去年|昨年|きょねん", "一昨年|おととし"],
@@ -97,8 +98,10 @@ const PARTS = [
     `(\\d\\d?|${COUNTS.join("|")}) ([a-z]{3,}?)s? ago$`,
     ([count, name], now) => back(now, COUNTS.indexOf(count) + 1 || Number(count), name),
   ],
-  [`${NUMBER}年前`, ([count], now) => back(now, Number(count), "year")],
-  [`${NUMBER}[かけ]月前`, ([count], now) => back(now, Number(count), "month")],
+  ...Object.entries(COUNTERS).map(([unit, counter]) => [
+    `${NUMBER}${counter}前`,
+    ([count], now) => back(now, Number(count), unit),
+  ]),
   ...Object.entries(WORDS_BACK).flatMap(([unit, words]) =>
     words.map((word, count) => [word, (_, now) => back(now, count, unit)]),
   ),
@@ -125,14 +128,22 @@ const readDates = (text, now) =>
 
 const isPossible = ({ month = 1, day = 1 }) => month >= 1 && month <= 12 && day >= 1 && day <= 31;
 
-const tidied = (text) => text.replace(/,$/, "").replace(/[^昨]+[年月日]/g, withDigits);
+const tidied = (text) => text.replace(/,$/, "").replace(/[^昨]+[年月週日]/g, withDigits);
 
 // The dates that the word may name, each with some of {year, month, day}.
 export const findDates = ({ typed, phrases }, { now }) =>
-  [typed, ...phrases].map(tidied).filter((text) => ANY_PART.test(text)).flatMap((text) => readDates(text, now)).filter(isPossible);
+  [typed, ...phrases]
+    .map(tidied)
+    .filter((text) => ANY_PART.test(text))
+    .flatMap((text) => readDates(text, now))
+    .filter(isPossible);
 
 // `localDay` is as "2024-12-14".
-export const dateOfDay = (localDay) => ({ year: Number(localDay.slice(0, 4)), month: Number(localDay.slice(5, 7)), day: Number(localDay.slice(8)) });
+export const dateOfDay = (localDay) => ({
+  year: Number(localDay.slice(0, 4)),
+  month: Number(localDay.slice(5, 7)),
+  day: Number(localDay.slice(8)),
+});
 
 export const isOnDate = (localDay, date) =>
   Object.entries(dateOfDay(localDay)).every(([unit, value]) => (date[unit] ?? value) === value);

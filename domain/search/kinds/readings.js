@@ -1,5 +1,5 @@
 import { loosen } from "../../text/loosen.js";
-import { kanaSounds, withoutOpenSyllable } from "../../text/romaji.js";
+import { completions, kanaSounds, withoutOpenSyllable } from "../../text/romaji.js";
 import { soundOf } from "../../text/sounds.js";
 import { KANJI } from "../nameReader.js";
 
@@ -50,7 +50,9 @@ const placementsOf = (tree, { sound, node, isCutShort, isRare }) => {
 
 const soundsOf = (word) => {
   const loosened = loosen(withoutOpenSyllable(word));
-  const spellings = /[あ-ゖ]/.test(word) ? [loosened] : [...new Set([word, loosened])].flatMap(kanaSounds);
+  const spellings = /[あ-ゖ]/.test(word)
+    ? [loosened, ...completions(word)]
+    : [...new Set([word, loosened])].flatMap(kanaSounds);
   return spellings.filter(({ length }) => length > 1).map(soundOf);
 };
 
@@ -83,6 +85,7 @@ export const findReadings = (word, { words, lexicon }) => {
 export const readsAsWord = ({ nameSets }, kana) =>
   nameSets.some(({ stretchesReadAs, tree }) =>
     stretchesReadAs([soundOf(kana)]).some(
-      ({ node, isCutShort }) => !isCutShort && atWordEdges(tree, node, { mustEnd: true }).length > 0,
+      ({ node, isCutShort }) =>
+        !isCutShort && atWordEdges(tree, node, { mustEnd: true }).length > 0,
     ),
   );

@@ -77,4 +77,8 @@ export const findSpellings = ({ typed, phrases }, { lexicon }) =>
   withoutCovered([
     ...needlesForWord(typed),
     ...phrases.flatMap(termsStartingWith).map(respelledNeedle),
-  ]).map((needle) => ({ text: needle.text, isRespelled: needle.isRespelled, scopes: scopesOf(needle, lexicon) }));
+  ]).map((needle) => ({
+    text: needle.text,
+    isRespelled: needle.isRespelled,
+    scopes: scopesOf(needle, lexicon),
+  }));

@@ -23,11 +23,11 @@ export const SearchNotes = ({ criteria: { words, lacksTables } }) => {
 export const ResultCount = ({ feed }) => {
   const count = useFeedCount(feed);
   return (
-      <AppText testID="result-count" role="status" variant="label" tone="muted">
-        {count === undefined
-          ? t("search.atLeast", { count: feed.bowls.length })
-          : t("bowlCount", { count })}
-      </AppText>
+    <AppText testID="result-count" role="status" variant="label" tone="muted">
+      {count === undefined
+        ? t("search.atLeast", { count: feed.bowls.length })
+        : t("bowlCount", { count })}
+    </AppText>
   );
 };
 

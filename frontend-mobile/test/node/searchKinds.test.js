@@ -72,7 +72,12 @@ const CASES = [
   ],
   [
     "guesses follow plain hits, and the start of a place follows guesses",
-    [{ lat: 35.706, lng: 139.56 }, { shopName: "武蔵" }, { memo: "むさし" }, { shopName: "Musashi" }],
+    [
+      { lat: 35.706, lng: 139.56 },
+      { shopName: "武蔵" },
+      { memo: "むさし" },
+      { shopName: "Musashi" },
+    ],
     { musashi: ["3 Musashi", "2 むさし", "1 武蔵", "0 Musashino"] },
   ],
   [
@@ -97,7 +102,11 @@ const CASES = [
   ],
   [
     "iteration marks, numerals and ヴ",
-    [...shops("寿々", "寿寿", "三丁目", "３丁目", "十二社"), { soupTags: ["ヴィーガン"] }, { memo: "ビーガン" }],
+    [
+      ...shops("寿々", "寿寿", "三丁目", "３丁目", "十二社"),
+      { soupTags: ["ヴィーガン"] },
+      { memo: "ビーガン" },
+    ],
     {
       "寿寿|寿々": ["0 寿々", "1 寿寿"],
       々: ["0 々"],
@@ -115,7 +124,9 @@ const CASES = [
     "a soup with a word for ramen",
     [{ soupType: "miso" }, { soupType: "shio" }, { shopName: "ラーメン月" }],
     {
-      "味噌ラーメン|味噌 ラーメン|miso ramen|ramen miso|misoramen|みそらぁ麺|味噌ら|miso ra": ["0 SOUP"],
+      "味噌ラーメン|味噌 ラーメン|miso ramen|ramen miso|misoramen|みそらぁ麺|味噌ら|miso ra": [
+        "0 SOUP",
+      ],
       塩そば: ["1 SOUP"],
       ラーメン: ["2 ラーメン"],
       味噌汁: [],
@@ -144,13 +155,17 @@ const CASES = [
       "Ikebukuro, Tokyo|東京・池袋": ["2 Ikebukuro Tokyo"],
       東京都豊島区: ["2 Tokyo Toshima"],
       "日本|japan": ["0 Japan", "2 Japan"],
-      "new york": ["3 New York"],
+      "new york": ["3 New York City"],
       "京都|kyoto|poro|東京都札幌市": [],
     },
   ],
   [
     "a date, by the bowl's local day",
-    [{ eatenAt: "2024-12-31T15:30:00.000Z" }, DECEMBER, { eatenAt: "2023-07-02T03:00:00.000Z", memo: "2024円" }],
+    [
+      { eatenAt: "2024-12-31T15:30:00.000Z" },
+      DECEMBER,
+      { eatenAt: "2023-07-02T03:00:00.000Z", memo: "2024円" },
+    ],
     {
       "2024年12月|dec 2024|12月|12月14日": ["1 DAY"],
       2024: ["1 DAY", "2 2024"],
@@ -191,7 +206,8 @@ for (const [name, contents, expected] of CASES) {
 
 test("a bowl near a border is found by either side's name", async () => {
   const { find } = await journalWith([{ lat: 35.545, lng: 139.708 }]);
-  for (const query of ["東京", "大田区", "kanagawa", "川崎"]) assert.deepEqual(await find(query), [0], query);
+  for (const query of ["東京", "大田区", "kanagawa", "川崎"])
+    assert.deepEqual(await find(query), [0], query);
 });
 
 test("last year is counted from today", async () => {
