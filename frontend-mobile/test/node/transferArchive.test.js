@@ -175,6 +175,14 @@ test("photos that cannot be fetched are counted, and a later whole export replac
   assert.deepEqual(await wholeDiary(second), await wholeDiary(first));
 });
 
+test("a thumbnail that the server has enlarged does not count as the photo", async () => {
+  const diary = await openDiary(async (key, kind) =>
+    Object.assign(jpegFor(key, kind), { isEnlarged: kind === "photo" }),
+  );
+  await log(diary, { photoKey: randomUUID() });
+  assert.deepEqual((await exportZip(diary)).counts, { bowls: 1, photos: 0, small: 1, missing: 0 });
+});
+
 test("users' text stays text in the file names, the CSV and the page", async () => {
   const diary = await openDiary();
   const hostile = { shopName: '../"><b>', dish: "a;=1", memo: "=1+1\n<script>alert(1)</script>" };

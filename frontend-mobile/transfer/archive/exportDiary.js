@@ -27,7 +27,8 @@ const createPictureLoader = (photos) => {
       if (unanswered >= MOST_UNANSWERED) return await photos.files.read(key, kind);
       const bytes = await photos.readPhoto(key, kind);
       if (kind === "photo") unanswered = 0;
-      return bytes;
+      // The server has only the thumbnail, and that is all that the zip should claim.
+      return bytes.isEnlarged ? null : bytes;
     } catch (error) {
       if (error.retryAfterMs)
         return wait(error.retryAfterMs).then(() => read(key, kind, triesLeft));
