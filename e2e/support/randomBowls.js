@@ -25,7 +25,7 @@ export const randomBowls = (count, seed) => fc.sample(anyBowl, { numRuns: count,
 
 // What the server holds for an account, with the bytes of each photo in place of its key.
 export const readWholeDiary = async (account) => {
-  const withPictures = async ({ photoKey, ...bowl }) => {
+  const withPictures = async ({ photoKey, ownerId, ...bowl }) => {
     const read = async (kind) => (await account.readPhoto(photoKey, kind)).toString("base64");
     return { ...bowl, pictures: photoKey && [await read("photo"), await read("thumbnail")] };
   };
