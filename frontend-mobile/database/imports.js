@@ -7,8 +7,9 @@ const BOWLS_PER_STEP = 500;
 const LIVE_IMPORTED_BOWLS =
   "imported_bowls CROSS JOIN bowls ON bowls.id = bowl_id AND deleted_at IS NULL";
 
-// Each entry is {before, record, photoName?, hasTime?}, where `before` is the bowl that the record
-// replaces, if any. `onStep(count)` hears how many are written, and may throw to stop them all.
+// Each entry is {before, record, isAdded, photoName?, hasTime?}. `before` is the bowl that the record
+// replaces, if any, and taking the import back deletes only those with `isAdded`.
+// `onStep(count)` hears how many are written, and may throw to stop them all.
 export const writeImport = async (tx, fileName, entries, onStep) => {
   if (entries.length === 0) return null;
   const [{ id }] = await tx.query("INSERT INTO imports (file_name) VALUES (?) RETURNING id", [
@@ -18,7 +19,7 @@ export const writeImport = async (tx, fileName, entries, onStep) => {
   for (const step of chunk(entries, BOWLS_PER_STEP)) {
     await importBowls(tx, step);
     const added = step
-      .filter(({ before }) => !before)
+      .filter(({ isAdded }) => isAdded)
       .map(({ record, photoName = null, hasTime = true }) => [record.id, id, photoName, hasTime]);
     await tx.query(`INSERT OR REPLACE INTO imported_bowls ${selectJsonRows(4)}`, [
       JSON.stringify(added),

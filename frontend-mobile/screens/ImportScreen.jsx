@@ -22,7 +22,7 @@ const FileImport = ({ file, onLeave }) => {
   const importing = useImport(file);
   const { preview, refusal, choices, choose, task } = importing;
 
-  if (task.result) return <ImportResult fileName={file.name} result={task.result} />;
+  if (task.result) return <ImportResult result={task.result} />;
   if (task.isRunning) {
     const title = t("transfer.import.running");
     return (

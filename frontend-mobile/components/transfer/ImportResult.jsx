@@ -8,13 +8,15 @@ import { t } from "@/constants/i18n";
 import { useAccount } from "@/contexts/AccountContext";
 import { pickPhotos } from "@/device/photoLibrary";
 import { showError } from "@/hooks/store/useNoticeStore";
+import { useLastImportQuery } from "@/hooks/transfer/useImport";
 import { PHOTO_LIMITS } from "@/photos/inspection";
 
-export const ImportResult = ({ fileName, result }) => {
+export const ImportResult = ({ result }) => {
   const { id, added, updated, photos: copied, known, skipped, sheet } = result;
   const { photos } = useAccount();
   const navigation = useNavigation();
-  const [isAsking, setIsAsking] = useState(false);
+  const { data: last } = useLastImportQuery();
+  const [asked, setAsked] = useState(null);
   const offersPhotos = Boolean(sheet) && added > 0;
   const goHome = () => navigation.popTo("Tabs", { screen: "Home" });
 
@@ -43,19 +45,19 @@ export const ImportResult = ({ fileName, result }) => {
         },
       ].filter(Boolean)}
     >
-      {added > 0 && (
+      {last?.id === id && (
         <ActionButton
           testID="import-take-back"
           kind="plain"
           label={t("transfer.takeBack.this")}
-          onPress={() => setIsAsking(true)}
+          onPress={() => setAsked(last)}
         />
       )}
-      {isAsking && (
+      {asked && (
         <TakeBackDialog
-          imported={{ id, fileName, count: added }}
+          imported={asked}
           onTaken={() => navigation.goBack()}
-          onCancel={() => setIsAsking(false)}
+          onCancel={() => setAsked(null)}
         />
       )}
     </TransferStatus>

@@ -6,11 +6,9 @@ import { ListRow } from "@/components/common/ListRow";
 import { ConfirmDialog } from "@/components/modals/ConfirmDialog";
 import { t } from "@/constants/i18n";
 import { useAccount } from "@/contexts/AccountContext";
-import { findLastImport, takeBackImport } from "@/database/imports";
-import { TOPICS } from "@/database/topics";
-import { useJournalQuery } from "@/hooks/queries/useJournalQuery";
+import { takeBackImport } from "@/database/imports";
 import { showNotice } from "@/hooks/store/useNoticeStore";
-import { useChooseFile } from "@/hooks/transfer/useImport";
+import { useChooseFile, useLastImportQuery } from "@/hooks/transfer/useImport";
 import { errorText } from "@/utils/errorText";
 
 export const TakeBackDialog = ({ imported: { id, fileName, count }, onTaken, onCancel }) => {
@@ -40,7 +38,7 @@ export const TakeBackDialog = ({ imported: { id, fileName, count }, onTaken, onC
 export const TransferRows = () => {
   const navigation = useNavigation();
   const chooseFile = useChooseFile();
-  const { data: last } = useJournalQuery([TOPICS.bowls, "lastImport"], findLastImport);
+  const { data: last } = useLastImportQuery();
   const [asked, setAsked] = useState(null);
   const handleClose = () => setAsked(null);
   return (

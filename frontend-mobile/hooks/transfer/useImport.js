@@ -6,8 +6,10 @@ import { create } from "zustand";
 
 import { t } from "@/constants/i18n";
 import { useAccount } from "@/contexts/AccountContext";
+import { findLastImport } from "@/database/imports";
+import { TOPICS } from "@/database/topics";
 import { pickFile } from "@/device/filePicker";
-import { JOURNAL_READ } from "@/hooks/queries/useJournalQuery";
+import { JOURNAL_READ, useJournalQuery } from "@/hooks/queries/useJournalQuery";
 import { showError } from "@/hooks/store/useNoticeStore";
 import { useTask } from "@/hooks/transfer/useTask";
 
@@ -36,6 +38,9 @@ export const usePickedFile = () => {
   useEffect(() => () => replacePickedFile(null), []);
   return usePickedStore((state) => state.file);
 };
+
+export const useLastImportQuery = () =>
+  useJournalQuery([TOPICS.bowls, "lastImport"], findLastImport);
 
 const openFile = async (account, file) =>
   (await import("@/transfer/accountTransfer")).openImport(account, file);

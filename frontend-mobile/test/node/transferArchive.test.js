@@ -14,6 +14,7 @@ import sharp from "sharp";
 
 import { ApiError } from "@/api/client";
 import { addBowl, changeBowl, deleteBowl } from "@/database/bowls";
+import { findLastImport } from "@/database/imports";
 import { KINDS } from "@/photos/photoFiles";
 import { createZipWriter, openZip } from "@/transfer/zip";
 
@@ -142,6 +143,19 @@ test("a bowl returns with its photo also when only the server knows of its delet
   await syncBoth();
   const photos = (await wholeDiary(phone)).map(({ pictures }) => pictures[0]);
   assert.deepEqual(photos, [jpegFor(photoKey, "photo")]);
+});
+
+test("bowls that a device had not yet pulled are not taken back with an import", async (t) => {
+  const { phone, tablet, syncBoth } = await setUpOwner(t);
+  await phone.log();
+  await importFile(tablet, (await exportZip(phone)).file);
+  await syncBoth();
+  assert.deepEqual(
+    [(await tablet.bowls()).length, await findLastImport(tablet.journal)],
+    [1, null],
+  );
+  await importFile(tablet, (await smallExport()).file);
+  assert.equal((await findLastImport(tablet.journal)).count, 2);
 });
 
 test("photos that cannot be fetched are counted, and a later whole export replaces their stand-ins", async () => {

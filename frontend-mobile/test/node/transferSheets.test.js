@@ -318,7 +318,9 @@ test("a file that cannot be read is refused with its cause", async () => {
   });
   for (const text of ["", "date,shop\n"])
     await assert.rejects(preview(text), { code: "sheet_empty" });
-  await assert.rejects(preview(`date,shop${"\n1,a".repeat(50_001)}`), { code: "sheet_too_long" });
+  for (const rest of ["\n1,a".repeat(50_001), "\n1".repeat(9e6), `${",a".repeat(9e6)}\n1`]) {
+    await assert.rejects(preview(`date,shop${rest}`), { code: "sheet_too_long" });
+  }
   await assert.rejects(preview(Buffer.alloc(21 * 2 ** 20)), { code: "sheet_too_big" });
   await assert.rejects(previewFile(EMPTY, fileOf([0xd0, 0xcf], "old.xls")), { code: "other_file" });
 

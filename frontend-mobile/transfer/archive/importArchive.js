@@ -17,6 +17,7 @@ import pick from "lodash/pick";
 
 import { findImportTargets } from "@/database/bowls";
 import { writeImport } from "@/database/imports";
+import { readSyncState } from "@/database/syncState";
 import { isCutShort } from "@/photos/cutShort";
 import { KINDS } from "@/photos/photoFiles";
 import { FORMAT, LIST_FILE } from "@/transfer/archive/format";
@@ -134,10 +135,12 @@ const countChanges = (bowls) => {
 // Sync may have changed the diary while the photos were copied, so this plans again.
 const writeBowls = async (tx, { fileName, items, keyByItem }, task) => {
   const { bowls, skipped } = await planImport(tx, items);
+  // Until the first pull ends, a bowl that seems new may be on the server. An undo must spare it.
+  const { hasPulledAll } = await readSyncState(tx);
   const entries = bowls.filter(isChange).map(({ item, before, record, takesPhoto }) => {
-    if (!takesPhoto) return { before, record };
-    if (!keyByItem.has(item)) throw new FileError("diary_changed");
-    return { before, record: { ...record, photoKey: keyByItem.get(item) } };
+    const photoKey = takesPhoto ? keyByItem.get(item) : record.photoKey;
+    if (photoKey === undefined) throw new FileError("diary_changed");
+    return { before, record: { ...record, photoKey }, isAdded: !before && hasPulledAll };
   });
   const id = await writeImport(tx, fileName, entries, beginStage(task, "bowls", entries.length));
   const replacedKeys = entries.map(({ before }) => before?.photoKey);

@@ -65,7 +65,13 @@ const findNewRows = async (db, allRows) => {
 // A row is stamped as of its meal, so importing it on a second device undoes no edit made since.
 const entryOf = ({ id, content, photoName, hasTime }) => {
   const stamp = new Date(clamp(Date.parse(content.eatenAt), 1, Date.now())).toISOString();
-  return { before: null, record: createRecord(id, content, stamp), photoName, hasTime };
+  return {
+    before: null,
+    record: createRecord(id, content, stamp),
+    isAdded: true,
+    photoName,
+    hasTime,
+  };
 };
 
 // A spreadsheet, as {preview(choices), run(choices, task)}. tableFor(encoding) gives its table.

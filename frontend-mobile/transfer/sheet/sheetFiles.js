@@ -24,12 +24,21 @@ const usableTable = (read) => {
   return table;
 };
 
+// Counted roughly, before parsing could fill the memory. Memos hold line breaks and commas too.
+const isFarTooLarge = (text) => {
+  const [mostLines, mostSeparators] = [FILE_LIMITS.rows * 5, FILE_LIMITS.columns * 5];
+  const lines = text.split(/[\r\n]+/, mostLines);
+  const isWide = (line) => line.split(/[,;|\t]/, mostSeparators).length === mostSeparators;
+  return lines.length === mostLines || lines.some(isWide);
+};
+
 export const readTextFile = (bytes, encoding) => {
   const text = attempt(() => new TextDecoder(encoding, { fatal: true }).decode(bytes));
   // UTF-16 passes for any other encoding, but has NULs in its first line.
   if (typeof text !== "string" || /^.*\0/.test(text)) {
     throw new FileError("wrong_encoding", { encoding });
   }
+  if (isFarTooLarge(text)) throw tooManyCells();
   try {
     return usableTable(readTextTable(text, findColumns));
   } catch (error) {
