@@ -1,4 +1,7 @@
-const { AndroidConfig, withAndroidManifest } = require("expo/config-plugins");
+const { mkdirSync, writeFileSync } = require("node:fs");
+const path = require("node:path");
+
+const { AndroidConfig, withAndroidManifest, withDangerousMod } = require("expo/config-plugins");
 
 const { version } = require("../package.json");
 
@@ -13,10 +16,12 @@ const IS_PLAIN_HTTP = /^http:/.test(process.env.EXPO_PUBLIC_API_URL);
 // iOS asks before an app may reach the local network, the only place where it allows plain HTTP.
 const localNetworkText = (text) => IS_PLAIN_HTTP && { NSLocalNetworkUsageDescription: text };
 
+// The motion text is never shown. expo-location links Core Motion, so Apple refuses a build without it.
 const PERMISSION_TEXTS = {
   en: {
     NSCameraUsageDescription: "The camera photographs your bowls for your diary.",
     NSLocationWhenInUseUsageDescription: "Your location marks the shop of each bowl on your map.",
+    NSMotionUsageDescription: "The app's location library can read motion. The diary never does.",
     NSPhotoLibraryUsageDescription: "Pick a photo of a bowl to add it to your diary.",
     NSPhotoLibraryAddUsageDescription: "Save a bowl's photo to your library.",
     ...localNetworkText("Your diary syncs with your own server on this network."),
@@ -24,6 +29,7 @@ const PERMISSION_TEXTS = {
   ja: {
     NSCameraUsageDescription: "記録するラーメンの撮影にカメラを使用します。",
     NSLocationWhenInUseUsageDescription: "お店の場所を地図に残すために位置情報を使用します。",
+    NSMotionUsageDescription: "位置情報ライブラリに含まれる機能で、このアプリでは使用しません。",
     NSPhotoLibraryUsageDescription: "記録に使うラーメンの写真を選ぶために使用します。",
     NSPhotoLibraryAddUsageDescription: "ラーメンの写真をライブラリに保存するために使用します。",
     ...localNetworkText("同じネットワークにあるサーバーと記録を同期するために使用します。"),
@@ -38,11 +44,47 @@ const UNWANTED_ANDROID_PERMISSIONS = [
   "SYSTEM_ALERT_WINDOW",
 ];
 
-// A release build on Android refuses plain HTTP unless its manifest allows it.
-const withServerAccess = (config) =>
+// A new phone gets the journal and photos, which may hold drafts and unsent bowls. Google's cloud
+// gets neither, and the session's key cannot leave the phone.
+const SETTINGS_RULES = `<include domain="sharedpref" path="."/>
+    <exclude domain="sharedpref" path="SecureStore.xml"/>`;
+const TRANSFER_RULES = `<?xml version="1.0" encoding="utf-8"?>
+<data-extraction-rules>
+  <cloud-backup>
+    ${SETTINGS_RULES}
+  </cloud-backup>
+  <device-transfer>
+    <include domain="file" path="."/>
+    <include domain="database" path="."/>
+    ${SETTINGS_RULES}
+  </device-transfer>
+</data-extraction-rules>
+`;
+
+const withTransferRules = (config) =>
+  withDangerousMod(config, [
+    "android",
+    (mod) => {
+      const folder = path.join(mod.modRequest.platformProjectRoot, "app/src/main/res/xml");
+      mkdirSync(folder, { recursive: true });
+      writeFileSync(path.join(folder, "transfer_rules.xml"), TRANSFER_RULES);
+      return mod;
+    },
+  ]);
+
+const withAndroidApplication = (config) =>
   withAndroidManifest(config, (mod) => {
-    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
-    application.$["android:usesCleartextTraffic"] = String(IS_PLAIN_HTTP);
+    const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+    const application = getMainApplicationOrThrow(mod.modResults);
+    Object.assign(application.$, {
+      // A release build refuses plain HTTP unless its manifest allows it.
+      "android:usesCleartextTraffic": String(IS_PLAIN_HTTP),
+      "android:dataExtractionRules": "@xml/transfer_rules",
+      // Before Android 12, one set of rules covers the cloud and a new phone alike.
+      "android:fullBackupContent": "@xml/secure_store_backup_rules",
+    });
+    // Sentry's native reports of a frozen app would not pass through our content filter.
+    addMetaDataItemToMainApplication(application, "io.sentry.anr.enable", "false");
     return mod;
   });
 
@@ -80,7 +122,10 @@ module.exports = {
   experiments: { reactCompiler: true },
   web: { output: "single", favicon: "./assets/mark.png" },
   plugins: [
-    withServerAccess,
+    withAndroidApplication,
+    withTransferRules,
+    // Without scenes, a build from Xcode 27 stops at launch on iOS 27.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "expo-camera",
       { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
@@ -92,11 +137,10 @@ module.exports = {
       {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
       },
     ],
-    ["expo-media-library", { granularPermissions: [] }],
-    ["expo-secure-store", { faceIDPermission: false }],
+    ["expo-media-library", { granularPermissions: [], isAccessMediaLocationEnabled: true }],
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
     [
       "expo-splash-screen",
       {

@@ -4,7 +4,9 @@ import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 
+import appConfig from "../../frontend-mobile/app.config.js";
 import { APP_DIR, EXPO_CLI, EXPO_ENV, readJson, ROOT } from "../lib/project.js";
+import { scratchFolder } from "../lib/scratch.js";
 
 const NO_SETTINGS = {
   GOOGLE_MAPS_ANDROID_KEY: "",
@@ -47,6 +49,7 @@ test("Android gets only the permissions that the app uses", () => {
   assert.deepEqual([...granted].map((name) => name.split(".").at(-1)).sort(), [
     "ACCESS_COARSE_LOCATION",
     "ACCESS_FINE_LOCATION",
+    "ACCESS_MEDIA_LOCATION",
     "ACCESS_NETWORK_STATE",
     "ACCESS_WIFI_STATE",
     "CAMERA",
@@ -56,10 +59,11 @@ test("Android gets only the permissions that the app uses", () => {
   ]);
 });
 
-test("iOS asks only for the camera, location while in use and the photo library", () => {
+test("iOS explains only the camera, location while in use, the photo library and linked motion code", () => {
   assert.deepEqual(iosPermissions.toSorted(), [
     "NSCameraUsageDescription",
     "NSLocationWhenInUseUsageDescription",
+    "NSMotionUsageDescription",
     "NSPhotoLibraryAddUsageDescription",
     "NSPhotoLibraryUsageDescription",
   ]);
@@ -90,4 +94,34 @@ test("plain HTTP and Google's map are off until a setting asks for them", () => 
     asked.manifest.application[0]["meta-data"].find(({ $ }) => $["android:value"] === "key").$,
     { "android:name": "com.google.android.geo.API_KEY", "android:value": "key" },
   );
+});
+
+test("iOS starts through a scene, as Xcode 27 requires", () => {
+  const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest;
+  const [scene] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  assert.equal(scene.UISceneDelegateClassName, "EXExpoAppSceneDelegate");
+});
+
+test("Sentry sends no report of a frozen Android app, which would bypass the content filter", () => {
+  const entries = manifest.application[0]["meta-data"].map(({ $ }) => $);
+  const entry = entries.find((each) => each["android:name"] === "io.sentry.anr.enable");
+  assert.equal(entry["android:value"], "false");
+});
+
+test("Android moves the journal and photos to a new phone, but not to the cloud", async () => {
+  const { $ } = manifest.application[0];
+  assert.equal($["android:fullBackupContent"], "@xml/secure_store_backup_rules");
+
+  // Introspection skips the plugins that write files.
+  const platformProjectRoot = scratchFolder();
+  const { mods } = appConfig.plugins.find(({ name }) => name === "withTransferRules")({});
+  await mods.android.dangerous({ modRequest: { platformProjectRoot } });
+  const file = `app/src/main/res/${$["android:dataExtractionRules"].slice(1)}.xml`;
+  const rules = readFileSync(path.join(platformProjectRoot, file), "utf8");
+  const sections = rules.split("<device-transfer>");
+  assert.deepEqual(
+    sections.map((section) => section.match(/(?<=<include domain=")\w+/g)),
+    [["sharedpref"], ["file", "database", "sharedpref"]],
+  );
+  for (const section of sections) assert.match(section, /<exclude .*"SecureStore.xml"/);
 });
