@@ -3,6 +3,7 @@ import express from "express";
 import { answerFailure, refuseUnknownPath } from "./middlewares/failures.js";
 import { securityHeaders } from "./middlewares/securityHeaders.js";
 import { createApiRoutes } from "./routes/apiRoutes.js";
+import { createPrivacyRoutes } from "./routes/privacyRoutes.js";
 import { createWebAppRoutes } from "./routes/webAppRoutes.js";
 import { logRequest } from "./utils/log.js";
 
@@ -17,7 +18,7 @@ export const createApp = (context, localSignInRoutes) => {
 
   if (settings.logsRequests) app.use(logRequest);
   app.use(securityHeaders(settings), compression(COMPRESSION));
-  app.use(createApiRoutes(context));
+  app.use(createApiRoutes(context), createPrivacyRoutes());
   if (localSignInRoutes) app.use(localSignInRoutes);
   return app.use(createWebAppRoutes(settings), refuseUnknownPath, answerFailure);
 };

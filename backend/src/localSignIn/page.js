@@ -1,16 +1,7 @@
+import { createHtmlPage, escapeHtml } from "../utils/htmlPage.js";
 import { PAGE_TEXT } from "./pageText.js";
 
 const STYLE = `
-:root { color-scheme: light dark; --page: #fff; --text: #11181c; --muted: #5f676c;
-  --accent: #14709a; --on-accent: #fff; --error: #b3261e; }
-@media (prefers-color-scheme: dark) { :root { --page: #121212; --text: #e6e6e6; --muted: #a5aaae;
-  --accent: #4bb6e4; --on-accent: #11181c; --error: #ffb4ab; } }
-* { box-sizing: border-box; }
-body { margin: 0; background: var(--page); color: var(--text); font: 1rem/1.5 system-ui, sans-serif; }
-main { max-width: 26rem; margin: 0 auto; padding: 9vh 1.5rem 2rem; }
-h1 { margin: 0.25rem 0 0.5rem; font-size: 1.75rem; line-height: 1.25; }
-p { margin: 0; color: var(--muted); }
-.product { color: var(--accent); font-weight: 600; }
 label { display: block; margin: 1.5rem 0 0.375rem; font-weight: 600; }
 input, button, a { display: block; width: 100%; padding: 0.75rem; font: inherit; }
 input { border: 1px solid var(--muted); border-radius: 7px; background: none; color: inherit; }
@@ -23,22 +14,7 @@ a { color: var(--accent); text-decoration: none; }
 button:active, a:active { opacity: 0.7; }
 :focus-visible { outline: 2px solid var(--accent); outline-offset: 2px; }`;
 
-const escapeHtml = (text) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
-
-const renderPage = (req, renderMain) => {
-  const language = req.acceptsLanguages(...Object.keys(PAGE_TEXT)) || "en";
-  const text = PAGE_TEXT[language];
-  return `<!doctype html>
-<html lang="${language}">
-<head>
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${text.title} · Ramen Tasting Log</title>
-<style>${STYLE}</style>
-</head>
-<body><main><p class="product">Ramen Tasting Log</p>${renderMain(text)}</main></body>
-</html>`;
-};
+const renderPage = createHtmlPage(PAGE_TEXT, STYLE);
 
 const renderField = ({ name, label, attributes, hint = "", error }) => `
 <label for="${name}">${label}</label>

@@ -7,6 +7,18 @@ import { APP_VERSION, BUILD_NUMBER } from "@/config/version";
 import { t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
 
+const Credits = ({ lines, ...props }) => (
+  <InfoLine {...props}>
+    <View style={styles.credits}>
+      {lines.map((line) => (
+        <AppText key={line} selectable variant="small">
+          {line}
+        </AppText>
+      ))}
+    </View>
+  </InfoLine>
+);
+
 export const AboutApp = ({ credits }) => (
   <>
     <View style={styles.name}>
@@ -18,18 +30,22 @@ export const AboutApp = ({ credits }) => (
     <InfoCard>
       <InfoLine icon="tag-outline" label={t("settings.versionNumber")} value={APP_VERSION} />
       <InfoLine icon="hammer-wrench" label={t("settings.buildNumber")} value={BUILD_NUMBER} />
-      <InfoLine icon="map-outline" label={t("settings.mapData")}>
-        {credits.map((credit) => (
-          <AppText key={credit} selectable variant="small">
-            {credit}
-          </AppText>
-        ))}
-      </InfoLine>
+      <Credits
+        icon="map-outline"
+        label={t("settings.mapData")}
+        lines={[t("map.townsCredit"), ...credits]}
+      />
+      <Credits
+        icon="magnify"
+        label={t("settings.searchData")}
+        lines={t("settings.searchCredits")}
+      />
     </InfoCard>
   </>
 );
 
 const styles = StyleSheet.create({
   name: { alignItems: "center", gap: SPACE.xs, paddingVertical: SPACE.lg },
+  credits: { gap: SPACE.xs },
   centred: { textAlign: "center" },
 });
