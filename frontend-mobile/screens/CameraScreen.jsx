@@ -20,7 +20,7 @@ export default function CameraScreen({ route }) {
   const draftId = route.params?.draftId;
   const [filter, setFilter] = useState("none");
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const { viewfinder, status, onStatus, capture } = useViewfinder();
+  const { viewfinder, status, isHolding, onStatus, capture, whenReady, instead } = useViewfinder();
   const { shoot, pick, skipPhoto, isBusy } = useCameraActions({ draftId, filter, capture });
   const hasTrouble = status === "denied" || status === "unavailable";
   useEffect(() => beginLocating(), []);
@@ -40,7 +40,11 @@ export default function CameraScreen({ route }) {
   return (
     <DarkPage title={t("camera.title")} actions={torch}>
       {hasTrouble && <CameraTrouble status={status} />}
-      <ScrollView style={hasTrouble && styles.hidden} contentContainerStyle={styles.stage}>
+      <ScrollView
+        aria-hidden={hasTrouble}
+        style={hasTrouble && styles.hidden}
+        contentContainerStyle={styles.stage}
+      >
         <View testID="viewfinder" style={styles.viewfinder}>
           <Viewfinder ref={viewfinder} isTorchOn={isTorchOn} onStatus={onStatus} />
           <BowlGuide filter={filter} />
@@ -60,9 +64,9 @@ export default function CameraScreen({ route }) {
           testID="pick-photo"
           icon="image-multiple-outline"
           label={t(isBusy && hasTrouble ? "loading" : "camera.library")}
-          onPress={pick}
+          onPress={() => instead(pick)}
         />
-        {!hasTrouble && <Shutter isBusy={isBusy} onPress={shoot} />}
+        {!hasTrouble && <Shutter isBusy={isBusy || isHolding} onPress={() => whenReady(shoot)} />}
         {draftId ? (
           !hasTrouble && <View style={styles.gap} />
         ) : (
@@ -70,7 +74,7 @@ export default function CameraScreen({ route }) {
             testID="no-photo"
             icon="pencil-outline"
             label={t("camera.noPhoto")}
-            onPress={skipPhoto}
+            onPress={() => instead(skipPhoto)}
           />
         )}
       </View>
@@ -80,8 +84,14 @@ export default function CameraScreen({ route }) {
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, justifyContent: "center" },
-  hidden: { display: "none" },
-  viewfinder: { aspectRatio: PHOTO_RATIO, overflow: "hidden", backgroundColor: "#000000" },
+  // Not `display: "none"`, which can unmount the native view: a busy camera may yet start.
+  hidden: { position: "absolute", width: "100%", opacity: 0, pointerEvents: "none" },
+  viewfinder: {
+    aspectRatio: PHOTO_RATIO,
+    justifyContent: "center",
+    overflow: "hidden",
+    backgroundColor: "#000000",
+  },
   hint: { textAlign: "center", padding: SPACE.md },
   controls: {
     flexDirection: "row",

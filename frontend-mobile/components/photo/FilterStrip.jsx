@@ -5,7 +5,7 @@ import { FilterSwatch } from "@/components/photo/FilterSwatch";
 import { AppText } from "@/components/themed/AppText";
 import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
-import { MAX_TEXT_SCALE, SPACE } from "@/constants/sizes";
+import { MAX_TEXT_SCALE, RADIUS, SPACE } from "@/constants/sizes";
 import { useColors } from "@/contexts/ColorsContext";
 import { feelTick } from "@/device/haptics";
 
@@ -52,6 +52,6 @@ export const FilterStrip = ({ value, onChange }) => {
 const styles = StyleSheet.create({
   strip: { flexDirection: "row", paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   choice: { flex: 1, alignItems: "center", justifyContent: "flex-start", gap: 2 },
-  ring: { padding: 2, borderWidth: 2, borderRadius: 26 },
+  ring: { alignSelf: "stretch", padding: 2, borderWidth: 2, borderRadius: RADIUS.panel },
   name: { textAlign: "center" },
 });

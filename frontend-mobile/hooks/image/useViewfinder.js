@@ -1,24 +1,40 @@
 import { useCallback, useRef, useState } from "react";
 
-// The camera's status, and a `capture` that waits for a camera which is still starting.
-// It gives null if the camera never starts.
+// The camera's status and `capture`. `whenReady(act)` holds a tap while the camera is starting,
+// and `instead(act)` drops that tap, so a camera that never starts blocks nothing else.
 export const useViewfinder = () => {
   const viewfinder = useRef(null);
-  const endWait = useRef(null);
+  const heldTap = useRef(null);
   const [status, setStatus] = useState("starting");
+  const [isHolding, setIsHolding] = useState(false);
   // A tap can come between a change of status and the render that shows it.
   const latest = useRef(status);
 
-  const onStatus = useCallback((next) => {
-    latest.current = next;
-    setStatus(next);
-    if (next !== "starting") endWait.current?.();
+  const hold = useCallback((act) => {
+    heldTap.current = act;
+    setIsHolding(Boolean(act));
   }, []);
 
-  const capture = async () => {
-    if (latest.current === "starting") await new Promise((resolve) => (endWait.current = resolve));
-    return latest.current === "ready" ? viewfinder.current.capture() : null;
-  };
+  const onStatus = useCallback(
+    (next) => {
+      latest.current = next;
+      setStatus(next);
+      if (next === "ready") heldTap.current?.();
+      if (next !== "starting") hold(null);
+    },
+    [hold],
+  );
 
-  return { viewfinder, status, onStatus, capture };
+  return {
+    viewfinder,
+    status,
+    isHolding,
+    onStatus,
+    capture: () => viewfinder.current.capture(),
+    whenReady: (act) => (latest.current === "ready" ? act() : hold(act)),
+    instead: (act) => {
+      hold(null);
+      act();
+    },
+  };
 };

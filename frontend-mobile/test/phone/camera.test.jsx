@@ -1,14 +1,16 @@
+import { Buffer } from "node:buffer";
+
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { Linking, Text } from "react-native";
+import { Linking, Platform, Text } from "react-native";
 
 import { listDrafts } from "@/database/drafts";
 import CameraScreen from "@/screens/CameraScreen";
 
 import { setAppState } from "./support/fakes/appState";
-import { cameraPermission } from "./support/fakes/camera";
+import { camera, cameraPermission } from "./support/fakes/camera";
 import { launchImageLibraryAsync, pickerResultOf } from "./support/fakes/imagePicker";
 import { openPhotoAccount } from "./support/photoAccount";
 
@@ -34,6 +36,7 @@ const openCamera = () =>
 
 beforeEach(async () => {
   Object.assign(cameraPermission, { grants: true, status: "undetermined" });
+  Object.assign(camera, { scene: null, degrees: 0, isBusy: false });
   mockAccount = await openPhotoAccount();
 });
 afterEach(async () => {
@@ -73,4 +76,52 @@ test("the camera starts on coming back from the settings with permission", async
   cameraPermission.status = "granted";
   await act(async () => setAppState("active"));
   expect(await screen.findByTestId("torch")).toBeOnTheScreen();
+});
+
+test.each([0, 90, 180, 270])(
+  "the circle is all in the photo with the phone turned %i°",
+  async (degrees) => {
+    // The guide's radius is 136 in a frame 400 wide.
+    const bowl = '<circle cx="600" cy="800" r="408" fill="white"/>';
+    const scene = `<svg width="1200" height="1600"><rect width="1200" height="1600"/>${bowl}</svg>`;
+    Object.assign(camera, { degrees, scene: Buffer.from(scene) });
+    openCamera();
+    fireEvent.press(screen.getByTestId("shutter"));
+    await screen.findByText(/Editing/);
+
+    const [{ content }] = await listDrafts(mockAccount.journal);
+    const photo = host.sharp(
+      Buffer.from(await mockAccount.photos.readPhoto(content.photoKey, "thumbnail")),
+    );
+    const { info } = await photo.trim({ threshold: 128 }).toBuffer({ resolveWithObject: true });
+    expect(Math.abs(info.width - info.height)).toBeLessThanOrEqual(2);
+    expect(info.height).toBeLessThan(300);
+    expect(camera.onShot.mock.lastCall[0].shutterSound).toBe(Platform.OS === "ios");
+  },
+);
+
+test.each([
+  ["no-photo", []],
+  ["pick-photo", ["library"]],
+])("%s works while a tap on the shutter waits for a busy camera", async (testID, origins) => {
+  camera.isBusy = true;
+  if (origins[0])
+    launchImageLibraryAsync.mockResolvedValueOnce(pickerResultOf(await host.bowlPicture()));
+  openCamera();
+  fireEvent.press(screen.getByTestId("shutter"));
+  fireEvent.press(screen.getByTestId(testID));
+  await screen.findByText(/Editing/);
+  expect((await listDrafts(mockAccount.journal)).map(({ origin }) => origin)).toEqual(origins);
+});
+
+test("a busy camera says so, and starts without a late shot once it is free", async () => {
+  camera.isBusy = true;
+  camera.onShot.mockClear();
+  openCamera();
+  fireEvent.press(screen.getByTestId("shutter"));
+  await screen.findByText("The camera did not start");
+
+  await act(async () => camera.becomeFree());
+  expect(screen.getByTestId("shutter")).not.toBeBusy();
+  expect(camera.onShot).not.toHaveBeenCalled();
 });
