@@ -1,4 +1,5 @@
 import { FILTERS } from "@ramen-log/domain/records/fields";
+import sharp from "sharp";
 
 import { bowlPicture } from "./support/bowlPicture.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
@@ -8,6 +9,20 @@ import { formatOf, looksLike, SAVED_FORMATS } from "./support/testPictures.js";
 
 // With no position, no shop fills itself in while a test is typing.
 test.use({ permissions: ["camera"] });
+
+// Between any two, some channel's mean differs by an amount that the eye sees at once.
+const expectDistinctSwatches = async (page) => {
+  const seen = [];
+  for (const swatch of await page.getByTestId("filter-swatch").all()) {
+    const { channels } = await sharp(await swatch.screenshot()).stats();
+    for (const other of seen) {
+      const gaps = channels.map(({ mean }, at) => Math.abs(mean - other[at].mean));
+      expect(Math.max(...gaps)).toBeGreaterThan(12);
+    }
+    seen.push(channels);
+  }
+  expect(seen).toHaveLength(FILTERS.length);
+};
 
 test("acceptance 2: a shot is saved as 4:3 with the chosen filter", async ({
   page,
@@ -45,6 +60,7 @@ test("two taps on the shutter before the camera is ready make one draft", async 
   const { width, height } = await onScreen(page, "viewfinder").boundingBox();
   expect([width, width / height]).toEqual([page.viewportSize().width, 4 / 3]);
   await expectAccessible(page);
+  await expectDistinctSwatches(page);
 
   await page.evaluate(() => window.startCamera());
   await onScreen(page, "shop-name").waitFor();
@@ -62,7 +78,8 @@ test("two taps on Save while the photo is being prepared make one bowl and one p
     const post = Worker.prototype.postMessage;
     const allowed = new Promise((resolve) => (window.startDrawing = resolve));
     Worker.prototype.postMessage = function (message, transfers) {
-      if (message.action === "draw") allowed.then(() => post.call(this, message, transfers));
+      if (message.argumentList?.[0]?.value?.blob)
+        allowed.then(() => post.call(this, message, transfers));
       else post.call(this, message, transfers);
     };
   });

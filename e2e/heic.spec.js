@@ -52,7 +52,7 @@ test("a HEIC that cannot be read yet, or at all, says why and leaves the form", 
 
   await server.start();
   await pickFiles(page, "photo-choose", fileOf(heic.subarray(0, heic.length / 2)));
-  await expect(page.getByText("This file is damaged")).toBeVisible();
+  await expect(page.getByText("part of the photo is missing")).toBeVisible();
 
   await pickFiles(page, "photo-choose", fileOf(heic));
   await expect(onScreen(page, "photo-choose")).toBeHidden();

@@ -1,6 +1,7 @@
+import { audit } from "./support/audit.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
 import { fileOf, pickFiles, startBatch, storedFiles, syncedBowl } from "./support/photos.js";
-import { fillBowl, logBowl, onScreen, saveBowl, startBowl } from "./support/screens.js";
+import { fillBowl, logBowl, onScreen, openTab, saveBowl, startBowl } from "./support/screens.js";
 import {
   exifOf,
   formatOf,
@@ -145,4 +146,82 @@ test("a photo is turned, reframed and refiltered from its original", async ({
   for (const folder of ["originals", "previews"]) {
     await expect.poll(() => storedFiles(page, folder)).toEqual([]);
   }
+});
+
+test("photos of every format join the bowls of a sheet, upright, once the pairs are accepted", async ({
+  page,
+  openApp,
+  account,
+}) => {
+  const named = [...ORIENTATIONS.map((turn) => ["webp", turn]), ["png", 6], ["avif", 6]];
+  const files = await Promise.all(
+    named.map(async ([format, orientation]) => {
+      const picture = await quartersPicture({ width: 200, height: 300, format, orientation });
+      return fileOf(picture, `${format}${orientation}.${format}`);
+    }),
+  );
+  const sheet = [
+    "date,shop,rating,image",
+    "2022/3/6,Wrong pair,3,",
+    "2022/3/5,月影,5,",
+    ...files.map(({ name }) => `2021/4/2,${name},4,photos/${name}`),
+  ];
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openApp();
+  await openTab(page, "settings");
+  await pickFiles(page, "settings-import", fileOf(Buffer.from(sheet.join("\n")), "diary.csv"));
+  await onScreen(page, "import-confirm").click();
+  const dated = [await takenOn(5, { lat: 43, lng: 141 }), await takenOn(6), await takenOn(7)];
+  await pickFiles(page, "import-add-photos", [...files, ...dated]);
+
+  const report = onScreen(page, "import-progress");
+  await expect(report).toContainText("12 photos match imported bowls");
+  await onScreen(page, "review-pairs").click();
+  const wrongPair = onScreen(page, "photo-pair").filter({ hasText: "Wrong pair" });
+  await expect(wrongPair.locator("img")).toHaveJSProperty("naturalWidth", 400);
+  await wrongPair.click();
+  await expect(page.getByText("2 photos become drafts.")).toBeVisible();
+  await audit(page, "photo-pairs");
+  await onScreen(page, "confirm").click();
+  await expect(report).toContainText("11 photos added to their bowls");
+  await expect(report).toContainText("2 drafts added");
+
+  const aiko = await account();
+  const withPhoto = (name) => syncedBowl(aiko, (bowl) => bowl.shopName === name && bowl.photoKey);
+  expect(await withPhoto("月影")).toMatchObject({ eatenAt: "2022-03-05T03:10:00.000Z", lat: 43 });
+  for (const { name } of files) {
+    const { photo } = await withPhoto(name);
+    expect(await layoutOf(photo), name).toEqual({ corners: UPRIGHT, isRound: true });
+  }
+});
+
+test("a photo with no tags is dated by its name, or the editor says that it guessed", async ({
+  page,
+  openApp,
+}) => {
+  const bare = await quartersPicture();
+  await openApp();
+  await startBowl(page, { photo: fileOf(bare, "IMG-20230611-WA0004.jpg") });
+  await expect(onScreen(page, "eaten-at")).toHaveValue("2023-06-11T12:00");
+  await expect(page.getByText("This photo has no date in it")).toBeHidden();
+
+  await onScreen(page, "draft-photo").click();
+  await pickFiles(page, "photo-choose", fileOf(bare));
+  await expect(page.getByText("This photo has no date in it")).toBeVisible();
+});
+
+test("a batch that is closed at 2 of 5 says that 3 photos were left", async ({ page, openApp }) => {
+  await openApp();
+  await page.evaluate(() => {
+    const post = Worker.prototype.postMessage;
+    let opened = 0;
+    Worker.prototype.postMessage = function (message, transfers) {
+      const isThirdPhoto = message.argumentList?.[0]?.value?.blob && ++opened === 3;
+      if (!isThirdPhoto) post.call(this, message, transfers);
+    };
+  });
+  await startBatch(page, await Promise.all([1, 2, 3, 4, 5].map((day) => takenOn(day))));
+  await expect(onScreen(page, "import-progress")).toContainText("2 of 5");
+  await page.reload();
+  await expect(onScreen(page, "import-progress")).toContainText("stopped with 3 photos left");
 });

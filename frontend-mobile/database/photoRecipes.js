@@ -1,6 +1,16 @@
 import { changeBowl } from "@/database/bowls";
 import { changeDraft } from "@/database/drafts";
 
+const COLUMNS = [
+  "key",
+  "original",
+  "pixels",
+  "orientation",
+  "fingerprint",
+  "turns",
+  "pan",
+  "filter",
+];
 const KEYS_OF_DRAFTS =
   "SELECT content ->> 'photoKey' FROM drafts WHERE content ->> 'photoKey' IS NOT NULL";
 const GIVEN = "SELECT value FROM json_each(?)";
@@ -10,24 +20,17 @@ const selectValues = async (db, sql, values) =>
 
 export const findRecipe = async (db, key) => {
   const [row] = await db.query(
-    `SELECT key, original, pixels, fingerprint, turns, pan, filter, is_made AS isMade
-     FROM photo_recipes WHERE key = ?`,
+    `SELECT ${COLUMNS}, is_made AS isMade FROM photo_recipes WHERE key = ?`,
     [key],
   );
   return row ? { ...row, isMade: row.isMade === 1 } : null;
 };
 
-export const addRecipe = (tx, { key, original, pixels, fingerprint, turns, pan, filter, isMade }) =>
-  tx.query("INSERT INTO photo_recipes VALUES (?, ?, ?, ?, ?, ?, ?, ?)", [
-    key,
-    original,
-    pixels,
-    fingerprint,
-    turns,
-    pan,
-    filter,
-    Number(isMade),
-  ]);
+export const addRecipe = (tx, recipe) =>
+  tx.query(
+    `INSERT INTO photo_recipes (${COLUMNS}, is_made) VALUES (${COLUMNS.map(() => "?")}, ?)`,
+    [...COLUMNS.map((column) => recipe[column] ?? null), Number(recipe.isMade)],
+  );
 
 export const markMade = (tx, key) =>
   tx.query("UPDATE photo_recipes SET is_made = 1 WHERE key = ?", [key]);

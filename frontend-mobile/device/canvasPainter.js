@@ -32,15 +32,40 @@ const copyOf = (picture, size) => {
 
 export const encodeWhole = (picture, size, quality) => takeJpeg(copyOf(picture, size), quality);
 
+// In these units the canvas is a square of side 2 around the origin, however it is turned.
+const drawTransformed = (context, bitmap, crop, transform) => {
+  const [x, y] = [context.canvas.width / 2, context.canvas.height / 2];
+  context.setTransform(new DOMMatrix([x, 0, 0, y, x, y]).multiply(transform));
+  context.drawImage(bitmap, crop.x, crop.y, crop.width, crop.height, -1, -1, 2, 2);
+};
+
+// The flip or turn that each EXIF orientation asks for.
+const UPRIGHT_TRANSFORMS = {
+  2: [-1, 0, 0, 1],
+  3: [-1, 0, 0, -1],
+  4: [1, 0, 0, -1],
+  5: [0, 1, 1, 0],
+  6: [0, 1, -1, 0],
+  7: [0, -1, -1, 0],
+  8: [0, -1, 1, 0],
+};
+
+export const turnedUpright = (bitmap, orientation) => {
+  const transform = UPRIGHT_TRANSFORMS[orientation];
+  if (!transform) return bitmap;
+  const { width, height } = bitmap;
+  const context = contextOf(transform[0] === 0 ? { width: height, height: width } : bitmap);
+  const whole = { x: 0, y: 0, width, height };
+  drawTransformed(context, bitmap, whole, new DOMMatrix([...transform, 0, 0]));
+  bitmap.close();
+  return context.canvas.transferToImageBitmap();
+};
+
 // Crops, turns and filters a bitmap, and gives a JPEG in each size. The largest size comes first.
 export const paintJpegs = (bitmap, { crop, turns, matrix, sizes, quality }) => {
   const [{ width, height }, ...smaller] = sizes;
   const context = contextOf({ width, height });
-  // In these units the canvas is a square of side 2 around the origin, however it is turned.
-  context.setTransform(
-    new DOMMatrix([width / 2, 0, 0, height / 2, width / 2, height / 2]).rotate(turns * 90),
-  );
-  context.drawImage(bitmap, crop.x, crop.y, crop.width, crop.height, -1, -1, 2, 2);
+  drawTransformed(context, bitmap, crop, new DOMMatrix().rotate(turns * 90));
   applyMatrix(context, matrix);
   context.globalCompositeOperation = "destination-over";
   context.fillStyle = "white";

@@ -1,3 +1,4 @@
+import { expose, transfer } from "comlink";
 import loadLibheif from "libheif-js/libheif-wasm/libheif";
 import wasmUrl from "libheif-js/libheif-wasm/libheif.wasm";
 
@@ -13,19 +14,13 @@ const loadDecoder = async () => {
   }
 };
 
-const decode = async (blob) => {
+expose(async (blob) => {
   const bytes = new Uint8Array(await blob.arrayBuffer());
   const images = (await loadDecoder()).decode(bytes);
   const image = images.find((each) => each.is_primary()) ?? images[0];
   // libheif converts no colours. Once the pixels are labelled, a canvas does as it draws them.
   const colorSpace = (await isDisplayP3(bytes)) ? "display-p3" : "srgb";
   const blank = new ImageData(image.get_width(), image.get_height(), { colorSpace });
-  return createImageBitmap(await new Promise((resolve) => image.display(blank, resolve)));
-};
-
-self.onmessage = ({ data: blob }) =>
-  decode(blob).then(
-    (bitmap) => self.postMessage({ bitmap }, [bitmap]),
-    (error) =>
-      self.postMessage({ code: error instanceof AppError ? error.code : "photo_unreadable" }),
-  );
+  const bitmap = await createImageBitmap(await new Promise((done) => image.display(blank, done)));
+  return transfer(bitmap, [bitmap]);
+});

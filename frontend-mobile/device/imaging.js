@@ -53,7 +53,7 @@ const cutOut = async (upright, { crop, turns, sizes: [{ width, height }] }, form
 };
 
 // The manipulator orients, crops and resizes; it has no colour operation, so Skia does the rest.
-export const openPicture = async (uri, pixels) => {
+export const openPicture = async (uri, { pixels }) => {
   const upright = await decodeUpright(uri, pixels).catch((cause) => {
     throw new AppError("photo_unreadable", { cause });
   });

@@ -1,5 +1,9 @@
 import { clear, createStore, del, get, keys, set } from "idb-keyval";
 
+// A browser passes pictures on in memory, so it has nothing to clear.
+export const clearTemporaryFiles = async () => {};
+export const clearPhotoCaches = async () => {};
+
 // A folder is an IndexedDB database, and a `file` is a Blob.
 export const openPhotoFolder = (accountKey, folderName) => {
   const store = createStore(`photos/${accountKey}/${folderName}`, "files");

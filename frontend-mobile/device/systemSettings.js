@@ -1,7 +1,8 @@
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 
-// Resolves to whether the settings opened.
-export const openSystemSettings = () =>
+// Resolves to whether the settings opened. A page cannot open the browser's.
+export const openSystemSettings = async () =>
+  Platform.OS !== "web" &&
   Linking.openSettings().then(
     () => true,
     () => false,

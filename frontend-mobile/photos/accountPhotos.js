@@ -1,9 +1,7 @@
 import { downloadPhotoApi } from "@/api/photos";
-import { fingerprintOf } from "@/device/fingerprint";
-import { newBowlId, newId } from "@/device/ids";
+import { fingerprintOf, newBowlId, newId } from "@/device/ids";
 import { openPicture, prepareImaging } from "@/device/imaging";
-import { clearHandovers, clearPhotoCaches } from "@/device/photoCaches";
-import { openPhotoFolder } from "@/device/photoFolder";
+import { clearPhotoCaches, clearTemporaryFiles, openPhotoFolder } from "@/device/photoFolder";
 import { createPhotoKeeper } from "@/photos/photoKeeper";
 
 // Long enough for the first screen to be drawn before the folders are listed.
@@ -18,7 +16,7 @@ export const openAccountPhotos = ({ accountKey, journal, client }) => {
   });
 
   // What cannot be removed now goes at a later start.
-  clearHandovers().catch(() => {});
+  clearTemporaryFiles().catch(() => {});
   prepareImaging();
   photos.resumeJobs();
   const sweepTimer = setTimeout(photos.sweep, SWEEP_DELAY_MS);

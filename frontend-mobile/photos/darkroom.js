@@ -14,7 +14,7 @@ export const createDarkroom = ({ folders, files, cleanUp, openPicture }) => {
   const queue = pLimit(1);
 
   const drawJpegs = async (file, recipe, kinds) => {
-    const picture = await openPicture(file, recipe.pixels);
+    const picture = await openPicture(file, recipe);
     try {
       return await picture.draw({
         crop: cropOf(picture, recipe),
@@ -64,8 +64,8 @@ export const createDarkroom = ({ folders, files, cleanUp, openPicture }) => {
     },
 
     // The whole original, small, in any filter. It stays decoded until it is closed.
-    openPreviews: async ({ original, pixels }) => {
-      const picture = await openPicture(await folders.originals.file(original), pixels);
+    openPreviews: async (recipe) => {
+      const picture = await openPicture(await folders.originals.file(recipe.original), recipe);
       const size = { width: picture.width, height: picture.height };
       const previews = openPreviewSet(async (filter) => {
         const [jpeg] = await picture.draw({

@@ -54,7 +54,7 @@ export const createImports = ({ journal, draftPhotos, darkroom, cleanUp, fingerp
     importOne: async (pick, options) => {
       try {
         const { facts } = await inspect(pick);
-        return { draftId: await draftPhotos.keepPick(pick, facts, options), shot: facts.details };
+        return { draftId: await draftPhotos.keepPick(pick, facts, options) };
       } finally {
         pick.discard();
       }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { ActionButton } from "@/components/button/ActionButton";
+import { ProgressBar } from "@/components/common/ProgressBar";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
 import { RADIUS, SPACE } from "@/constants/sizes";
@@ -22,13 +23,12 @@ const refusalLines = (refused) =>
     },
   );
 
-// Each stage gives a `heading`, and either the `share` that is done or `lines` of detail.
+// A stage that is under way gives a `bar`. The others give a `heading`, and any `lines` of detail.
 const STAGES = {
-  reading: ({ read, total }) => ({ heading: t("photo.batch.reading"), share: read / total }),
+  reading: ({ read, total }) => ({ bar: { text: t("photo.batch.reading"), done: read, total } }),
   review: ({ review }) => ({ heading: t("photo.batch.matched", { count: review.pairs.length }) }),
   adding: ({ done, total }) => ({
-    heading: t("photo.batch.running", { done, total }),
-    share: done / total,
+    bar: { text: t("photo.batch.running", { done, total }), done, total },
   }),
   ended: ({ total, done, joined, added, repeats, refused }) => {
     const [heading, ...lines] = [
@@ -55,15 +55,19 @@ export const ImportProgress = () => {
   if (!batch) return null;
 
   const { stage, isRunning } = batch;
-  const { heading, share, lines = [] } = STAGES[stage](batch);
-  const isCounting = share !== undefined;
+  const { bar, heading, lines = [] } = STAGES[stage](batch);
+  const backgroundColor = bar ? "transparent" : colors.accentWash;
 
   return (
-    <View testID="import-progress" style={[styles.card, { backgroundColor: colors.accentWash }]}>
+    <View testID="import-progress" style={[styles.card, { backgroundColor }]}>
       <View style={styles.headline}>
-        <AppText role={isCounting ? undefined : "alert"} variant="strong" style={styles.heading}>
-          {heading}
-        </AppText>
+        {bar ? (
+          <ProgressBar {...bar} style={styles.heading} />
+        ) : (
+          <AppText role="alert" variant="strong" style={styles.heading}>
+            {heading}
+          </AppText>
+        )}
         <ActionButton
           testID={isRunning ? "import-cancel" : "import-dismiss"}
           kind="plain"
@@ -71,11 +75,6 @@ export const ImportProgress = () => {
           onPress={isRunning ? photos.cancelBatch : photos.dismissBatch}
         />
       </View>
-      {isCounting && (
-        <View aria-hidden style={[styles.detail, styles.track, { backgroundColor: colors.page }]}>
-          <View style={{ flex: share, backgroundColor: colors.accent }} />
-        </View>
-      )}
       {stage === "review" && (
         <ActionButton
           testID="review-pairs"
@@ -102,5 +101,4 @@ const styles = StyleSheet.create({
   headline: { flexDirection: "row", alignItems: "center" },
   heading: { flex: 1, paddingVertical: SPACE.sm },
   detail: { marginRight: SPACE.md, marginBottom: SPACE.md },
-  track: { flexDirection: "row", height: 4, borderRadius: 2, overflow: "hidden" },
 });

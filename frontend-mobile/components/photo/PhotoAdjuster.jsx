@@ -9,7 +9,7 @@ import { CropStage } from "@/components/photo/CropStage";
 import { FilterStrip } from "@/components/photo/FilterStrip";
 import { t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
-import { usePreview } from "@/hooks/image/usePreview";
+import { usePreview } from "@/hooks/image/useRecipe";
 import { CENTRED, slackOf } from "@/photos/framing";
 import { errorText } from "@/utils/errorText";
 

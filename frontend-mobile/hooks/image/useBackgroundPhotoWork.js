@@ -1,9 +1,11 @@
 import { useEffect } from "react";
+import { Platform } from "react-native";
 import { useStore } from "zustand";
 
 import { useAccount } from "@/contexts/AccountContext";
 import { takeInterruptedPicks } from "@/device/photoLibrary";
 import { showError } from "@/hooks/store/useNoticeStore";
+import { loadMetadataReader } from "@/photos/inspection";
 
 const showPhotoError = (error) => showError(error, "photo");
 
@@ -11,6 +13,11 @@ const showPhotoError = (error) => showError(error, "photo");
 export const useBackgroundPhotoWork = () => {
   const { photos } = useAccount();
   const { error } = useStore(photos.problems);
+
+  // Fetched once Home is drawn, so that picking works if the signal goes. A pick tries again.
+  useEffect(() => {
+    if (Platform.OS === "web") loadMetadataReader().catch(() => {});
+  }, []);
 
   useEffect(() => {
     takeInterruptedPicks()

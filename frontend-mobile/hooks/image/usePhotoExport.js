@@ -18,8 +18,8 @@ export const usePhotoExport = () => {
 
   // The JPEG has no EXIF, so it does not tell where it was taken.
   const share = async (bowl) => {
-    await photos.fetch(bowl.photoKey, "photo");
-    const file = await photos.files.file(bowl.photoKey, "photo");
+    const files = await photos.fetch(bowl.photoKey, "photo");
+    const file = await files.file(bowl.photoKey, "photo");
     await shareFile({ file, name: `ramen-${localDayOf(bowl)}.jpg`, mimeType: "image/jpeg" });
   };
 

@@ -4,11 +4,13 @@ import { crc32 } from "node:zlib";
 
 import sharp from "sharp";
 
-import { readShotDetails } from "@/photos/shotDetails";
+import { readMetadata } from "@/photos/metadata";
 
 import { exifOf } from "../../../e2e/support/testPictures.js";
 
 process.env.TZ = "Asia/Tokyo";
+
+const detailsOf = async (bytes, name = "photo") => (await readMetadata(bytes, name)).details;
 
 const xmpOf = (description) =>
   `<x:xmpmeta xmlns:x="adobe:ns:meta/"><rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">
@@ -105,7 +107,7 @@ const TAGS = [
 for (const [name, tags, expected] of TAGS) {
   test(`tags: ${name}`, async () => {
     for (const format of ["jpeg", "png", "webp"]) {
-      assert.deepEqual(await readShotDetails(await pictureWith(tags, format)), expected, format);
+      assert.deepEqual(await detailsOf(await pictureWith(tags, format)), expected, format);
     }
   });
 }
@@ -135,12 +137,12 @@ const NAMES = {
 test("a file with no tags is dated by its name, if that holds a past date", async () => {
   const bare = await pictureWith({});
   for (const [name, expected] of Object.entries(NAMES)) {
-    assert.deepEqual(await readShotDetails(bare, name), expected, name);
+    assert.deepEqual(await detailsOf(bare, name), expected, name);
   }
 });
 
 test("a name never beats the time of the shot, and beats only a later ModifyDate", async () => {
-  const dated = async (tags) => readShotDetails(await pictureWith(tags), "IMG-20230611-WA0004.jpg");
+  const dated = async (tags) => detailsOf(await pictureWith(tags), "IMG-20230611-WA0004.jpg");
   assert.deepEqual(await dated(exifOf({ taken: NOON })), IN_TOKYO);
   assert.deepEqual(await dated({ IFD0: { DateTime: "2023:06:11 13:02:03" } }), THE_TIME);
   assert.deepEqual(await dated({ IFD0: { DateTime: "2025:01:01 09:00:00" } }), THE_DAY);
@@ -149,6 +151,6 @@ test("a name never beats the time of the shot, and beats only a later ModifyDate
 test("month 13 and hour 25 are no date, though Hermes's Date.parse may take them", async (t) => {
   t.mock.method(Date, "parse", () => 0);
   for (const taken of ["2022:13:05 12:00:00", "2022:03:05 25:00:00"]) {
-    assert.deepEqual(await readShotDetails(await pictureWith(exifOf({ taken }))), {}, taken);
+    assert.deepEqual(await detailsOf(await pictureWith(exifOf({ taken }))), {}, taken);
   }
 });

@@ -5,6 +5,7 @@ import { Buffer } from "node:buffer";
 import { FILTERS } from "@ramen-log/domain/records/fields";
 import { Directory, File, Paths } from "expo-file-system";
 import { Image } from "expo-image";
+import { Platform } from "react-native";
 
 import { findDraft } from "@/database/drafts";
 import { findRecipe } from "@/database/photoRecipes";
@@ -140,10 +141,33 @@ test("picks that a kill left in the cache go at the next start", async () => {
 });
 
 test("saving to the library asks only to write, and names a refusal", async () => {
+  const version = jest.spyOn(Platform, "Version", "get").mockReturnValue(32);
   libraryPermission.grants = false;
   await expect(saveToLibrary("file:///a.jpg")).rejects.toMatchObject({ code: "library_denied" });
   libraryPermission.grants = true;
   await saveToLibrary("file:///b.jpg");
   expect(requestPermissionsAsync).toHaveBeenLastCalledWith(true, []);
   expect(Asset.create.mock.calls).toEqual([["file:///b.jpg"]]);
+
+  // On Android 13 the only thing to refuse is photos' positions, which saving does not need.
+  version.mockReturnValue(33);
+  libraryPermission.grants = false;
+  libraryPermission.status = "denied";
+  await saveToLibrary("file:///c.jpg").catch(() => {});
+  expect(Asset.create).toHaveBeenCalledTimes(Platform.OS === "android" ? 2 : 1);
+  version.mockRestore();
+});
+
+test("only Android asks for photos' positions, once, and its picker is given no limit", async () => {
+  const isAndroid = Platform.OS === "android";
+  Object.assign(libraryPermission, { grants: false, status: "undetermined" });
+  requestPermissionsAsync.mockClear();
+  await pickPhotos(1);
+  await pickPhotos(2000);
+  expect(requestPermissionsAsync).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
+  expect(launchImageLibraryAsync.mock.lastCall[0]).toMatchObject({
+    legacy: true,
+    allowsMultipleSelection: true,
+    selectionLimit: isAndroid ? 0 : 2000,
+  });
 });

@@ -58,12 +58,12 @@ test("a phone as 1.0 left it opens whole, loses only its stray files, and upload
       filesUnder(Paths.document)
         .map((uri) => uri.split(`${accountKey}/`)[1])
         .sort(),
-    ).toEqual([
-      `friends/${FRIEND_ID}.${FRIENDS_KEY}.thumbnail.jpg`,
-      `own/${PHOTO_KEY}.photo.jpg`,
-      `own/${PHOTO_KEY}.thumbnail.jpg`,
-    ]),
+    ).toEqual([`own/${PHOTO_KEY}.photo.jpg`, `own/${PHOTO_KEY}.thumbnail.jpg`]),
   );
+  // Friends' photos have moved to where no backup reaches.
+  const friendsPhoto = `friends/${FRIEND_ID}.${FRIENDS_KEY}.thumbnail.jpg`;
+  const moved = new File(Paths.cache, "photos", accountKey, friendsPhoto);
+  expect(readFile(moved.uri).equals(fixture("photos", friendsPhoto))).toBe(true);
 
   act(() => setConnected(true));
   await gone("pending-badge");

@@ -1,3 +1,4 @@
+// Its libraries are large, so a browser loads this file only after start-up.
 import { createReader } from "exifreader/core";
 import { avif, heic, jpeg, png, webp } from "exifreader/formats";
 import { gps, xmp } from "exifreader/groups";
@@ -10,10 +11,13 @@ import {
   OffsetTime,
   OffsetTimeDigitized,
   OffsetTimeOriginal,
+  Orientation,
 } from "exifreader/tags/exif";
+import { imageSize } from "image-size";
 
 import { xmlParser } from "@/device/xmlParser";
 import { shotTimeOf } from "@/photos/shotTime";
+import { AppError } from "@/utils/errors";
 
 const reader = createReader({
   formats: [jpeg, heic, png, webp, avif],
@@ -27,6 +31,7 @@ const reader = createReader({
     OffsetTime,
     OffsetTimeDigitized,
     OffsetTimeOriginal,
+    Orientation,
   ],
   domParser: xmlParser,
 });
@@ -35,8 +40,23 @@ const reader = createReader({
 const placeOf = ({ Latitude: lat, Longitude: lng } = {}) =>
   Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0) ? { lat, lng } : {};
 
-// Whichever of {eatenAt, eatenOffset} and {lat, lng} the file states. Broken tags state nothing.
-export const readShotDetails = async (bytes, name = "") => {
+const headerOf = (bytes) => {
+  try {
+    return imageSize(bytes);
+  } catch (cause) {
+    throw new AppError("photo_unreadable", { cause });
+  }
+};
+
+// `details` holds whichever of {eatenAt, eatenOffset} and {lat, lng} the file states.
+// Broken tags state nothing.
+export const readMetadata = async (bytes, name) => {
+  const { type, width, height } = headerOf(bytes);
   const tags = await reader.load(bytes).catch(() => ({}));
-  return { ...shotTimeOf(tags, name), ...placeOf(tags.gps) };
+  return {
+    type,
+    pixels: width * height,
+    orientation: Number(tags.exif?.Orientation?.value) || null,
+    details: { ...shotTimeOf(tags, name), ...placeOf(tags.gps) },
+  };
 };

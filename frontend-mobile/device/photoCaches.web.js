@@ -1,3 +1,0 @@
-// A browser hands pictures over in memory.
-export const clearHandovers = async () => {};
-export const clearPhotoCaches = async () => {};
