@@ -4,7 +4,7 @@ import path from "node:path";
 import { WEB_APP_DIR } from "../scripts/lib/appBuild.js";
 import { filesIn } from "../scripts/lib/project.js";
 import { expect, screenshot, test } from "./support/fixtures.js";
-import { bowlRow, logBowl, openTab } from "./support/screens.js";
+import { bowlRow, logBowl, openTab, reconnect } from "./support/screens.js";
 
 // Each part, with a piece of text that only its code holds.
 const LOADED_ON_DEMAND = {
@@ -12,11 +12,19 @@ const LOADED_ON_DEMAND = {
   "HEIC decoder": "heif_context_alloc",
   licences: "Permission is hereby granted",
   Sentry: "sentry_key",
+  towns: "McMurdo Station",
+  readings: "こぼし こぼす",
+  zip: "invalid zip data",
+  CSV: "UndetectableDelimiter",
+  Excel: "xl/_rels/workbook.xml.rels",
 };
 
 const partsIn = (files) => {
   const scripts = files.filter((file) => file.endsWith(".js"));
-  const code = scripts.map((file) => readFileSync(file, "utf8")).join();
+  const code = scripts
+    .map((file) => readFileSync(file, "utf8"))
+    .join()
+    .replaceAll(/\\u([0-9a-f]{4})/gi, (_escape, hex) => String.fromCharCode(parseInt(hex, 16)));
   return Object.keys(LOADED_ON_DEMAND).filter((part) => code.includes(LOADED_ON_DEMAND[part]));
 };
 
@@ -26,22 +34,37 @@ test("start-up loads none of the parts that only some screens need", async ({
   account,
   openApp,
 }) => {
-  await (await account()).addBowls([{ shopName: "月影", photo: true, lat: 35, lng: 139 }]);
-  const loaded = [];
-  context.on("request", (request) =>
-    loaded.push(path.join(WEB_APP_DIR, new URL(request.url()).pathname)),
-  );
-  await openApp();
-  await expect(bowlRow(page, "月影").locator("img").first()).toBeVisible();
-
   expect(partsIn(filesIn(WEB_APP_DIR, /^\./))).toEqual(Object.keys(LOADED_ON_DEMAND));
-  for (const name of ["/index-", "/sqliteWorker-", "/imagingWorker-"]) {
-    expect(loaded).toContainEqual(expect.stringContaining(name));
-  }
-  expect(partsIn(loaded)).toEqual([]);
-  expect(loaded.filter((file) => file.endsWith(".wasm"))).toEqual([
-    expect.stringContaining("sqlite3"),
-  ]);
+
+  const expectLightStart = async (start) => {
+    const loaded = [];
+    context.on("request", (request) =>
+      loaded.push(path.join(WEB_APP_DIR, new URL(request.url()).pathname)),
+    );
+    await start();
+    for (const name of ["/index-", "/sqliteWorker-", "/imagingWorker-"]) {
+      expect(loaded).toContainEqual(expect.stringContaining(name));
+    }
+    expect(partsIn(loaded)).toEqual([]);
+    expect(loaded.filter((file) => file.endsWith(".wasm"))).toEqual([
+      expect.stringContaining("sqlite3"),
+    ]);
+  };
+
+  await expectLightStart(async () => {
+    await openApp();
+    await expect(page.getByText("No bowls yet")).toBeVisible();
+  });
+
+  // A new bowl's town is looked up once, and then kept in the journal.
+  const bowl = { shopName: "月影", photo: true, lat: 43.055, lng: 141.353 };
+  await (await account()).addBowls([bowl]);
+  await reconnect(page);
+  await expect(bowlRow(page, "月影")).toContainText("Sapporo");
+  await expectLightStart(async () => {
+    await page.reload();
+    await expect(bowlRow(page, "Sapporo").locator("img").first()).toBeVisible();
+  });
 });
 
 test("a reload while the journal is busy loses nothing", async ({ page, openApp, server }) => {
