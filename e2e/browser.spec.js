@@ -1,5 +1,5 @@
 import { audit } from "./support/audit.js";
-import { expect, screenshot, test } from "./support/fixtures.js";
+import { expect, test } from "./support/fixtures.js";
 import {
   bowlRow,
   fillBowl,
@@ -7,7 +7,6 @@ import {
   openTab,
   saveBowl,
   searchFor,
-  signIn,
   startBowl,
 } from "./support/screens.js";
 
@@ -189,9 +188,8 @@ test("what exists only in a browser that may clear it gets a warning, and a way 
   await expect(onScreen(page, "settings-install")).toHaveCount(0);
 });
 
-test("a start that cannot work says what is missing", async ({ page, context }) => {
-  await page.goto("/");
-  await signIn(page);
+test("a start that cannot work says what is missing", async ({ page, context, openApp }) => {
+  await openApp();
   await context.route(/sqliteWorker/, (route) => route.abort(), { times: 1 });
   await page.reload();
   await expect(page.getByText("Part of the app could not be downloaded")).toBeVisible();
@@ -203,8 +201,9 @@ test("a start that cannot work says what is missing", async ({ page, context }) 
       () => (StorageManager.prototype.getDirectory = () => Promise.reject(new DOMException(""))),
       "It does not offer: Origin Private File System.",
     ],
+    [() => delete Navigator.prototype.storage, "It does not offer: Origin Private File System."],
     [
-      () => ["storage", "locks"].forEach((name) => delete Navigator.prototype[name]),
+      () => delete Navigator.prototype.locks,
       "It does not offer: Origin Private File System, Web Locks.",
     ],
     [
@@ -216,7 +215,6 @@ test("a start that cannot work says what is missing", async ({ page, context }) 
     await page.reload();
     await expect(page.getByText(message)).toBeVisible();
   }
-  await screenshot(page, "needs-https");
   await audit(page, "needs-https");
 });
 

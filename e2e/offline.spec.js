@@ -36,9 +36,12 @@ const expectPinOnMap = async (page) => {
   await expect(page.locator('[data-testid="map"] [data-testid^="pin-"]').first()).toBeAttached();
 };
 
-test("the shutter works when the signal goes just after sign-in", async ({ page, server }) => {
-  await page.goto("/");
-  await signIn(page);
+test("the shutter works when the signal goes just after sign-in", async ({
+  page,
+  openApp,
+  server,
+}) => {
+  await openApp();
   await page.context().setOffline(true);
   await server.stop();
   await logBowl(page, { shopName: "月影" });
@@ -83,8 +86,15 @@ test.describe("with the service worker", () => {
     await expectThumbnail(page, "Lakeside");
     expect(page.url()).toBe(`${server.url}/`);
 
-    await searchFor(page, "niboshi");
-    await expect(onScreen(page, "bowl-row")).toHaveText([/麺屋武蔵/]);
+    // The first needs the table of readings, and the last that of towns.
+    for (const [query, shopName] of [
+      ["musashi", /麺屋武蔵/],
+      ["2022", /Lakeside/],
+      ["tokyo niboshi", /麺屋武蔵/],
+    ]) {
+      await searchFor(page, query);
+      await expect(onScreen(page, "bowl-row")).toHaveText([shopName]);
+    }
     await expectPinOnMap(page);
     await openTab(page, "calendar");
     await expect(onScreen(page, "month-grid")).toBeVisible();
@@ -110,7 +120,6 @@ test.describe("with the service worker", () => {
     const NEW_TITLE = "The next release";
 
     test.use({
-      // Playwright reads a fixture's needs from this pattern.
       serverEnv: async ({ browser: _browser }, use) => {
         const APP_DIR = scratchFolder();
         cpSync(WEB_APP_DIR, APP_DIR, { recursive: true, filter: (file) => !file.endsWith(".br") });
@@ -175,6 +184,18 @@ test.describe("with the service worker", () => {
       await expect(page.getByRole("heading", { name: NEW_TITLE })).toBeVisible();
       await expectThumbnail(page, "月影");
       await expectPinOnMap(page);
+    });
+
+    test("takes over at a start, before anything is touched", async ({
+      page,
+      openApp,
+      serverEnv,
+    }) => {
+      await openApp();
+      await offlineCopyIsWhole(page);
+      await publishRelease(serverEnv);
+      await page.reload();
+      await page.getByRole("heading", { name: NEW_TITLE }).waitFor({ timeout: 0 });
     });
 
     test("replaces a page that had no worker yet", async ({ page, openApp, serverEnv }) => {

@@ -6,7 +6,7 @@ import { prepareImaging } from "@/device/imaging.web";
 
 export { useBackStep } from "@/device/browserHistory.web";
 export { useInstallation, useMissingFeatures } from "@/device/browserStorage.web";
-export { useOfflineCopy } from "@/device/browserUpdates.web";
+export { reloadPage, useOfflineCopy } from "@/device/browserUpdates.web";
 
 const setMeta = (name, content) =>
   document.querySelector(`meta[name="${name}"]`).setAttribute("content", content);
@@ -34,6 +34,3 @@ export const setUpPage = () => {
 };
 
 export const setBrowserBarColor = (color) => setMeta("theme-color", color);
-
-// An installed app has no button of the browser's for this.
-export const reloadPage = () => location.reload();

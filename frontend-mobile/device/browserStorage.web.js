@@ -31,8 +31,8 @@ export const useInstallation = create(() => ({
 
 // Firefox asks the user, who may never answer.
 export const askToKeepStorage = async () => {
-  useInstallation.setState({ mayLoseStorage: !(await navigator.storage.persisted()) });
-  useInstallation.setState({ mayLoseStorage: !(await navigator.storage.persist()) });
+  useInstallation.setState({ mayLoseStorage: !(await navigator.storage?.persisted()) });
+  useInstallation.setState({ mayLoseStorage: !(await navigator.storage?.persist()) });
 };
 
 export const followInstallation = () => {

@@ -5,6 +5,8 @@ import { createStore } from "zustand/vanilla";
 
 import { backSteps } from "@/device/browserHistory.web";
 
+const LONGEST_HANDOVER_MS = 5000;
+
 // A cached copy would hide a developer's edits.
 const workers = __DEV__ ? undefined : navigator.serviceWorker;
 
@@ -16,14 +18,30 @@ const page = createStore(() => ({
   isOutdated: false,
 }));
 
+// The page reloads when the worker has taken over. A tap until then would start work in the old one.
+const handOverTo = (worker) => {
+  document.body.inert = true;
+  setTimeout(() => (document.body.inert = false), LONGEST_HANDOVER_MS);
+  worker.postMessage({ type: "SKIP_WAITING" });
+};
+
+// The very first worker also waits for a moment, but it replaces nothing.
+const nextReleaseOf = (registration) => workers?.controller && registration?.waiting;
+
 const updateIfSafe = () => {
   const { registration, hasJournal, isBusy, isTouched, isOutdated } = page.getState();
   if (isBusy || backSteps.getState().length > 0) return;
+  const next = nextReleaseOf(registration);
   if (isOutdated) location.reload();
   // Another tab cannot know what is open in the one that has the journal.
-  else if (hasJournal && (document.hidden || !isTouched)) {
-    registration?.waiting?.postMessage({ type: "SKIP_WAITING" });
-  }
+  else if (next && hasJournal && (document.hidden || !isTouched)) handOverTo(next);
+};
+
+// For a start that failed, which a waiting release may fix. An installed app has no Reload button.
+export const reloadPage = async () => {
+  const next = nextReleaseOf(await workers?.getRegistration());
+  if (next) handOverTo(next);
+  else location.reload();
 };
 
 const keepsThisRelease = async () =>

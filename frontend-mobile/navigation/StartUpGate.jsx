@@ -12,7 +12,7 @@ import { usePrefsLoad } from "@/hooks/store/usePrefsStore";
 import { RootNavigator } from "@/navigation/RootNavigator";
 import { errorText } from "@/utils/errorText";
 
-const UnfitBrowser = ({ missing }) => {
+const UnsupportedBrowser = ({ missing }) => {
   const cause = missing.includes("https") ? "needsHttps" : "lacksFeatures";
   return (
     <BlankSlate
@@ -36,8 +36,8 @@ export const StartUpGate = () => {
     if (!isLoading) hideSplash();
   }, [isLoading]);
 
+  if (missing?.length > 0) return <UnsupportedBrowser missing={missing} />;
   if (isLoading) return null;
-  if (missing.length > 0) return <UnfitBrowser missing={missing} />;
   if (prefs.error || account.status === "failed") {
     const hint = errorText(prefs.error ?? account.error, "install");
     return (

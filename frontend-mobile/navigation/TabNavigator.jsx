@@ -34,9 +34,10 @@ const TABS = [
 // Mounted for as long as an account is open.
 export const TabNavigator = ({ navigation }) => {
   const { photos } = useAccount();
-  const isAddingPhotos = useStore(photos.progress, ({ batch }) => Boolean(batch?.isRunning));
+  // A reload would lose these two.
+  const hasPickedPhotos = useStore(photos.progress, ({ batch }) => Boolean(batch));
   const offersUndo = useNoticeStore(({ notice }) => Boolean(notice?.action));
-  useOfflineCopy({ isBusy: isAddingPhotos || offersUndo });
+  useOfflineCopy({ isBusy: hasPickedPhotos || offersUndo });
   useEffect(() => watchCameraLink(() => navigation.navigate("Camera")), [navigation]);
 
   return (
