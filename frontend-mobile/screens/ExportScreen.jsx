@@ -34,8 +34,8 @@ const Export = ({ onLeave }) => {
       lines={[
         mayLackBowls && t("transfer.export.mayLackBowls"),
         ...countLines("export", { small, missing, drafts }),
-        t("transfer.export.retryHint"),
       ]}
+      advice={t("transfer.export.retryHint")}
       actions={[{ ...saveAction, label: t("transfer.export.saveAnyway") }, retryAction]}
     />
   ) : (
@@ -46,8 +46,8 @@ const Export = ({ onLeave }) => {
         zip.name,
         [t("bowlCount", { count: bowls }), ...countLines("export", { photos })].join(" · "),
         ...countLines("export", { drafts }),
-        t("transfer.export.readHint"),
       ]}
+      advice={t("transfer.export.readHint")}
       actions={[
         { ...saveAction, label: t("transfer.export.saveAgain") },
         { testID: "export-done", label: t("transfer.done"), onPress: onLeave },

@@ -32,10 +32,8 @@ export const ImportResult = ({ result }) => {
     <TransferStatus
       icon="check-circle-outline"
       title={t("transfer.result.added", { count: added })}
-      lines={[
-        ...countLines("result", { updated, photos: copied, known, skipped: skipped.length }),
-        offersPhotos && t("transfer.import.photosHint"),
-      ]}
+      lines={countLines("result", { updated, photos: copied, known, skipped: skipped.length })}
+      advice={offersPhotos && t("transfer.import.photosHint")}
       actions={[
         { testID: "import-done", label: t("transfer.done"), onPress: goHome },
         offersPhotos && {

@@ -16,10 +16,12 @@ export const countLines = (group, counts) =>
     .filter(([, count]) => count > 0)
     .map(([name, count]) => t(`transfer.${group}.${name}`, { count }));
 
+const joined = (texts, separator) => texts.filter(Boolean).join(separator) || null;
+
 // A whole screen that says where things stand. The last of `actions` is the main one.
-export const TransferStatus = ({ icon, title, lines = [], actions, children }) => (
+export const TransferStatus = ({ icon, title, lines = [], advice, actions, children }) => (
   <>
-    <BlankSlate icon={icon} title={title} hint={lines.filter(Boolean).join("\n") || null}>
+    <BlankSlate icon={icon} title={title} hint={joined([joined(lines, "\n"), advice], "\n\n")}>
       {children}
     </BlankSlate>
     <BottomBar>

@@ -26,7 +26,7 @@ const createPictureLoader = (photos) => {
     try {
       if (unanswered >= MOST_UNANSWERED) return await photos.files.read(key, kind);
       const bytes = await photos.readPhoto(key, kind);
-      if (kind === "photo") unanswered = 0;
+      if (unanswered > 0 && !(await photos.files.has(key, kind))) unanswered = 0;
       // The server has only the thumbnail, and that is all that the zip should claim.
       return bytes.isEnlarged ? null : bytes;
     } catch (error) {
