@@ -1,5 +1,15 @@
+import { audit } from "./support/audit.js";
 import { expect, expectAccessible, screenshot, test } from "./support/fixtures.js";
-import { bowlRow, logBowl, onScreen, reconnect, searchFor } from "./support/screens.js";
+import {
+  bowlRow,
+  fillBowl,
+  logBowl,
+  onScreen,
+  openTab,
+  reconnect,
+  saveBowl,
+  searchFor,
+} from "./support/screens.js";
 
 const API_CALLS = /\/(health|records|photos)/;
 
@@ -83,4 +93,44 @@ test("a new phone lists and searches its bowls while more are on their way", asy
   await searchFor(page, "Shop 1100");
   await expect(onScreen(page, "bowl-row")).toHaveText([/Shop 1100/]);
   await expect(onScreen(page, "sync-progress")).toHaveCount(0);
+});
+
+test("a memo that lost a conflict waits on Home, and a dish waits for an older server", async ({
+  page,
+  openApp,
+  account,
+}) => {
+  test.slow();
+  await page.setViewportSize({ width: 360, height: 640 });
+  const aiko = await account();
+  const [{ id }] = await aiko.addBowls([{ shopName: "月影", memo: "first" }]);
+  await page.route(/\/records\?/, async (route) => {
+    const reply = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...reply, data: { ...reply.data, fields: undefined } } });
+  });
+  await openApp();
+  await bowlRow(page, "月影").click();
+  await onScreen(page, "edit-bowl").click();
+  await fillBowl(page, { memo: "from the phone" });
+  await onScreen(page, "dish").fill("特製醤油");
+  const updatedAt = new Date().toISOString();
+  await aiko.call("PUT", "/records", { records: [{ id, memo: "from the tablet", updatedAt }] });
+  await saveBowl(page);
+
+  await expect(onScreen(page, "sync-problem")).toHaveText(/The server needs updating/);
+  await expect(onScreen(page, "pending-badge")).toBeVisible();
+  await audit(page, "sync-problem");
+  await openTab(page, "settings");
+  const row = onScreen(page, "settings-sync");
+  await expect(row).toHaveText(/Last synced.*1 bowl is waiting.*needs updating/s);
+  await audit(page, "sync-status");
+
+  await page.unrouteAll({ behavior: "wait" });
+  await row.click();
+  await expect(row).not.toHaveText(/waiting|updating/);
+  expect(await aiko.listBowls()).toMatchObject([{ memo: "from the phone", dish: "特製醤油" }]);
+  await openTab(page, "home");
+  await expect(onScreen(page, "sync-problem")).toHaveCount(0);
+  await onScreen(page, "draft-row").click();
+  await expect(onScreen(page, "memo")).toHaveValue("from the tablet");
 });

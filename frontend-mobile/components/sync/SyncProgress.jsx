@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     marginHorizontal: SPACE.md,
     marginBottom: SPACE.sm,
     padding: SPACE.sm,
-    borderRadius: RADIUS.panel,
+    borderRadius: RADIUS.card,
   },
   noteText: { flex: 1 },
   bar: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
