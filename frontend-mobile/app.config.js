@@ -100,8 +100,8 @@ module.exports = {
   locales: {
     en: { ios: { CFBundleDisplayName: "Ramen Log", ...PERMISSION_TEXTS.en } },
     ja: {
-      ios: { CFBundleDisplayName: "ラーメン記録", ...PERMISSION_TEXTS.ja },
-      android: { app_name: "ラーメン記録" },
+      ios: { CFBundleDisplayName: "ラーメン日記", ...PERMISSION_TEXTS.ja },
+      android: { app_name: "ラーメン日記" },
     },
   },
   ios: {

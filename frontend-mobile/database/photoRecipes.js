@@ -52,26 +52,26 @@ export const listUnusedOriginals = (db, originals) =>
 
 // Gives the keys that nothing names, and the originals that nothing needs any more.
 // A deleted bowl still names its photo, for Undo.
-export const retireRecipes = async (tx, keys) => {
+export const pruneRecipes = async (tx, keys) => {
   const withOriginal = `original IS NOT NULL AND key IN (${GIVEN})`;
   const held = await selectValues(
     tx,
     `SELECT original AS value FROM photo_recipes WHERE ${withOriginal}`,
     keys,
   );
-  const unnamed = await selectValues(
+  const unusedKeys = await selectValues(
     tx,
     `${GIVEN} WHERE value NOT IN (${KEYS_OF_DRAFTS})
      AND NOT EXISTS (SELECT 1 FROM bowls WHERE photo_key = value)`,
     keys,
   );
-  await tx.query(`DELETE FROM photo_recipes WHERE key IN (${GIVEN})`, [JSON.stringify(unnamed)]);
+  await tx.query(`DELETE FROM photo_recipes WHERE key IN (${GIVEN})`, [JSON.stringify(unusedKeys)]);
   await tx.query(
     `UPDATE photo_recipes SET original = NULL
      WHERE ${withOriginal} AND is_made AND key NOT IN (${KEYS_OF_DRAFTS})`,
     [JSON.stringify(keys)],
   );
-  return { unnamed, originals: await listUnusedOriginals(tx, held) };
+  return { unusedKeys, originals: await listUnusedOriginals(tx, held) };
 };
 
 // Takes a photo that can never be made off the drafts and bowls that name it.

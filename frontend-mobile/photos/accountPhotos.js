@@ -2,14 +2,14 @@ import { downloadPhotoApi } from "@/api/photos";
 import { fingerprintOf, newBowlId, newId } from "@/device/ids";
 import { openPicture, prepareImaging } from "@/device/imaging";
 import { clearPhotoCaches, clearTemporaryFiles, openPhotoFolder } from "@/device/photoFolder";
-import { createPhotoKeeper } from "@/photos/photoKeeper";
+import { createPhotoStore } from "@/photos/photoStore";
 
 // Long enough for the first screen to be drawn before the folders are listed.
 const SWEEP_DELAY_MS = 1500;
 
 export const openAccountPhotos = ({ accountKey, journal, client }) => {
   const openFolder = (name) => openPhotoFolder(accountKey, name);
-  const photos = createPhotoKeeper({
+  const photos = createPhotoStore({
     journal,
     download: (key, kind) => downloadPhotoApi(client, key, kind),
     device: { openFolder, openPicture, fingerprintOf, newId, newBowlId },

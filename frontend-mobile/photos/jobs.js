@@ -1,14 +1,14 @@
 import { detachPhoto, findRecipe, listUnmadeKeys, markMade } from "@/database/photoRecipes";
 import { AppError, errorCodeOf } from "@/utils/errors";
 
-// A job is a recipe in the journal whose photo is not made yet, so it outlives the app.
+// A job is a recipe in the journal whose photo is not made yet, so it survives a restart.
 export const createJobs = ({ journal, folders, darkroom, cleanUp, onProblem }) => {
   const running = new Map();
 
   // Giving up deletes the only copy of a shot. Decoding also fails while memory is short, so a
-  // shot of this run waits for the next.
+  // shot is tried again after a restart first.
   const isPermanentFailure = async ({ original }, error) =>
-    (errorCodeOf(error) === "photo_unreadable" && cleanUp.isFromBefore(original)) ||
+    (errorCodeOf(error) === "photo_unreadable" && cleanUp.isFromEarlierRun(original)) ||
     !(await folders.originals.has(original));
 
   const makeOrGiveUp = async (recipe) => {
@@ -32,7 +32,7 @@ export const createJobs = ({ journal, folders, darkroom, cleanUp, onProblem }) =
     await cleanUp.release([key]);
   };
 
-  // Runs the key's job, if it has one. It fails only while the job has to wait.
+  // Runs the key's job, if it has one. It rejects if the job must be tried again later.
   const whenPrepared = (key) => {
     if (!running.has(key)) {
       const job = run(key).finally(() => running.delete(key));

@@ -22,14 +22,14 @@ export const PairRow = ({ pair, previewOf, isTicked, onToggle }) => {
     retry: false,
     gcTime: 0,
   });
-  const details = [eatenDayText(bowl), `${t(`photo.pairs.${reason}`)} · ${photo.pick.name}`];
+  const [day, why] = [eatenDayText(bowl), t(`photo.pairs.${reason}`)];
 
   return (
     <Tappable
       testID="photo-pair"
       role="checkbox"
       aria-checked={isTicked}
-      label={[bowl.shopName, ...details].join(", ")}
+      label={[bowl.shopName, day, why, photo.pick.name].join(", ")}
       onPress={() => onToggle(pair)}
       style={[styles.row, { borderColor: colors.divider }]}
     >
@@ -48,9 +48,12 @@ export const PairRow = ({ pair, previewOf, isTicked, onToggle }) => {
         <AppText variant="strong" numberOfLines={2}>
           {bowl.shopName}
         </AppText>
-        <AppText variant="small">{details[0]}</AppText>
-        <AppText variant="caption" tone="muted" numberOfLines={2}>
-          {details[1]}
+        <AppText variant="small">{day}</AppText>
+        <AppText variant="caption" tone="muted">
+          {why}
+        </AppText>
+        <AppText variant="caption" tone="muted" numberOfLines={1}>
+          {photo.pick.name}
         </AppText>
       </View>
       <Icon

@@ -2,7 +2,7 @@ import { createHash, randomUUID } from "node:crypto";
 
 import { addBowl } from "@/database/bowls";
 import { findDraft } from "@/database/drafts";
-import { createPhotoKeeper } from "@/photos/photoKeeper";
+import { createPhotoStore } from "@/photos/photoStore";
 import { AppError } from "@/utils/errors";
 
 import { openMemoryJournal } from "./memoryJournal.js";
@@ -73,7 +73,7 @@ export const openPhotoRig = async () => {
       return { width: 4000, height: 3000, draw, close: () => {} };
     });
     const fingerprintOf = async (bytes) => createHash("sha256").update(bytes).digest("hex");
-    return createPhotoKeeper({
+    return createPhotoStore({
       journal: { ...journal, transaction: step("transaction", journal.transaction) },
       download,
       device: { openFolder, openPicture, fingerprintOf, newId: randomUUID, newBowlId: randomUUID },

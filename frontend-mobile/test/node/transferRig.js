@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import sharp from "sharp";
 
 import { KINDS } from "@/photos/photoFiles";
-import { createPhotoKeeper } from "@/photos/photoKeeper";
+import { createPhotoStore } from "@/photos/photoStore";
 import { exportDiary } from "@/transfer/archive/exportDiary";
 import { openImport } from "@/transfer/openImport";
 
@@ -34,7 +34,7 @@ const openPicture = async (bytes) => ({
 export const openDiary = async (download) => {
   const journal = await openMemoryJournal();
   const device = { openFolder, openPicture, newId: randomUUID };
-  const photos = createPhotoKeeper({ journal, download, device });
+  const photos = createPhotoStore({ journal, download, device });
   return { journal, photos, bowls: () => listBowls(journal) };
 };
 

@@ -8,7 +8,7 @@ import { addBowl, changeBowl, deleteBowl, findBowl, restoreBowl } from "@/databa
 import { listDrafts } from "@/database/drafts";
 import { openJournal } from "@/database/journal";
 import { KINDS } from "@/photos/photoFiles";
-import { createPhotoKeeper } from "@/photos/photoKeeper";
+import { createPhotoStore } from "@/photos/photoStore";
 import { openSession } from "@/sync/session";
 import { createSyncEngine } from "@/sync/syncEngine";
 
@@ -57,7 +57,7 @@ export const startDevice = async (serverUrl, token, options = {}) => {
     });
     const { client } = session;
     client.defaults.adapter = device.network.adapter;
-    const photos = createPhotoKeeper({
+    const photos = createPhotoStore({
       journal,
       download: (key, kind) => downloadPhotoApi(client, key, kind),
       device: { openFolder, newId: randomUUID },

@@ -11,13 +11,13 @@ import { createImports } from "@/photos/imports";
 import { createJobs } from "@/photos/jobs";
 import { KINDS, photoFilesIn } from "@/photos/photoFiles";
 
-// All that one account does with photos, on whichever device services it is given.
-export const createPhotoKeeper = ({ journal, download, device }) => {
+// One account's photo operations. `device` holds the phone's or the browser's services.
+export const createPhotoStore = ({ journal, download, device }) => {
   const { openFolder, openPicture, fingerprintOf, newId, newBowlId } = device;
   const folders = openAccountFolders(openFolder);
   const files = photoFilesIn(folders.own);
 
-  // What went wrong behind the screens, held until one of them has shown it.
+  // The last error of background work, held until a screen has shown it.
   const problems = createStore(() => ({ error: null }));
   const onProblem = (error) => folders.isClosed() || problems.setState({ error });
 
