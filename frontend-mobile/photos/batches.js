@@ -17,7 +17,7 @@ const NOTHING_DONE = { read: 0, done: 0, joined: 0, added: 0, repeats: 0, refuse
 //   total    how many were picked. `read` have been inspected, and `done` have an outcome:
 //            `joined` a bowl, `added` as drafts, `repeats`, or `refused`: [{name, error}]
 //   review   in that stage: {pairs, unpaired, previewOf(photo, signal), accept(pairs)}
-export const createBatches = ({ journal, imports, darkroom, onProblem }) => {
+export const createBatches = ({ journal, imports, jpegMaker, onProblem }) => {
   const progress = createStore(() => ({ batch: null }));
   const current = () => progress.getState().batch;
   const report = (changes) => progress.setState({ batch: { ...current(), ...changes } });
@@ -60,7 +60,7 @@ export const createBatches = ({ journal, imports, darkroom, onProblem }) => {
   const review = async (photos, bowls) => {
     const pairs = isCancelled ? [] : pairPhotos(photos, bowls);
     if (pairs.length === 0) return new Map();
-    const previews = darkroom.openPickPreviews();
+    const previews = jpegMaker.openPickPreviews();
     const unpaired = photos.length - pairs.length;
     const accepted = await new Promise((accept) =>
       report({ stage: "review", review: { pairs, unpaired, previewOf: previews.uriOf, accept } }),

@@ -9,7 +9,7 @@ const NO_PHOTO = { photoKey: null, filter: "none" };
 
 // The ways in which a draft gets its photo. Without a `draftId`, a new draft is started.
 // Each resolves to the draft's id once both the draft and its original are durable.
-export const createDraftPhotos = ({ journal, folders, darkroom, jobs, cleanUp, newBowlId }) => {
+export const createDraftPhotos = ({ journal, folders, jpegMaker, jobs, cleanUp, newBowlId }) => {
   // Gives the content that the draft had. `changesFor` gets its evidence.
   const giveToDraft = async (tx, draftId, changesFor) => {
     const draft = await findDraft(tx, draftId);
@@ -18,13 +18,13 @@ export const createDraftPhotos = ({ journal, folders, darkroom, jobs, cleanUp, n
   };
 
   // `describe` gives the changes that tell the draft when and where the photo was taken.
-  const attach = async (ingredients, { draftId, origin, describe }) => {
-    const recipe = { ...ingredients, key: cleanUp.newFileId() };
+  const attach = async (recipeFields, { draftId, origin, describe }) => {
+    const recipe = { ...recipeFields, key: cleanUp.newFileId() };
     const photo = { photoKey: recipe.key, filter: recipe.filter };
     const changesFor = (evidence) => ({ ...describe?.(evidence), ...photo });
     const id = draftId ?? newBowlId();
     try {
-      if (recipe.isMade) await darkroom.make(recipe);
+      if (recipe.isMade) await jpegMaker.make(recipe);
       const replaced = await journal.transaction(async (tx) => {
         await addRecipe(tx, recipe);
         if (draftId) return giveToDraft(tx, draftId, changesFor);
@@ -39,11 +39,11 @@ export const createDraftPhotos = ({ journal, folders, darkroom, jobs, cleanUp, n
     return id;
   };
 
-  const attachOriginal = async (file, { type, ...ingredients }, draft) => {
+  const attachOriginal = async (file, { type, ...recipeFields }, draft) => {
     const original = `${cleanUp.newFileId()}.${type}`;
     try {
       await folders.originals.adopt(original, file);
-      return await attach({ ...CENTRED, ...ingredients, original }, draft);
+      return await attach({ ...CENTRED, ...recipeFields, original }, draft);
     } catch (error) {
       await folders.originals.remove(original);
       throw error;

@@ -8,7 +8,7 @@ import { inspectPick } from "@/photos/inspection";
 import { detailsFor, pairPhotos } from "@/photos/pairing";
 
 // What can be done with one picked file. A `photo` is {pick, facts}, as `inspect` gives it.
-export const createImports = ({ journal, draftPhotos, darkroom, cleanUp, fingerprintOf }) => {
+export const createImports = ({ journal, draftPhotos, jpegMaker, cleanUp, fingerprintOf }) => {
   const inspect = async (pick) => ({ pick, facts: await inspectPick(pick, fingerprintOf) });
 
   return {
@@ -29,7 +29,7 @@ export const createImports = ({ journal, draftPhotos, darkroom, cleanUp, fingerp
       const key = cleanUp.newFileId();
       const recipe = { ...facts, ...CENTRED, key, filter, original: null, isMade: true };
       try {
-        await darkroom.makeFrom(pick.file, recipe);
+        await jpegMaker.makeFrom(pick.file, recipe);
         return await journal.transaction(async (tx) => {
           const bowl = await findBowl(tx, id);
           if (!bowl || bowl.photoKey) return false;

@@ -2,7 +2,7 @@ import { detachPhoto, findRecipe, listUnmadeKeys, markMade } from "@/database/ph
 import { AppError, errorCodeOf } from "@/utils/errors";
 
 // A job is a recipe in the journal whose photo is not made yet, so it survives a restart.
-export const createJobs = ({ journal, folders, darkroom, cleanUp, onProblem }) => {
+export const createJobs = ({ journal, folders, jpegMaker, cleanUp, onProblem }) => {
   const running = new Map();
 
   // Giving up deletes the only copy of a shot. Decoding also fails while memory is short, so a
@@ -13,7 +13,7 @@ export const createJobs = ({ journal, folders, darkroom, cleanUp, onProblem }) =
 
   const makeOrGiveUp = async (recipe) => {
     try {
-      await darkroom.make(recipe).catch(() => darkroom.make(recipe));
+      await jpegMaker.make(recipe).catch(() => jpegMaker.make(recipe));
     } catch (cause) {
       if (!(await isPermanentFailure(recipe, cause))) throw cause;
       // A draft that was discarded meanwhile took its original with it, and nothing is lost.

@@ -4,11 +4,11 @@ import { createStore } from "zustand/vanilla";
 import { openAccountFolders } from "@/photos/accountFolders";
 import { createBatches } from "@/photos/batches";
 import { createCleanUp } from "@/photos/cleanUp";
-import { createDarkroom } from "@/photos/darkroom";
 import { createDownloads } from "@/photos/downloads";
 import { createDraftPhotos } from "@/photos/draftPhotos";
 import { createImports } from "@/photos/imports";
 import { createJobs } from "@/photos/jobs";
+import { createJpegMaker } from "@/photos/jpegMaker";
 import { KINDS, photoFilesIn } from "@/photos/photoFiles";
 
 // One account's photo operations. `device` holds the phone's or the browser's services.
@@ -22,14 +22,14 @@ export const createPhotoStore = ({ journal, download, device }) => {
   const onProblem = (error) => folders.isClosed() || problems.setState({ error });
 
   const cleanUp = createCleanUp({ journal, folders, files, newId });
-  const darkroom = createDarkroom({ folders, files, cleanUp, openPicture });
-  const jobs = createJobs({ journal, folders, darkroom, cleanUp, onProblem });
-  const draftPhotos = createDraftPhotos({ journal, folders, darkroom, jobs, cleanUp, newBowlId });
-  const imports = createImports({ journal, draftPhotos, darkroom, cleanUp, fingerprintOf });
+  const jpegMaker = createJpegMaker({ folders, files, cleanUp, openPicture });
+  const jobs = createJobs({ journal, folders, jpegMaker, cleanUp, onProblem });
+  const draftPhotos = createDraftPhotos({ journal, folders, jpegMaker, jobs, cleanUp, newBowlId });
+  const imports = createImports({ journal, draftPhotos, jpegMaker, cleanUp, fingerprintOf });
   const { reportInterruptedBatch, ...batches } = createBatches({
     journal,
     imports,
-    darkroom,
+    jpegMaker,
     onProblem,
   });
 
@@ -45,7 +45,7 @@ export const createPhotoStore = ({ journal, download, device }) => {
     const key = cleanUp.newFileId(givenKey);
     const [given, [missing]] = partition(KINDS, (kind) => jpegs[kind]);
     for (const kind of given) await files.write(key, kind, jpegs[kind]);
-    if (missing) await darkroom.resize(key, { from: given[0], to: missing });
+    if (missing) await jpegMaker.resize(key, { from: given[0], to: missing });
     return key;
   };
 
@@ -60,7 +60,7 @@ export const createPhotoStore = ({ journal, download, device }) => {
     readPhoto,
     storePhoto,
     ...draftPhotos,
-    openPreviews: darkroom.openPreviews,
+    openPreviews: jpegMaker.openPreviews,
     importOne: imports.importOne,
     matchesBowl: imports.matchesBowl,
     ...batches,

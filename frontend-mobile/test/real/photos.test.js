@@ -16,7 +16,7 @@ test("each real file is accepted whole, and refused when cut short", async () =>
   for (const name of names) {
     const bytes = readFileSync(path.join(FOLDER, name));
     assert.ok((await inspect(bytes)).pixels > 0, name);
-    const start = bytes.subarray(0, /heic$/i.test(name) ? 200_000 : bytes.length * 0.9);
+    const start = bytes.subarray(0, /heic$/i.test(name) ? 200_000 : -2000);
     await assert.rejects(inspect(start), { code: "photo_cut_short" }, name);
   }
 });

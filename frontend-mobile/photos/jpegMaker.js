@@ -9,7 +9,7 @@ const PREVIEW_SIDE = 1200;
 const UNCHANGED = { ...CENTRED, filter: "none" };
 
 // Makes every JPEG: a bowl's two, and the previews that screens show before those exist.
-export const createDarkroom = ({ folders, files, cleanUp, openPicture }) => {
+export const createJpegMaker = ({ folders, files, cleanUp, openPicture }) => {
   // A decoded photo is large, so only one is open at a time.
   const queue = pLimit(1);
 
