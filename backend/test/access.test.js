@@ -44,6 +44,7 @@ const STATUSES = {
   "POST /friends/:owner/accept":     [404,  404,   404,   200,  404,     404,    404,     401],
   "POST /friends/:owner/decline":    [404,  404,   404,   200,  404,     404,    404,     401],
   "POST /friends/request":           [400,  409,   409,   409,  200,     200,    200,     401],
+  "POST /friends/ended":             [200,  200,   200,   200,  200,     200,    200,     401],
   "DELETE /friends/:owner":          [200,  200,   200,   200,  200,     200,    200,     401],
   "POST /auth/renew":                [200,  200,   200,   200,  200,     200,    200,     401],
   "DELETE /account":                 [200,  200,   200,   200,  200,     200,    200,     401],
@@ -68,6 +69,7 @@ const callRoutes = async (url, routes, become, column) => {
     "PUT /photos/:key": photoForm(pictures),
     "PUT /records": { records: [sampleRecord({ id: record.id, updatedAt: minute(1) })] },
     "POST /friends/request": { code: owner.friendCode },
+    "POST /friends/ended": { endings: [{ id: owner.id, endedAt: minute(0) }] },
     "POST /auth/end-session": { sessionId: owner.id },
   };
 

@@ -86,6 +86,22 @@ describeOnEachDatabase("friends", (server) => {
     }
   });
 
+  it("takes no more requests from someone declined twice, who can still be asked", async () => {
+    const [aki, ben] = await twoPeople();
+    for (let round = 0; round < 2; round += 1) {
+      await aki.ask(ben);
+      // An answer that is repeated counts once, and withdrawing afterwards wipes nothing.
+      await ben.succeed("POST", `/friends/${aki.id}/decline`);
+      await ben.succeed("POST", `/friends/${aki.id}/decline`);
+      await aki.succeed("DELETE", `/friends/${ben.id}`);
+    }
+    assert.equal((await enterCode(aki, ben.friendCode)).code, "cannot_ask_again");
+    assert.deepEqual(await listsOf(ben), NOBODY);
+
+    await ben.ask(aki);
+    assert.deepEqual(await aki.ask(ben), { status: "accepted" });
+  });
+
   it("makes one friendship of two requests that cross", async () => {
     const [aki, ben] = await twoPeople();
     for (let round = 0; round < 10; round += 1) {

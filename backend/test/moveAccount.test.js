@@ -1,18 +1,14 @@
 import assert from "node:assert/strict";
 import { it } from "node:test";
+import { decodeJwt } from "jose";
 import { actAs, befriend, join } from "./support/apiUser.js";
+import { scratchFolder } from "./support/folders.js";
 import { startGoogleStandIn } from "./support/googleStandIn.js";
 import { scratchInstallation } from "./support/program.js";
-import { samplePictures, sampleRecord } from "./support/samples.js";
+import { samplePictures } from "./support/samples.js";
 import { DATABASES } from "./support/testDatabase.js";
 
 const pictures = await samplePictures();
-
-const logBowl = async (user) => {
-  const record = sampleRecord({ photoKey: await user.upload(pictures) });
-  await user.push(record);
-  return record;
-};
 
 for (const database of DATABASES) {
   it(`moves a local account to Google, keeping what both held, on ${database}`, async (t) => {
@@ -20,8 +16,10 @@ for (const database of DATABASES) {
     const before = await serve();
     const [local, oldFriend] = [await join(before.url, "あき"), await join(before.url, "Ben")];
     await befriend(local, oldFriend);
-    const localBowl = await logBowl(local);
+    const localBowl = await local.logWithPhoto(pictures);
     await before.stop();
+    const [firstBackup, secondBackup] = [await scratchFolder(t), await scratchFolder(t)];
+    await run("backup", firstBackup);
 
     const google = await startGoogleStandIn({ 1001: { name: "Aki Sato" }, 1002: { name: "Cho" } });
     t.after(google.close);
@@ -30,7 +28,8 @@ for (const database of DATABASES) {
     await befriend(newFriend, fresh);
     await befriend(fresh, actAs(url, oldFriend));
     await befriend(fresh, actAs(url, local));
-    const googleBowl = await logBowl(fresh);
+    const googleBowl = await fresh.logWithPhoto(pictures);
+    await run("backup", secondBackup);
 
     assert.match((await run("move-account", "Aki", fresh.friendCode)).stderr, /no local account/);
     const toLocal = await run("move-account", "あき", oldFriend.friendCode);
@@ -40,7 +39,9 @@ for (const database of DATABASES) {
     assert.equal((await fresh.call("GET", "/records")).code, "unauthorized");
     const moved = await join(url, "1001");
     assert.deepEqual([moved.id, moved.displayName], [local.id, "Aki Sato"]);
-    const laterBowl = await logBowl(moved);
+    // By this, a device that has a journal under each id knows that both are one person's.
+    assert.equal(decodeJwt(moved.token).person, decodeJwt(fresh.token).person);
+    const laterBowl = await moved.logWithPhoto(pictures);
     assert.deepEqual(
       (await moved.pullAll()).map(({ id }) => id),
       [localBowl.id, googleBowl.id, laterBowl.id],
@@ -54,8 +55,16 @@ for (const database of DATABASES) {
       ["Ben", "Cho"],
     );
 
+    // A restore does not undo the move, whether or not its backup has the Google account.
+    const bowlsAfterRestoring = async (folder) => {
+      await run("restore", folder, "--replace");
+      return (await (await join(url, "1001")).pullAll()).map(({ id }) => id);
+    };
+    assert.deepEqual(await bowlsAfterRestoring(secondBackup), [localBowl.id, googleBowl.id]);
+    assert.deepEqual(await bowlsAfterRestoring(firstBackup), [localBowl.id]);
+
     // A phone would open its old journal, and upload it, under either id.
-    await moved.succeed("DELETE", "/account");
+    await (await join(url, "1001")).succeed("DELETE", "/account");
     assert.ok(![local.id, fresh.id].includes((await join(url, "1001")).id));
   });
 }

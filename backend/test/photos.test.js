@@ -4,6 +4,7 @@ import { rm, utimes } from "node:fs/promises";
 import { it } from "node:test";
 import { PHOTO_SIZES } from "@ramen-log/domain/records/photoSizes";
 import { editRecord } from "@ramen-log/domain/records/versions";
+import sharp from "sharp";
 import { DAY_MS } from "../src/config/limits.js";
 import { writePhotoFiles } from "../src/repositories/photoFileRepository.js";
 import { sweep } from "../src/services/sweepService.js";
@@ -43,6 +44,32 @@ describeOnEachDatabase("photos", (server) => {
     for (const file of await filesOfPhoto(server, key)) await rm(file);
     await user.upload(red, key);
     assert.deepEqual((await user.call("GET", `/photos/${key}`)).bytes, red.photo);
+  });
+
+  it("enlarges a lone thumbnail, until the photo itself comes", async () => {
+    const user = await join(server.url);
+    const key = randomUUID();
+    const sendThumbnail = () =>
+      user.succeed(
+        "PUT",
+        `/photos/${key}?size=thumbnail`,
+        photoForm({ thumbnail: blue.thumbnail }),
+      );
+    const download = async () => {
+      const headers = { Authorization: `Bearer ${user.token}` };
+      const response = await fetch(`${server.url}/photos/${key}`, { headers });
+      return [response.headers.get("Photo-Enlarged"), Buffer.from(await response.arrayBuffer())];
+    };
+
+    await sendThumbnail();
+    const [mark, enlarged] = await download();
+    const { width, height } = await sharp(enlarged).metadata();
+    assert.deepEqual([mark, width, height], ["true", 1600, 1200]);
+
+    await user.upload(red, key);
+    await sendThumbnail();
+    assert.deepEqual(await download(), [null, red.photo]);
+    assert.equal(await countFiles(key), 2);
   });
 
   it("refuses whatever is not a whole JPEG of the right size", async () => {

@@ -46,6 +46,8 @@ describe("the command", () => {
       GOOGLE_CLIENT_SECRET: "password",
       RETURN_URLS: "signed-in",
       REQUESTS_PER_MINUTE: "-5",
+      ACCOUNT_STORAGE_MB: "5 GB",
+      SIGN_UP: "never",
     })) {
       assert.throws(
         () => readSettings({ [name]: value }),

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { createHmac, randomUUID } from "node:crypto";
 import { it } from "node:test";
 import { decodeJwt } from "jose";
 import { DAY_MS } from "../src/config/limits.js";
@@ -8,7 +9,8 @@ import { actAs, befriend, join } from "./support/apiUser.js";
 import { describeOnEachDatabase } from "./support/eachDatabase.js";
 import { filesOfPhoto } from "./support/folders.js";
 import { samplePictures, sampleRecord } from "./support/samples.js";
-import { obtainIdToken } from "./support/signIn.js";
+import { obtainIdToken, signIn } from "./support/signIn.js";
+import { serverForTest } from "./support/testServer.js";
 
 const pictures = await samplePictures();
 
@@ -67,6 +69,39 @@ describeOnEachDatabase("sessions and accounts", (server) => {
     assert.deepEqual(await afresh.pullAll(), []);
     assert.equal(await refusalOf(phone.token), "account_deleted");
     assert.equal(await refusalOf(tablet.token), "account_deleted");
+
+    const userIds = [phone.id, afresh.id, randomUUID()];
+    const deleted = await actAs(server.url, {}).succeed("POST", "/auth/deleted-accounts", {
+      userIds,
+    });
+    assert.deepEqual(deleted, { userIds: [phone.id] });
+    assert.deepEqual((await signIn(server.url, "Dai")).deletedUserIds, [phone.id]);
+  });
+
+  it("takes a token that 1.0.1 signed, and names the person when it is renewed", async () => {
+    const user = await join(server.url);
+    const { sub, sid, iat, exp, person } = decodeJwt(user.token);
+    const signed = [
+      { alg: "HS256", typ: "JWT" },
+      { sub, sid, jti: randomUUID(), iat, exp, aud: "session" },
+    ]
+      .map((part) => Buffer.from(JSON.stringify(part)).toString("base64url"))
+      .join(".");
+    const signature = createHmac("sha256", server.context.secret)
+      .update(signed)
+      .digest("base64url");
+    const old = actAs(server.url, { token: `${signed}.${signature}` });
+    assert.equal(decodeJwt((await old.succeed("POST", "/auth/renew")).token).person, person);
+  });
+
+  it("names a person the same way on a server that has lost everything", async (t) => {
+    const empty = await serverForTest(t);
+    const claimsAt = async ({ url }, name) => decodeJwt((await signIn(url, name)).token);
+    const [before, after] = [await claimsAt(server, "Fumi"), await claimsAt(empty, "Fumi")];
+    assert.match(before.person, /^[0-9a-f]{64}$/);
+    assert.notEqual(after.sub, before.sub);
+    assert.equal(after.person, before.person);
+    assert.notEqual((await claimsAt(empty, "fumi")).person, before.person);
   });
 
   it("lasts 90 days from the last renewal", async (t) => {

@@ -6,6 +6,20 @@ import { isSqlite, migrate } from "./migrate.js";
 
 const WAIT_MS = 10_000;
 const HEALTH_WAIT_MS = 5000;
+const REUSED_STATEMENTS = 50;
+
+// Kysely prepares each statement anew, and a sync repeats one with thousands of parameters.
+// A pragma is never reused, since some act while they are being prepared.
+const reusingStatements = (database) => {
+  const statements = new Map();
+  const prepare = (text) => {
+    if (!/^(select|insert|update) /.test(text)) return database.prepare(text);
+    if (statements.size > REUSED_STATEMENTS) statements.clear();
+    if (!statements.has(text)) statements.set(text, database.prepare(text));
+    return statements.get(text);
+  };
+  return { prepare, close: () => database.close() };
+};
 
 const sqliteDialect = async (file) => {
   const { default: Sqlite } = await import("better-sqlite3");
@@ -16,7 +30,7 @@ const sqliteDialect = async (file) => {
   database.pragma("secure_delete = ON");
   // A batch's statement journal would otherwise spill into a temporary file.
   database.pragma("temp_store = MEMORY");
-  return new SqliteDialect({ database });
+  return new SqliteDialect({ database: reusingStatements(database) });
 };
 
 // SQLite does not wait for the lock that this takes, so processes that start together must.

@@ -22,6 +22,9 @@ export const reclaimKeptPhotos = async (transaction, ownerId, keys) => {
   }
 };
 
+export const reassignKeptPhotos = (db, fromSub, toSub) =>
+  db.updateTable("keptPhotos").set({ googleSub: toSub }).where("googleSub", "=", fromSub).execute();
+
 export const deleteKeptPhotosOf = (db, googleSubs) =>
   db.deleteFrom("keptPhotos").where("googleSub", "in", googleSubs).returning(FILE_FIELDS).execute();
 

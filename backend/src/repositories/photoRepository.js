@@ -1,4 +1,3 @@
-import { reclaimKeptPhotos } from "./keptPhotoRepository.js";
 import { readInPages } from "./tableCopy.js";
 
 const FILE_FIELDS = ["key", "fileId"];
@@ -25,20 +24,6 @@ export const claimPhotoKey = (db, photo) =>
 
 export const pointPhotoAtFiles = (db, { key, ...files }) =>
   db.updateTable("photos").set(files).where("key", "=", key).execute();
-
-// Of these keys, those that the owner has uploaded, each with the id of its record or null.
-// A photo that a restore kept for the owner counts as uploaded from here on.
-export const findPhotoUses = async (db, ownerId, keys) => {
-  if (keys.length === 0) return new Map();
-  await reclaimKeptPhotos(db, ownerId, keys);
-  const rows = await db
-    .selectFrom("photos")
-    .leftJoin("records", "records.photoKey", "photos.key")
-    .select(["key", "photos.ownerId", "records.id"])
-    .where("key", "in", keys)
-    .execute();
-  return new Map(rows.filter((row) => row.ownerId === ownerId).map((row) => [row.key, row.id]));
-};
 
 export const listPhotoFiles = (db, ownerId) =>
   db.selectFrom("photos").select(FILE_FIELDS).where("ownerId", "=", ownerId).execute();

@@ -1,4 +1,5 @@
-// Every table but `identity`, with its primary key. Users come first, since others refer to them.
+// Every table with its primary key, but for `identity` and `writes`, which a restore starts anew.
+// Users come first, since others refer to them.
 export const COPIED_TABLES = {
   users: ["id"],
   deletedUsers: ["id"],

@@ -8,10 +8,8 @@ import { limitRequests } from "../middlewares/rateLimits.js";
 import { queueRequests } from "../middlewares/requestQueues.js";
 import { sendData } from "../utils/envelope.js";
 import { timestampNow } from "../utils/time.js";
+import { createPhotoRoutes, createPlaceRoutes, createRecordRoutes } from "./bowlRoutes.js";
 import { createFriendshipRoutes } from "./friendshipRoutes.js";
-import { createPhotoRoutes } from "./photoRoutes.js";
-import { createPlaceRoutes } from "./placeRoutes.js";
-import { createRecordRoutes } from "./recordRoutes.js";
 import { createSessionRoutes } from "./sessionRoutes.js";
 
 const forbidCaching = (_req, res, next) => {

@@ -19,6 +19,7 @@ import {
 } from "../repositories/photoFileRepository.js";
 import { replaceSecret } from "../repositories/storage.js";
 import { countRows, readInPages, replaceAllTables } from "../repositories/tableCopy.js";
+import { repeatMoves } from "./accountMoveService.js";
 
 // Copies photo files into `target`, and remembers what it did.
 const createPhotoCopier = (target) => {
@@ -81,6 +82,8 @@ const keepPhotosFoundIn = async (folder, backupDb, copier) => {
 const restoreInto = async (transaction, backup, copier, leftoverFolders) => {
   await backup.db.transaction().execute(async (copy) => {
     await carryOverRemovals(transaction, copy);
+    // What was removed after a move is noted under the id that survived it.
+    if (await repeatMoves(transaction, copy)) await carryOverRemovals(transaction, copy);
     await copier.copyTable(backup.photoFolder, copy, "photos");
     await carryOverPhotos(transaction, copy);
     await copier.copyTable(backup.photoFolder, copy, "keptPhotos");

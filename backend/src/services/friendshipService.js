@@ -11,6 +11,7 @@ import {
   removeFriendship,
 } from "../repositories/friendshipRepository.js";
 import { changeAccount, findUser } from "../repositories/accountRepository.js";
+import { numberChanges } from "../repositories/identityRepository.js";
 import { timestampIn, timestampNow } from "../utils/time.js";
 import { writeAsUser } from "./sessionService.js";
 
@@ -68,7 +69,12 @@ export const respondToRequest = ({ db }, userId, requesterId, status) =>
     return answered;
   });
 
-export const endFriendship = ({ db }, userId, otherId) => removeFriendship(db, userId, otherId);
+// It takes a change number, so that the user's devices notice a disk snapshot from before it.
+export const endFriendship = ({ db }, userId, otherId) =>
+  writeAsUser(db, userId, async (transaction) => {
+    await removeFriendship(transaction, userId, otherId);
+    await numberChanges(transaction, userId, 1);
+  });
 
 // A device sends these after a restore, which may have brought ended friendships back.
 export const repeatEndings = async ({ db }, userId, endings) => {

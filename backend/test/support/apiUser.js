@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
+import { sampleRecord } from "./samples.js";
 import { signIn } from "./signIn.js";
 
 // Gives the envelope, or {status, bytes} for a photo. `body` is FormData or anything JSON.
@@ -46,7 +47,14 @@ export const actAs = (url, { token, user }) => {
   };
   const push = (...records) => succeed("PUT", "/records", { records });
   const ask = (other) => succeed("POST", "/friends/request", { code: other.friendCode });
-  return { ...user, token, user, call, succeed, push, pull, pullAll, upload, ask };
+  const logWithPhoto = async (pictures, fields) => {
+    const record = sampleRecord({ ...fields, photoKey: await upload(pictures) });
+    assert.deepEqual((await push(record)).rejected, []);
+    return record;
+  };
+  const photoOf = async ({ photoKey }) => (await call("GET", `/photos/${photoKey}`)).bytes;
+  const steps = { push, pull, pullAll, upload, ask, logWithPhoto, photoOf };
+  return { ...user, token, user, call, succeed, ...steps };
 };
 
 export const join = async (url, name = randomUUID()) => actAs(url, await signIn(url, name));

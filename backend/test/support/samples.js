@@ -28,3 +28,9 @@ export const picturesFrom = async (image) => ({
 
 export const samplePictures = async (colour) =>
   picturesFrom(await plainPicture(PHOTO_SIZES.thumbnail, colour).png().toBuffer());
+
+// The same JPEGs at `bytes` each. A decoder ignores what follows a picture's end.
+export const padded = (pictures, bytes) =>
+  Object.fromEntries(
+    Object.entries(pictures).map(([kind, jpeg]) => [kind, Buffer.concat([jpeg], bytes)]),
+  );

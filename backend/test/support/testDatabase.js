@@ -5,7 +5,7 @@ const { TEST_DATABASE_URL } = process.env;
 // The databases that this run covers.
 export const DATABASES = TEST_DATABASE_URL ? ["SQLite", "PostgreSQL"] : ["SQLite"];
 
-const administer = async (statement) => {
+export const administer = async (statement) => {
   const { default: pg } = await import("pg");
   const client = new pg.Client(TEST_DATABASE_URL);
   await client.connect();

@@ -26,3 +26,10 @@ export const startTestServer = async (env = {}, database = "SQLite") => {
   });
   return { ...server, close: () => server.close().then(scratch.remove) };
 };
+
+// The same, for the length of one test.
+export const serverForTest = async (t, env, database) => {
+  const server = await startTestServer(env, database);
+  t.after(server.close);
+  return server;
+};

@@ -1,0 +1,168 @@
+import assert from "node:assert/strict";
+import { cp } from "node:fs/promises";
+import { describe, it } from "node:test";
+import { DAY_MS } from "../src/config/limits.js";
+import { restoreBackup, writeBackup } from "../src/services/backupService.js";
+import { sweep } from "../src/services/sweepService.js";
+import { befriend, join, photoForm } from "./support/apiUser.js";
+import { filesOfPhoto, scratchFolder } from "./support/folders.js";
+import { minute, samplePictures, sampleRecord } from "./support/samples.js";
+import { DATABASES } from "./support/testDatabase.js";
+import { serverForTest } from "./support/testServer.js";
+
+const [red, blue] = [await samplePictures("red"), await samplePictures("blue")];
+
+// Gives the function that restores this backup, into that server or another.
+const backUp = async (t, server) => {
+  const folder = await scratchFolder(t);
+  await writeBackup(server.context, folder);
+  return ({ context } = server) => restoreBackup(context, folder, { replace: true });
+};
+
+const joinAll = ({ url }, ...names) => Promise.all(names.map((name) => join(url, name)));
+const refusalOf = async (user) => (await user.call("GET", "/records")).code;
+const namesAround = async (user) =>
+  Object.values(await user.succeed("GET", "/friends"))
+    .flat()
+    .map(({ displayName }) => displayName);
+
+for (const database of DATABASES) {
+  describe(`a restore on ${database}`, () => {
+    const start = (t) => serverForTest(t, {}, database);
+
+    it("keeps newer photos for their owners, for as long as their bowls take", async (t) => {
+      const server = await start(t);
+      const [aki] = await joinAll(server, "Aki");
+      const old = await aki.logWithPhoto(red);
+      const restore = await backUp(t, server);
+      const [newcomer] = await joinAll(server, "Ben");
+      const newer = {
+        Aki: await aki.logWithPhoto(blue, { id: old.id, updatedAt: minute(1) }),
+        Ben: await newcomer.logWithPhoto(blue),
+      };
+
+      await restore();
+      assert.equal((await restore()).keptPhotos, 2);
+      assert.deepEqual(await aki.photoOf(old), red.photo);
+      t.mock.timers.enable({ apis: ["Date"], now: Date.now() + 400 * DAY_MS });
+      await sweep(server.context);
+
+      const [stranger] = await joinAll(server, "Cho");
+      for (const [name, bowl] of Object.entries(newer)) {
+        const path = `/photos/${bowl.photoKey}`;
+        assert.equal((await stranger.push(bowl)).rejected[0].code, "photo_missing");
+        assert.equal((await stranger.call("PUT", path, photoForm(red))).code, "key_taken");
+        assert.equal(await stranger.photoOf(bowl), undefined);
+
+        const owner = await join(server.url, name);
+        assert.deepEqual((await owner.push(bowl)).rejected, []);
+        assert.deepEqual(await owner.photoOf(bowl), blue.photo);
+      }
+    });
+
+    it("lets a kept photo go with its bowl or its account", async (t) => {
+      const server = await start(t);
+      const [aki, ben] = await joinAll(server, "Aki", "Ben");
+      const restore = await backUp(t, server);
+      const bowls = await Promise.all([aki, aki, ben].map((user) => user.logWithPhoto(red)));
+      await restore();
+
+      await aki.succeed("DELETE", `/records/${bowls[1].id}`);
+      await ben.succeed("DELETE", "/account");
+      await sweep(server.context);
+      const files = await Promise.all(bowls.map(({ photoKey }) => filesOfPhoto(server, photoKey)));
+      assert.deepEqual(
+        files.map(({ length }) => length),
+        [2, 0, 0],
+      );
+    });
+
+    it("finds newer photos in the folder of a database that was lost", async (t) => {
+      const [lost, fresh] = [await start(t), await start(t)];
+      const [aki] = await joinAll(lost, "Aki");
+      const restore = await backUp(t, lost);
+      const bowl = await aki.logWithPhoto(red);
+
+      await cp(lost.context.settings.photoDir, fresh.context.settings.photoDir, {
+        recursive: true,
+      });
+      await restore(fresh);
+      const [again] = await joinAll(fresh, "Aki");
+      assert.deepEqual((await again.push(bowl)).rejected, []);
+      assert.deepEqual(await again.photoOf(bowl), red.photo);
+    });
+
+    it("brings back nothing that was removed since the backup", async (t) => {
+      const server = await start(t);
+      const names = ["Aki", "Aki", "Ex", "Declined", "Withdrawn", "Leaver", "Reunited"];
+      const [aki, lostPhone, ex, declined, withdrawn, leaver, reunited] = await joinAll(
+        server,
+        ...names,
+      );
+      for (const friend of [ex, leaver, reunited]) await befriend(aki, friend);
+      await aki.succeed("DELETE", `/friends/${reunited.id}`);
+      await declined.ask(aki);
+      await aki.ask(withdrawn);
+      const deleted = await aki.logWithPhoto(red);
+      await befriend(aki, reunited);
+      const restore = await backUp(t, server);
+
+      await aki.succeed("DELETE", `/friends/${ex.id}`);
+      await aki.succeed("DELETE", `/friends/${withdrawn.id}`);
+      await aki.succeed("POST", `/friends/${declined.id}/decline`);
+      await lostPhone.succeed("POST", "/auth/sign-out");
+      await leaver.succeed("DELETE", "/account");
+      const marker = await aki.succeed("DELETE", `/records/${deleted.id}`);
+
+      for (let round = 0; round < 2; round += 1) {
+        await restore();
+        assert.deepEqual(await aki.pullAll(), [marker]);
+        assert.deepEqual(await filesOfPhoto(server, deleted.photoKey), []);
+        await aki.push(sampleRecord({ lat: 35.71, lng: 139.709 }));
+        assert.equal((await ex.call("GET", `/friends/${aki.id}/records`)).status, 403);
+        assert.deepEqual(await namesAround(aki), ["Reunited"]);
+        assert.equal(await refusalOf(lostPhone), "unauthorized");
+        assert.equal(await refusalOf(leaver), "account_deleted");
+      }
+    });
+
+    it("keeps the removals of 1.0.1, which listed none", async (t) => {
+      const server = await start(t);
+      const [aki, ex, friend] = await joinAll(server, "Aki", "Ex", "Friend");
+      for (const other of [ex, friend]) await befriend(other, aki);
+      const restore = await backUp(t, server);
+      const { db } = server.context;
+      await db.deleteFrom("friendships").where("requesterId", "=", ex.id).execute();
+      await db.deleteFrom("sessions").where("userId", "=", ex.id).execute();
+      await db.updateTable("identity").set({ hasUnlistedRemovals: 1 }).execute();
+
+      await restore();
+      await restore();
+      assert.deepEqual([await namesAround(aki), await refusalOf(ex)], [["Friend"], "unauthorized"]);
+    });
+
+    it("of a newer backup, after one of an older, has the newer friendships", async (t) => {
+      const server = await start(t);
+      const [aki, ben] = await joinAll(server, "Aki", "Ben");
+      const restoreOlder = await backUp(t, server);
+      await befriend(aki, ben);
+      const restoreNewer = await backUp(t, server);
+      await restoreOlder();
+      assert.deepEqual(await namesAround(aki), []);
+      await restoreNewer();
+      assert.deepEqual(await namesAround(aki), ["Ben"]);
+    });
+
+    it("lets a device repeat an ending, which spares a friendship made since", async (t) => {
+      const server = await start(t);
+      const [aki, ex, reunited] = await joinAll(server, "Aki", "Ex", "Reunited");
+      for (const other of [ex, reunited]) await befriend(other, aki);
+      const endings = [
+        { id: ex.id, endedAt: new Date().toISOString() },
+        { id: reunited.id, endedAt: minute(0) },
+      ];
+      await aki.succeed("POST", "/friends/ended", { endings });
+      assert.deepEqual(await namesAround(aki), ["Reunited"]);
+    });
+  });
+}
