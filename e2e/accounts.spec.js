@@ -1,12 +1,15 @@
+import { audit } from "./support/audit.js";
 import { expect, expectAccessible, screenshot, test } from "./support/fixtures.js";
 import {
   bowlRow,
+  fillBowl,
   logBowl,
   onScreen,
   openTab,
   reconnect,
   signIn,
   signOut,
+  startBowl,
 } from "./support/screens.js";
 
 const shopsOf = async (user) => (await user.listBowls()).map(({ shopName }) => shopName).sort();
@@ -117,13 +120,22 @@ test("deleting the account asks first, needs the network, and clears every devic
 }) => {
   const aiko = await account();
   await aiko.addBowls([{ shopName: "Tsukikage", photo: true }]);
-  const devices = [await openApp(), await otherDevice()];
+  const devices = [await openApp(), await otherDevice(), await otherDevice()];
   for (const device of devices) {
     await expect(bowlRow(device, "Tsukikage")).toBeVisible();
     expect(await traceOf(device, "Tsukikage")).toBe(true);
   }
 
+  await signOut(devices[2]);
+
   await openTab(page, "settings");
+  await onScreen(page, "delete-account").click();
+  await audit(page, "delete account");
+  const exported = page.waitForEvent("download");
+  await onScreen(page, "export-first").click();
+  expect((await exported).suggestedFilename()).toMatch(/\.zip$/);
+  await onScreen(page, "back").click();
+
   await onScreen(page, "delete-account").click();
   await page.context().setOffline(true);
   await onScreen(page, "confirm").click();
@@ -132,13 +144,98 @@ test("deleting the account asks first, needs the network, and clears every devic
   expect(await shopsOf(aiko)).toEqual(["Tsukikage"]);
 
   await page.context().setOffline(false);
+  await page.route(/\/account$/, (route) => route.abort(), { times: 1 });
   await onScreen(page, "confirm").click();
+  await expect(page.getByText("The server did not answer")).toBeVisible();
+
+  // A slow request cannot be taken back, so nothing offers to.
+  let slowRequest;
+  await page.route(/\/account$/, (route) => (slowRequest = route));
+  await onScreen(page, "confirm").click();
+  await expect(onScreen(page, "confirm-cancel")).toBeDisabled();
+  await page.keyboard.press("Escape");
+  await page.mouse.click(5, 5);
+  await expect(page.getByText("Delete your account?")).toBeVisible();
+  await expect.poll(() => Boolean(slowRequest)).toBe(true);
+  await slowRequest.continue();
   await expect(onScreen(page, "sign-in")).toBeVisible();
   await expect(aiko.listBowls()).rejects.toThrow("401 account_deleted");
 
   await reconnect(devices[1]);
   await expect(devices[1].getByText("This account was deleted")).toBeVisible();
-  for (const device of devices) expect(await traceOf(device, "Tsukikage")).toBe(false);
+  await devices[2].reload();
+  for (const device of devices) await expect.poll(() => traceOf(device, "Tsukikage")).toBe(false);
   await signIn(page);
   await expect(page.getByText("No bowls yet")).toBeVisible();
+});
+
+test("after the server is lost, the journal returns to its owner and to nobody else", async ({
+  page,
+  openApp,
+  account,
+  server,
+}) => {
+  await openApp();
+  await logBowl(page, { shopName: "月影" });
+  const before = await account();
+  await expect.poll(() => shopsOf(before)).toEqual(["月影"]);
+  const [{ photoKey }] = await before.listBowls();
+  const photo = await before.readPhoto(photoKey);
+  await startBowl(page);
+  await fillBowl(page, { shopName: "書きかけ" });
+  await onScreen(page, "back").click();
+
+  await server.replaceData();
+  await reconnect(page);
+  await expect(page.getByText("Your bowls are still on this device")).toBeVisible();
+  await signIn(page, "Ben");
+  await expect(page.getByText("No bowls yet")).toBeVisible();
+  await signOut(page);
+
+  await signIn(page);
+  await expect(bowlRow(page, "月影")).toBeVisible();
+  await expect(onScreen(page, "draft-row")).toContainText("書きかけ");
+  const after = await account();
+  expect(after.user.id).not.toBe(before.user.id);
+  await expect.poll(() => shopsOf(after)).toEqual(["月影"]);
+  expect((await after.readPhoto(photoKey)).equals(photo)).toBe(true);
+  expect(await shopsOf(await account("Ben"))).toEqual([]);
+});
+
+test("a failed first pull, a draft and an Undo are not passed over in silence", async ({
+  page,
+  openApp,
+  account,
+}) => {
+  await (await account()).addBowls([{ shopName: "月影" }]);
+  await page.route(/\/records/, (route) => route.abort());
+  await openApp();
+  await expect(page.getByText("Your bowls are not here yet")).toBeVisible();
+  await expect(page.getByText("No bowls yet")).toHaveCount(0);
+  await openTab(page, "settings");
+  await expect(onScreen(page, "settings-sync")).toContainText("Not synced yet");
+  await page.unrouteAll();
+  await onScreen(page, "settings-sync").click();
+  await expect(onScreen(page, "settings-sync")).toContainText("Last synced");
+
+  await openTab(page, "home");
+  await startBowl(page);
+  await onScreen(page, "back").click();
+  await openTab(page, "settings");
+  await onScreen(page, "sign-out").click();
+  await expect(page.getByRole("dialog")).toContainText("1 draft exists only on this device");
+  await expect(page.getByRole("dialog")).not.toContainText("synced");
+  await onScreen(page, "confirm-cancel").click();
+
+  await openTab(page, "home");
+  await bowlRow(page, "月影").click();
+  await onScreen(page, "delete-bowl").click();
+  await onScreen(page, "confirm").click();
+  await expect(page.getByRole("button", { name: "Undo" })).toBeVisible();
+  await openTab(page, "settings");
+  // A click would wait for the notice, which may lie over this row, to go by itself.
+  await onScreen(page, "sign-out").press("Enter");
+  await onScreen(page, "confirm").click();
+  await onScreen(page, "sign-in").waitFor();
+  expect(await page.getByRole("button", { name: "Undo" }).count()).toBe(0);
 });

@@ -1,5 +1,6 @@
+import { audit } from "./support/audit.js";
 import { expect, test } from "./support/fixtures.js";
-import { onScreen, openTab } from "./support/screens.js";
+import { logBowl, onScreen, openTab } from "./support/screens.js";
 
 const FAVOURITE = {
   shopName: "月影",
@@ -13,11 +14,6 @@ const FAVOURITE = {
 const enterCode = async (page, code) => {
   await page.getByTestId("friend-code").fill(code);
   await page.getByTestId("send-request").click();
-};
-
-const revisitFriends = async (page) => {
-  await openTab(page, "settings");
-  await openTab(page, "friends");
 };
 
 const openFriend = async (page) => {
@@ -84,7 +80,6 @@ test("acceptance 8: a request is accepted, and favourites show with zoomable pho
   await kenjisPhone.getByRole("button", { name: "Accept Aiko" }).click();
   await expect(onScreen(kenjisPhone, "friend-row")).toContainText("Aiko");
 
-  await revisitFriends(page);
   await expect(onScreen(page, "friend-row")).toContainText("Latest: 凪");
   await onScreen(page, "friend-row").click();
   await expect(onScreen(page, "shared-bowl")).toHaveText([/月影/]);
@@ -150,20 +145,85 @@ test("Add friend copies my code, and says beside the field why a code is refused
     await enterCode(page, code);
     await expect(page.getByRole("dialog").getByRole("alert")).toHaveText(message);
   }
+  for (let guess = 0; guess < 19; guess += 1) {
+    await expect(aiko.call("POST", "/friends/request", { code: "0" })).rejects.toThrow("404");
+  }
+  await enterCode(page, "00000000");
+  await expect(page.getByRole("dialog").getByRole("alert")).toHaveText(/again in (5\d|60) minutes/);
+
   await context.setOffline(true);
   await enterCode(page, "23456789");
   await expect(page.getByRole("dialog").getByRole("alert")).toContainText("No connection");
   await expect(page.getByTestId("friend-code")).toHaveValue("23456789");
 });
 
-test("a declined request leaves both lists", async ({ page, openApp, account }) => {
-  const [aiko, kenji] = [await account(), await account("Kenji")];
-  await kenji.call("POST", "/friends/request", { code: aiko.user.friendCode });
+test("a request appears by itself, and can be declined or withdrawn", async ({
+  page,
+  openApp,
+  account,
+}) => {
+  const [aiko, kenji] = [await account(), await account("👨‍👩‍👧 Kenji")];
   await openApp();
   await openTab(page, "friends");
-  await page.getByRole("button", { name: "Decline Kenji" }).click();
-  await expect(page.getByText("No friends yet")).toBeVisible();
-  expect(await kenji.call("GET", "/friends")).toEqual({ friends: [], incoming: [], outgoing: [] });
+  const expectNoRequest = async () => {
+    await expect(page.getByText("No friends yet")).toBeVisible();
+    expect(await kenji.call("GET", "/friends")).toEqual({
+      friends: [],
+      incoming: [],
+      outgoing: [],
+    });
+  };
+  await expectNoRequest();
+
+  await kenji.call("POST", "/friends/request", { code: aiko.user.friendCode });
+  await expect(onScreen(page, "request-row").getByText("👨‍👩‍👧", { exact: true })).toBeVisible();
+  await page.getByRole("button", { name: "Decline 👨‍👩‍👧 Kenji" }).click();
+  await expectNoRequest();
+
+  await aiko.call("POST", "/friends/request", { code: kenji.user.friendCode });
+  await onScreen(page, "request-withdraw").click();
+  await expectNoRequest();
+});
+
+test("a friend's page names each shop once, nearest first, and says where a bowl is", async ({
+  page,
+  openApp,
+  account,
+}) => {
+  const SAPPORO = { lat: 43.055, lng: 141.353 };
+  const { aiko, kenji } = await befriendKenji(account, [
+    { shopName: "自宅", isFavorite: true, lat: 35.61234, lng: 139.61234 },
+    { shopName: "夕凪", isFavorite: true, ...SAPPORO },
+    { ...FAVOURITE, dish: "特製中華そば", soupTags: ["煮干し", "行列"] },
+    { ...FAVOURITE, lat: 35.691 },
+  ]);
+  await openApp();
+  await openTab(page, "friends");
+  await expectPhotoIn(onScreen(page, "friend-row"));
+  await onScreen(page, "friend-row").click();
+  await expect(onScreen(page, "shared-bowl")).toHaveText([
+    /月影.*Tokyo · 6\.\d km/,
+    /夕凪.*Hokkaido · 83\d km/,
+    /自宅At home/,
+  ]);
+
+  await onScreen(page, "shared-bowl").first().click();
+  await expect(onScreen(page, "shared-place")).toHaveText(/^Near .*Tokyo · 6\.\d km$/);
+  await expect(onScreen(page, "shared-dish")).toHaveText("特製中華そば");
+  await expect(page.getByRole("dialog")).toContainText("niboshi · 行列");
+  await expect(onScreen(page, "copy-shop-name")).toBeVisible();
+  await expect(onScreen(page, "open-in-maps")).toBeVisible();
+  await audit(page, "a friend's bowl");
+  await onScreen(page, "shared-shop").click();
+  await expect(onScreen(page, "shared-bowl")).toHaveText([/特製中華そば/, /月影/]);
+
+  await onScreen(page, "back").click();
+  await openTab(page, "map");
+  await onScreen(page, "friend-layer").click();
+  const markers = onScreen(page, "outline-map").locator('[data-testid^="pin-"]');
+  await expect(markers).not.toHaveCount(0);
+  await kenji.call("DELETE", `/friends/${aiko.user.id}`);
+  await expect(markers).toHaveCount(0);
 });
 
 test("friends' bowls and photos stay, marked Offline, after a restart", async ({
@@ -185,8 +245,6 @@ test("friends' bowls and photos stay, marked Offline, after a restart", async ({
   await expectPhotoIn(onScreen(page, "shared-bowl"));
 
   await page.unrouteAll();
-  await onScreen(page, "back").click();
-  await revisitFriends(page);
   await expect(onScreen(page, "offline")).toHaveCount(0);
 });
 
@@ -217,14 +275,16 @@ test("a bowl no longer shared, then an ended friendship, leave the device", asyn
   await expect.poll(() => storedPhotos(page)).not.toContain(kept.photoKey);
 });
 
-test("Remove friend asks first, and keeps the friend if it cannot be sent", async ({
+test("Remove friend asks first, needs the network, and holds when the server forgets it", async ({
   page,
+  server,
   context,
   openApp,
   account,
 }) => {
-  const { kenji } = await befriendKenji(account, [{ shopName: "凪" }]);
+  const { aiko, kenji } = await befriendKenji(account, [{ shopName: "凪" }]);
   await openApp();
+  const snapshot = await server.takeSnapshot();
   await openFriend(page);
   await expect(onScreen(page, "shared-bowl")).toBeVisible();
   await onScreen(page, "remove-friend").click();
@@ -236,4 +296,21 @@ test("Remove friend asks first, and keeps the friend if it cannot be sent", asyn
   await page.getByTestId("confirm").click();
   await expect(page.getByText("No friends yet")).toBeVisible();
   expect((await kenji.call("GET", "/friends")).friends).toEqual([]);
+
+  await openTab(page, "home");
+  await logBowl(page, { shopName: "月影" });
+  await expect.poll(aiko.listBowls).toHaveLength(1);
+  await context.setOffline(true);
+  await server.replaceData(snapshot);
+  const friendsOfKenji = async () => (await kenji.call("GET", "/friends")).friends.length;
+  expect([await friendsOfKenji(), await aiko.listBowls()]).toEqual([1, []]);
+
+  const friendsAtUploads = new Set();
+  await page.route(`${server.url}/records`, async (route) => {
+    friendsAtUploads.add(await friendsOfKenji());
+    await route.continue();
+  });
+  await context.setOffline(false);
+  await expect.poll(aiko.listBowls).toHaveLength(1);
+  expect([...friendsAtUploads]).toEqual([0]);
 });

@@ -1,3 +1,5 @@
+import { cp, rm } from "node:fs/promises";
+
 import { readSettings } from "../../backend/src/config/settings.js";
 import { startServer } from "../../backend/src/server.js";
 import { scratchFolder } from "../../scripts/lib/scratch.js";
@@ -8,15 +10,29 @@ export const startScratchServer = async (env = {}) => {
   const startOn = (port) => startServer(readSettings({ ...env, PORT: port, DATA_DIR: dataDir }));
   let running = await startOn(env.PORT ?? "0");
   const { url } = running;
-  return {
-    url,
-    dataDir,
-    stop: async () => {
-      await running?.close();
-      running = null;
-    },
-    start: async () => {
-      running ??= await startOn(new URL(url).port);
-    },
+
+  const stop = async () => {
+    await running?.close();
+    running = null;
   };
+  const start = async () => {
+    running ??= await startOn(new URL(url).port);
+  };
+
+  // Restarts with that folder's files, or with none.
+  const replaceData = async (folder) => {
+    await stop();
+    await rm(dataDir, { recursive: true });
+    if (folder) await cp(folder, dataDir, { recursive: true });
+    await start();
+  };
+  const takeSnapshot = async () => {
+    const folder = scratchFolder();
+    await stop();
+    await cp(dataDir, folder, { recursive: true });
+    await start();
+    return folder;
+  };
+
+  return { url, dataDir, stop, start, replaceData, takeSnapshot };
 };

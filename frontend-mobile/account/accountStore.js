@@ -1,3 +1,6 @@
+import { onlineManager } from "@tanstack/react-query";
+import { jwtDecode } from "jwt-decode";
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 
 import { openAccount } from "@/account/openAccount";
@@ -8,7 +11,10 @@ import {
   saveSession,
 } from "@/account/savedSession";
 import { endNotedSessions, endSession, noteSessionToEnd } from "@/account/sessionEndings";
+import { eraseDeletedAccounts } from "@/account/storedAccounts";
 import { deleteAccountApi } from "@/api/account";
+import { noteEndings } from "@/database/serverNotes";
+import { AppError } from "@/utils/errors";
 
 const stateOf = (status, rest) => ({ status, error: null, opened: null, ...rest });
 
@@ -18,9 +24,8 @@ export const createAccountStore = () => {
   const show = (status, rest) => store.setState(stateOf(status, rest));
 
   // One account has closed before the next opens.
-  let lastStep = Promise.resolve();
-  const inTurn = (step) =>
-    (lastStep = lastStep.then(step).catch((error) => show("failed", { error })));
+  const queue = pLimit(1);
+  const inTurn = (step) => queue(step).catch((error) => show("failed", { error }));
 
   const leave = (opened, { erases = false, error = null } = {}) =>
     inTurn(async () => {
@@ -74,19 +79,39 @@ export const createAccountStore = () => {
         show("opening");
         return opened?.close();
       }),
-    enter: (session) =>
-      inTurn(async () => {
+    // Finishes what earlier sign-outs left to do. What fails is tried again at the next call.
+    cleanUp: () => {
+      endNotedSessions();
+      readSavedSession()
+        .then(eraseDeletedAccounts)
+        .catch(() => {});
+    },
+    enter: async (session) => {
+      // First, or a deleted account's journal would be merged into this person's new one.
+      await eraseDeletedAccounts(session);
+      await inTurn(async () => {
         await saveSession(session);
         await openSaved();
-      }),
+      });
+    },
     signOut: async () => {
       const { opened } = store.getState();
-      endSession(opened.getToken());
+      const { journal, serverTime } = opened.account;
+      const token = opened.getToken();
+      endSession(token);
+      // A full disk must not keep anyone signed in.
+      noteEndings(journal, "session", [jwtDecode(token).sid], serverTime()).catch(() => {});
       await leave(opened);
     },
     deleteAccount: async () => {
       const { opened } = store.getState();
-      await deleteAccountApi(opened.account.client);
+      if (!onlineManager.isOnline()) throw new AppError("offline");
+      await deleteAccountApi(opened.account.client).catch((error) => {
+        if (error.code !== "offline") throw error;
+        // The request may have arrived. If so, sync gets `account_deleted` and erases the journal.
+        opened.account.sync.now();
+        throw new AppError("unconfirmed");
+      });
       await leave(opened, { erases: true });
     },
   };

@@ -2,11 +2,19 @@ import { onlineManager } from "@tanstack/react-query";
 
 import { callNowAndOnResume, openAccountQueries } from "@/account/accountQueries";
 import { saveToken } from "@/account/savedSession";
+import {
+  accountKeyOf,
+  deleteJournal,
+  mergeEarlierAccounts,
+  noteAccount,
+} from "@/account/storedAccounts";
 import { SERVER_URL } from "@/config/server";
 import { openJournal } from "@/database/journal";
-import { deleteSqlite, openSqlite } from "@/device/sqlite";
+import { keepIndexComplete } from "@/database/searchRebuild";
+import { reportCrash } from "@/device/crashReports";
+import { openSqlite } from "@/device/sqlite";
 import { openAccountPhotos } from "@/photos/accountPhotos";
-import { openSession } from "@/sync/session";
+import { openSession, repeatEndings } from "@/sync/session";
 import { createSyncEngine } from "@/sync/syncEngine";
 
 const DEVICE_CLOCK = {
@@ -15,19 +23,24 @@ const DEVICE_CLOCK = {
   clearTimeout: (timer) => clearTimeout(timer),
 };
 
-const accountKeyOf = (user) => `${SERVER_URL.replace(/[^a-z0-9]+/gi, "-")}-${user.id}`;
-
 // Opens all that one account has on this device, without the network. Sync begins at start().
 export const openAccount = async ({ token, user }, { onWait, onUnauthorized }) => {
-  const key = accountKeyOf(user);
+  const key = accountKeyOf(user.id);
   const journal = await openJournal(await openSqlite(key, onWait));
+  try {
+    await noteAccount(token);
+    await mergeEarlierAccounts(journal, token);
+  } catch (error) {
+    await journal.close();
+    throw error;
+  }
   const session = openSession({
     serverUrl: SERVER_URL,
     token,
-    onRenewed: saveToken,
+    onRenewed: (renewed) => Promise.all([saveToken(renewed), noteAccount(renewed)]),
     onUnauthorized,
   });
-  const { client } = session;
+  const { client, serverTime } = session;
   const photos = openAccountPhotos({ accountKey: key, journal, client });
   const sync = createSyncEngine({
     journal,
@@ -36,27 +49,28 @@ export const openAccount = async ({ token, user }, { onWait, onUnauthorized }) =
     clock: DEVICE_CLOCK,
     isOnline: () => onlineManager.isOnline(),
     onServerTime: session.renewIfDue,
-    onError: (error) => console.error(error),
+    beforeSending: ({ wasReset }) => wasReset && repeatEndings({ journal, client }),
+    onError: reportCrash,
   });
   const queries = await openAccountQueries(journal, sync);
-  let stopWaking;
+  let stops = [];
 
   return {
-    account: { key, user, client, journal, photos, sync },
+    account: { key, user, client, journal, photos, sync, serverTime },
     queryClient: queries.queryClient,
     getToken: session.getToken,
     start: () => {
-      stopWaking = callNowAndOnResume(sync.now);
+      stops = [keepIndexComplete(journal, reportCrash), callNowAndOnResume(sync.now)];
     },
     close: async ({ erases } = {}) => {
-      stopWaking?.();
+      stops.forEach((stop) => stop());
       const stopped = sync.stop();
       session.abortCalls();
       await stopped;
       queries.close();
       await (erases ? photos.erase() : photos.close());
       await journal.close();
-      if (erases) await deleteSqlite(key);
+      if (erases) await deleteJournal(user.id);
     },
   };
 };

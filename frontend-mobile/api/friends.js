@@ -1,3 +1,5 @@
+import { postList } from "@/api/account";
+
 export const fetchFriendList = (client, signal) => client.get("/friends", { signal });
 
 export const fetchSharedBowls = (client, friendId, signal) =>
@@ -10,3 +12,7 @@ export const postRequestAnswer = (client, userId, answer) =>
   client.post(`/friends/${userId}/${answer}`);
 
 export const deleteFriendship = (client, userId) => client.delete(`/friends/${userId}`);
+
+// `endings` is a list of {id, endedAt}.
+export const postEndedFriendships = (client, endings) =>
+  postList(client, "/friends/ended", "endings", endings);

@@ -4,7 +4,6 @@ import { useStore } from "zustand";
 
 import { callNowAndOnResume } from "@/account/accountQueries";
 import { createAccountStore } from "@/account/accountStore";
-import { endNotedSessions } from "@/account/sessionEndings";
 import { watchForeground } from "@/device/foreground";
 import { watchConnection } from "@/device/network";
 import { handBackFromPopup } from "@/device/signInBrowser";
@@ -24,9 +23,9 @@ export const AccountProvider = ({ children }) => {
     onlineManager.setEventListener(watchConnection);
     focusManager.setEventListener(watchForeground);
     actions.start();
-    const stopEnding = callNowAndOnResume(endNotedSessions);
+    const stopCleaningUp = callNowAndOnResume(actions.cleanUp);
     return () => {
-      stopEnding();
+      stopCleaningUp();
       actions.stop();
     };
   }, []);
@@ -51,7 +50,7 @@ export const useAccountState = () => {
   return { status, error };
 };
 
-// For signed-in screens: {key, user, client, journal, photos, sync}.
+// For signed-in screens: {key, user, client, journal, photos, sync, serverTime}.
 export const useAccount = () => use(StateContext).opened.account;
 
 // {enter(session), signOut(), deleteAccount()}

@@ -1,11 +1,26 @@
-import uniqBy from "lodash/uniqBy";
+import difference from "lodash/difference";
+import mapValues from "lodash/mapValues";
 
 import { fetchFriendList, fetchSharedBowls } from "@/api/friends";
+import { noteEndings } from "@/database/serverNotes";
+import { distinctBowlsOf } from "@/friends/sharedBowls";
 
 export const FRIENDS_KEY = "friends";
 export const FRIEND_LIST_KEY = [FRIENDS_KEY, "list"];
 const SHARED_BOWLS_KEY = [FRIENDS_KEY, "bowls"];
 const FRESH_FOR_MS = 60_000;
+const UNSEEN_BOWLS_FRESH_FOR_MS = 5 * 60_000;
+
+const SOON_MS = 3000;
+const soonAfterFailureOr = (ms) => (query) => (query.state.error ? SOON_MS : ms);
+
+// Each is a refetchInterval, for what an open screen shows.
+export const REFRESH = {
+  list: SOON_MS,
+  badge: 20_000,
+  oneFriend: soonAfterFailureOr(15_000),
+  allFriends: soonAfterFailureOr(60_000),
+};
 
 // A fetch that fails does so at once and leaves the last reply in place, for "Offline" to show.
 const KEPT_FOR_OFFLINE = {
@@ -17,44 +32,54 @@ const KEPT_FOR_OFFLINE = {
   refetchOnWindowFocus: true,
 };
 
-// A recent favourite is in both of a friend's lists.
-export const distinctBowlsOf = ({ favourites, recent }) => uniqBy([...recent, ...favourites], "id");
+const idsOf = (people) => people.map(({ id }) => id);
+const photoKeysOf = (shared) => distinctBowlsOf(shared).flatMap(({ photoKey }) => photoKey ?? []);
 
-// Rows, pins and photos tell a friend's bowl from one's own by its friendId.
-export const bowlsOfFriend = (friend, bowls) =>
-  bowls.map((bowl) => ({ ...bowl, friendId: friend.id, friendName: friend.displayName }));
+// The people whose friendship or request has ended. A former friend may have asked again since.
+const endedBetween = (before, list) => [
+  ...difference(idsOf(before.friends), idsOf(list.friends)),
+  ...difference(idsOf([...before.incoming, ...before.outgoing]), idsOf(Object.values(list).flat())),
+];
 
-const keepOnlyFriends = (queryClient, photos, friends) => {
-  const friendIds = friends.map(({ id }) => id);
+// Photos are left alone unless something has ended: removing any restarts downloads under way.
+const forgetWhatEnded = async (queryClient, { journal, photos, serverTime }, list) => {
+  const before = queryClient.getQueryData(FRIEND_LIST_KEY);
+  if (before) {
+    const endedIds = endedBetween(before, list);
+    if (endedIds.length === 0) return;
+    await noteEndings(journal, "friendship", endedIds, serverTime());
+  }
+  const friendIds = idsOf(list.friends);
+  await photos.keepOnlyFriends(friendIds);
+  queryClient.setQueryData(FRIEND_LIST_KEY, list);
   queryClient.removeQueries({
     queryKey: SHARED_BOWLS_KEY,
     predicate: ({ queryKey }) => !friendIds.includes(queryKey.at(-1)),
   });
-  return photos.keepOnlyFriends(friendIds);
 };
 
 // Takes effect without another reply from the server, which may never come.
-export const forgetFriend = async (queryClient, { photos }, friendId) => {
-  const list = queryClient.getQueryData(FRIEND_LIST_KEY);
-  if (!list) return;
-  const friends = list.friends.filter(({ id }) => id !== friendId);
-  queryClient.setQueryData(FRIEND_LIST_KEY, { ...list, friends });
-  await keepOnlyFriends(queryClient, photos, friends);
+export const forgetPerson = async (queryClient, account, userId) => {
+  await queryClient.cancelQueries({ queryKey: FRIEND_LIST_KEY });
+  const before = queryClient.getQueryData(FRIEND_LIST_KEY);
+  if (!before) return;
+  const list = mapValues(before, (people) => people.filter(({ id }) => id !== userId));
+  await forgetWhatEnded(queryClient, account, list);
 };
 
 export const sharedBowlsQuery = (account, friendId) => ({
   ...KEPT_FOR_OFFLINE,
   queryKey: [...SHARED_BOWLS_KEY, friendId],
-  queryFn: async ({ client: queryClient, signal }) => {
-    try {
-      const shared = await fetchSharedBowls(account.client, friendId, signal);
-      const photoKeys = distinctBowlsOf(shared).flatMap(({ photoKey }) => photoKey ?? []);
-      await account.photos.keepOnlyFriendPhotos(friendId, photoKeys);
-      return shared;
-    } catch (error) {
-      if (error.status === 403) await forgetFriend(queryClient, account, friendId);
+  queryFn: async ({ client: queryClient, queryKey, signal }) => {
+    const shared = await fetchSharedBowls(account.client, friendId, signal).catch(async (error) => {
+      if (error.status === 403) await forgetPerson(queryClient, account, friendId);
       throw error;
+    });
+    const [before, photoKeys] = [queryClient.getQueryData(queryKey), photoKeysOf(shared)];
+    if (!before || difference(photoKeysOf(before), photoKeys).length > 0) {
+      await account.photos.keepOnlyFriendPhotos(friendId, photoKeys);
     }
+    return shared;
   },
 });
 
@@ -64,8 +89,11 @@ export const friendListQuery = (account) => ({
   queryKey: FRIEND_LIST_KEY,
   queryFn: async ({ client: queryClient, signal }) => {
     const list = await fetchFriendList(account.client, signal);
-    await keepOnlyFriends(queryClient, account.photos, list.friends);
-    list.friends.forEach(({ id }) => queryClient.prefetchQuery(sharedBowlsQuery(account, id)));
+    await forgetWhatEnded(queryClient, account, list);
+    for (const { id } of list.friends) {
+      const staleTime = UNSEEN_BOWLS_FRESH_FOR_MS;
+      queryClient.prefetchQuery({ ...sharedBowlsQuery(account, id), staleTime });
+    }
     return list;
   },
 });

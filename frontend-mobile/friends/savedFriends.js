@@ -4,7 +4,7 @@ import {
   persistQueryClientSave,
 } from "@tanstack/react-query-persist-client";
 
-import { savedRepliesIn } from "@/database/savedReplies";
+import { savedRepliesIn } from "@/database/serverNotes";
 import { FRIENDS_KEY } from "@/friends/friendQueries";
 
 // Raise this when the replies change shape: a cache in another format is dropped and fetched anew.
@@ -46,9 +46,12 @@ export const persistFriendsQueries = async (queryClient, journal) => {
     // An unreadable cache has been discarded, and must not keep the diary shut.
   }).catch(() => {});
 
+  // A reply that changes nothing leaves `data` the same object, and is not saved again.
+  const savedData = new WeakMap();
   return queryClient.getQueryCache().subscribe(({ type, action, query }) => {
-    if (isAboutFriends(query) && (type === "removed" || action?.type === "success")) {
-      persistQueryClientSave({ ...options, dehydrateOptions });
-    }
+    const hasNewData = action?.type === "success" && savedData.get(query) !== query.state.data;
+    if (!isAboutFriends(query) || !(type === "removed" || hasNewData)) return;
+    savedData.set(query, query.state.data);
+    persistQueryClientSave({ ...options, dehydrateOptions });
   });
 };

@@ -1,11 +1,14 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
-import { IconAction } from "@/components/button/IconAction";
 import { BlankSlate } from "@/components/common/BlankSlate";
 import { Page } from "@/components/common/Page";
 import { SharedBowls } from "@/components/friends/SharedBowls";
 import { ConfirmDialog } from "@/components/modals/ConfirmDialog";
+import { AppText } from "@/components/themed/AppText";
+import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
+import { SPACE } from "@/constants/sizes";
 import { useEndFriendship } from "@/hooks/queries/friends/useFriendMutations";
 import { useFriendList } from "@/hooks/queries/friends/useFriendQueries";
 import { errorText } from "@/utils/errorText";
@@ -33,19 +36,15 @@ export default function FriendScreen({ navigation, route }) {
     setIsAsking(true);
   };
 
+  const removeButton = (
+    <Tappable testID="remove-friend" onPress={handleAsk} style={styles.remove}>
+      <AppText tone="error">{t("friends.remove")}</AppText>
+    </Tappable>
+  );
+
   return (
-    <Page
-      title={friend.displayName}
-      actions={
-        <IconAction
-          testID="remove-friend"
-          icon="account-remove-outline"
-          label={t("friends.remove")}
-          onPress={handleAsk}
-        />
-      }
-    >
-      <SharedBowls friend={friend} firstBowlId={bowlId} />
+    <Page title={friend.displayName}>
+      <SharedBowls friend={friend} firstBowlId={bowlId} footer={removeButton} />
       {isAsking && (
         <ConfirmDialog
           icon="account-remove-outline"
@@ -61,3 +60,7 @@ export default function FriendScreen({ navigation, route }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  remove: { alignSelf: "center", marginVertical: SPACE.md, paddingHorizontal: SPACE.lg },
+});

@@ -1,5 +1,4 @@
-import keyBy from "lodash/keyBy";
-import uniqBy from "lodash/uniqBy";
+import groupBy from "lodash/groupBy";
 import { useState } from "react";
 
 import { ActionButton } from "@/components/button/ActionButton";
@@ -34,7 +33,7 @@ export default function FriendsScreen({ navigation }) {
       {list && (
         <FriendList
           list={list}
-          latestBowls={keyBy(uniqBy(bowls, "friendId"), "friendId")}
+          bowlsByFriend={groupBy(bowls, "friendId")}
           onOpen={({ id }) => navigation.navigate("Friend", { id })}
           ListEmptyComponent={
             <BlankSlate

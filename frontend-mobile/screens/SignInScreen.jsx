@@ -5,6 +5,7 @@ import { GoogleButton } from "@/components/account/GoogleButton";
 import { Noren } from "@/components/account/Noren";
 import { BowlMark } from "@/components/common/BowlMark";
 import { AppText } from "@/components/themed/AppText";
+import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
 import { MAX_TEXT_SCALE, RADIUS, SPACE } from "@/constants/sizes";
 import { useAccountState } from "@/contexts/AccountContext";
@@ -12,7 +13,7 @@ import { useColors } from "@/contexts/ColorsContext";
 import { useSignIn } from "@/hooks/useSignIn";
 import { errorText } from "@/utils/errorText";
 
-export default function SignInScreen() {
+export default function SignInScreen({ navigation }) {
   const colors = useColors();
   const { signIn, isBusy, error } = useSignIn();
   const { error: sessionEnd } = useAccountState();
@@ -35,9 +36,20 @@ export default function SignInScreen() {
             {t("account.tagline")}
           </AppText>
         </View>
-        <AppText variant="caption" tone="muted" style={styles.centred}>
-          {t("account.privacy")}
-        </AppText>
+        <View>
+          <AppText variant="caption" tone="muted" style={styles.centred}>
+            {t("account.privacy")}
+          </AppText>
+          <Tappable
+            testID="sign-in-privacy"
+            role="link"
+            onPress={() => navigation.navigate("Privacy")}
+          >
+            <AppText variant="small" tone="accent" style={styles.centred}>
+              {t("privacy.title")}
+            </AppText>
+          </Tappable>
+        </View>
       </ScrollView>
       <View style={styles.footer}>
         {problem && (

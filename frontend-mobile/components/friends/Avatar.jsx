@@ -1,3 +1,4 @@
+import { cutToLength } from "@ramen-log/domain/text/length";
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 
@@ -9,11 +10,10 @@ export const AVATAR_SIZE = 52;
 // The initial lies under the picture, and shows when there is none or it cannot be fetched.
 export const Avatar = ({ person }) => {
   const colors = useColors();
-  const [initial] = person.displayName;
   return (
     <View aria-hidden style={[styles.disc, { backgroundColor: colors.accentWash }]}>
       <AppText variant="title" tone="accent" allowFontScaling={false}>
-        {initial.toUpperCase()}
+        {cutToLength(person.displayName.toUpperCase(), 1)}
       </AppText>
       {person.avatarUrl && (
         <Image

@@ -4,11 +4,12 @@ import { StyleSheet } from "react-native";
 import { ListCell } from "@/components/common/ListCell";
 import { SectionLabel } from "@/components/common/SectionLabel";
 import { PersonLine } from "@/components/friends/PersonLine";
-import { RequestRow } from "@/components/friends/RequestRow";
+import { RequestRow, SentRequestRow } from "@/components/friends/RequestRow";
+import { BowlPhoto } from "@/components/image/BowlPhoto";
 import { Icon } from "@/components/themed/Icon";
 import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
-import { SPACE } from "@/constants/sizes";
+import { RADIUS, SPACE } from "@/constants/sizes";
 
 const SECTIONS = ["incoming", "friends", "outgoing"];
 
@@ -22,29 +23,37 @@ const ROWS = {
   heading: ({ key }) => <SectionLabel>{t(`friends.sections.${key}`)}</SectionLabel>,
   // Keyed, so that a recycled row does not inherit another request's answer in flight.
   incoming: ({ person }) => <RequestRow key={person.id} person={person} />,
-  friends: ({ person }, { latestBowls, onOpen }) => {
-    const shop = latestBowls[person.id]?.shopName;
+  friends: ({ person }, { bowlsByFriend, onOpen }) => {
+    const bowls = bowlsByFriend[person.id] ?? [];
+    const shop = bowls[0]?.shopName;
+    const photoKey = bowls.find((bowl) => bowl.photoKey)?.photoKey;
     return (
       <Tappable testID="friend-row" onPress={() => onOpen(person)}>
         <PersonLine person={person} detail={shop && t("friends.latest", { shop })}>
+          {photoKey && (
+            <BowlPhoto
+              photoKey={photoKey}
+              friendId={person.id}
+              kind="thumbnail"
+              style={styles.photo}
+            />
+          )}
           <Icon name="chevron-right" size={20} />
         </PersonLine>
       </Tappable>
     );
   },
-  outgoing: ({ person }) => (
-    <PersonLine testID="sent-row" person={person} detail={t("friends.waiting")} />
-  ),
+  outgoing: ({ person }) => <SentRequestRow key={person.id} person={person} />,
 };
 
-// `latestBowls` holds each friend's newest bowl, by friend id. Other props go to the list.
-export const FriendList = ({ list, latestBowls, onOpen, ...props }) => (
+// `bowlsByFriend` holds each friend's bowls, newest first. Other props go to the list.
+export const FriendList = ({ list, bowlsByFriend, onOpen, ...props }) => (
   <FlashList
     CellRendererComponent={ListCell}
     data={rowsOf(list)}
     keyExtractor={({ key }) => key}
     getItemType={({ type }) => type}
-    renderItem={({ item }) => ROWS[item.type](item, { latestBowls, onOpen })}
+    renderItem={({ item }) => ROWS[item.type](item, { bowlsByFriend, onOpen })}
     maintainVisibleContentPosition={{ disabled: true }}
     contentContainerStyle={styles.list}
     {...props}
@@ -53,4 +62,5 @@ export const FriendList = ({ list, latestBowls, onOpen, ...props }) => (
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+  photo: { width: 64, borderRadius: RADIUS.card },
 });

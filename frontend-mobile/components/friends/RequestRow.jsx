@@ -1,11 +1,12 @@
 import { StyleSheet } from "react-native";
 
+import { ActionButton } from "@/components/button/ActionButton";
 import { IconAction } from "@/components/button/IconAction";
 import { PersonLine } from "@/components/friends/PersonLine";
 import { t } from "@/constants/i18n";
 import { RADIUS } from "@/constants/sizes";
 import { useColors } from "@/contexts/ColorsContext";
-import { useAnswerRequest } from "@/hooks/queries/friends/useFriendMutations";
+import { useAnswerRequest, useEndFriendship } from "@/hooks/queries/friends/useFriendMutations";
 import { showError } from "@/hooks/store/useNoticeStore";
 
 const ANSWERS = [
@@ -34,6 +35,24 @@ export const RequestRow = ({ person }) => {
   );
 };
 
+export const SentRequestRow = ({ person }) => {
+  const { mutateAsync, isPending } = useEndFriendship(person.id);
+  return (
+    <PersonLine testID="sent-row" person={person} detail={t("friends.waiting")}>
+      <ActionButton
+        testID="request-withdraw"
+        kind="plain"
+        label={t("friends.withdraw")}
+        aria-label={t("friends.withdrawFrom", { name: person.displayName })}
+        isBusy={isPending}
+        onPress={() => mutateAsync().catch((error) => showError(error, "friends"))}
+        style={styles.withdraw}
+      />
+    </PersonLine>
+  );
+};
+
 const styles = StyleSheet.create({
   answer: { borderRadius: RADIUS.panel },
+  withdraw: { maxWidth: "50%", paddingHorizontal: 0 },
 });

@@ -12,6 +12,7 @@ import { useColors } from "@/contexts/ColorsContext";
 const DISC = 60;
 
 // Open for as long as it is rendered. The message scrolls; the error and the buttons stay in view.
+// While `isBusy` it cannot be closed, because that would not stop what was confirmed.
 export const ConfirmDialog = ({
   icon = "trash-can-outline",
   title,
@@ -21,10 +22,11 @@ export const ConfirmDialog = ({
   isBusy,
   onConfirm,
   onCancel,
+  children,
 }) => {
   const colors = useColors();
   return (
-    <Overlay label={title} onClose={onCancel} style={styles.overlay}>
+    <Overlay label={title} onClose={() => isBusy || onCancel()} style={styles.overlay}>
       <View style={[styles.dialog, { backgroundColor: colors.card }]}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -45,6 +47,7 @@ export const ConfirmDialog = ({
           <AppText variant="prose" tone="muted" style={styles.centred}>
             {message}
           </AppText>
+          {children}
         </ScrollView>
         <FieldError message={error} />
         <View style={styles.buttons}>
@@ -52,6 +55,7 @@ export const ConfirmDialog = ({
             testID="confirm-cancel"
             kind="quiet"
             label={t("cancel")}
+            disabled={isBusy}
             onPress={onCancel}
             style={styles.button}
           />

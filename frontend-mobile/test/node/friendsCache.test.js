@@ -5,7 +5,7 @@ import { setTimeout as pause } from "node:timers/promises";
 import { QueryClient } from "@tanstack/react-query";
 
 import { createClient } from "@/api/client";
-import { savedRepliesIn } from "@/database/savedReplies";
+import { listEndings, savedRepliesIn } from "@/database/serverNotes";
 import { friendListQuery, FRIENDS_KEY, sharedBowlsQuery } from "@/friends/friendQueries";
 import { persistFriendsQueries } from "@/friends/savedFriends";
 
@@ -14,6 +14,7 @@ import { openApiAccount } from "../../../e2e/support/account.js";
 import { openMemoryJournal } from "./memoryJournal.js";
 
 const YEAR_MS = 365 * 86_400_000;
+const SERVER_TIME = "2026-04-01T03:00:00.000Z";
 const options = { timeout: 60_000 };
 
 // Aiko's phone, holding the one bowl of her friend Kenji.
@@ -26,10 +27,11 @@ const phoneWithFriend = async (context) => {
   await aiko.befriend(kenji);
 
   const journal = await openMemoryJournal();
-  const photos = { keepOnlyFriends: context.mock.fn(), keepOnlyFriendPhotos: () => {} };
+  const photos = { keepOnlyFriends: context.mock.fn(), keepOnlyFriendPhotos: context.mock.fn() };
   const client = createClient({ serverUrl: server.url, getToken: () => aiko.token });
-  const list = friendListQuery({ client, photos });
-  const bowls = sharedBowlsQuery({ client, photos }, kenji.user.id);
+  const account = { client, photos, journal, serverTime: () => SERVER_TIME };
+  const list = friendListQuery(account);
+  const bowls = sharedBowlsQuery(account, kenji.user.id);
   const launch = async () => {
     const queryClient = new QueryClient();
     await persistFriendsQueries(queryClient, journal);
@@ -72,8 +74,22 @@ for (const contact of ["list", "bowls"]) {
     await phone.untilSaved((saved) => !/月影|Kenji/.test(saved));
     assert.deepEqual(phone.photos.keepOnlyFriends.mock.calls.at(-1).arguments, [[]]);
     assert.deepEqual(relaunched.getQueryData(phone.list.queryKey).friends, []);
+    const [{ id, endedAt }] = await listEndings(phone.journal, "friendship");
+    assert.deepEqual([id, endedAt], [phone.kenji.user.id, SERVER_TIME]);
   });
 }
+
+test("a reply in which nothing has ended leaves photos alone", options, async (context) => {
+  const { queryClient, list, bowls, kenji, photos, journal } = await phoneWithFriend(context);
+  await kenji.addBowls([{ shopName: "凪", photo: true }]);
+  for (const query of [list, bowls]) await queryClient.fetchQuery({ ...query, staleTime: 0 });
+  assert.equal(queryClient.getQueryData(bowls.queryKey).recent.length, 2);
+  assert.deepEqual(
+    Object.values(photos).map(({ mock }) => mock.callCount()),
+    [1, 1],
+  );
+  assert.deepEqual(await listEndings(journal, "friendship"), []);
+});
 
 test("a damaged cache is dropped and does not stop the app", options, async (context) => {
   const journal = await openMemoryJournal();

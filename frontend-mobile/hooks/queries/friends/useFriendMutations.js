@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 
 import { deleteFriendship, postFriendRequest, postRequestAnswer } from "@/api/friends";
 import { useAccount } from "@/contexts/AccountContext";
-import { forgetFriend, FRIEND_LIST_KEY } from "@/friends/friendQueries";
+import { forgetPerson, FRIEND_LIST_KEY } from "@/friends/friendQueries";
 
 // Stays pending until the list shows the change. A refusal may mean that the list is out of date.
 const useListChange = (mutationFn) => {
@@ -21,13 +21,15 @@ export const useAnswerRequest = (userId) => {
   return useListChange((answer) => postRequestAnswer(client, userId, answer));
 };
 
-export const useEndFriendship = (friendId) => {
+// Also withdraws a request.
+export const useEndFriendship = (userId) => {
   const account = useAccount();
   const queryClient = useQueryClient();
   const mutationFn = async () => {
-    await deleteFriendship(account.client, friendId);
-    await queryClient.cancelQueries({ queryKey: FRIEND_LIST_KEY });
-    await forgetFriend(queryClient, account, friendId);
+    await deleteFriendship(account.client, userId);
+    await forgetPerson(queryClient, account, userId);
+    // With a cursor from after the ending, this device notices a server that has forgotten it.
+    account.sync.now();
   };
   return useMutation({ mutationFn });
 };

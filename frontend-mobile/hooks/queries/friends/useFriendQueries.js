@@ -1,27 +1,46 @@
-import { useFocusEffect } from "@react-navigation/native";
+import { useFocusEffect, useIsFocused } from "@react-navigation/native";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useCallback } from "react";
 
 import { useAccount } from "@/contexts/AccountContext";
-import { friendListQuery, FRIENDS_KEY, sharedBowlsQuery } from "@/friends/friendQueries";
+import { friendListQuery, FRIENDS_KEY, REFRESH, sharedBowlsQuery } from "@/friends/friendQueries";
 import { useIsOnline } from "@/hooks/sync/useIsOnline";
 import { usePullToRefresh } from "@/hooks/sync/usePullToRefresh";
+import { AppError } from "@/utils/errors";
 
-// Fetched again each time its screen comes to the front. A server that refuses counts as offline.
-const useFreshOnFocus = (options) => {
-  const { data, error, refetch } = useQuery(options);
+const STILL_OFFLINE = new AppError("offline");
+
+// Fetched when its screen comes to the front, and again and again while it stays there.
+// A server that refuses counts as offline.
+const useLiveQuery = (options, refetchInterval) => {
+  const isFocused = useIsFocused();
+  const { data, error, errorUpdateCount, refetch } = useQuery({
+    ...options,
+    refetchInterval: isFocused && refetchInterval,
+  });
   const isOnline = useIsOnline();
   const queryClient = useQueryClient();
   const pull = usePullToRefresh(() => queryClient.invalidateQueries({ queryKey: [FRIENDS_KEY] }));
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
-  return { data, error, refetch, pull, isOffline: !isOnline || Boolean(error) };
+  return {
+    data,
+    // With no data, each new try clears the error, which would make the screen flicker.
+    error: error ?? (!data && errorUpdateCount > 0 ? STILL_OFFLINE : null),
+    refetch,
+    pull,
+    isOffline: !isOnline || Boolean(error),
+  };
 };
 
-export const useFriendList = () => useFreshOnFocus(friendListQuery(useAccount()));
+export const useFriendList = () => useLiveQuery(friendListQuery(useAccount()), REFRESH.list);
 
 export const useSharedBowls = (friendId) =>
-  useFreshOnFocus(sharedBowlsQuery(useAccount(), friendId));
+  useLiveQuery(sharedBowlsQuery(useAccount(), friendId), REFRESH.oneFriend);
 
 // The tab bar watches this, which also keeps the cache in step while no friend screen is open.
 export const useIncomingRequestCount = () =>
-  useQuery({ ...friendListQuery(useAccount()), select: (list) => list.incoming.length }).data ?? 0;
+  useQuery({
+    ...friendListQuery(useAccount()),
+    refetchInterval: REFRESH.badge,
+    select: (list) => list.incoming.length,
+  }).data ?? 0;

@@ -1,28 +1,32 @@
-import { useFocusEffect } from "@react-navigation/native";
+import { useFocusEffect, useIsFocused } from "@react-navigation/native";
 import { useQueries, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useCallback } from "react";
 
 import { useAccount } from "@/contexts/AccountContext";
-import {
-  bowlsOfFriend,
-  distinctBowlsOf,
-  friendListQuery,
-  FRIENDS_KEY,
-  sharedBowlsQuery,
-} from "@/friends/friendQueries";
+import { friendListQuery, FRIENDS_KEY, REFRESH, sharedBowlsQuery } from "@/friends/friendQueries";
+import { bowlsOfFriend, distinctBowlsOf } from "@/friends/sharedBowls";
 import { useIsOnline } from "@/hooks/sync/useIsOnline";
 
 const NO_FRIENDS = [];
 const STALE_ON_SHOW = { queryKey: [FRIENDS_KEY], stale: true, type: "active" };
 
 // All that friends share, each friend's recent bowls first. `bowls` changes only with its content.
-export const useFriendsBowls = (enabled) => {
+// With `isLive`, it is fetched again and again while its screen is in front.
+export const useFriendsBowls = (enabled, { isLive = true } = {}) => {
   const account = useAccount();
   const isOnline = useIsOnline();
-  const list = useQuery({ ...friendListQuery(account), enabled });
+  const refreshes = useIsFocused() && isLive;
+  const list = useQuery({
+    ...friendListQuery(account),
+    enabled,
+    refetchInterval: refreshes && REFRESH.list,
+  });
   const friends = (enabled && list.data?.friends) || NO_FRIENDS;
   const { bowls, hasFailed } = useQueries({
-    queries: friends.map(({ id }) => sharedBowlsQuery(account, id)),
+    queries: friends.map(({ id }) => ({
+      ...sharedBowlsQuery(account, id),
+      refetchInterval: refreshes && REFRESH.allFriends,
+    })),
     combine: useCallback(
       (results) => ({
         bowls: friends.flatMap((friend, index) => {

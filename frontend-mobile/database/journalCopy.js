@@ -1,0 +1,53 @@
+import { selectBowls, selectBowlsById, writeBowls } from "@/database/bowlRows";
+import { startOver } from "@/database/syncState";
+
+const BOWLS_PER_STEP = 200;
+
+// Beside the bowls, these hold what exists only on this device. The rest is derived or fetched.
+const COPIED_TABLES = [
+  "outbox",
+  "deleted_bowls",
+  "drafts",
+  "photo_recipes",
+  "wanted_thumbnails",
+  "recent_searches",
+  "endings",
+];
+
+// Of a bowl that both have, the later version stays.
+const copyBowls = async (source, tx, after = "") => {
+  const bowls = await selectBowls(source, "WHERE id > ? ORDER BY id LIMIT ?", [
+    after,
+    BOWLS_PER_STEP,
+  ]);
+  if (bowls.length === 0) return;
+  const held = await selectBowlsById(
+    tx,
+    bowls.map(({ id }) => id),
+  );
+  const heldStamps = new Map(held.map(({ id, updatedAt }) => [id, updatedAt]));
+  await writeBowls(
+    tx,
+    bowls.filter(({ id, updatedAt }) => updatedAt > (heldStamps.get(id) ?? "")),
+  );
+  return copyBowls(source, tx, bowls.at(-1).id);
+};
+
+const copyTable = async (source, tx, table) => {
+  const rows = await source.query(`SELECT * FROM ${table}`);
+  if (rows.length === 0) return;
+  const columns = Object.keys(rows[0]);
+  await tx.query(
+    `INSERT OR IGNORE INTO ${table} (${columns})
+     SELECT ${columns.map((column) => `value ->> '${column}'`)} FROM json_each(?)`,
+    [JSON.stringify(rows)],
+  );
+};
+
+// Adds one journal's contents to another, which then sends all that it has. It is safe to repeat.
+export const copyJournal = (source, target) =>
+  target.transaction(async (tx) => {
+    await copyBowls(source, tx);
+    for (const table of COPIED_TABLES) await copyTable(source, tx, table);
+    await startOver(tx);
+  });
