@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { wallClockOf } from "@ramen-log/domain/records/localTime";
 import sharp from "sharp";
 
 import { KINDS } from "@/photos/photoFiles";
@@ -66,3 +67,7 @@ export const exportZip = async (account, task) => {
   const bytes = Buffer.concat(pieces);
   return { counts, bytes, file: fileOf(bytes, "export.zip") };
 };
+
+// These fields of each bowl, where "when" is its wall-clock time.
+export const valuesOf = ({ bowls }, ...fields) =>
+  bowls.map((bowl) => fields.map((field) => (field === "when" ? wallClockOf(bowl) : bowl[field])));

@@ -9,7 +9,7 @@ const MONTHS =
     " ",
   );
 const YEAR_BEFORE_ERA = { r: 2018, 令: 2018, h: 1988, 平: 1988, s: 1925, 昭: 1925 };
-const EXCEL_DAY_ZERO = Date.UTC(1899, 11, 30);
+const EXCEL_DAY_ZERO = { 1900: Date.UTC(1899, 11, 30), 1904: Date.UTC(1904, 0, 1) };
 // No diary is older, so a year of two digits can be told from most days.
 const FIRST_SHORT_YEAR = 1980;
 
@@ -86,13 +86,15 @@ export const excelDateText = (ms) => {
 };
 
 // A date cell that lost its format shows as Excel's count of days.
-const withDateFormat = (cell) =>
-  /^[3-5]\d{4}(\.\d+)?$/.test(cell) ? excelDateText(EXCEL_DAY_ZERO + cell * DAY_MS) : cell;
+const withDateFormat = (cell, dateSystem) =>
+  /^[3-5]\d{4}(\.\d+)?$/.test(cell)
+    ? excelDateText(EXCEL_DAY_ZERO[dateSystem] + cell * DAY_MS)
+    : cell;
 
 // Gives {day: "2021-04-02"} or, where that depends on the order of the numbers, {dayByOrder}.
 // Either comes with any time and offset. Gives null for a cell that is no date.
-export const readDate = (cell) => {
-  const { rest, ...clock } = readTime(withDateFormat(cell));
+export const readDate = (cell, dateSystem = 1900) => {
+  const { rest, ...clock } = readTime(withDateFormat(cell, dateSystem));
   const text = rest.replace(WEEKDAY, " ").replace(FILLER, " ").trim();
   const parts = partsOf(text);
   if (parts.length !== 3) return null;

@@ -90,7 +90,7 @@ export const readDiary = (table, choices) => {
   const inMemo = others.filter((column) => !omitted.includes(column));
 
   const dateTexts = fieldCells.map(dateTextOf);
-  const dates = withoutEmptyTimes(dateTexts.map(readDate));
+  const dates = withoutEmptyTimes(dateTexts.map((text) => readDate(text, table.dateSystem)));
   const {
     orders,
     example,

@@ -10,6 +10,7 @@ import { FILE_LIMITS, FileError } from "@/transfer/refusals";
 import { findColumns, withFirstRow } from "@/transfer/sheet/columns";
 import { excelDateText } from "@/transfer/sheet/dates";
 
+const WORKBOOK_PART = "xl/workbook.xml";
 // The library pads every row to the last filled column, so one far cell would fill the memory.
 const FAR_CELL = /<(\w+:)?(c r="([D-Z][A-Z]\d|[A-Z]{3}|[A-Z]+\d{6})[^<>]*[^/<>]>|row r="\d{8})/;
 
@@ -52,7 +53,7 @@ const textOfCell = (value) => {
   return value instanceof Date ? excelDateText(value.getTime()) : String(value ?? "");
 };
 
-export const isWorkbook = (zip) => zip.has("xl/workbook.xml");
+export const isWorkbook = (zip) => zip.has(WORKBOOK_PART);
 
 export const readWorkbookFile = async (zip) => {
   const parts = {};
@@ -71,5 +72,6 @@ export const readWorkbookFile = async (zip) => {
     name: sheet,
     rows: data.map((row) => row.map(textOfCell)),
   });
-  return usableTable(readSheetsTable(sheets.map(asText), findColumns));
+  const dateSystem = strFromU8(parts[WORKBOOK_PART]).includes('date1904="1"') ? 1904 : 1900;
+  return { ...usableTable(readSheetsTable(sheets.map(asText), findColumns)), dateSystem };
 };
