@@ -63,11 +63,12 @@ const metresTo = (place, near) =>
 const isNearby = (metres) => metres !== null && metres <= NEARBY_METRES;
 
 const readCandidates = async (db, near, hits) => {
-  const keys = await Promise.all([
-    hasPosition(near) ? nearbyKeys(db, near, NEARBY_METRES, hits) : [],
-    recentKeys(db, hits),
-  ]);
-  return readShopsNamed(db, keys.flat());
+  const keys = await recentKeys(db, hits);
+  // A list that is not full already holds every name.
+  if (keys.length === SUGGESTION_COUNT && hasPosition(near)) {
+    keys.push(...(await nearbyKeys(db, near, NEARBY_METRES, hits)));
+  }
+  return readShopsNamed(db, keys);
 };
 
 // Among several words, one may name a town and so rule out a chain's other branches.
