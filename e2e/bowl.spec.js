@@ -91,7 +91,9 @@ test("Log again needs only stars, and leaves nothing behind when abandoned", asy
     soupTags: ["煮干し"],
     memo: "",
     photoKey: null,
-    lat: null,
+    dish: "",
+    // The shop has no place, so the bowl gets the phone's.
+    lat: 35.6812,
   };
   await storedBowls("ラーメン凪").toContainEqual(expect.objectContaining(repeat));
 });

@@ -173,7 +173,7 @@ test.describe("with location denied", () => {
     await pin.click();
     await expect(page.getByText("Ben · 1 bowl")).toBeVisible();
     await onScreen(page, "pin-bowl").click();
-    await expect(page.getByText("Ben's note")).toBeVisible();
+    await expect(page.getByLabel("星", { exact: true }).getByText("Ben's note")).toBeVisible();
   });
 
   test("the editor finds a listed shop, and saves its pin where it was dragged", async ({

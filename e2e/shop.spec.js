@@ -114,4 +114,8 @@ test("a shop's page tells its history, hands it to other apps, and merges it wit
   await expect(onScreen(page, "shop-visits")).toHaveText("Visits3");
   await expect(onScreen(page, "shop-reading")).toHaveText("Getsuei");
   await storedNames(user).toEqual({ "月影 本店": 4 });
+
+  await onScreen(page, "log-here").click();
+  await onScreen(page, "shutter").click();
+  await expect(onScreen(page, "shop-name")).toHaveValue("月影 本店");
 });

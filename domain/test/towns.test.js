@@ -11,6 +11,7 @@ const towns = await loadTowns();
 test("a position is named by its town, in both languages", () => {
   const expected = [
     [35.73, 139.711, "Ikebukuro, Tokyo", "東京・池袋"],
+    [35.661, 139.701, "Shibuya, Tokyo", "東京・渋谷区"],
     [43.055, 141.353, "Sapporo, Hokkaido", "北海道・札幌市"],
     [35.011, 135.76, "Kyoto", "京都市"],
     [34.703, 135.497, "Umeda, Osaka", "大阪・梅田"],

@@ -111,5 +111,5 @@ export default function BowlScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   body: { padding: SPACE.lg, paddingTop: SPACE.sm },
-  action: { flexGrow: 1, flexShrink: 1, minWidth: "42%" },
+  action: { flexGrow: 1, flexShrink: 1, minWidth: "30%" },
 });

@@ -85,7 +85,7 @@ export default function ShopScreen({ navigation, route }) {
             testID="log-here"
             icon="camera"
             label={t("shop.logHere")}
-            onPress={() => logAgain({ ...shop.last, ...shop })}
+            onPress={() => logAgain(shop)}
             style={styles.fill}
           />
         </BottomBar>

@@ -8,7 +8,7 @@ import { TOWNS_ABROAD } from "./towns/world.js";
 const [FIRST_ZOOM, LAST_ZOOM] = [3, 15];
 const TILE_SIZE = 256;
 // The room that a label keeps to itself, in pixels.
-const [WIDTH, HEIGHT] = [110, 56];
+const [LEAST_WIDTH, LETTER_WIDTH, HEIGHT] = [80, 8, 48];
 const LEAST_POPULATION_ABROAD = 200_000;
 
 // Tokyo is a prefecture, and so no town of the table.
@@ -20,17 +20,23 @@ const pixelOf = ({ lat, lng }, zoom) => {
   return { x: (lng / 360) * side, y: north * side };
 };
 
+// Otherwise a village in a gap would take the room that a city needs at the next zoom.
+const leastPopulationAt = (zoom) => 3_000_000 / 3 ** (zoom - FIRST_ZOOM);
+
 // Larger towns go first, and a label that is shown stays when the map zooms in.
 const firstZoomsOf = (towns) => {
   const firstZooms = new Map();
   for (let zoom = FIRST_ZOOM; zoom <= LAST_ZOOM; zoom++) {
     const byLine = {};
     for (const town of new Set([...firstZooms.keys(), ...towns])) {
+      if (town.population < leastPopulationAt(zoom)) break;
+      const width = Math.max(LEAST_WIDTH, LETTER_WIDTH * town.town[0].length);
       const { x, y } = pixelOf(town, zoom);
       const line = Math.floor(y / HEIGHT);
-      const covers = (other) => Math.abs(other.x - x) < WIDTH && Math.abs(other.y - y) < HEIGHT;
+      const covers = (other) =>
+        Math.abs(other.x - x) < (width + other.width) / 2 && Math.abs(other.y - y) < HEIGHT;
       if ([line - 1, line, line + 1].some((near) => byLine[near]?.some(covers))) continue;
-      (byLine[line] ??= []).push({ x, y });
+      (byLine[line] ??= []).push({ x, y, width });
       if (!firstZooms.has(town)) firstZooms.set(town, zoom);
     }
   }

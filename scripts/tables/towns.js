@@ -9,6 +9,8 @@ import { TOWNS_ABROAD } from "./towns/world.js";
 // A point that stands for more people stands for more ground. The power was chosen on the
 // even rows of the permit shops.
 const REACH_POWER = 0.15;
+// People know Shibuya better than Sakuragaokacho, so a neighbourhood has to be clearly nearer.
+const NEIGHBOURHOOD_REACH = 0.75;
 
 const cityKeyOf = ({ country, region, city }) => `${country} ${region} ${city}`;
 
@@ -23,8 +25,9 @@ export default () => {
   const rows = towns.map((town) => {
     const region = JSON.stringify([town.region, town.country].map(packName));
     if (!regions.has(region)) regions.set(region, regions.size);
-    const reach = (town.cityPopulation / pointsInCity[cityKeyOf(town)] || 1) ** REACH_POWER;
     const names = new Set([town.town, town.city].map(packName));
+    const people = town.cityPopulation / pointsInCity[cityKeyOf(town)] || 1;
+    const reach = people ** REACH_POWER * (names.size > 1 ? NEIGHBOURHOOD_REACH : 1);
     return [round(town.lat, 3), round(town.lng, 3), round(reach, 1), regions.get(region), ...names];
   });
 

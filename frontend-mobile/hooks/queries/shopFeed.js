@@ -5,9 +5,10 @@ import { findCriteria } from "@/search/criteria";
 
 const PAGE_SIZE = 50;
 
+// The shops that follow stay inside a function, where the query does not compare all their bowls.
 const readPage = async (journal, ranked) => ({
   shops: await summariseRanked(journal, ranked.slice(0, PAGE_SIZE)),
-  rest: ranked.length > PAGE_SIZE ? ranked.slice(PAGE_SIZE) : null,
+  readNext: ranked.length > PAGE_SIZE ? () => readPage(journal, ranked.slice(PAGE_SIZE)) : null,
 });
 
 export const readFirstShops = async (journal, { text, filters }, order) => {
@@ -29,12 +30,9 @@ const joinPages = ({ pages }) => ({
 // Home's list of shops as an infinite query. `order` is "best" or "visits".
 export const shopFeedQuery = (journal, search, order) => ({
   queryKey: [TOPICS.bowls, "shopFeed", search, order],
-  queryFn: ({ pageParam: rest }) =>
-    rest ? readPage(journal, rest) : readFirstShops(journal, search, order),
+  queryFn: ({ pageParam: readNext }) => readNext?.() ?? readFirstShops(journal, search, order),
   initialPageParam: null,
-  getNextPageParam: ({ rest }) => rest,
+  getNextPageParam: ({ readNext }) => readNext,
   select: joinPages,
-  // A page holds every bowl of the shops that follow it, which is too much to compare.
-  structuralSharing: false,
   gcTime: 0,
 });

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 
 import { METRES_PER_DEGREE } from "@ramen-log/domain/geo/distance";
-import { QueryClient } from "@tanstack/react-query";
+import { InfiniteQueryObserver, QueryClient } from "@tanstack/react-query";
 
 import { addBowl, changeBowl, deleteBowl } from "@/database/bowls";
 import { NO_FILTERS } from "@/database/search";
@@ -209,9 +209,13 @@ test("the list of shops comes in pages", async () => {
   const names = Array.from({ length: 120 }, (_, index) => `shop ${index}`);
   const journal = await journalOf(names.map((shopName) => ({ shopName })));
   const query = shopFeedQuery(journal, { text: "", filters: NO_FILTERS }, "best");
-  const data = await new QueryClient().fetchInfiniteQuery({ ...query, pages: 9 });
-  const { total, shops } = query.select(data);
-  assert.deepEqual([data.pages.length, total], [3, 120]);
+  const list = new InfiniteQueryObserver(new QueryClient(), { ...query, gcTime: Infinity });
+  assert.equal((await list.refetch()).data.shops.length, 50);
+  await list.fetchNextPage();
+  const { total, shops } = (await list.fetchNextPage()).data;
+  assert.equal(total, 120);
+  // A list asks for more whenever its rows change, so at the end they must stay the very same.
+  assert.equal((await list.fetchNextPage()).data.shops, shops);
   assert.deepEqual(
     shops.map(({ shopName }) => shopName),
     names.toReversed(),
