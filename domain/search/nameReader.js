@@ -1,15 +1,18 @@
 import { lengthenersAfter, mayDouble, silentAmong, soundOf, voicingsOf } from "../text/sounds.js";
 
 export const KANJI = /[々\u3400-\u9fff]/;
+const KANA = /[あ-ゖー]/;
 const SPOKEN = /[0-9a-zあ-ゖゝゞー々\u3400-\u9fff\uac00-\udfff]/;
 const REPEAT_MARKS = [..."々ゝゞ"].map((mark) => mark.charCodeAt(0));
 // Nearly all the work lies in a sound's first two kana, and there are few such pairs.
 const KEPT = /^(?:.|[あ-ゖ][あ-ゖー])$/;
+// Longer sounds are kept for a while, so that a keystroke costs only its own kana.
+const MOST_RECENT = 300;
 
 // "麦そば" is a word's other characters, then its sound.
 const parseEntries = (entries, isRare) =>
   (entries.match(/\S+/g) ?? []).map((entry) => {
-    const at = entry.search(/[あ-ゖー]/);
+    const at = entry.search(KANA);
     return { rest: entry.slice(0, at), sound: entry.slice(at), isRare };
   });
 
@@ -19,10 +22,10 @@ const describe = (character, table) => {
   const itself = { rest: "", sound: soundOf(character), isRare: false };
   const isKanji = KANJI.test(character);
   const readings = new Map();
-  for (const reading of [itself, ...parseEntries(usual, false), ...parseEntries(rare, true)]) {
-    for (const kana of [reading.sound[0], ...(isKanji ? voicingsOf(reading.sound[0]) : [])]) {
-      readings.set(kana, [...(readings.get(kana) ?? []), reading]);
-    }
+  const add = (kana, reading) => readings.get(kana)?.push(reading) ?? readings.set(kana, [reading]);
+  for (const reading of [itself].concat(parseEntries(usual, false), parseEntries(rare, true))) {
+    add(reading.sound[0], reading);
+    if (isKanji) for (const voiced of voicingsOf(reading.sound[0])) add(voiced, reading);
   }
   return { readings, isKanji, isSilent: !SPOKEN.test(character) };
 };
@@ -39,30 +42,28 @@ const UNWRITTEN = "_";
 // which a name uses. All the ways are followed together, one kana at a time.
 export const createNameReader = (tree, table) => {
   const described = new Map();
-  const kept = new Map();
+  const [kept, recent] = [new Map(), new Map()];
 
   const characterOf = (unit) => {
     if (!described.has(unit)) described.set(unit, describe(String.fromCharCode(unit), table));
     return described.get(unit);
   };
 
-  // Each character's node, with all its sounds as one text, so that few need to be described.
-  let initials;
-
-  const firstPaths = (kana) =>
-    (initials ??= Array.from(tree.childrenOf(tree.root), ([unit, child]) => ({
-      unit,
-      child,
-      sounds: soundOf(child.stretch) + (table[child.stretch] ?? ""),
-    })))
-      .filter(({ sounds }) => sounds.includes(kana))
-      .flatMap(({ unit, child }) => {
-        const { readings, isKanji } = characterOf(unit);
-        return (readings.get(kana) ?? []).map(({ rest, sound, isRare }) =>
-          pathOf(tree.follow(child, rest), sound, 1, isKanji, isRare),
-        );
-      })
-      .filter(({ node, sound }) => node && sound[0] === kana);
+  // Every character is below the root, so most are ruled out before they are described.
+  const firstPaths = (kana) => {
+    const startsReading = KANA.test(kana) && new RegExp(`(?:^|[^あ-ゖー])${kana}`);
+    const paths = [];
+    tree.childrenOf(tree.root).forEach((child, unit) => {
+      const entries = table[child.stretch] ?? soundOf(child.stretch);
+      if (child.stretch !== kana && !(startsReading && startsReading.test(entries))) return;
+      const { readings, isKanji } = characterOf(unit);
+      for (const { rest, sound, isRare } of readings.get(kana) ?? []) {
+        const node = sound[0] === kana && tree.follow(child, rest);
+        if (node) paths.push(pathOf(node, sound, 1, isKanji, isRare));
+      }
+    });
+    return paths;
+  };
 
   const nextPaths = (paths, heard, kana) => {
     const lengtheners = lengthenersAfter(heard);
@@ -86,7 +87,8 @@ export const createNameReader = (tree, table) => {
 
     const enter = (child, { readings, isKanji }, wasRare) => {
       for (const opening of openings) {
-        for (const { rest, sound, isRare } of readings.get(opening) ?? []) {
+        if (!readings.has(opening)) continue;
+        for (const { rest, sound, isRare } of readings.get(opening)) {
           const node = tree.follow(child, rest);
           if (!node) continue;
           if (opening === sound[0]) readOn(node, sound, 0, isKanji, wasRare || isRare);
@@ -117,9 +119,9 @@ export const createNameReader = (tree, table) => {
   };
 
   return (sounds) => {
-    const longer = new Map();
+    if (recent.size > MOST_RECENT) recent.clear();
     const pathsFor = (sound) => {
-      const known = KEPT.test(sound) ? kept : longer;
+      const known = KEPT.test(sound) ? kept : recent;
       if (!known.has(sound)) {
         const [heard, kana] = [sound.slice(0, -1), sound.slice(-1)];
         const before = heard && pathsFor(heard);

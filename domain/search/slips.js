@@ -50,11 +50,12 @@ const maySlip = ({ typed, spellings, readings, places, dates }) =>
   termsStartingWith(typed).length === 0;
 
 const correctionOf = async (word, context, findsAny) => {
-  if (!maySlip(word) || (await findsAny(word))) return word.typed;
+  if (!maySlip(word) || (await findsAny(word))) return word;
   for (const nearest of nearestWords(word.typed, context.lexicon)) {
-    if (await findsAny(parseQuery(nearest, context)[0])) return nearest;
+    const [corrected] = parseQuery(nearest, context);
+    if (await findsAny(corrected)) return corrected;
   }
-  return word.typed;
+  return word;
 };
 
 // As parseQuery, but a Latin word for which `findsAny(word)` is false gives way to the nearest one
@@ -62,8 +63,11 @@ const correctionOf = async (word, context, findsAny) => {
 export const parseCorrectedQuery = async (query, context, findsAny) => {
   const words = parseQuery(query, context);
   const used = await Promise.all(words.map((word) => correctionOf(word, context, findsAny)));
-  if (words.every(({ typed }, at) => typed === used[at])) return words;
-  return parseQuery(used.join(" "), context).map((word, at) =>
-    word.typed === words[at].typed ? word : { ...word, slip: words[at].typed },
+  if (words.every((word, at) => word === used[at])) return words;
+  // Neighbours change what a word means: tonkotsu ramen.
+  const together =
+    used.length === 1 ? used : parseQuery(used.map(({ typed }) => typed).join(" "), context);
+  return together.map((word, at) =>
+    words[at] === used[at] ? word : { ...word, slip: words[at].typed },
   );
 };

@@ -35,12 +35,17 @@ const readLexicon = async (journal) => {
   return lexicon;
 };
 
+// Loads all that a search needs. Called early, it takes that work off the first keystroke.
+export const prepareSearch = async (journal) => {
+  await Promise.all([completeIndex(journal), loadReadings()]);
+  return readLexicon(journal);
+};
+
 // A query's words, with the readings, places and corrections that this journal gives them.
 // It reads the journal, so it cannot be called inside a transaction.
 export const findWords = async (journal, query) => {
   if (wordsOf(query).length === 0) return [];
-  await Promise.all([completeIndex(journal), loadReadings()]);
-  const lexicon = await readLexicon(journal);
+  const lexicon = await prepareSearch(journal);
   return parseCorrectedQuery(query, { lexicon }, (word) => findsAnyBowl(journal, word));
 };
 

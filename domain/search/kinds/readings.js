@@ -1,6 +1,7 @@
 import { loosen } from "../../text/loosen.js";
 import { completions, kanaSounds, withoutOpenSyllable } from "../../text/romaji.js";
 import { soundOf } from "../../text/sounds.js";
+import { termsStartingWith } from "../../text/terms.js";
 import { KANJI } from "../nameReader.js";
 
 // Lengths in beats: きょ is one, きょう two. Nearly any kanji has some reading as short as this, so
@@ -19,33 +20,38 @@ const ENDING = /^[a-z]{1,3}$/;
 const scriptOf = (character) => SCRIPTS.findIndex((script) => script.test(character));
 
 const isWordBreak = (before, after) =>
-  scriptOf(before) !== scriptOf(after) || ENDS_OF_TITLES.includes(before);
+  scriptOf(before.slice(-1)) !== scriptOf(after[0]) || ENDS_OF_TITLES.includes(before.slice(-1));
 
-const anywhere = (stretch) => ({ lead: "", stretch, trail: "" });
-
-// The stretch with each set of neighbours that makes it begin a word and, if it must, end one.
-// Where it always does, it needs none.
-const atWordEdges = ({ joined }, { stretch, starts }, { mustEnd = false } = {}) => {
-  const seen = new Map();
-  for (const start of starts) {
-    const [lead, trail] = [joined[start - 1], mustEnd ? joined[start + stretch.length] : ""];
-    if (!seen.has(lead + trail)) seen.set(lead + trail, { lead, stretch, trail });
-  }
-  const atEdges = [...seen.values()].filter(
-    ({ lead, trail }) =>
-      isWordBreak(lead, stretch[0]) && (!mustEnd || isWordBreak(stretch.slice(-1), trail)),
-  );
-  return atEdges.length === seen.size ? [anywhere(stretch)] : atEdges;
+// Each {lead, trail} that fits among the neighbours of a stretch. A neighbour that never matters is left out.
+const between = ({ joined }, { stretch, starts }, fitsAfter, fitsBefore = () => true) => {
+  const neighbours = new Set(starts.map((at) => joined[at - 1] + joined[at + stretch.length]));
+  const pairs = Array.from(neighbours, (pair) => ({
+    pair,
+    isLed: fitsAfter(pair[0], stretch),
+    isTrailed: fitsBefore(stretch, pair[1]),
+  }));
+  const needsLead = pairs.some(({ isLed }) => !isLed);
+  const needsTrail = pairs.some(({ isTrailed }) => !isTrailed);
+  return pairs
+    .filter(({ isLed, isTrailed }) => isLed && isTrailed)
+    .map(({ pair }) => ({ lead: needsLead ? pair[0] : "", trail: needsTrail ? pair[1] : "" }));
 };
+
+// The vocabulary says how its own words are read: the 中 of 中華そば is no なか.
+const cutsNoTerm = (stretch, next) => termsStartingWith(stretch + next).length === 0;
 
 // Where in a name a match of the name reader counts. Romaji is read, and a space crossed, only from
 // the start of a word.
 const placementsOf = (tree, { sound, node, isCutShort, isRare }) => {
   const beats = sound.replace(/[ゃゅょ]/g, "").length;
-  if (beats <= SHORT) return isCutShort ? [] : atWordEdges(tree, node, { mustEnd: isRare });
-  return (isCutShort && beats < LONG) || /^[a-z]| /.test(node.stretch)
-    ? atWordEdges(tree, node)
-    : [anywhere(node.stretch)];
+  if (beats <= SHORT) {
+    return isCutShort ? [] : between(tree, node, isWordBreak, isRare ? isWordBreak : cutsNoTerm);
+  }
+  const isUnsure = isCutShort && beats < LONG;
+  if (isUnsure && isRare) return [];
+  return isUnsure || /^[a-z]| /.test(node.stretch)
+    ? between(tree, node, isWordBreak)
+    : [{ lead: "", trail: "" }];
 };
 
 const soundsOf = (word) => {
@@ -59,8 +65,9 @@ const soundsOf = (word) => {
 const findInNames = ({ scope, tree, stretchesReadAs }, sounds, spellings) => {
   const found = new Map();
   for (const match of stretchesReadAs(sounds)) {
-    for (const { lead, stretch, trail } of placementsOf(tree, match)) {
-      if (found.has(stretch) || spellings.some(({ text }) => stretch.includes(text))) continue;
+    const { stretch } = match.node;
+    if (found.has(stretch) || spellings.some(({ text }) => stretch.includes(text))) continue;
+    for (const { lead, trail } of placementsOf(tree, match)) {
       const text = lead + stretch + trail;
       found.set(text, { text, lead, trail, scope });
     }
@@ -86,6 +93,6 @@ export const readsAsWord = ({ nameSets }, kana) =>
   nameSets.some(({ stretchesReadAs, tree }) =>
     stretchesReadAs([soundOf(kana)]).some(
       ({ node, isCutShort }) =>
-        !isCutShort && atWordEdges(tree, node, { mustEnd: true }).length > 0,
+        !isCutShort && between(tree, node, isWordBreak, isWordBreak).length > 0,
     ),
   );

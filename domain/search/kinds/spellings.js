@@ -35,14 +35,19 @@ const needlesForRomaji = (word) => {
   ]);
 };
 
+// Only a name writes a long number in kanji.
+const needlesForNumerals = (word) =>
+  numeralSpellings(word).map((text) => ({ ...needleFor(text), isForProse: !/\d{3}/.test(word) }));
+
 const needlesForWord = (word) => {
   if (isVocabulary(word)) return [plainNeedle(word), needleFor(word)];
   const stem = withoutOpenSyllable(word);
-  const spellings = new Set([...longVowelSpellings(word), loosen(word), ...numeralSpellings(word)]);
+  const spellings = new Set([...longVowelSpellings(word), loosen(word)]);
   return [
     plainNeedle(word),
     plainNeedle(loosen(word)),
     ...Array.from(spellings, needleFor),
+    ...needlesForNumerals(word),
     ...needlesForRomaji(word),
     ...completionsOf(word),
     ...(stem === word ? [] : needlesForWord(stem)),
