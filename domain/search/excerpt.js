@@ -39,6 +39,7 @@ const stretchAround = (text, match, columns) => {
 // The runs around each word's first match, on one line, and about as many as a row can show.
 export const excerptOf = (text, matchesByWord) => {
   const firsts = matchesByWord.flatMap((matches) => matches.slice(0, 1));
+  // Each further stretch brings a lead of its own, so the room shrinks faster than their number.
   const stretches = mergeRanges(
     firsts.map((match) => stretchAround(text, match, COLUMNS_AFTER / firsts.length ** 2)),
   );

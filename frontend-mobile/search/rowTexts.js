@@ -7,7 +7,7 @@ import partition from "lodash/partition";
 
 import { areaMark } from "@/database/searchTokens";
 
-const GAP = { text: " · ", isMatch: false };
+export const GAP = { text: " · " };
 // A row shows these only to say why it matched.
 const UNSHOWN_FIELDS = TEXT_FIELDS.filter(
   ({ field }) => !["shopName", "dish", "soupTags", "memo"].includes(field),
@@ -17,10 +17,10 @@ const MEMO_OPENING = /^[^\n]{0,80}/u;
 
 const whole = (text, isMatch = false) => (text ? [{ text, isMatch }] : []);
 
-const joined = (texts) =>
-  texts.filter((runs) => runs.length > 0).flatMap((runs, at) => (at > 0 ? [GAP, ...runs] : runs));
+const joined = (texts, gap = GAP) =>
+  texts.filter((runs) => runs.length > 0).flatMap((runs, at) => (at > 0 ? [gap, ...runs] : runs));
 
-const isMatched = (matchesByWord) => matchesByWord.some((matches) => matches.length > 0);
+export const hasMatch = (runs) => runs.some(({ isMatch }) => isMatch);
 
 // The names of the bowl's areas that the word matches.
 const areasNamedBy = ({ places }, { areaMarks }, language) => {
@@ -45,41 +45,37 @@ const markTown = (town, names) => {
 // The texts of a bowl's row, each as runs of {text, isMatch}. Each of the `words` is marked
 // somewhere in them. `day`, `town` and `tags` are as the reader sees them.
 export const rowTextsOf = (bowl, words, { day, town, tags, language }) => {
-  const explained = new Set();
-  const explaining = (test) => words.filter(test).map((word) => explained.add(word)).length > 0;
+  const areas = words.map((word) => areasNamedBy(word, bowl, language));
+  const onDay = words.map(({ dates }) => dates.some((date) => isOnDate(localDayOf(bowl), date)));
+  const inSoup = words.map(({ soups }) => soups.includes(bowl.soupType));
+  const unexplained = new Set(words.filter((_, at) => !(areas[at][0] || onDay[at] || inSoup[at])));
+
   const match = (text, scope, among = words) => {
-    if (!text || among.length === 0) return [];
-    const matches = findMatches(text, among, scope);
-    among.forEach((word, at) => matches[at].length > 0 && explained.add(word));
+    const matches = text ? findMatches(text, among, scope) : [];
+    matches.forEach(({ length }, at) => length > 0 && unexplained.delete(among[at]));
     return matches;
   };
   const mark = (text = "", scope) => markMatches(text, match(text, scope));
 
-  const areas = words.map((word) => areasNamedBy(word, bowl, language));
-  explaining((_, at) => areas[at].length > 0);
-  const isDayMatch = explaining(({ dates }) =>
-    dates.some((date) => isOnDate(localDayOf(bowl), date)),
-  );
-  // Those that match come first.
-  const [matchedTags, otherTags] = partition(
-    tags.map((tag) => mark(tag, "label")),
-    (runs) => runs.some(({ isMatch }) => isMatch),
-  );
-  const inMemo = match(bowl.memo, "prose");
-  const texts = {
-    dateline: joined([whole(day, isDayMatch), ...markTown(town, areas.flat())]),
-    shopName: mark(bowl.shopName, "shop"),
-    dish: mark(bowl.dish, "label"),
-    isSoupMatch: explaining(({ soups }) => soups.includes(bowl.soupType)),
-    tags: joined([...matchedTags, ...otherTags]),
-    memo: isMatched(inMemo) ? [] : whole(MEMO_OPENING.exec(bowl.memo)[0]),
-  };
-
-  const excerpts = [excerptOf(bowl.memo, inMemo)];
-  for (const { field, scope } of UNSHOWN_FIELDS) {
+  const shopName = mark(bowl.shopName, "shop");
+  const dish = mark(bowl.dish, "label");
+  const markedTags = tags.map((tag) => mark(tag, "label"));
+  const inMemo = excerptOf(bowl.memo, match(bowl.memo, "prose"));
+  const inOthers = UNSHOWN_FIELDS.map(({ field, scope }) => {
     const text = [bowl[field]].flat().join(" ");
-    const unexplained = words.filter((word) => !explained.has(word));
-    excerpts.push(excerptOf(text, match(text, scope, unexplained)));
-  }
-  return { ...texts, excerpt: joined(excerpts) };
+    return excerptOf(text, match(text, scope, [...unexplained]));
+  });
+
+  // A Japanese town has a dot of its own: 東京・池袋.
+  const gap = language === "ja" ? { text: "\u2002" } : GAP;
+  return {
+    dateline: joined([whole(day, onDay.includes(true)), ...markTown(town, areas.flat())], gap),
+    shopName,
+    dish,
+    isSoupMatch: inSoup.includes(true),
+    // Those that match come first.
+    tags: joined(partition(markedTags, hasMatch).flat()),
+    memo: inMemo.length > 0 ? [] : whole(bowl.memo?.match(MEMO_OPENING)[0]),
+    excerpt: joined([inMemo, ...inOthers]),
+  };
 };

@@ -11,7 +11,7 @@ import { language, t } from "@/constants/i18n";
 import { RADIUS, SPACE } from "@/constants/sizes";
 import { useColors } from "@/contexts/ColorsContext";
 import { useTownText } from "@/hooks/queries/useTowns";
-import { rowTextsOf } from "@/search/rowTexts";
+import { GAP, rowTextsOf } from "@/search/rowTexts";
 import { eatenDayText } from "@/utils/dateText";
 import { tagLabel } from "@/utils/tagRules";
 
@@ -28,7 +28,7 @@ const RowTexts = ({ bowl, town }) => {
     isMatch: texts.isSoupMatch,
     style: { color: colors.soups[bowl.soupType], fontWeight: "700" },
   };
-  const flavours = texts.tags.length > 0 ? [soup, { text: " · " }, ...texts.tags] : [soup];
+  const flavours = texts.tags.length > 0 ? [soup, GAP, ...texts.tags] : [soup];
   return (
     <View style={styles.texts}>
       <MarkedText variant="caption" tone="muted" lines={2} runs={texts.dateline} />

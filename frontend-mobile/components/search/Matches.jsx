@@ -6,6 +6,7 @@ import { Text } from "react-native";
 
 import { AppText } from "@/components/themed/AppText";
 import { useColors } from "@/contexts/ColorsContext";
+import { hasMatch } from "@/search/rowTexts";
 
 // The words that the rows below mark.
 export const SearchWords = createContext([]);
@@ -17,7 +18,7 @@ const MarkedTextView = ({ runs, lines, ...props }) => {
   if (runs.length === 0) return null;
   const marked = { color: colors.text, backgroundColor: colors.highlight };
   return (
-    <AppText numberOfLines={runs.some(({ isMatch }) => isMatch) ? undefined : lines} {...props}>
+    <AppText numberOfLines={hasMatch(runs) ? undefined : lines} {...props}>
       {runs.map(({ text, isMatch, style }, index) =>
         isMatch || style ? (
           <Text

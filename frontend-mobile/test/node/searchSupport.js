@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { addBowl } from "@/database/bowls";
+import { addBowl, addBowls } from "@/database/bowls";
 import { searchBowls } from "@/database/search";
 import { findCriteria } from "@/search/criteria";
 import { rowTextsOf } from "@/search/rowTexts";
@@ -12,21 +12,22 @@ const NEWEST = Date.parse("2026-03-01T03:00:00Z");
 
 export const daysBack = (days) => new Date(NEWEST - days * DAY_MS).toISOString();
 
+const PLAIN = { shopName: "店", soupType: "tonkotsu", stars: 3, eatenOffset: 540 };
+
 export const saveBowl = async (tx, content, id = randomUUID()) => {
-  const plain = { shopName: "店", soupType: "tonkotsu", stars: 3, eatenOffset: 540 };
-  await addBowl(tx, id, { ...plain, eatenAt: daysBack(0), ...content });
+  await addBowl(tx, id, { ...PLAIN, eatenAt: daysBack(0), ...content });
   return id;
 };
 
 // The first bowl is the newest. `find` gives the places in `contents` of a query's hits, in order.
 export const journalWith = async (contents) => {
   const journal = await openMemoryJournal();
-  const ids = [];
-  await journal.transaction(async (tx) => {
-    for (const [age, content] of contents.entries()) {
-      ids.push(await saveBowl(tx, { eatenAt: daysBack(age), ...content }));
-    }
-  });
+  const ids = contents.map(() => randomUUID());
+  const bowls = contents.map((content, age) => ({
+    id: ids[age],
+    content: { ...PLAIN, eatenAt: daysBack(age), ...content },
+  }));
+  await journal.transaction((tx) => addBowls(tx, bowls));
   const places = new Map(ids.map((id, place) => [id, place]));
   const find = async (query, filters) => {
     const criteria = await findCriteria(journal, query, filters);

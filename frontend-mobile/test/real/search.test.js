@@ -13,14 +13,27 @@ const SPELLS_RAMEN =
 
 const { shops, japanese } = await loadCorpus(process.env.REAL_DATA_DIR);
 
+const names = shops.map(({ name }) => cutToLength(name, LIMITS.shopName));
+const { find: findShops } = await journalWith(names.map((shopName) => ({ shopName })));
+
+test("every real shop name with a space is found without it", async () => {
+  const spaced = [...names.entries()].filter(([, name]) => /\S\s+\S/.test(name));
+  assert.ok(spaced.length > 3600);
+  for (const [place, name] of spaced) {
+    assert.ok((await findShops(name.replace(/\s/g, ""))).includes(place), name);
+  }
+});
+
 test("every real shop name that spells out ramen is found, by any of its spellings", async () => {
-  const names = shops.map(({ name }) => cutToLength(name, LIMITS.shopName));
-  const { find } = await journalWith(names.map((shopName) => ({ shopName })));
-  const expected = names.filter((name) => SPELLS_RAMEN.test(name));
+  // The last spells it by sound, in kanji, and so is a guess.
+  const expected = [
+    ...names.filter((name) => SPELLS_RAMEN.test(name)),
+    ...names.filter((name) => name.includes("羅阿麺")),
+  ];
   assert.ok(expected.length > 4000);
   for (const query of ["ラーメン", "ramen", "らぁ麺", "拉麺"]) {
     assert.deepEqual(
-      (await find(query)).map((place) => names[place]),
+      (await findShops(query)).map((place) => names[place]),
       expected,
       query,
     );
