@@ -5,6 +5,7 @@ import { countBowls } from "@/database/search";
 import { TOPICS } from "@/database/topics";
 import { JOURNAL_READ, useJournalQuery } from "@/hooks/queries/useJournalQuery";
 import { bowlFeedQuery } from "@/search/bowlFeed";
+import { findCriteria } from "@/search/criteria";
 
 export const useBowlFeed = (search) => {
   const { journal } = useAccount();
@@ -19,7 +20,9 @@ export const useBowlFeed = (search) => {
 export const useFeedCount = ({ criteria, bowls, isComplete }) => {
   const { data: count } = useJournalQuery(
     [TOPICS.bowls, "count", criteria.text, criteria.filters],
-    (journal) => countBowls(journal, criteria),
+    // The words are worked out again, since a sync may have added a name that they match.
+    async (journal) =>
+      countBowls(journal, await findCriteria(journal, criteria.text, criteria.filters)),
     { enabled: !isComplete, gcTime: 0 },
   );
   return isComplete ? bowls.length : count;
