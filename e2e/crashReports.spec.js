@@ -86,6 +86,26 @@ test("a crash in search is reported without the query", async ({ page, secrets, 
   await expect(bowlRow(page, SHOP)).toBeVisible();
 });
 
+test("an unexpected error that is only shown in a notice is reported too", async ({
+  page,
+  secrets,
+  sentry,
+}) => {
+  await bowlRow(page, SHOP).click();
+  await expect(onScreen(page, "bowl-memo")).toBeVisible();
+  await page.evaluate((message) => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (call, ...rest) {
+      if (JSON.stringify(call).includes("INTO bowls")) throw new RangeError(message);
+      postMessage.call(this, call, ...rest);
+    };
+  }, secrets.join());
+  await onScreen(page, "favourite").click();
+
+  await expect(page.getByText("Something went wrong")).toBeVisible();
+  await expectPrivateReport(sentry, secrets, { value: "unexpected" });
+});
+
 test("an unhandled rejection is reported without what it carried", async ({
   page,
   secrets,

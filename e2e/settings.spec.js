@@ -66,7 +66,7 @@ test("acceptance 12: Dark redraws every tab and survives a restart", async ({ pa
   await expectDark(page);
 });
 
-test("preferences of 1.0 open, and newer ones are refused untouched", async ({ page, openApp }) => {
+test("older preferences open, and newer ones are refused untouched", async ({ page, openApp }) => {
   const relaunchWith = async (stored) => {
     await page.evaluate((text) => localStorage.setItem("prefs", text), stored);
     await page.reload();
@@ -76,6 +76,10 @@ test("preferences of 1.0 open, and newer ones are refused untouched", async ({ p
   await onScreen(page, "got-it").click();
   await openTab(page, "settings");
   await expect(onScreen(page, "settings-appearance")).toContainText("Dark · Negi");
+
+  await relaunchWith(JSON.stringify({ state: { accent: "chili" }, version: 0 }));
+  await openTab(page, "settings");
+  await expect(onScreen(page, "settings-appearance")).toContainText("System · Chili");
 
   const newer = JSON.stringify({ state: { theme: "sepia", accent: "yuzu" }, version: 2 });
   await relaunchWith(newer);
