@@ -100,7 +100,7 @@ test("an unexpected error that is only shown in a notice is reported too", async
       postMessage.call(this, call, ...rest);
     };
   }, secrets.join());
-  await onScreen(page, "favourite").click();
+  await onScreen(page, "bowl-favourite").click();
 
   await expect(page.getByText("Something went wrong")).toBeVisible();
   await expectPrivateReport(sentry, secrets, { value: "unexpected" });

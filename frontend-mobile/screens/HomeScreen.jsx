@@ -14,11 +14,14 @@ import { ShopList } from "@/components/search/ShopList";
 import { ShopRow } from "@/components/shop/ShopRow";
 import { SyncProgress } from "@/components/sync/SyncProgress";
 import { t } from "@/constants/i18n";
+import { useAccount } from "@/contexts/AccountContext";
+import { prepareSearch } from "@/database/searchWords";
 import { useBackgroundPhotoWork } from "@/hooks/image/useBackgroundPhotoWork";
 import { useYearsQuery } from "@/hooks/queries/useBowlQueries";
 import { useShopHere } from "@/hooks/queries/useShopQueries";
 import { useRecentSearches } from "@/hooks/search/useRecentSearches";
 import { useSearchControls } from "@/hooks/search/useSearchControls";
+import { showError } from "@/hooks/store/useNoticeStore";
 import { isFiltering } from "@/search/criteria";
 
 // At the ticket machine, an empty search offers the shop's page, with what was ordered before.
@@ -35,6 +38,7 @@ const ShopHere = () => {
 };
 
 export default function HomeScreen({ navigation }) {
+  const { journal } = useAccount();
   const [{ text, filters, isOpen, hasEdited, revision }, controls] = useSearchControls();
   const { searches, remember, forget } = useRecentSearches();
   const { data: years } = useYearsQuery();
@@ -48,13 +52,19 @@ export default function HomeScreen({ navigation }) {
     [navigation, remember, text],
   );
 
+  const handleOpenSearch = () => {
+    controls.open();
+    // While the keyboard rises.
+    prepareSearch(journal).catch(showError);
+  };
+
   return (
     <Page title={t("appName")} isTab>
       <SearchField
         key={revision}
         text={text}
         isOpen={isOpen}
-        onOpen={controls.open}
+        onOpen={handleOpenSearch}
         onType={controls.type}
         onSubmit={() => remember(text)}
         onLeave={controls.leave}

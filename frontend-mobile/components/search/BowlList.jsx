@@ -35,7 +35,7 @@ const rowsOf = (feed) => {
 // The bowls that answer `search`.
 export const BowlList = ({ search, ...props }) => {
   const navigation = useNavigation();
-  const { data: feed, error, refetch, fetchNextPage } = useBowlFeed(search);
+  const { data: feed, error, refetch, hasNextPage, fetchNextPage } = useBowlFeed(search);
   const handleOpen = ({ id }) => {
     Keyboard.dismiss();
     navigation.navigate("Bowl", { id });
@@ -43,7 +43,7 @@ export const BowlList = ({ search, ...props }) => {
   return (
     <FeedView
       testID="bowl-list"
-      {...{ feed, error, refetch, fetchNextPage }}
+      {...{ feed, error, refetch, hasNextPage, fetchNextPage }}
       summary={feed?.criteria.isNarrowed && <ResultCount feed={feed} />}
       rows={rowsOf(feed)}
       getItemType={typeOf}

@@ -19,6 +19,7 @@ export const FeedView = ({
   feed,
   error,
   refetch,
+  hasNextPage,
   fetchNextPage,
   rows,
   summary,
@@ -54,7 +55,7 @@ export const FeedView = ({
         <RowList
           ref={list}
           data={rows}
-          onEndReached={() => fetchNextPage({ cancelRefetch: false })}
+          onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
           onEndReachedThreshold={SCREENS_READ_AHEAD}
           refreshControl={refreshControl}
           {...listProps}

@@ -17,7 +17,13 @@ const renderShop = ({ item }) => <ShopRow shop={item} onOpen={Keyboard.dismiss} 
 // The shops of the bowls that answer `search`, each once.
 export const ShopList = ({ search, ...props }) => {
   const [order, setOrder] = useState(ORDERS[0]);
-  const { data: feed, error, refetch, fetchNextPage } = useShopListQuery(search, order);
+  const {
+    data: feed,
+    error,
+    refetch,
+    hasNextPage,
+    fetchNextPage,
+  } = useShopListQuery(search, order);
   const summary = feed && (
     <ChipGroup style={styles.summary}>
       <AppText testID="shop-count" role="status" variant="label" tone="muted">
@@ -40,7 +46,7 @@ export const ShopList = ({ search, ...props }) => {
   return (
     <FeedView
       testID="shop-list"
-      {...{ feed, error, refetch, fetchNextPage, summary }}
+      {...{ feed, error, refetch, hasNextPage, fetchNextPage, summary }}
       rows={feed?.shops ?? NO_SHOPS}
       renderItem={renderShop}
       {...props}
