@@ -14,6 +14,7 @@ const PAGES = {
     camera: "camera",
     drafts: "pencil-outline",
     search: "magnify",
+    shops: "storefront-outline",
     bowl: "noodles",
     sync: "cloud-upload-outline",
   },
@@ -21,6 +22,7 @@ const PAGES = {
     pins: "map-marker",
     clusters: "numeric-5-circle",
     card: "gesture-tap",
+    here: "crosshairs-gps",
     layer: "account-multiple",
   },
   calendar: {
@@ -36,6 +38,9 @@ const PAGES = {
     privacy: "lock-outline",
   },
   settings: {
+    sync: "cloud-check-outline",
+    import: "tray-arrow-down",
+    export: "tray-arrow-up",
     appearance: "palette-outline",
     version: "information-outline",
     signOut: "logout",
