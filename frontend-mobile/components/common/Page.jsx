@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -8,7 +9,22 @@ import { t } from "@/constants/i18n";
 import { MAX_TEXT_SCALE, SPACE, TOUCH_TARGET } from "@/constants/sizes";
 import { useColors } from "@/contexts/ColorsContext";
 
-// A screen's ground and header. A tab has no Back button, and the tab bar keeps it off the home bar.
+// As wide as the other side, which centres the title, unless the actions need more.
+const Actions = ({ children }) => {
+  const [minWidth, setMinWidth] = useState(0);
+  return (
+    <View style={[styles.side, { minWidth }]}>
+      <View
+        style={styles.actions}
+        onLayout={({ nativeEvent }) => setMinWidth(nativeEvent.layout.width)}
+      >
+        {children}
+      </View>
+    </View>
+  );
+};
+
+// A screen's background and header. A tab has no Back button, and the tab bar keeps it off the home bar.
 // A page that `ownsBottom` pads that edge itself.
 export const Page = ({ title, isTab = false, ownsBottom = isTab, actions, children }) => {
   const colors = useColors();
@@ -38,7 +54,7 @@ export const Page = ({ title, isTab = false, ownsBottom = isTab, actions, childr
           >
             {title}
           </AppText>
-          <View style={[styles.side, styles.actions]}>{actions}</View>
+          <Actions>{actions}</Actions>
         </View>
       </View>
       {children}
@@ -55,6 +71,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.xs,
   },
   side: { flexGrow: 1, flexBasis: TOUCH_TARGET, flexShrink: 0, flexDirection: "row" },
-  actions: { justifyContent: "flex-end" },
+  actions: { flexDirection: "row", marginLeft: "auto" },
   title: { flexShrink: 1 },
 });
