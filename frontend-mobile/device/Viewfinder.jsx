@@ -32,7 +32,7 @@ export const Viewfinder = ({ ref, isTorchOn, onStatus }) => {
   }, [isGranted, recheckPermission]);
 
   // Android says nothing while another app holds the camera, and "ready" once that app lets go.
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!isGranted) return undefined;
     startTimer.current = setTimeout(onStatus, START_LIMIT_MS, "unavailable");
     return () => clearTimeout(startTimer.current);
