@@ -58,7 +58,9 @@ test("the visit note opens the shop, from which Edit returns to the open form", 
   await editBowl(page, "特製");
   await tapEach(page, "shop-suggestion", "visit-note");
   await expect(onScreen(page, "shop-page")).toContainText("塩そば");
-  await editBowl(page, "特製");
+  await onScreen(page, "shop-bowl").first().click();
+  await tapEach(page, "edit-bowl");
+  await expect(page.getByTestId("shop-page")).toHaveCount(0);
   await expect(page.getByTestId("save")).toHaveCount(1);
   await fillBowl(page, { stars: 1 });
   await saveBowl(page);

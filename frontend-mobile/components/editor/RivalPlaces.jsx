@@ -24,17 +24,17 @@ const RivalPlace = ({ source, place }) => {
       onPress={() => change(place)}
       style={[styles.place, { borderColor: isOn ? colors.accent : colors.divider }]}
     >
-      <Icon
-        name={isOn ? "radiobox-marked" : "radiobox-blank"}
-        size={18}
-        tone={isOn ? "accent" : "muted"}
-      />
-      <View style={styles.text}>
-        <AppText variant="caption" tone="muted">
+      <View style={styles.source}>
+        <Icon
+          name={isOn ? "radiobox-marked" : "radiobox-blank"}
+          size={16}
+          tone={isOn ? "accent" : "muted"}
+        />
+        <AppText variant="caption" tone="muted" style={styles.sourceText}>
           {t(`editor.placeOf.${source}`)}
         </AppText>
-        {town !== "" && <AppText style={styles.town}>{town}</AppText>}
       </View>
+      {town !== "" && <AppText style={styles.town}>{town}</AppText>}
     </Tappable>
   );
 };
@@ -53,17 +53,15 @@ export const RivalPlaces = () => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm, paddingTop: SPACE.sm },
+  row: { flexDirection: "row", gap: SPACE.sm, paddingTop: SPACE.sm },
   place: {
     flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 6,
     paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.xs,
     borderWidth: 1,
     borderRadius: RADIUS.panel,
   },
-  text: { flex: 1 },
+  source: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
+  sourceText: { flex: 1 },
   town: { fontSize: 13, fontWeight: "600" },
 });

@@ -14,7 +14,7 @@ import {
   useEditorQuery,
 } from "@/hooks/editor/useDraftForm";
 import { showNotice } from "@/hooks/store/useNoticeStore";
-import { tagIdentity, tagsOnOffer } from "@/utils/tagRules";
+import { tagIdentity, tagLabel, tagsOnOffer } from "@/utils/tagRules";
 
 const SHOWN_AT_FIRST = 10;
 
@@ -43,7 +43,7 @@ export const TagPicker = () => {
           <Chip
             key={tag}
             testID="tag"
-            text={tag}
+            text={tagLabel(tag, language)}
             isOn={isChosen(tag)}
             onPress={() => handleToggle(tag)}
           />

@@ -1,6 +1,6 @@
 import { LIMITS } from "@ramen-log/domain/records/fields";
 import { lengthOf } from "@ramen-log/domain/text/length";
-import { useState } from "react";
+import { useEffectEvent, useLayoutEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { IconAction } from "@/components/button/IconAction";
@@ -21,6 +21,10 @@ export const DraftTextField = ({ name, errorName = name, onType, ...props }) => 
   const error = useFieldError(errorName);
   const [shown, setShown] = useState({ text: value, revision: 0 });
   if (shown.text !== value) setShown({ text: value, revision: shown.revision + 1 });
+
+  // An input that is replaced reports no blur.
+  const reportBlur = useEffectEvent(() => props.onBlur());
+  useLayoutEffect(() => () => reportBlur(), [shown.revision]);
 
   const handleType = (text) => {
     setShown({ text, revision: shown.revision });

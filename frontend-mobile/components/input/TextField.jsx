@@ -7,7 +7,7 @@ import { MAX_TEXT_SCALE } from "@/constants/sizes";
 import { useDefaultText } from "@/hooks/useDefaultText";
 
 // The native input owns its text, because writing it back would break an IME's composition.
-const FreeInput = ({ text, style, ...props }) => {
+const UncontrolledInput = ({ text, style, ...props }) => {
   const defaultValue = useDefaultText(() => text);
   return (
     <NativeInput
@@ -23,6 +23,7 @@ const FreeInput = ({ text, style, ...props }) => {
 export const TextField = ({ label, value, revision, error, style, ...props }) => (
   <View style={style}>
     <TextInput
+      key={revision}
       mode="outlined"
       label={label}
       aria-label={label}
@@ -31,7 +32,7 @@ export const TextField = ({ label, value, revision, error, style, ...props }) =>
       value={value}
       error={Boolean(error)}
       style={[styles.input, props.multiline ? styles.manyLines : styles.oneLine]}
-      render={({ value: _value, ...input }) => <FreeInput key={revision} {...input} text={value} />}
+      render={({ value: _value, ...input }) => <UncontrolledInput {...input} text={value} />}
       {...props}
     />
     <FieldError message={error} />

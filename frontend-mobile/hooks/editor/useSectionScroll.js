@@ -28,7 +28,10 @@ export const useSectionScroll = () => {
       if (known.current.inUse === name) reveal(name);
     },
   });
-  const focusProps = (name) => ({ onFocus: () => show(name), onBlur: () => show(null) });
+  const focusProps = (name) => ({
+    onFocus: () => show(name),
+    onBlur: () => known.current.inUse === name && show(null),
+  });
 
   const scrollProps = {
     ref: scrollRef,

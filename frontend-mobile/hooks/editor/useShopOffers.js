@@ -20,7 +20,7 @@ const matcherOf = (shops) => {
 };
 
 const useFriendsOffers = (text) => {
-  const { bowls } = useFriendsBowls(true);
+  const { bowls } = useFriendsBowls(true, { isLive: false });
   const shops = useMemo(() => friendsOffers(bowls), [bowls]);
   const matcher = useMemo(() => once(() => matcherOf(shops)), [shops]);
   const { data: matches = [] } = useEditorQuery(
