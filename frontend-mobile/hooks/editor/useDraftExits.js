@@ -13,7 +13,6 @@ import { useDraftForm, useEditorQuery } from "@/hooks/editor/useDraftForm";
 import { showError, showNotice } from "@/hooks/store/useNoticeStore";
 import { useRenameShop } from "@/hooks/useRenameShop";
 import { userPartOf } from "@/utils/draftEvidence";
-import { pickOf } from "@/utils/draftPlace";
 import { savedText } from "@/utils/editorText";
 import { addingTypedTag } from "@/utils/tagRules";
 
@@ -77,8 +76,9 @@ export const useDraftExits = (draft) => {
     if (saved.nextId) return;
 
     // Moving a bowl to another of the user's shops is no correction of a name.
-    const before = values.evidence.saved;
-    const isRenamed = before && before.shopName !== values.shopName && !pickOf(values)?.isOwn;
+    const { saved: before, pick } = values.evidence;
+    const isMoved = pick?.isOwn && pick.shopName === values.shopName;
+    const isRenamed = before && before.shopName !== values.shopName && !isMoved;
     if (isRenamed && (await offerRename({ ...before, id: saved.bowlId }))) return;
     if (saved.left > 0) showNotice({ text: t("editor.savedWithLeft", { count: saved.left }) });
     else showNotice({ text: saved.inYear ? savedText(saved.inYear) : t("editor.saved") });

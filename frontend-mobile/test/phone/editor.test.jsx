@@ -158,3 +158,24 @@ test("a full disk at Save gets a message, the form stays, and Save works once th
   await tap("save");
   await expectOnServer(account, { memo: "替え玉" });
 });
+
+test("2,000 drafts are listed, walked through and discarded together", async () => {
+  launch();
+  await signIn("Jun");
+  for (const control of ["open-camera", "no-photo", "star-4"]) await tap(control);
+  const [journal] = openDatabases;
+  journal.exec(`WITH RECURSIVE copies (n) AS (SELECT 2 UNION SELECT n + 1 FROM copies WHERE n < 2000)
+    INSERT INTO drafts (id, origin, content, evidence, created_at)
+    SELECT 'copy ' || n, 'library', content, evidence, created_at FROM drafts, copies`);
+  for (const control of ["back", "all-drafts"]) await tap(control);
+  expect((await screen.findAllByTestId("select-draft")).length).toBeLessThan(40);
+
+  await tap("start-drafts");
+  await screen.findByText("1 of 2000");
+  await tap("skip-draft");
+  await screen.findByText("2 of 2000");
+  for (const control of ["back", "select-all-drafts", "discard-drafts", "confirm"]) {
+    await tap(control);
+  }
+  await screen.findByText("No drafts");
+});
