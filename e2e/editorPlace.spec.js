@@ -69,7 +69,7 @@ test("a starter shop pins the bowl roughly, and a far fix is one tap away", asyn
   await deliverFix(page, { latitude: YOKOHAMA.lat, longitude: YOKOHAMA.lng });
   await expect(onScreen(page, "place-of-photo")).toContainText("Yokohama");
   await expect(onScreen(page, "place-of-shop")).toBeChecked();
-  await expectSummary(page, "Tokyo (approximate)");
+  await expectSummary(page, "Shibuya, Tokyo (approximate)");
   await audit(page, "editor-two-places");
   await onScreen(page, "place-of-photo").click();
   await fillBowl(page, { stars: 1 });
@@ -78,7 +78,7 @@ test("a starter shop pins the bowl roughly, and a far fix is one tap away", asyn
 
   await startBowl(page);
   await pickListing(page, "ichiran tokyo", "一蘭 渋谷店");
-  await expectSummary(page, "Tokyo (approximate)");
+  await expectSummary(page, "Shibuya, Tokyo (approximate)");
   await fillBowl(page, { stars: 2 });
   await saveBowl(page);
   expect(await syncedBowl(user, ({ stars }) => stars === 2)).toMatchObject({

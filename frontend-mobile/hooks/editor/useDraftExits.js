@@ -18,6 +18,10 @@ import { addingTypedTag } from "@/utils/tagRules";
 
 const NO_PILE = { before: 0, after: 0, nextId: null };
 
+// Moving a bowl to another of the user's shops is no correction of a name.
+const correctsName = ({ shopName, evidence: { saved, pick } }) =>
+  shopName !== saved.shopName && !(pick?.isOwn && pick.shopName === shopName);
+
 // The editor goes from draft to draft through the library's photos, or through all new bowls when it
 // was opened from their list. The route counts how many it has `finished` on the way.
 const usePile = (draft) => {
@@ -63,25 +67,23 @@ export const useDraftExits = (draft) => {
     return { ...result, left };
   };
 
+  const acknowledge = async (values, { bowlId, left }) => {
+    const { saved: before } = values.evidence;
+    if (left > 0) showNotice({ text: t("editor.savedWithLeft", { count: left }) });
+    else if (!before) showNotice({ text: savedText(await findNumberInYear(journal, bowlId)) });
+    else if (!correctsName(values) || !(await offerRename({ ...before, id: bowlId }))) {
+      showNotice({ text: t("editor.saved") });
+    }
+  };
+
   const save = async () => {
     const values = form.getValues();
     // A tag that was typed but never added is saved too.
     const changes = { ...userPartOf(values), ...addingTypedTag(values) };
-    const saved = await finish(async (tx) => {
-      const result = await saveDraft(tx, draft.id, changes);
-      return { ...result, inYear: !draft.bowlId && (await findNumberInYear(tx, draft.id)) };
-    });
+    const saved = await finish((tx) => saveDraft(tx, draft.id, changes));
     if (!saved?.bowlId) return;
     feelSuccess();
-    if (saved.nextId) return;
-
-    // Moving a bowl to another of the user's shops is no correction of a name.
-    const { saved: before, pick } = values.evidence;
-    const isMoved = pick?.isOwn && pick.shopName === values.shopName;
-    const isRenamed = before && before.shopName !== values.shopName && !isMoved;
-    if (isRenamed && (await offerRename({ ...before, id: saved.bowlId }))) return;
-    if (saved.left > 0) showNotice({ text: t("editor.savedWithLeft", { count: saved.left }) });
-    else showNotice({ text: saved.inYear ? savedText(saved.inYear) : t("editor.saved") });
+    if (!saved.nextId) await acknowledge(values, saved).catch(showError);
   };
 
   const leave = useEffectEvent(async () => {

@@ -102,7 +102,7 @@ test("a day in the future is saved only after a question", async () => {
 
 test("the fix for Where I am places the bowl even after Save", async () => {
   locationPermission.status = "granted";
-  const account = await editBowl("Hana", { lat: 34.7, lng: 135.5 });
+  const account = await editBowl("Hana");
   let deliver;
   const lateFix = new Promise((resolve) => (deliver = resolve));
   await screen.findByTestId("use-position");
