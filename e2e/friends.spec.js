@@ -220,10 +220,9 @@ test("a friend's page names each shop once, nearest first, and says where a bowl
   await onScreen(page, "back").click();
   await openTab(page, "map");
   await onScreen(page, "friend-layer").click();
-  const markers = onScreen(page, "outline-map").locator('[data-testid^="pin-"]');
-  await expect(markers).not.toHaveCount(0);
+  await expect(onScreen(page, "pin-friend")).toHaveAccessibleName(/月影/);
   await kenji.call("DELETE", `/friends/${aiko.user.id}`);
-  await expect(markers).toHaveCount(0);
+  await expect(onScreen(page, "pin-friend")).toHaveCount(0);
 });
 
 test("friends' bowls and photos stay, marked Offline, after a restart", async ({
