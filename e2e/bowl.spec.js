@@ -16,7 +16,7 @@ test.beforeEach(async ({ page, openApp, account }) => {
   await user.addBowls([
     { ...NAGI, eatenAt: "2025-03-02T03:00:00.000Z" },
     { shopName: "らーめん 凪", stars: 2, eatenAt: "2025-03-01T03:00:00.000Z" },
-    { shopName: "月影" },
+    { shopName: "月影", atHome: true, lat: 35.73, lng: 139.711, placeIsApproximate: true },
   ]);
   await openApp();
   await bowlRow(page, "ラーメン凪").click();
@@ -34,6 +34,12 @@ test("a bowl's page shows its record and other visits, and toggles favourite", a
   await onScreen(page, "bowl-favourite").click();
   await expect(onScreen(page, "bowl-favourite")).toBeChecked();
   await storedBowls("ラーメン凪").toMatchObject([{ isFavorite: true }]);
+
+  await onScreen(page, "back").click();
+  await bowlRow(page, "月影").click();
+  await expect(onScreen(page, "bowl-place")).toHaveText(
+    "At home · Near Ikebukuro, Tokyo · Approximate",
+  );
 });
 
 test("an edit that is left waits on Home, and the bowl changes only at Save", async ({ page }) => {

@@ -56,7 +56,7 @@ export const useMapFocus = (pins, place) => {
     onMutate: () => here && moveTo([here], "street"),
     onError: (error) => showError(error),
     onSuccess: ({ fix, problem }) => {
-      if (problem) showNotice({ text: t(`map.locationProblems.${problem}`) });
+      if (problem) showNotice({ text: t(`editor.location.${problem}`) });
       if (!fix) return;
       setHere(fix);
       moveTo([fix], "street");

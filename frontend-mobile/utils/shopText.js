@@ -1,4 +1,5 @@
 import { hasPosition } from "@ramen-log/domain/geo/distance";
+import { saysAtHome } from "@ramen-log/domain/records/atHome";
 import { romanise } from "@ramen-log/domain/text/romaji";
 
 import { language, t } from "@/constants/i18n";
@@ -16,7 +17,7 @@ export const readingText = (reading) => (language === "ja" ? reading : romanise(
 // Where a bowl or a shop is, in words. `town` is "" when none is known.
 export const placeText = (place, town) =>
   [
-    place.atHome && t("shop.atHome"),
+    saysAtHome(place) && t("shop.atHome"),
     town && t("shop.near", { town }),
     hasPosition(place) && place.placeIsApproximate && t("shop.approximate"),
   ]

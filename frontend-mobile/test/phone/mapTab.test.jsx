@@ -2,6 +2,7 @@ import "./support/hermes";
 
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
+import { shareAsync } from "expo-sharing";
 import { Linking, Platform } from "react-native";
 
 import { setPrefs } from "@/hooks/store/usePrefsStore";
@@ -126,13 +127,15 @@ test("clusters count bowls and part at a tap, and friends' pins are found and st
   await screen.findByText("Ben · 1 bowl");
 });
 
-test("a pin leads to the shop's page, which hands the shop to other apps and renames it", async () => {
+test("a pin leads to its bowl and its shop, which go to other apps, and the shop is renamed", async () => {
   await openMapAs("Chie", [
-    { shopName: "月影 (本店)", ...SHIBUYA },
+    { shopName: "月影 (本店)", ...SHIBUYA, photo: true },
     { shopName: "月影 (本店)", ...SHIBUYA },
   ]);
   await pressMarker("pin-own");
   fireEvent.press((await screen.findAllByTestId("pin-bowl"))[0].findByProps({ role: "button" }));
+  await tap("share-photo");
+  await waitFor(() => expect(shareAsync.mock.lastCall?.[0]).toMatch(/\.jpg$/));
   await tap("bowl-shop");
   await tap("copy-shop-name");
   await screen.findByText("Copied");

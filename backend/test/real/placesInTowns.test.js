@@ -4,7 +4,7 @@ import path from "node:path";
 import { test } from "node:test";
 import Papa from "papaparse";
 
-import { loadTowns } from "../../geo/towns.js";
+import { loadTowns } from "@ramen-log/domain/geo/towns";
 
 const SHOPS = path.join(process.env.REAL_DATA_DIR, "shops-japan-permits", "ramen_shops.csv");
 
