@@ -45,8 +45,9 @@ const withAddedFields = (record) => {
   };
 };
 
-const asAnsweredToday = ({ pulled, shared, ...rest }) => ({
+const asAnsweredToday = ({ pulled, shared, places, ...rest }) => ({
   ...rest,
+  places: { places: places.places.map((place) => ({ reading: "", ...place })) },
   pulled: { ...pulled, records: pulled.records.map(withAddedFields), fields: CONTENT_FIELDS },
   shared: {
     ...shared,

@@ -113,7 +113,9 @@ test.each([
   ["elsewhere", "Fumi", deleteElsewhere],
 ])("an account deleted %s leaves no picture and no token", async (_where, name, deleteAccount) => {
   const account = await signInWithBowl(name);
-  for (const control of ["open-camera", "shutter", "back"]) await tap(control);
+  for (const control of ["open-camera", "shutter"]) await tap(control);
+  await screen.findByTestId("shop-name");
+  await tap("back");
   await screen.findByTestId("draft-row");
   // A pulled thumbnail, and a draft's original with its two JPEGs.
   await waitFor(() => expect(photosOf(account)).toHaveLength(4));
