@@ -2,6 +2,7 @@ const DIGITS = "〇一二三四五六七八九";
 const FORMAL_DIGITS = "零壱弐参四五六七八九";
 const POWERS = ["", "十", "百", "千"];
 const KANJI_NUMBER = /[〇一二三四五六七八九零壱弐参十百千]+/g;
+const NUMERAL = new RegExp(`\\d|${KANJI_NUMBER.source}`);
 
 const digitOf = (kanji) => Math.max(DIGITS.indexOf(kanji), FORMAL_DIGITS.indexOf(kanji));
 
@@ -24,7 +25,7 @@ const countedOut = (number) =>
 
 // The other ways to write a word's numbers. One numeral alone would find too much.
 export const numeralSpellings = (word) => {
-  if (word.length < 2) return [];
+  if (word.length < 2 || !NUMERAL.test(word)) return [];
   const spellings = [
     withDigits(word),
     word.replace(/\d/g, (digit) => DIGITS[digit]),

@@ -8,15 +8,17 @@ export const NO_FILTERS = { soupType: null, leastStars: null, favouritesOnly: fa
 
 const START = { tier: 0, rowId: Number.MAX_SAFE_INTEGER };
 
-const ROW_NAMES = [
-  ...["rowId", "id", "stars", "isFavorite", "eatenAt", "eatenOffset", "photoKey", "syncState"],
-  ...["town", "areaMarks", ...SEARCHED_FIELDS],
-];
-const ROW_COLUMNS = ROW_NAMES.map((name) => `bowls.${columnOf(name)}`).join(", ");
+const ROW_NAMES = "rowId id stars isFavorite eatenAt eatenOffset photoKey syncState town"
+  .split(" ")
+  .concat(SEARCHED_FIELDS);
 
 // What a row shows of each bowl. `tier` and `from` are SQL, and the latter includes `bowls`.
-export const readListRows = (db, { tier, from }, params) =>
-  readRows(db, ["tier", ...ROW_NAMES], `SELECT ${tier} AS tier, ${ROW_COLUMNS} ${from}`, params);
+// A row needs the bowl's areas only to say which of them a word named.
+export const readListRows = (db, { tier, from, withAreas }, params) => {
+  const names = withAreas ? [...ROW_NAMES, "areaMarks"] : ROW_NAMES;
+  const columns = names.map((name) => `bowls.${columnOf(name)}`);
+  return readRows(db, ["tier", ...names], `SELECT ${tier} AS tier, ${columns} ${from}`, params);
+};
 
 const filterConditions = ({ soupType, leastStars, favouritesOnly, year }) => {
   const conditions = [
@@ -79,7 +81,8 @@ const readMatches = async (db, words, conditions, after, limit) => {
       ${conditions.sql} LIMIT ${limit}`;
   const tiers = JSON.stringify(tiersFor(words.map(waysToMatch)));
   const params = [tiers, after.tier, after.tier, after.rowId, ...conditions.params];
-  return readListRows(db, { tier: "tiers.key", from }, params);
+  const withAreas = words.some(({ places }) => places.length > 0);
+  return readListRows(db, { tier: "tiers.key", from, withAreas }, params);
 };
 
 const readNewest = (db, conditions, after, limit) => {

@@ -1,7 +1,7 @@
 import { loosen } from "../../text/loosen.js";
-import { completions, kanaSounds, withoutOpenSyllable } from "../../text/romaji.js";
+import { completions, kanaOf, kanaSounds, withoutOpenSyllable } from "../../text/romaji.js";
 import { soundOf } from "../../text/sounds.js";
-import { termsStartingWith } from "../../text/terms.js";
+import { isVocabulary, termsStartingWith } from "../../text/terms.js";
 import { KANJI } from "../nameReader.js";
 
 // Lengths in beats: きょ is one, きょう two. Nearly any kanji has some reading as short as this, so
@@ -55,6 +55,8 @@ const placementsOf = (tree, { sound, node, isCutShort, isRare }) => {
 };
 
 const soundsOf = (word) => {
+  // A term is a whole word: ramen is not on its way to らめな.
+  if (word.endsWith("n") && isVocabulary(word)) return [soundOf(kanaOf(word))];
   const loosened = loosen(withoutOpenSyllable(word));
   const spellings = /[あ-ゖ]/.test(word)
     ? [loosened, ...completions(word)]
