@@ -22,19 +22,21 @@ const scriptOf = (character) => SCRIPTS.findIndex((script) => script.test(charac
 const isWordBreak = (before, after) =>
   scriptOf(before.slice(-1)) !== scriptOf(after[0]) || ENDS_OF_TITLES.includes(before.slice(-1));
 
-// Each {lead, trail} that fits among the neighbours of a stretch. A neighbour that never matters is left out.
+const widthAt = (text, at) => (text.codePointAt(at) > 0xffff ? 2 : 1);
+
+const neighboursOf = (text, start, end) =>
+  text.slice(start - widthAt(text, start - 2), start) + text.slice(end, end + widthAt(text, end));
+
+// Each {lead, trail} that fits among the neighbours of a stretch. One that never matters is empty.
 const between = ({ joined }, { stretch, starts }, fitsAfter, fitsBefore = () => true) => {
-  const neighbours = new Set(starts.map((at) => joined[at - 1] + joined[at + stretch.length]));
-  const pairs = Array.from(neighbours, (pair) => ({
-    pair,
-    isLed: fitsAfter(pair[0], stretch),
-    isTrailed: fitsBefore(stretch, pair[1]),
+  const neighbours = new Set(starts.map((at) => neighboursOf(joined, at, at + stretch.length)));
+  const pairs = Array.from(neighbours, ([lead, trail]) => ({ lead, trail }));
+  const led = pairs.filter(({ lead }) => fitsAfter(lead, stretch));
+  const fitting = led.filter(({ trail }) => fitsBefore(stretch, trail));
+  return fitting.map(({ lead, trail }) => ({
+    lead: led.length < pairs.length ? lead : "",
+    trail: fitting.length < led.length ? trail : "",
   }));
-  const needsLead = pairs.some(({ isLed }) => !isLed);
-  const needsTrail = pairs.some(({ isTrailed }) => !isTrailed);
-  return pairs
-    .filter(({ isLed, isTrailed }) => isLed && isTrailed)
-    .map(({ pair }) => ({ lead: needsLead ? pair[0] : "", trail: needsTrail ? pair[1] : "" }));
 };
 
 // The vocabulary says how its own words are read: the 中 of 中華そば is no なか.

@@ -67,8 +67,8 @@ const CASES = [
   ],
   [
     "a short sound must begin a word, and in a rare reading be the whole word",
-    shops("秋田屋", "千秋", "ラーメン凪", "麺屋 智", "智恵", "中華そば", "中川"),
-    { aki: ["0 秋"], nagi: ["2 凪"], tomo: ["3 智"], naka: ["6 中"], あ: [] },
+    shops("秋田屋", "千秋", "ラーメン凪", "麺屋 智", "智恵", "中華そば", "中川", "🍜秋"),
+    { aki: ["0 秋", "7 秋"], nagi: ["2 凪"], tomo: ["3 智"], naka: ["6 中"], あ: [] },
   ],
   [
     "guesses follow plain hits, and the start of a place follows guesses",
