@@ -60,7 +60,9 @@ test("location is asked for once, as the editor opens, and a refusal holds nothi
   await screen.findByTestId("torch");
   expect(locationPermission.request).not.toHaveBeenCalled();
 
-  for (const control of ["shutter", "back", "draft-row", "star-4"]) await tap(control);
+  await tap("shutter");
+  await screen.findByTestId("shop-name");
+  for (const control of ["back", "draft-row", "star-4"]) await tap(control);
   await type("shop-name", "月影");
   await tap("save");
   await expectOnServer(await server.account("Aiko"), { shopName: "月影", lat: null });

@@ -57,8 +57,10 @@ test("a permission for one time is asked for again, and a refusal is not", async
 
   lapseLocationPermission();
   locationPermission.grants = false;
-  await tapEach("back", "open-camera", "no-photo", "back", "open-camera", "no-photo");
-  await expectPlace("No location");
+  for (let bowls = 0; bowls < 2; bowls++) {
+    await tapEach("back", "open-camera", "no-photo");
+    await expectPlace("No location");
+  }
   expect(locationPermission.request).toHaveBeenCalledTimes(3);
 
   const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
