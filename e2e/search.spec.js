@@ -225,14 +225,21 @@ test("a list longer than the screen shows each bowl once, in order, as bowls com
     { page, account, openApp },
     names.map((shopName) => ({ shopName })),
   );
-  const namesFromTop = async () => {
-    await onScreen(page, "bowl-list").evaluate((list) => (list.scrollTop = list.scrollHeight));
-    return onScreen(page, "bowl-row").evaluateAll((rows) =>
-      rows
-        .toSorted((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map((row) => /店.号/.exec(row.textContent)[0]),
-    );
-  };
+  // Rows far off screen are not drawn, so the list is read at both its ends.
+  const namesFromTop = () =>
+    onScreen(page, "bowl-list").evaluate(async (list) => {
+      const nameAt = new Map();
+      for (const end of [0, list.scrollHeight]) {
+        list.scrollTop = end;
+        await new Promise((resolve) => setTimeout(resolve, 300));
+        for (const row of list.querySelectorAll('[data-testid="bowl-row"]')) {
+          const top = Math.round(row.getBoundingClientRect().top + list.scrollTop);
+          const [name] = /店.号/.exec(row.textContent);
+          nameAt.set(`${top} ${name}`, { top, name });
+        }
+      }
+      return [...nameAt.values()].sort((a, b) => a.top - b.top).map(({ name }) => name);
+    });
   await expect.poll(namesFromTop).toEqual(names);
 
   await logBowl(page, { shopName: "店新号" });
