@@ -48,6 +48,11 @@ const wholeDiary = async ({ bowls, photos }) => {
 const countsOf = (result) => Object.values(pick(result, "added", "updated", "known", "photos"));
 const textOf = (bytes, name) => Buffer.from(unzipSync(bytes)[name]).toString();
 
+const cancelledAtFirstPhoto = () => {
+  const controller = new AbortController();
+  return { signal: controller.signal, onProgress: ({ done }) => done && controller.abort() };
+};
+
 const smallExport = async () => {
   const diary = await openDiary();
   await log(diary, { photoKey: await takePhoto(diary) });
@@ -197,6 +202,28 @@ test("a thumbnail that the server has enlarged does not count as the photo", asy
   assert.deepEqual((await exportZip(diary)).counts, { bowls: 1, photos: 0, small: 1, missing: 0 });
 });
 
+test("an import gives whole photos back to a server that lost them, even if it is cancelled", async (t) => {
+  const { phone, tablet, shareBowl, loseServer } = await setUpOwner(t);
+  const keys = [await phone.takePhoto(), await phone.takePhoto()];
+  for (const photoKey of keys) await shareBowl({ photoKey });
+  const { file } = await exportZip(phone);
+  const before = await tablet.bowls();
+
+  // The first new server gets thumbnails from the tablet, and the second nothing.
+  for (const task of [{}, cancelledAtFirstPhoto()]) {
+    await loseServer();
+    await tablet.syncNow();
+    await importFile(tablet, file, {}, task).catch(({ code }) => assert.equal(code, "cancelled"));
+    await tablet.syncNow();
+    assert.deepEqual(countsOf(await importFile(tablet, file)), [0, 0, 2, 0]);
+    assert.deepEqual(await tablet.bowls(), before);
+    for (const key of keys) {
+      await tablet.photos.files.remove(key);
+      assert.deepEqual(await tablet.readPhoto(key), jpegFor(key, "photo"));
+    }
+  }
+});
+
 test("users' text stays text in the file names, the CSV and the page", async () => {
   const diary = await openDiary();
   const hostile = { shopName: '../"><b>', dish: "a;=1", memo: "=1+1\n<script>alert(1)</script>" };
@@ -239,10 +266,6 @@ test("users' text stays text in the file names, the CSV and the page", async () 
 
 test("Cancel stops an export, and leaves nothing of an import", async () => {
   const { diary, file } = await smallExport();
-  const cancelledAtFirstPhoto = () => {
-    const controller = new AbortController();
-    return { signal: controller.signal, onProgress: ({ done }) => done && controller.abort() };
-  };
   await assert.rejects(exportZip(diary, cancelledAtFirstPhoto()), { code: "cancelled" });
   const empty = await openDiary();
   await assert.rejects(importFile(empty, file, {}, cancelledAtFirstPhoto()), { code: "cancelled" });

@@ -15,11 +15,12 @@ import attempt from "lodash/attempt";
 import isMatch from "lodash/isMatch";
 import pick from "lodash/pick";
 
-import { findImportTargets } from "@/database/bowls";
+import { findImportTargets, importBowls } from "@/database/bowls";
 import { writeImport } from "@/database/imports";
 import { readSyncState } from "@/database/syncState";
 import { isCutShort } from "@/photos/cutShort";
 import { KINDS } from "@/photos/photoFiles";
+import { hasWholePhoto } from "@/sync/photoTransfer";
 import { FORMAT, LIST_FILE } from "@/transfer/archive/format";
 import { FILE_LIMITS, FileError, requireAtMost } from "@/transfer/refusals";
 import { beginStage } from "@/transfer/tasks";
@@ -96,14 +97,17 @@ const planImport = async (db, items) => {
   return { bowls: [...merged.values()], skipped };
 };
 
+const hasSamePhoto = ({ item, before }) =>
+  before?.photoKey && before.photoKey === item.input.photoKey && item.files.photo;
+
 // New photos, and those that a bowl here already names but this device does not hold.
 const listPhotosToCopy = async (photos, bowls) => {
   const wanted = [];
   for (const { item, before, takesPhoto } of bowls) {
     const key = before?.photoKey;
-    const isSamePhoto = key && key === item.input.photoKey && item.files.photo;
+    const isSamePhoto = hasSamePhoto({ item, before });
     if (takesPhoto) wanted.push({ item });
-    else if (isSamePhoto && !(await photos.files.has(key, "photo"))) wanted.push({ item, key });
+    else if (isSamePhoto && !(await hasWholePhoto(photos, key))) wanted.push({ item, key });
   }
   return wanted;
 };
@@ -130,6 +134,15 @@ const countChanges = (bowls) => {
   const changes = bowls.filter(isChange);
   const added = changes.filter(({ before }) => !before).length;
   return { added, updated: changes.length - added, known: bowls.length - changes.length };
+};
+
+// The server may have lost the photos that this device lacked, and asks for one when its bowl is
+// sent. All are sent, since an import that was killed may have copied some.
+const offerPhotosToServer = async (tx, items) => {
+  const { bowls } = await planImport(tx, items);
+  const entries = bowls.filter(hasSamePhoto).map(({ before }) => ({ before, record: before }));
+  // With no time of import, they undo no deletion that another device has made.
+  await importBowls(tx, entries, null);
 };
 
 // Sync may have changed the diary while the photos were copied, so this plans again.
@@ -180,11 +193,17 @@ export const openArchive = async ({ journal, photos }, file, zip) => {
     const wanted = await listPhotosToCopy(photos, (await planImport(journal, items)).bowls);
     const step = beginStage(task, "photos", wanted.length);
     const keyByItem = new Map();
-    try {
+    const copyPhotos = async () => {
       for (const photo of wanted) {
         keyByItem.set(photo.item, await copyPhoto(photos, photo));
         step(keyByItem.size);
       }
+    };
+    const restoresPhotos = wanted.some(({ key }) => key);
+    try {
+      await copyPhotos().finally(
+        () => restoresPhotos && journal.transaction((tx) => offerPhotosToServer(tx, items)),
+      );
       const { counts, replacedKeys } = await journal.transaction((tx) =>
         writeBowls(tx, { fileName: file.name, items, keyByItem }, task),
       );
