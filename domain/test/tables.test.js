@@ -12,7 +12,7 @@ const linesOf = ({ headings, rows }) => [
   headings,
   ...rows.map(({ line, cells, problem }) => [line, ...(problem ? [problem] : cells)]),
 ];
-const read = (...lines) => linesOf(readTextTable(lines.join("\n"), findColumns));
+const read = (...lines) => linesOf(readTextTable(lines.join("\n"), { findColumns }));
 
 test("a heading is known in any case, width or punctuation, and with a note in brackets", () => {
   assert.deepEqual(findColumns(["ＤＡＴＥ:", "🍜 Shop"]), { date: 0, shop: 1 });
@@ -31,7 +31,7 @@ test("any quoted cells come back as they were, under any separator and line end"
           .map((cells) => cells.map((one) => `"${one.replaceAll('"', '""')}"`).join(separator))
           .join(lineEnd);
         assert.deepEqual(
-          readTextTable(text, findColumns).rows.map(({ cells }) => cells),
+          readTextTable(text, { findColumns }).rows.map(({ cells }) => cells),
           rows,
         );
       },
@@ -95,9 +95,9 @@ test("a workbook's rows name their sheet, and an empty file has no table", () =>
     sheetOf("2020", "date,shop", "1,a"),
     sheetOf("2021", "Title,", "shop,date", "b,2"),
   ];
-  assert.deepEqual(readSheetsTable([...sheets, sheetOf("Empty")], findColumns).rows, [
+  assert.deepEqual(readSheetsTable([...sheets, sheetOf("Empty")], { findColumns }).rows, [
     { sheet: "2020", line: 2, cells: ["1", "a"] },
     { sheet: "2021", line: 3, cells: ["2", "b"] },
   ]);
-  assert.equal(readTextTable(" \n,,\n", findColumns), null);
+  assert.equal(readTextTable(" \n,,\n", { findColumns }), null);
 });

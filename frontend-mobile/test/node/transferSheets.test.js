@@ -136,6 +136,29 @@ test("a diary with no header keeps its first row, and asks for the shop's column
   );
 });
 
+test("no bowl is taken for a title or a header, or read under another part's header", async () => {
+  const texts = {
+    "a short first row": "2021/4/4,凪,,,\n2021/4/5,星乃,★★,醤油,うまい",
+    "cells that are also headings": "2021/4/4,凪,日,油そば\n2021/4/5,星乃,月,ラーメン",
+    "unknown headings": "いつ,どこ,曜,何\n2021/4/4,凪,日,油そば\n2021/4/5,星乃,月,ラーメン",
+    "dates in the title and header": "2024/1/1\ndate,shop,2024/1/1\n2021/4/4,凪\n2021/4/5,星乃",
+    "a wider second header": "date,shop\n2021/4/4,凪\ndate,shop,rating\n2021/4/5,星乃,4",
+    "swapped columns": "date,shop,dish\n2021/4/4,凪,塩\ndate,dish,shop\n2021/4/5,味噌,星乃",
+  };
+  const choices = { columns: [{ shopName: 1 }] };
+  for (const [shape, text] of Object.entries(texts)) {
+    const read = await preview(text, choices);
+    assert.deepEqual(
+      [valuesOf(read, "shopName").flat(), read.skipped],
+      [["凪", "星乃"], []],
+      shape,
+    );
+  }
+  assert.equal((await preview("2021/4/4,凪\n2021/4/4,凪", choices)).added, 2);
+  const { skipped } = await preview("2021/4/4,凪\ndate,shop\n2021/4/5,星乃");
+  assert.deepEqual(skipped, [{ line: 1, sheet: undefined, cause: "other_table" }]);
+});
+
 test("rows that cannot be used are listed by line and cause, and the rest go in", async () => {
   const lines = [
     "My diary",

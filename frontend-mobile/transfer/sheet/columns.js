@@ -30,7 +30,7 @@ const HEADINGS = {
 };
 
 export const SHEET_FIELDS = Object.keys(HEADINGS);
-export const findColumns = createColumnFinder(HEADINGS);
+const findColumns = createColumnFinder(HEADINGS);
 
 const ROWS_TO_SAMPLE = 50;
 
@@ -38,15 +38,15 @@ const ROWS_TO_SAMPLE = 50;
 const isPlainlyDate = (cell) => Number.isNaN(Number(cell)) && readDate(cell) !== null;
 const isPlainlyRating = (cell) => /^[★☆⭐]/.test(cell.trim());
 
-// A first row that holds a date is a bowl, not a header.
-export const withFirstRow = (table) => {
-  const { headerLine, headings, rows } = table;
-  if (!headings.some(isPlainlyDate) || Object.keys(findColumns(headings)).length > 1) return table;
-  return {
-    headings: headings.map(() => ""),
-    rows: [{ line: headerLine, cells: headings }, ...rows],
-  };
+// A date alone is a title, and one beside headings is a note.
+const isEntry = (cells) => {
+  if (!cells.some(isPlainlyDate) || cells.filter((cell) => cell.trim()).length < 2) return false;
+  const columns = findColumns(cells);
+  return !("date" in columns || "shopName" in columns);
 };
+
+// The `kind` for domain/tables.
+export const DIARY_TABLE = { findColumns, isEntry };
 
 const findByContent = ({ headings, rows }, looksRight) =>
   [...headings.keys()].find((column) => {

@@ -7,7 +7,7 @@ import attempt from "lodash/attempt";
 import readWorkbook from "read-excel-file/universal";
 
 import { FILE_LIMITS, FileError } from "@/transfer/refusals";
-import { findColumns, withFirstRow } from "@/transfer/sheet/columns";
+import { DIARY_TABLE } from "@/transfer/sheet/columns";
 import { excelDateText } from "@/transfer/sheet/dates";
 
 const WORKBOOK_PART = "xl/workbook.xml";
@@ -16,8 +16,7 @@ const FAR_CELL = /<(\w+:)?(c r="([D-Z][A-Z]\d|[A-Z]{3}|[A-Z]+\d{6})[^<>]*[^/<>]>
 
 const tooManyCells = () => new FileError("sheet_too_long", FILE_LIMITS);
 
-const usableTable = (read) => {
-  const table = read && withFirstRow(read);
+const usableTable = (table) => {
   if (!table?.rows.length) throw new FileError("sheet_empty");
   if (table.rows.length > FILE_LIMITS.rows || table.headings.length > FILE_LIMITS.columns) {
     throw tooManyCells();
@@ -41,7 +40,7 @@ export const readTextFile = (bytes, encoding) => {
   }
   if (isFarTooLarge(text)) throw tooManyCells();
   try {
-    return usableTable(readTextTable(text, findColumns));
+    return usableTable(readTextTable(text, DIARY_TABLE));
   } catch (error) {
     if (!(error instanceof UnclosedQuoteError)) throw error;
     throw new FileError("unclosed_quote", { line: error.line });
@@ -73,5 +72,5 @@ export const readWorkbookFile = async (zip) => {
     rows: data.map((row) => row.map(textOfCell)),
   });
   const dateSystem = strFromU8(parts[WORKBOOK_PART]).includes('date1904="1"') ? 1904 : 1900;
-  return { ...usableTable(readSheetsTable(sheets.map(asText), findColumns)), dateSystem };
+  return { ...usableTable(readSheetsTable(sheets.map(asText), DIARY_TABLE)), dateSystem };
 };

@@ -8,7 +8,7 @@ const REQUIRED = { name: "店名", lat: "緯度", lng: "経度" };
 
 const readTable = (text) => {
   try {
-    return readTextTable(text, findColumns);
+    return readTextTable(text, { findColumns });
   } catch (error) {
     throw error instanceof UnclosedQuoteError ? new OperatorError(error.message) : error;
   }
