@@ -8,7 +8,7 @@ const cellsOf = (line) =>
     .trim()
     .replace(/^\||(?<!\\)\|$/g, "")
     .split(/(?<!\\)\|/)
-    .map((cell) => cell.trim().replace(IMAGE, "$1$2"));
+    .map((cell) => cell.replace(IMAGE, "$1$2 ").trim());
 
 const isRule = (line) => line.includes("|") && cellsOf(line).every((cell) => RULE_CELL.test(cell));
 
@@ -44,11 +44,17 @@ const withLinkColumns = ([header, ...rows]) => {
 // Each table as rows of {line, cells}, with its header first. Text around the tables is ignored.
 export const markdownTables = (lines) => {
   const tables = [];
+  let isInTable = false;
   lines.forEach((text, index) => {
+    isInTable &&= text.includes("|");
     if (!text.includes("|") || isRule(text)) return;
     const row = { line: index + 1, cells: cellsOf(text) };
-    if (isRule(lines[index + 1] ?? "")) tables.push([row]);
-    else tables.at(-1)?.push(row);
+    // Inside a table, a row of dashes is an empty row or a dividing line.
+    if (!isInTable && isRule(lines[index + 1] ?? "")) {
+      tables.push([]);
+      isInTable = true;
+    }
+    tables.at(-1)?.push(row);
   });
   return tables.map(withLinkColumns);
 };

@@ -89,6 +89,16 @@ test("Markdown tables are joined, and a link's address is kept in a column", () 
     ],
   ));
 
+test("a Markdown row above a row of dashes is no header, and two images stay two names", () =>
+  assert.deepEqual(
+    read("|date|shop|", "|-|-|", "|1|a|", "|-|-|", "|2|![](b.jpg)![](c.jpg)|", "|---|---|"),
+    [
+      ["date", "shop"],
+      [3, "1", "a"],
+      [5, "2", "b.jpg c.jpg"],
+    ],
+  ));
+
 test("a workbook's rows name their sheet, and an empty file has no table", () => {
   const sheetOf = (name, ...rows) => ({ name, rows: rows.map((row) => row.split(",")) });
   const sheets = [
