@@ -110,6 +110,29 @@ test("ratings become stars, and one that is rounded stays in the memo", async ()
   ]);
 });
 
+test("a lone star is a mark and no rating, and a hollow one beside full ones means no", async () => {
+  for (const marks of [
+    ["★", ""],
+    ["★", "☆"],
+    ["❤️", "♡"],
+    ["♡", ""],
+  ]) {
+    assert.deepEqual(
+      valuesOf(await withColumn("お気に入り", marks), "isFavorite", "stars", "memo"),
+      [
+        [true, 3, ""],
+        [false, 3, ""],
+      ],
+    );
+  }
+  assert.deepEqual(valuesOf(await withColumn("再訪", ["⭐️"]), "stars", "memo"), [[3, "再訪: ⭐️"]]);
+  assert.deepEqual(valuesOf(await withColumn("満足", ["⭐️⭐️", "★", "★４"]), "stars"), [
+    [2],
+    [1],
+    [4],
+  ]);
+});
+
 test("a soup is known in any spelling, and whatever says more is kept as a tag", async () => {
   const cells = [
     "醤油",

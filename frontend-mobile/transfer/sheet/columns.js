@@ -36,7 +36,8 @@ const ROWS_TO_SAMPLE = 50;
 
 // A bare number could be a price or a count.
 const isPlainlyDate = (cell) => Number.isNaN(Number(cell)) && readDate(cell) !== null;
-const isPlainlyRating = (cell) => /^[★☆⭐]/.test(cell.trim());
+// A star by itself more often marks the best bowls than the worst.
+const isPlainlyRating = (cell) => /^[★☆⭐][\s\ufe0f]*[★☆⭐\d０-９]/.test(cell.trim());
 
 // A date alone is a title, and one beside headings is a note.
 const isEntry = (cells) => {

@@ -26,6 +26,12 @@ const tidyRows = (rows) => {
   });
 };
 
+// ☆ and ♡ mean no in a column that also has ★ or ♥.
+const withoutHollowMarks = (fieldCells) =>
+  fieldCells.some(({ isFavorite }) => /[★⭐♥❤]/.test(isFavorite))
+    ? fieldCells.map((cells) => ({ ...cells, isFavorite: cells.isFavorite.replace(/^[☆♡]$/, "") }))
+    : fieldCells;
+
 // A year in a column of its own completes a date that has none.
 const dateTextOf = ({ date, year, month, day }) => {
   if (!date) return month || day ? `${year}年${month}月${day}` : "";
@@ -75,9 +81,11 @@ export const readDiary = (table, choices) => {
   const { omitted = [], unratedStars = USUAL_UNRATED_STARS, unratedTag } = choices;
   const columns = chooseColumns(table, choices.columns);
   const rows = tidyRows(table.rows);
-  const fieldCells = rows.map(({ cells, problem }) =>
-    Object.fromEntries(
-      SHEET_FIELDS.map((field) => [field, (!problem && cells[columns[field]]) || ""]),
+  const fieldCells = withoutHollowMarks(
+    rows.map(({ cells, problem }) =>
+      Object.fromEntries(
+        SHEET_FIELDS.map((field) => [field, (!problem && cells[columns[field]]) || ""]),
+      ),
     ),
   );
 
