@@ -180,3 +180,13 @@ test("a cell that its field cannot hold goes into the memo", async () => {
   );
   assert.deepEqual([bowl.dish.length, bowl.soupTags.length, bowl.lat], [60, 8, null]);
 });
+
+test("a note beside a date goes into the memo, and a weekday does not", async () => {
+  const dates = ["2021/4/2（誕生日）", "2021/4/2(金)", "2021/4/4(日曜日)", "2021/4/2 (Fri.)"];
+  assert.deepEqual(valuesOf(await withDates(dates), "memo").flat(), [
+    `date: ${dates[0]}`,
+    "",
+    "",
+    "",
+  ]);
+});

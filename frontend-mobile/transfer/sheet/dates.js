@@ -15,6 +15,8 @@ const FIRST_SHORT_YEAR = 1980;
 
 const WEEKDAY =
   /\([^()\d]*\)|[月火水木金土日]曜日?|(?<=[日 ])[月火水木金土日]\s*$|\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*/g;
+const NOTE =
+  /\((?!(?:[月火水木金土日]曜?日?|(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?)\))[^()\d]+\)/i;
 const FILLER = /(?<=\d)(st|nd|rd|th|t)\b|\b(of|at)\b|頃|ごろ/g;
 const ERA = /^([rhs令平昭])[和成]?[. ]?(\d\d?|元)/;
 const BETWEEN_PARTS = /[\s,./'’年月日‐–−-]+|(?<=\d)(?=[a-z])|(?<=[a-z])(?=\d)/;
@@ -111,6 +113,9 @@ export const readDate = (cell, dateSystem = 1900) => {
   );
   return readings.length > 0 ? { ...clock, cell, dayByOrder: Object.fromEntries(readings) } : null;
 };
+
+// Whether readDate passed over words in brackets that are more than the weekday, as in 2021/4/2(夜).
+export const hasNote = (cell) => NOTE.test(cell.normalize("NFKC"));
 
 // Takes a column of what readDate gave. Gives {order} if the column settles it. Otherwise it gives
 // the `orders` to choose from, and an `example` that tells them apart.

@@ -7,7 +7,7 @@ import { respell } from "@ramen-log/domain/text/terms";
 import minBy from "lodash/minBy";
 import uniqBy from "lodash/uniqBy";
 
-import { readTime } from "@/transfer/sheet/dates";
+import { hasNote, readTime } from "@/transfer/sheet/dates";
 
 // Each reader below gives some fields of a bowl. Its `unused` names the cells that those fields do
 // not hold in full, and which therefore also go into the memo.
@@ -41,7 +41,11 @@ const readMoment = (cells, date) => {
   return {
     ...moment,
     hasTime: Boolean(time),
-    unused: [!isClockWhole && "time", !isOffset(minutes) && "eatenOffset"],
+    unused: [
+      hasNote(cells.date) && "date",
+      !isClockWhole && "time",
+      !isOffset(minutes) && "eatenOffset",
+    ],
   };
 };
 
