@@ -61,6 +61,10 @@ for (const database of DATABASES) {
       assert.equal((await importFile(SHIFT_JIS, "--encoding", "shift_jis")).status, 0);
       assert.deepEqual(await findNames(user, { q: "霞軒" }), ["霞軒"]);
       assert.match((await importFile(SHIFT_JIS, "--encoding", "cp932")).output, /known: 1\./);
+
+      const western = Buffer.from("name,lat,lng\nZo\xeb\x92s Noodles,33,135", "latin1");
+      await importFile(western, "--encoding", "windows-1252");
+      assert.deepEqual(await findNames(user, { q: "Zoë’s Noodles" }), ["Zoë’s Noodles"]);
     });
 
     it("removes a list with its credit, and keeps the shops that another list holds", async () => {

@@ -22,7 +22,9 @@ const UNNAMED_LIST = "unnamed";
 const decode = (bytes, encoding) => {
   try {
     // TextDecoder knows Windows' code page 932 only by its other names.
-    return new TextDecoder(encoding.replace(/^cp932$/i, "ms932"), { fatal: true }).decode(bytes);
+    const decoder = new TextDecoder(encoding.replace(/^cp932$/i, "ms932"), { fatal: true });
+    // Unless it streams, Node 20 reads windows-1252 as Latin-1, which has no ’ or €.
+    return decoder.decode(bytes, { stream: true }) + decoder.decode();
   } catch {
     throw new OperatorError(
       `The file cannot be read as ${encoding}. Name its encoding with --encoding, ` +
