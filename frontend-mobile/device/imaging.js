@@ -58,7 +58,7 @@ export const openPicture = async (uri, { pixels }) => {
     throw new AppError("photo_unreadable", { cause });
   });
   // PNG keeps transparency, but is slow to write.
-  const format = /\.(jpg|heic|heif)$/.test(uri) ? SaveFormat.JPEG : SaveFormat.PNG;
+  const format = /\.(jpe?g|hei[cf])$/i.test(uri) ? SaveFormat.JPEG : SaveFormat.PNG;
   return {
     width: upright.width,
     height: upright.height,

@@ -3,13 +3,17 @@ import "./support/hermes";
 import { Buffer } from "node:buffer";
 
 import { FILTERS } from "@ramen-log/domain/records/fields";
+import { JPEG_QUALITY, PHOTO_SIZES } from "@ramen-log/domain/records/photoSizes";
 import { Directory, File, Paths } from "expo-file-system";
 import { Image } from "expo-image";
 import { Platform } from "react-native";
 
 import { findDraft } from "@/database/drafts";
 import { findRecipe } from "@/database/photoRecipes";
+import { openPicture } from "@/device/imaging";
 import { pickPhotos, saveToLibrary } from "@/device/photoLibrary";
+import { colorMatrixOf } from "@/photos/filters";
+import { CENTRED, cropOf } from "@/photos/framing";
 
 import { filesUnder, readFile, writeCacheFile } from "./support/fakes/cacheFiles";
 import { launchImageLibraryAsync, pickerResultOf } from "./support/fakes/imagePicker";
@@ -63,6 +67,19 @@ test.each(ORIENTATIONS)("orientation %i comes out upright, with no EXIF", async 
 test.each(["srgb", "p3"])("a photo in %s keeps its colours", async (icc) => {
   const jpeg = await savedPicture(await pick(await quartersPicture({ icc })));
   expect(await colorErrorOf(jpeg)).toBeLessThan(5);
+});
+
+test("a photo keeps its colours under the name that the picker gave it", async () => {
+  const uri = writeCacheFile("ImagePicker", await quartersPicture({ icc: "p3" }), "jpeg");
+  const picture = await openPicture(uri, { pixels: 1 });
+  const [jpeg] = await picture.draw({
+    crop: cropOf(picture, CENTRED),
+    turns: 0,
+    matrix: colorMatrixOf("none"),
+    sizes: [PHOTO_SIZES.photo],
+    quality: JPEG_QUALITY,
+  });
+  expect(await colorErrorOf(Buffer.from(jpeg))).toBeLessThan(5);
 });
 
 test("a photo of 54 megapixels is decoded smaller, and leaves no cached copy", async () => {
