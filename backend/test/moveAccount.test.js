@@ -55,6 +55,15 @@ for (const database of DATABASES) {
       ["Ben", "Cho"],
     );
 
+    // With Google off again, the old name is a new account, whose deletion spares the moved one.
+    const namesake = await join((await serve()).url, "あき");
+    assert.deepEqual(await namesake.pullAll(), []);
+    await namesake.succeed("DELETE", "/account");
+    const userIds = [moved.id, namesake.id];
+    assert.deepEqual(await moved.succeed("POST", "/auth/deleted-accounts", { userIds }), {
+      userIds: [namesake.id],
+    });
+
     // A restore does not undo the move, whether or not its backup has the Google account.
     const bowlsAfterRestoring = async (folder) => {
       await run("restore", folder, "--replace");

@@ -36,11 +36,14 @@ const deriveUserId = (secret, googleSub, attempt) =>
 // The ids of this person's deleted and removed accounts, and last the id that is not used up.
 const listIdsOf = async (db, secret, googleSub) => {
   const ids = [];
-  for (;;) {
-    const id = deriveUserId(secret, googleSub, ids.length);
+  for (let attempt = 0; ; attempt += 1) {
+    const id = deriveUserId(secret, googleSub, attempt);
+    // move-account gives a local name's id to a Google account.
+    const holder = await findUser(db, { id });
+    if (holder && holder.googleSub !== googleSub) continue;
     ids.push(id);
-    if ((await findDeletedUserIds(db, [id])).length === 0 && !(await wasRemoved(db, id)))
-      return ids;
+    const isUsedUp = (await findDeletedUserIds(db, [id])).length > 0 || (await wasRemoved(db, id));
+    if (!isUsedUp) return ids;
   }
 };
 
