@@ -25,6 +25,7 @@ export const startServer = async (settings) => {
 
   const close = async () => {
     await Promise.all([stop(), stopSweeping()]);
+    context.isClosed = true;
     await storage.db.destroy();
   };
   return { url, close, context, pairingCode: localSignIn?.pairingCode };

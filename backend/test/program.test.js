@@ -105,6 +105,20 @@ for (const database of DATABASES) {
       assert.equal((await actAs((await serve()).url, user).pullAll()).length, 1);
     });
 
+    it("logs no failure when it stops just after a caller has left", async (t) => {
+      const server = await (await scratchInstallation(t, database)).serve();
+      const { token } = await join(server.url);
+      // The first search loads its tables, and so outlasts the connection.
+      const search = request(`${server.url}/places?q=nagi`, {
+        agent: false,
+        headers: { Authorization: `Bearer ${token}`, Expect: "100-continue" },
+      });
+      await once(search.end(), "continue");
+      search.on("error", () => {}).destroy();
+      const { code, stderr } = await server.stop();
+      assert.deepEqual([code, stderr], [0, ""]);
+    });
+
     it("logs no token, query string or record content, even when it fails", async (t) => {
       const { env, serve } = await scratchInstallation(t, database);
       const server = await serve({ LOG_REQUESTS: "true" });

@@ -27,7 +27,9 @@ const toRefusal = (error) => {
   return new HttpError(500, "server_error", "The server could not finish this request.");
 };
 
-export const answerFailure = (error, _req, res, _next) => {
+export const answerFailure = (error, req, res, _next) => {
+  // A stop does not wait for a request whose caller has left, which then finds the database closed.
+  if (req.context.isClosed) return;
   const refusal = toRefusal(error);
   if (res.headersSent) return res.destroy();
   if (refusal.status === 401) res.set("WWW-Authenticate", "Bearer");
