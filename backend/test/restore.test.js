@@ -164,5 +164,16 @@ for (const database of DATABASES) {
       await aki.succeed("POST", "/friends/ended", { endings });
       assert.deepEqual(await namesAround(aki), ["Reunited"]);
     });
+
+    it("spares a friendship that was asked for again before a device saw it end", async (t) => {
+      const [aki, ben] = await joinAll(await start(t), "Aki", "Ben");
+      t.mock.timers.enable({ apis: ["Date"], now: Date.now() });
+      await ben.ask(aki);
+      const endings = [{ id: ben.id, endedAt: new Date().toISOString() }];
+      t.mock.timers.tick(1000);
+      await aki.succeed("POST", `/friends/${ben.id}/accept`);
+      await aki.succeed("POST", "/friends/ended", { endings });
+      assert.deepEqual(await namesAround(aki), ["Ben"]);
+    });
   });
 }

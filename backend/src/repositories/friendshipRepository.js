@@ -38,11 +38,12 @@ export const answerRequest = (db, requesterId, addresseeId, status, now) =>
 export const deleteFriendship = (db, oneId, otherId) =>
   db.deleteFrom("friendships").where("pair", "=", pairOf(oneId, otherId)).execute();
 
-// Leaves a friendship or request that was made after `endedAt`.
+// Leaves a request that was made or accepted after `endedAt`.
 export const removeFriendship = (db, oneId, otherId, endedAt) =>
   removeRows(db, "friendships", (eb) => {
     const isPair = eb("pair", "=", pairOf(oneId, otherId));
-    return endedAt ? isPair.and("createdAt", "<=", endedAt) : isPair;
+    const madeAt = eb.fn.coalesce("respondedAt", "createdAt");
+    return endedAt ? isPair.and(madeAt, "<=", endedAt) : isPair;
   });
 
 // Counted apart from the request, which its sender can delete.
