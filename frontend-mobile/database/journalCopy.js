@@ -3,7 +3,7 @@ import { startOver } from "@/database/syncState";
 
 const BOWLS_PER_STEP = 200;
 
-// Beside the bowls, these hold what exists only on this device. The rest is derived or fetched.
+// Beside the bowls and imports, these hold what exists only on this device and lasts.
 const COPIED_TABLES = [
   "outbox",
   "deleted_bowls",
@@ -33,8 +33,8 @@ const copyBowls = async (source, tx, after = "") => {
   return copyBowls(source, tx, bowls.at(-1).id);
 };
 
-const copyTable = async (source, tx, table) => {
-  const rows = await source.query(`SELECT * FROM ${table}`);
+const copyTable = async (source, tx, table, change = (row) => row) => {
+  const rows = (await source.query(`SELECT * FROM ${table}`)).map(change);
   if (rows.length === 0) return;
   const columns = Object.keys(rows[0]);
   await tx.query(
@@ -44,10 +44,19 @@ const copyTable = async (source, tx, table) => {
   );
 };
 
+// Each journal numbers its imports from 1, so these are numbered on from the target's last.
+const copyImports = async (source, tx) => {
+  const [{ last }] = await tx.query("SELECT coalesce(max(id), 0) AS last FROM imports");
+  const renumber = (column) => (row) => ({ ...row, [column]: row[column] + last });
+  await copyTable(source, tx, "imports", renumber("id"));
+  await copyTable(source, tx, "imported_bowls", renumber("import_id"));
+};
+
 // Adds one journal's contents to another, which then sends all that it has. It is safe to repeat.
 export const copyJournal = (source, target) =>
   target.transaction(async (tx) => {
     await copyBowls(source, tx);
+    await copyImports(source, tx);
     for (const table of COPIED_TABLES) await copyTable(source, tx, table);
     await startOver(tx);
   });

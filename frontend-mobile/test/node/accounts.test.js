@@ -4,6 +4,7 @@ import { test } from "node:test";
 import { decodeJwt } from "jose";
 
 import { addDraft, listDrafts } from "@/database/drafts";
+import { findLastImport, takeBackImport, writeImport } from "@/database/imports";
 import { copyJournal } from "@/database/journalCopy";
 import { noteEndings } from "@/database/serverNotes";
 import { repeatEndings } from "@/sync/session";
@@ -81,6 +82,27 @@ for (const database of DATABASES) {
     assert.equal((await earlier.call("GET", "/records")).status, 401);
   });
 }
+
+test("after two journals are merged, each one's import can still be taken back", async (t) => {
+  const server = await serverForTest(t);
+  const journalWithImport = async (fileName) => {
+    const [, device] = await signInOnDevice(t, server, "Aiko");
+    const record = await device.bowl(await device.log());
+    const entries = [{ record, isAdded: true }];
+    await device.journal.transaction((tx) => writeImport(tx, fileName, entries, () => {}));
+    return device.journal;
+  };
+  const [source, target] = [await journalWithImport("a.csv"), await journalWithImport("b.csv")];
+  await copyJournal(source, target);
+  await copyJournal(source, target);
+
+  for (const name of ["a.csv", "b.csv"]) {
+    const { id, fileName, count } = await findLastImport(target);
+    assert.deepEqual([fileName, count], [name, 1]);
+    await target.transaction((tx) => takeBackImport(tx, id));
+  }
+  assert.equal(await findLastImport(target), null);
+});
 
 test("a token that does not name its person is renewed at the first sync", async (t) => {
   const server = await serverForTest(t);
