@@ -22,7 +22,11 @@ const readHeld = async (tx, records, clock) => {
 };
 
 // A deletion beats the version that the user was looking at, whatever the device's clock says.
-export const deletionTimeOf = (bowl, clock) => onServerClock(bowl.deletedAt, clock, bowl.updatedAt);
+// If that clock has since been set back past it, its time is unknown, and it beats no other edit.
+export const deletionTimeOf = ({ deletedAt, updatedAt }, clock) =>
+  Date.parse(deletedAt) + clock.skewMs > clock.serverNow
+    ? updatedAt
+    : onServerClock(deletedAt, clock, updatedAt);
 
 // What the journal should hold once it has met `record`: the `next` bowl and, if that is still to
 // be sent, its `note` and the values that were `lost`. Null leaves the journal as it is.

@@ -104,6 +104,20 @@ const defineRaces = (database, first) => {
     const memos = [(await devices[0].bowl(id)).memo, ...(await inDrafts(devices, "memo"))];
     assert.deepEqual(memos.sort(), ["newer", "older"]);
   });
+
+  test("a clock that is put right before a deletion is sent erases no later edit", async (t) => {
+    const { devices, shareBowl, race } = await setUp(t, { clockOffsetMs: 365 * DAY_MS });
+    const [edited, untouched] = [await shareBowl(), await shareBowl()];
+    const removeThenFixClock = async (phone) => {
+      for (const id of [edited, untouched]) await phone.remove(id);
+      phone.clock.setOffset(0);
+    };
+    await race(removeThenFixClock, edit(edited, { memo: "newer" }));
+    for (const device of devices) {
+      const memos = (await device.bowls()).map(({ memo }) => memo);
+      assert.deepEqual(memos, ["newer"]);
+    }
+  });
 };
 
 for (const database of DATABASES) {
