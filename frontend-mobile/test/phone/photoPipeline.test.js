@@ -69,9 +69,10 @@ test.each(["srgb", "p3"])("a photo in %s keeps its colours", async (icc) => {
   expect(await colorErrorOf(jpeg)).toBeLessThan(5);
 });
 
-test("a photo keeps its colours under the name that the picker gave it", async () => {
+test("a picker's .jpeg is cut as a JPEG, not as a slow PNG, and keeps its colours", async () => {
   const uri = writeCacheFile("ImagePicker", await quartersPicture({ icc: "p3" }), "jpeg");
   const picture = await openPicture(uri, { pixels: 1 });
+  const write = jest.spyOn(File.prototype, "write");
   const [jpeg] = await picture.draw({
     crop: cropOf(picture, CENTRED),
     turns: 0,
@@ -79,6 +80,9 @@ test("a photo keeps its colours under the name that the picker gave it", async (
     sizes: [PHOTO_SIZES.photo],
     quality: JPEG_QUALITY,
   });
+  const written = write.mock.contexts.map((file) => file.uri.split(".").at(-1));
+  write.mockRestore();
+  expect(written).toEqual(["jpeg"]);
   expect(await colorErrorOf(Buffer.from(jpeg))).toBeLessThan(5);
 });
 

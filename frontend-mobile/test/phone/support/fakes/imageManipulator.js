@@ -16,7 +16,7 @@ const createImage = (pixels) => ({
     const options = format === "png" ? {} : { quality: Math.round(compress * 100) };
     const image = fromPixels(pixels).toFormat(format, options);
     // An iPhone draws in its screen's wide gamut, and says so in the file.
-    if (Platform.OS === "ios") image.withIccProfile("p3");
+    if (Platform.OS === "ios" && format === "jpeg") image.withIccProfile("p3");
     const bytes = await image.toBuffer();
     const { width, height } = this;
     const uri = writeCacheFile("ImageManipulator", bytes, format);
