@@ -6,7 +6,7 @@ import { callNowAndOnResume } from "@/account/accountQueries";
 import { createAccountStore } from "@/account/accountStore";
 import { watchForeground } from "@/device/foreground";
 import { watchConnection } from "@/device/network";
-import { handBackFromPopup } from "@/device/signInBrowser";
+import { handleSignInReturn } from "@/device/signInBrowser";
 
 const StateContext = createContext(null);
 
@@ -19,7 +19,7 @@ export const AccountProvider = ({ children }) => {
   const { opened } = state;
 
   useEffect(() => {
-    if (handBackFromPopup()) return;
+    if (handleSignInReturn()) return;
     onlineManager.setEventListener(watchConnection);
     focusManager.setEventListener(watchForeground);
     actions.start();

@@ -15,4 +15,4 @@ export const useReturnLink = () => {
   return url?.startsWith(returnAddress()) ? url : null;
 };
 
-export const handBackFromPopup = () => false;
+export const handleSignInReturn = () => false;

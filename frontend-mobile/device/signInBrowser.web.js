@@ -60,8 +60,9 @@ export const reserveSignInBrowser = () => {
 
 export const useReturnLink = once(takeReturnLink);
 
-// Says whether this page is only the end of a sign-in, which must not open the journal.
-export const handBackFromPopup = () => {
+// On the page where a sign-in ends, passes its result to the app and gives true. That page must
+// not open the journal.
+export const handleSignInReturn = () => {
   if (location.pathname !== RETURN_PATH) return false;
   const isReported = window.opener && maybeCompleteAuthSession().type === "success";
   sessionStorage.setItem(RETURN_LINK, location.href);
