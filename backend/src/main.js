@@ -12,9 +12,9 @@ const COMMANDS = {
   "list-accounts": async () => (await import("./commands/accounts.js")).list,
   "remove-account": async () => (await import("./commands/accounts.js")).remove,
   "move-account": async () => (await import("./commands/accounts.js")).move,
-  "import-places": () => import("./commands/importPlaces.js"),
-  "list-places": () => import("./commands/listPlaces.js"),
-  "remove-places": () => import("./commands/removePlaces.js"),
+  "import-places": async () => (await import("./commands/places.js")).add,
+  "list-places": async () => (await import("./commands/places.js")).list,
+  "remove-places": async () => (await import("./commands/places.js")).remove,
 };
 
 const COMMON_OPTIONS = {

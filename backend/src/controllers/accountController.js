@@ -1,7 +1,7 @@
 import { eraseAccount, findDeletedAccounts } from "../services/accountService.js";
 import { endSession, prolongSession } from "../services/sessionService.js";
 import { beginSignIn, exchangeIdToken, returnFromProvider } from "../services/signInService.js";
-import { sendData } from "../utils/envelope.js";
+import { sendData } from "../utils/replies.js";
 
 // res.redirect would repeat the address, ID token included, in the body.
 const sendTo = (res, address) => res.status(302).location(address).end();

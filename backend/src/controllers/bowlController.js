@@ -2,7 +2,7 @@
 import { readPhoto, storePhoto } from "../services/photoService.js";
 import { listPlaceCredits, searchPlaces } from "../services/placeService.js";
 import { eraseRecord, pullChanges, saveRecords } from "../services/recordService.js";
-import { sendData } from "../utils/envelope.js";
+import { sendData } from "../utils/replies.js";
 
 export const getRecords = async (req, res) =>
   sendData(res, "Changes listed.", await pullChanges(req.context, req.userId, req.input));

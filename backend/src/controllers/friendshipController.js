@@ -6,7 +6,7 @@ import {
   respondToRequest,
 } from "../services/friendshipService.js";
 import { readSharedRecords } from "../services/visibilityService.js";
-import { sendData } from "../utils/envelope.js";
+import { sendData } from "../utils/replies.js";
 
 export const getFriendships = async (req, res) =>
   sendData(res, "Friends listed.", await listFriendships(req.context, req.userId));

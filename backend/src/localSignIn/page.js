@@ -1,4 +1,4 @@
-import { createHtmlPage, escapeHtml } from "../utils/htmlPage.js";
+import { createHtmlPage, escapeHtml } from "../utils/replies.js";
 import { PAGE_TEXT } from "./pageText.js";
 
 const STYLE = `

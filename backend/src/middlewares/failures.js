@@ -6,7 +6,7 @@ import {
   unreadableEncoding,
 } from "../errors/errors.js";
 import { isDatabaseUnavailable, isFullDisk } from "../errors/systemFailures.js";
-import { sendRefusal } from "../utils/envelope.js";
+import { sendRefusal } from "../utils/replies.js";
 import { logFailure } from "../utils/log.js";
 
 export const refuseUnknownPath = () => {

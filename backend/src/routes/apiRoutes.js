@@ -6,7 +6,7 @@ import { requireSession } from "../middlewares/callers.js";
 import { refuseUnknownPath } from "../middlewares/failures.js";
 import { limitRequests } from "../middlewares/rateLimits.js";
 import { queueRequests } from "../middlewares/requestQueues.js";
-import { sendData } from "../utils/envelope.js";
+import { sendData } from "../utils/replies.js";
 import { timestampNow } from "../utils/time.js";
 import { createPhotoRoutes, createPlaceRoutes, createRecordRoutes } from "./bowlRoutes.js";
 import { createFriendshipRoutes } from "./friendshipRoutes.js";

@@ -12,9 +12,14 @@ import {
 } from "../controllers/bowlController.js";
 import { checkInput, jsonBody } from "../middlewares/checkInput.js";
 import { photoUpload } from "../middlewares/photoUpload.js";
-import { idSchema, photoKeySchema, photoSizeSchema } from "../validation/commonValidation.js";
-import { placeSearchSchema } from "../validation/placeValidation.js";
-import { batchSchema, pullSchema } from "../validation/recordValidation.js";
+import {
+  batchSchema,
+  photoKeySchema,
+  photoSizeSchema,
+  placeSearchSchema,
+  pullSchema,
+} from "../validation/bowlValidation.js";
+import { idSchema } from "../validation/commonValidation.js";
 
 export const createRecordRoutes = () =>
   Router()

@@ -8,8 +8,8 @@ import {
   unfriend,
 } from "../controllers/friendshipController.js";
 import { checkInput, jsonBody } from "../middlewares/checkInput.js";
+import { endingsSchema, friendCodeSchema } from "../validation/accountValidation.js";
 import { idSchema } from "../validation/commonValidation.js";
-import { endingsSchema, friendCodeSchema } from "../validation/friendshipValidation.js";
 
 const checkId = checkInput("params", idSchema);
 

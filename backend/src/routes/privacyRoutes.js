@@ -1,6 +1,6 @@
 import { PRIVACY_TEXT } from "@ramen-log/domain/friends/privacyText";
 import { Router } from "express";
-import { createHtmlPage, escapeHtml } from "../utils/htmlPage.js";
+import { createHtmlPage, escapeHtml } from "../utils/replies.js";
 
 const STYLE = `
 main { max-width: 40rem; padding-top: 2rem; line-height: 1.7; }

@@ -17,7 +17,7 @@ import {
   sessionIdSchema,
   signInStartSchema,
   userIdsSchema,
-} from "../validation/sessionValidation.js";
+} from "../validation/accountValidation.js";
 
 export const createSessionRoutes = (signedIn) =>
   Router()

@@ -1,6 +1,8 @@
+// Signing in and out, and friendships.
 import Joi from "joi";
-import { shortList, uuid } from "./commonValidation.js";
+import { uuid } from "./commonValidation.js";
 
+const shortList = (item) => Joi.array().items(item).max(100).required();
 const text = (maxLength) => Joi.string().max(maxLength).required();
 
 export const signInStartSchema = Joi.object({
@@ -20,3 +22,10 @@ export const idTokenSchema = Joi.object({ idToken: text(8192), verifier: text(25
 export const sessionIdSchema = Joi.object({ sessionId: uuid });
 
 export const userIdsSchema = Joi.object({ userIds: shortList(uuid) });
+
+export const friendCodeSchema = Joi.object({ code: text(100) });
+
+// isoDate() also rewrites the time in UTC, in which form times compare as text.
+export const endingsSchema = Joi.object({
+  endings: shortList(Joi.object({ id: uuid, endedAt: Joi.string().isoDate().required() })),
+});

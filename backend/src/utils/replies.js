@@ -1,3 +1,10 @@
+// The two forms of reply: the API's JSON envelope, and the server's own HTML pages.
+
+export const sendData = (res, message, data = null) => res.json({ status: 200, message, data });
+
+export const sendRefusal = (res, { status, message, code, field }) =>
+  res.status(status).json({ status, message, data: null, code, field });
+
 const BASE_STYLE = `
 :root { color-scheme: light dark; --page: #fff; --text: #11181c; --muted: #5f676c;
   --accent: #14709a; --on-accent: #fff; --error: #b3261e; }
