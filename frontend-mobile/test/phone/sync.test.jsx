@@ -1,6 +1,8 @@
 import "./support/hermes";
 
+import { captureException } from "@sentry/react-native";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import Constants from "expo-constants";
 import { Directory, Paths } from "expo-file-system";
 import { RefreshControl } from "react-native";
 
@@ -19,6 +21,10 @@ import { filesUnder, readFile } from "./support/fakes/cacheFiles";
 import { pickerResultOf } from "./support/fakes/imagePicker";
 import { networkState, setConnected } from "./support/fakes/network";
 import { secrets } from "./support/fakes/secureStore";
+import { openDatabases } from "./support/fakes/sqlite";
+
+jest.mock("@sentry/react-native", () => ({ init: jest.fn(), captureException: jest.fn() }));
+Constants.expoConfig.extra.sentryDsn = "https://key@errors.example/1";
 
 const server = setUpWholeApp();
 
@@ -97,6 +103,15 @@ test("a photo saved offline shows and uploads after the cache is emptied and the
   const photo = readFile(uri.replace("thumbnail", "photo"));
   expect(photo.equals(await account.readPhoto(photoKey, "photo"))).toBe(true);
   documents.mockRestore();
+});
+
+test("an unexpected error in sync goes to crash reports", async () => {
+  await signInWithBowl("Haru");
+  expect(captureException).not.toHaveBeenCalled();
+  openDatabases.forEach((database) => database.exec("DROP TABLE cursors_ahead"));
+  await comeToFront();
+  await waitFor(() => expect(captureException).toHaveBeenCalled());
+  expect(captureException.mock.calls[0][0].message).toMatch(/no such table: cursors_ahead/);
 });
 
 const deleteHere = async () => {
