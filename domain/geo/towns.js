@@ -22,60 +22,67 @@ const townOf = ([, , , regionIndex, town, city = town], regions) => {
   return { en: namesAt(0), ja: namesAt(-1) };
 };
 
-const firstRowNorthOf = (rows, lat) => {
-  let [low, high] = [0, rows.length];
+const firstNorthOf = (lats, lat) => {
+  let [low, high] = [0, lats.length];
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (rows[middle][0] < lat) low = middle + 1;
+    if (lats[middle] < lat) low = middle + 1;
     else high = middle;
   }
   return low;
 };
 
+// Whether a town so far off counts, beside the `least` distance of any town.
+const mayCount = (metres, reach, least) =>
+  metres <= FARTHEST_METRES && (metres <= BORDER_METRES || metres <= least * BORDER_RATIO * reach);
+
 // Rows are [lat, lng, reach, ...], from south to north. A town's distance is divided by its reach,
 // so that a large city with one point keeps its outskirts.
-const createLookUp = ({ version, rows, regions }) => {
+const createLookUp = ({ rows, regions }) => {
   const widestReach = rows.reduce((widest, row) => Math.max(widest, row[2]), 0);
+  const [lats, lngs, reaches] = [0, 1, 2].map((at) => Float64Array.from(rows, (row) => row[at]));
 
+  // Rows are taken by how far north or south they lie, so that a near one soon rules out the rest.
   const rowsAround = (position) => {
+    const { lat, lng } = position;
+    const metresPerLng = METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
     const found = [];
-    const start = firstRowNorthOf(rows, position.lat);
-    const metresPerLng = METRES_PER_DEGREE * Math.cos((position.lat * Math.PI) / 180);
-    let limit = FARTHEST_METRES;
-    for (const step of [1, -1]) {
-      for (let at = step === 1 ? start : start - 1; rows[at]; at += step) {
-        const row = rows[at];
-        if (Math.abs(row[0] - position.lat) * METRES_PER_DEGREE > limit) break;
-        const lngApart = Math.abs(row[1] - position.lng);
-        if (Math.min(lngApart, 360 - lngApart) * metresPerLng > limit) continue;
-        const metres = metresBetween(position, { lat: row[0], lng: row[1] });
-        if (metres > limit) continue;
-        found.push({ row, metres, distance: metres / row[2] });
-        const farthestRival = (metres / row[2]) * BORDER_RATIO * widestReach;
-        limit = Math.min(limit, Math.max(farthestRival, BORDER_METRES));
-      }
+    let least = Infinity;
+    let north = firstNorthOf(lats, lat);
+    let south = north - 1;
+    while (south >= 0 || north < lats.length) {
+      const goesNorth = south < 0 || (north < lats.length && lats[north] - lat < lat - lats[south]);
+      const at = goesNorth ? north++ : south--;
+      const metresNorth = Math.abs(lats[at] - lat) * METRES_PER_DEGREE;
+      if (!mayCount(metresNorth, widestReach, least)) break;
+      const lngApart = Math.abs(lngs[at] - lng);
+      const metresEast = Math.min(lngApart, 360 - lngApart) * metresPerLng;
+      if (!mayCount(Math.max(metresNorth, metresEast), reaches[at], least)) continue;
+      const metres = metresBetween(position, { lat: lats[at], lng: lngs[at] });
+      if (!mayCount(metres, reaches[at], least)) continue;
+      found.push({ at, metres, distance: metres / reaches[at] });
+      least = Math.min(least, metres / reaches[at]);
     }
-    const [nearest] = found.sort((a, b) => a.distance - b.distance);
     return found
-      .filter(
-        (one) => one.distance <= nearest.distance * BORDER_RATIO || one.metres <= BORDER_METRES,
-      )
-      .slice(0, MOST_TOWNS);
+      .filter(({ at, metres }) => mayCount(metres, reaches[at], least))
+      .sort((a, b) => a.distance - b.distance)
+      .slice(0, MOST_TOWNS)
+      .map(({ at }) => rows[at]);
   };
 
   const towns = new Map();
   const around = (position) =>
-    (hasPosition(position) ? rowsAround(position) : []).map(({ row }) => {
+    (hasPosition(position) ? rowsAround(position) : []).map((row) => {
       if (!towns.has(row)) towns.set(row, townOf(row, regions));
       return towns.get(row);
     });
 
-  return { version, around, nearest: (position) => around(position)[0] ?? null };
+  return { around, nearest: (position) => around(position)[0] ?? null };
 };
 
 let loading;
 
-// Gives {nearest(position), around(position), version}. `around` adds the towns across a border.
+// Gives {nearest(position), around(position)}. `around` adds the towns across a border.
 // A town is {en, ja}, each {town, city, region, country}.
 // A browser fetches the table, so this can fail; the next call then tries again.
 export const loadTowns = () =>

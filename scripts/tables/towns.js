@@ -1,5 +1,4 @@
 // domain/geo/towns.js reads this table.
-import { createHash } from "node:crypto";
 import countBy from "lodash/countBy.js";
 import round from "lodash/round.js";
 
@@ -31,7 +30,5 @@ export default () => {
     return [round(town.lat, 3), round(town.lng, 3), round(reach, 1), regions.get(region), ...names];
   });
 
-  const table = { rows, regions: [...regions.keys()].map((region) => JSON.parse(region)) };
-  const version = createHash("sha256").update(JSON.stringify(table)).digest("hex").slice(0, 12);
-  return { version, ...table };
+  return { rows, regions: [...regions.keys()].map((region) => JSON.parse(region)) };
 };
