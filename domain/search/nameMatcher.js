@@ -4,7 +4,25 @@ import { parseCorrectedQuery } from "./slips.js";
 import { nameForms } from "./textForms.js";
 
 // How a word matches a shop, as bits.
-const [SPELLED, READ, PLACE, PLACE_BEGUN] = [1, 2, 4, 8];
+const [AT_ALL, PLAINLY, BY_NAME] = [1, 2, 4];
+
+// A shop matches by name if any word does. It matches at all, or plainly, if every word does.
+const together = (ways, more) => {
+  for (let at = 0; at < ways.length; at++) {
+    ways[at] = (ways[at] & more[at]) | ((ways[at] | more[at]) & BY_NAME);
+  }
+  return ways;
+};
+
+const inRanks = (items, ways) => {
+  const [plain, guessed, placed] = [[], [], []];
+  for (let at = 0; at < items.length; at++) {
+    if (!(ways[at] & AT_ALL)) continue;
+    if (ways[at] & BY_NAME) (ways[at] & PLAINLY ? plain : guessed).push(items[at]);
+    else placed.push(items[at]);
+  }
+  return [plain, guessed, placed];
+};
 
 const intersection = (some, others) => {
   const known = new Set(others);
@@ -14,12 +32,19 @@ const intersection = (some, others) => {
 // Matches shops that are held in memory by the rules of the journal's search.
 export const createNameMatcher = () => {
   const items = [];
+  // Each name or reading once, however many branches share it, and each item's numbers in that list.
   const names = [];
-  const itemOfName = [];
+  const numbers = new Map();
+  const [nameOfItem, readingOfItem] = [[], []];
   // Each area once, with the `indexes` of the items in it.
   const areas = new Map();
   const areasByPlace = new Map();
   let lexicon;
+
+  const numberOf = (text) => {
+    if (!numbers.has(text)) numbers.set(text, names.push(nameForms(text)) - 1);
+    return numbers.get(text);
+  };
 
   const knownArea = (area) => {
     const id = area.keys.join();
@@ -35,16 +60,21 @@ export const createNameMatcher = () => {
   };
 
   const matchWord = ({ tree, treesFor }, word) => {
-    const ways = new Uint8Array(items.length);
+    const ofName = new Uint8Array(names.length);
     const note = (inTree, { text }, way) =>
-      inTree.forEachHolding(text, (name) => (ways[itemOfName[name]] |= way));
+      inTree.forEachHolding(text, (name) => (ofName[name] |= way | BY_NAME));
     for (const spelling of word.spellings) {
-      for (const form of treesFor(spelling)) note(form, spelling, SPELLED);
+      for (const form of treesFor(spelling)) note(form, spelling, AT_ALL | PLAINLY);
     }
-    for (const reading of word.readings) note(tree, reading, READ);
+    for (const reading of word.readings) note(tree, reading, AT_ALL);
+
+    const ways = new Uint8Array(items.length);
+    for (let at = 0; at < ways.length; at++) {
+      ways[at] = ofName[nameOfItem[at]] | ofName[readingOfItem[at]];
+    }
     for (const place of word.places) {
       const inEach = place.areas.map(({ indexes }) => indexes).reduce(intersection);
-      for (const at of inEach) ways[at] |= place.isWhole ? PLACE : PLACE_BEGUN;
+      for (const at of inEach) ways[at] |= place.isWhole ? AT_ALL | PLAINLY : AT_ALL;
     }
     return ways;
   };
@@ -52,10 +82,8 @@ export const createNameMatcher = () => {
   return {
     // `towns` are those of domain/geo.
     add: (item, { name, reading = "", district = "", towns = [] }) => {
-      for (const text of [name, reading].filter(Boolean)) {
-        names.push(nameForms(text));
-        itemOfName.push(items.length);
-      }
+      nameOfItem.push(numberOf(name));
+      readingOfItem.push(numberOf(reading));
       addPlace(district, areaOfDistrict);
       for (const town of towns) addPlace(town, areasOfTown);
       items.push(item);
@@ -75,16 +103,7 @@ export const createNameMatcher = () => {
         match(word).some(Boolean),
       );
       if (words.length === 0) return [[...items], [], []];
-
-      const waysByWord = words.map(match);
-      const [plain, guessed, placed] = [[], [], []];
-      const rankOf = (at) => {
-        if (!waysByWord.every((ways) => ways[at])) return null;
-        if (!waysByWord.some((ways) => ways[at] & (SPELLED | READ))) return placed;
-        return waysByWord.every((ways) => ways[at] & (SPELLED | PLACE)) ? plain : guessed;
-      };
-      for (let at = 0; at < items.length; at++) if (waysByWord[0][at]) rankOf(at)?.push(items[at]);
-      return [plain, guessed, placed];
+      return inRanks(items, words.map(match).reduce(together));
     },
   };
 };

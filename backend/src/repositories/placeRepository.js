@@ -40,8 +40,13 @@ export const insertListings = (tx, list, placeIds) =>
 
 export async function* readPlacesInPages(db) {
   for await (const rows of readInPages(db, "places")) {
-    yield rows.map(({ isApproximate, ...place }) => ({
-      ...place,
+    yield rows.map(({ id, name, reading, district, lat, lng, isApproximate }) => ({
+      id,
+      name,
+      reading,
+      district,
+      lat,
+      lng,
       approximate: isApproximate === 1,
     }));
   }

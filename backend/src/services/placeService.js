@@ -28,8 +28,9 @@ const loadPlaces = async (db) => {
   const add = (place) => {
     const { x, y, z } = pointOnGlobe(place);
     const entry = { place, x, y, z };
+    const { name, reading, district } = place;
     entries.push(entry);
-    matcher.add(entry, { ...place, towns: towns.around(place) });
+    matcher.add(entry, { name, reading, district, towns: towns.around(place) });
   };
   const { places: starters } = readPlaceList(await readStarterList());
   starters.forEach((place) => add({ ...place, approximate: true }));
@@ -61,11 +62,13 @@ const distanceFrom = (near) => {
 // The places of the entries with the lowest ranks, in order.
 const bestOf = (entries, rankOf) => {
   const best = [];
+  let rankToBeat = Infinity;
   for (const entry of entries) {
     const rank = rankOf(entry);
-    if (rank >= best[MOST_RESULTS - 1]?.rank) continue;
+    if (rank >= rankToBeat) continue;
     best.push({ rank, place: entry.place });
     best.sort((a, b) => a.rank - b.rank).splice(MOST_RESULTS);
+    if (best.length === MOST_RESULTS) rankToBeat = best.at(-1).rank;
   }
   return best.map(({ place }) => place);
 };
