@@ -2,8 +2,10 @@
 // first read with few columns.
 import { groupSortedByShop, placedBowlOf } from "@ramen-log/domain/shops/sameShop";
 import { summariseShop } from "@ramen-log/domain/shops/summary";
+import sortBy from "lodash/sortBy";
 
 import { readRows } from "@/database/jsonRows";
+import { TOPICS } from "@/database/topics";
 
 const BRIEF = [
   "rowId",
@@ -63,4 +65,44 @@ export const summariseShops = async (db, shops) => {
   for (const row of details) Object.assign(byRowId.get(row.rowId), row);
   // A sync may have taken a bowl away between the two reads. It then asks for another read.
   return shops.filter(([latest]) => latest.id).map(summariseShop);
+};
+
+// `hits` is {sql, params}, a SELECT of row ids.
+export const readRowIds = async (db, hits) => {
+  const sql = `SELECT json_group_array(row_id) AS ids FROM (${hits.sql})`;
+  return new Set(JSON.parse((await db.query(sql, hits.params))[0].ids));
+};
+
+// Gives a function from a journal to a Map, which is a new one after each change of a bowl.
+export const createShopCache = () => {
+  const caches = new WeakMap();
+  return (journal) => {
+    if (!caches.has(journal)) {
+      caches.set(journal, new Map());
+      journal.subscribe((topic) => topic === TOPICS.bowls && caches.set(journal, new Map()));
+    }
+    return caches.get(journal);
+  };
+};
+
+const summariesByKey = createShopCache();
+
+// Each shop's summary and its `bowls`, the one visited last first. Most keystrokes match the same
+// regular shops, so each name is read once.
+export const summariseShopsNamed = async (journal, shopKeys) => {
+  const known = summariesByKey(journal);
+  const unread = shopKeys.filter((key) => !known.has(key));
+  if (unread.length > 0) {
+    const shops = await readShopsNamed(journal, unread);
+    const summaries = await summariseShops(journal, shops);
+    for (const key of unread) known.set(key, []);
+    for (const summary of summaries) {
+      const bowls = shops.find(([latest]) => latest === summary.last);
+      known.get(summary.last.shopKey).push({ ...summary, bowls });
+    }
+  }
+  return sortBy(
+    shopKeys.flatMap((key) => known.get(key)),
+    ({ last }) => -last.rowId,
+  );
 };

@@ -1,7 +1,8 @@
 // Shops in order, for Home and the calendar. A shop's figures are those of the bowls asked for.
 import { averageStars, countVisits, isHome } from "@ramen-log/domain/shops/summary";
+import reject from "lodash/reject";
 
-import { readShops, summariseShops } from "@/database/shopBowls";
+import { createShopCache, readRowIds, readShops, summariseShops } from "@/database/shopBowls";
 
 const MOST_VISITED_COUNT = 5;
 
@@ -14,23 +15,27 @@ const ORDERS = {
   visits: (a, b) => byVisits(a, b) || byStars(a, b),
 };
 
-const EVERY_BOWL = "SELECT *, TRUE AS is_hit FROM bowls NOT INDEXED WHERE deleted_at IS NULL";
+const EVERY_BOWL = "SELECT * FROM bowls NOT INDEXED WHERE deleted_at IS NULL";
 
-const bowlsNamedLike = (hits) =>
-  `WITH hits AS MATERIALIZED (${hits.sql})
-   SELECT *, row_id IN hits AS is_hit FROM bowls WHERE deleted_at IS NULL
-     AND shop_key IN (SELECT shop_key FROM hits CROSS JOIN bowls USING (row_id))`;
+const cacheOf = createShopCache();
+
+// Kept, since each word, chip, order or year only chooses among these.
+const readEveryShop = async (journal) => {
+  const cache = cacheOf(journal);
+  if (!cache.has(EVERY_BOWL)) {
+    cache.set(EVERY_BOWL, reject(await readShops(journal, EVERY_BOWL), isHome));
+  }
+  return cache.get(EVERY_BOWL);
+};
 
 // `hits` is a SELECT of row ids, or null for every bowl. Gives for each shop {bowls, isNew}: its
 // bowls among the hits, and whether its very first is one of them.
-export const rankShops = async (db, hits, order) => {
-  const shops = await readShops(db, hits ? bowlsNamedLike(hits) : EVERY_BOWL, hits?.params, [
-    "isHit",
-  ]);
-  return shops
+export const rankShops = async (journal, hits, order) => {
+  const rowIds = hits && (await readRowIds(journal, hits));
+  return (await readEveryShop(journal))
     .flatMap((all) => {
-      const bowls = all.filter(({ isHit }) => isHit);
-      if (bowls.length === 0 || isHome(all)) return [];
+      const bowls = rowIds ? all.filter(({ rowId }) => rowIds.has(rowId)) : all;
+      if (bowls.length === 0) return [];
       const isNew = bowls.at(-1) === all.at(-1);
       return { bowls, isNew, stars: averageStars(bowls), visits: countVisits(bowls) };
     })

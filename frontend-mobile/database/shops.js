@@ -1,6 +1,7 @@
 // The user's own shops, one at a time or as suggestions. domain/shops says what a shop is.
 import { hasPosition, METRES_PER_DEGREE, metresBetween } from "@ramen-log/domain/geo/distance";
 import { LIMITS } from "@ramen-log/domain/records/fields";
+import { findMatches } from "@ramen-log/domain/search/highlight";
 import {
   findBranch,
   groupSortedByShop,
@@ -12,13 +13,20 @@ import { isHome, isSameSitting, listDishes, summariseShop } from "@ramen-log/dom
 import { nameKey } from "@ramen-log/domain/text/fold";
 import { cutToLength } from "@ramen-log/domain/text/length";
 import sortBy from "lodash/sortBy";
+import union from "lodash/union";
 import uniqBy from "lodash/uniqBy";
 
 import { selectBowls } from "@/database/bowlRows";
 import { readRows } from "@/database/jsonRows";
 import { bowlsOfMatchingShops } from "@/database/search";
 import { findWords } from "@/database/searchWords";
-import { DETAILS, readShopsNamed, summariseShops } from "@/database/shopBowls";
+import {
+  DETAILS,
+  readRowIds,
+  readShopsNamed,
+  summariseShops,
+  summariseShopsNamed,
+} from "@/database/shopBowls";
 
 const NEARBY_COUNT = 5;
 const SUGGESTION_COUNT = 10;
@@ -26,57 +34,61 @@ const SUGGESTION_COUNT = 10;
 const CERTAIN_METRES = 50;
 const LIKELY_METRES = 120;
 
-const readKeys = async (db, sql, params) =>
-  (await db.query(sql, params)).map((row) => row.shop_key);
-
-// `hits` below is a SELECT of row ids, newest first. Without it, every bowl counts.
-const nearbyKeys = (db, { lat, lng }, metres, hits) => {
+// The nearest names that match every one of `words`.
+const nearbyKeys = async (db, { lat, lng }, metres, words = []) => {
   const latReach = metres / METRES_PER_DEGREE;
   const lngScale = Math.cos((lat * Math.PI) / 180);
   const lngReach = latReach / lngScale;
-  const box = [lat - latReach, lat + latReach, lng - lngReach, lng + lngReach];
-  return readKeys(
+  const names = await readRows(
     db,
-    `SELECT shop_key FROM (
-       SELECT shop_key, lat - ? AS north, (lng - ?) * ? AS east FROM bowls INDEXED BY bowls_by_place
-       WHERE deleted_at IS NULL AND lat BETWEEN ? AND ? AND lng BETWEEN ? AND ?
-       ${hits ? `AND +row_id IN (${hits.sql})` : ""}
-     ) GROUP BY shop_key ORDER BY min(north * north + east * east) LIMIT ${NEARBY_COUNT}`,
-    [lat, lng, lngScale, ...box, ...(hits?.params ?? [])],
+    ["shopKey", "shopName", "shopReading"],
+    `SELECT shop_key, shop_name, shop_reading FROM (
+       SELECT max(row_id) AS row_id, min(north * north + east * east) AS distance FROM (
+         SELECT row_id, shop_key, lat - ? AS north, (lng - ?) * ? AS east
+         FROM bowls INDEXED BY bowls_by_place
+         WHERE deleted_at IS NULL AND lat BETWEEN ? AND ? AND lng BETWEEN ? AND ?
+       ) GROUP BY shop_key
+     ) CROSS JOIN bowls USING (row_id) ORDER BY distance`,
+    [lat, lng, lngScale, lat - latReach, lat + latReach, lng - lngReach, lng + lngReach],
   );
+  const keys = [];
+  for (const { shopKey, shopName, shopReading } of names) {
+    const holds = (word) =>
+      [shopName, shopReading].some(
+        (text) => text && findMatches(text, [word], "shop")[0].length > 0,
+      );
+    if (keys.length < NEARBY_COUNT && words.every(holds)) keys.push(shopKey);
+  }
+  return keys;
 };
 
-const recentKeys = (db, hits) =>
-  readKeys(
-    db,
-    `SELECT DISTINCT shop_key FROM ${
-      hits
-        ? `(${hits.sql}) CROSS JOIN bowls USING (row_id)`
-        : "bowls NOT INDEXED WHERE deleted_at IS NULL ORDER BY row_id DESC"
-    } LIMIT ${SUGGESTION_COUNT}`,
-    hits?.params,
-  );
+// `hits` is a SELECT of row ids, newest first. Without it, every bowl counts.
+const recentKeys = async (db, hits) => {
+  const from = hits
+    ? `(${hits.sql}) CROSS JOIN bowls USING (row_id)`
+    : "bowls NOT INDEXED WHERE deleted_at IS NULL ORDER BY row_id DESC";
+  const sql = `SELECT DISTINCT shop_key FROM ${from} LIMIT ${SUGGESTION_COUNT}`;
+  return (await db.query(sql, hits?.params)).map((row) => row.shop_key);
+};
 
-const metresTo = (place, near) =>
-  hasPosition(place) && hasPosition(near) ? metresBetween(near, place) : null;
+const metresIfNearby = (shop, near) => {
+  const metres = hasPosition(shop) && hasPosition(near) ? metresBetween(near, shop) : Infinity;
+  return metres <= NEARBY_METRES ? metres : Infinity;
+};
 
-const isNearby = (metres) => metres !== null && metres <= NEARBY_METRES;
-
-const readCandidates = async (db, near, hits) => {
-  const keys = await recentKeys(db, hits);
+const readCandidates = async (journal, near, words, hits) => {
+  const recent = await recentKeys(journal, hits);
   // A list that is not full already holds every name.
-  if (keys.length === SUGGESTION_COUNT && hasPosition(near)) {
-    keys.push(...(await nearbyKeys(db, near, NEARBY_METRES, hits)));
-  }
-  return readShopsNamed(db, keys);
+  const mayLackNearby = recent.length === SUGGESTION_COUNT && hasPosition(near);
+  const nearby = mayLackNearby ? await nearbyKeys(journal, near, NEARBY_METRES, words) : [];
+  return summariseShopsNamed(journal, union(recent, nearby));
 };
 
 // Among several words, one may name a town and so rule out a chain's other branches.
 const withHitsOnly = async (db, shops, hits) => {
-  if (uniqBy(shops, ([{ shopKey }]) => shopKey).length === shops.length) return shops;
-  const rows = await readRows(db, ["rowId"], hits.sql, hits.params);
-  const rowIds = new Set(rows.map(({ rowId }) => rowId));
-  return shops.filter((bowls) => bowls.some(({ rowId }) => rowIds.has(rowId)));
+  if (uniqBy(shops, "last.shopKey").length === shops.length) return shops;
+  const rowIds = await readRowIds(db, hits);
+  return shops.filter(({ bowls }) => bowls.some(({ rowId }) => rowIds.has(rowId)));
 };
 
 // Guessed readings only fill up what plain matches leave.
@@ -85,24 +97,20 @@ const readMatchingShops = async (journal, text, near) => {
   if (words.length === 0) return readCandidates(journal, near);
   const shops = [];
   for (const hits of bowlsOfMatchingShops(words)) {
-    const found = await readCandidates(journal, near, hits);
+    const found = await readCandidates(journal, near, words, hits);
     shops.push(...(words.length > 1 ? await withHitsOnly(journal, found, hits) : found));
     if (shops.length >= SUGGESTION_COUNT) break;
   }
-  return uniqBy(shops, ([{ rowId }]) => rowId);
+  return uniqBy(shops, "id");
 };
 
 // The user's own shops that match `text`: the nearest to `near`, then the most recent.
-// With a text it cannot run inside a transaction.
-export const suggestShops = async (db, { text, near }) => {
-  const ordered = sortBy(await readMatchingShops(db, text, near), (bowls) => {
-    const metres = metresTo(placedBowlOf(bowls), near);
-    return isNearby(metres) ? metres : Infinity;
-  });
-  return (await summariseShops(db, ordered.slice(0, SUGGESTION_COUNT))).map((shop) => {
-    const metres = metresTo(shop, near);
-    return { ...shop, metres, isNearby: isNearby(metres) };
-  });
+// It cannot run inside a transaction.
+export const suggestShops = async (journal, { text, near }) => {
+  const shops = await readMatchingShops(journal, text, near);
+  return sortBy(shops, (shop) => metresIfNearby(shop, near))
+    .slice(0, SUGGESTION_COUNT)
+    .map(({ bowls, ...shop }) => shop);
 };
 
 // Nearest first. A fix that is rougher than `metres` has none.

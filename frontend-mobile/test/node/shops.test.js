@@ -102,6 +102,29 @@ test("a typed name gives the ten latest of its many matches, and a nearby one ho
   ]);
 });
 
+test("suggestions and the list follow each change of a bowl", async () => {
+  const journal = await journalOf([{ id: IDS[0], shopName: "月影" }]);
+  const expectVisits = async (expected) => {
+    const suggested = await suggestShops(journal, { text: "月" });
+    const { shops: listed } = await readFirstShops(journal, { text: "月" }, "best");
+    for (const shops of [suggested, listed]) {
+      assert.deepEqual(
+        shops.map(({ shopName, visits }) => `${shopName} ${visits}`),
+        expected,
+      );
+    }
+  };
+  await expectVisits(["月影 1"]);
+  await journal.transaction((tx) =>
+    addBowl(tx, IDS[1], { shopName: "月影", stars: 3, eatenAt: day(5) }),
+  );
+  await expectVisits(["月影 2"]);
+  await journal.transaction((tx) => changeBowl(tx, IDS[1], { shopName: "月光" }));
+  await expectVisits(["月光 1", "月影 1"]);
+  await journal.transaction((tx) => deleteBowl(tx, IDS[0]));
+  await expectVisits(["月光 1"]);
+});
+
 test("spellings that fold alike are one shop, and far branches stay apart", async () => {
   const journal = await journalOf([
     { shopName: "イチラン", ...north(5000) },
