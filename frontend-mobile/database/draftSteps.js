@@ -62,6 +62,8 @@ const rebased = (draft, bowl) => {
   const own = changesIn(draft);
   if (own.soupTags) own.soupTags = mergeTags(draft.base.soupTags, own.soupTags, saved.soupTags);
   const { entered, placeChoices } = draft.evidence;
+  // Choosing to leave the place as it was is a choice too, until someone moves the bowl.
+  const keepsChoice = "lat" in own || isEqual(placeFrom(draft.base), placeFrom(saved));
   return {
     ...draft,
     content: { ...draft.content, ...saved, ...own },
@@ -70,7 +72,7 @@ const rebased = (draft, bowl) => {
       ...draft.evidence,
       saved,
       entered: entered.filter((field) => field in own),
-      placeChoices: placeChoices.filter(({ place }) => !place || "lat" in own),
+      placeChoices: placeChoices.filter(({ place }) => !place || keepsChoice),
     },
   };
 };

@@ -17,10 +17,20 @@ import {
 import { beginEdit, keepLostValues, resumeDraft, saveDraft } from "@/database/draftSteps";
 import { findNumberInYear, listMostUsedTags } from "@/database/editorHints";
 import { findingShop, pickingShop } from "@/utils/draftEvidence";
+import { NO_PLACE } from "@/utils/draftPlace";
 import { arrangeOffers } from "@/utils/shopOffers";
 import { tagLabel, tagsOnOffer } from "@/utils/tagRules";
 
-import { editOfBowl, journal, newDraft, OSAKA, OWN_SHOP, run, TOKYO } from "./draftSupport.js";
+import {
+  editOfBowl,
+  IMPORTED_LISTING,
+  journal,
+  newDraft,
+  OSAKA,
+  OWN_SHOP,
+  run,
+  TOKYO,
+} from "./draftSupport.js";
 import { openMemoryJournal } from "./memoryJournal.js";
 
 const waiting = async (...fields) =>
@@ -64,6 +74,23 @@ test("a resumed edit shows what the bowl gained meanwhile, and Save stores what 
   await edit.change({ isFavorite: false });
   const shown = { ...content, isFavorite: false };
   assert.deepEqual(pick(await edit.save(), Object.keys(shown)), shown);
+});
+
+test("a resumed edit keeps the user's choice of the saved place, until that place changes", async () => {
+  const listed = { ...TOKYO, placeId: "listed" };
+  for (const place of [listed, NO_PLACE]) {
+    const edit = await editOfBowl(place);
+    await edit.change(pickingShop(IMPORTED_LISTING));
+    await edit.change(place);
+    const placeAfter = async (changes) => {
+      await run(changeBowl, edit.id, changes);
+      await run(resumeDraft, edit.id);
+      await edit.change({});
+      return edit.place();
+    };
+    assert.deepEqual(await placeAfter({ isFavorite: true }), place);
+    assert.deepEqual(await placeAfter(OSAKA), OSAKA);
+  }
 });
 
 test("a memo that a sync brought under an edit waits on Home once Save replaces it", async () => {
