@@ -1,3 +1,4 @@
+import { LANDFORMS } from "../text/loosen.js";
 import { lengthenersAfter, mayDouble, silentAmong, soundOf, voicingsOf } from "../text/sounds.js";
 
 export const KANJI = /[々\u3400-\u9fff]/;
@@ -102,9 +103,11 @@ export const createNameReader = (tree, table) => {
       if (!needsKanji) (isRare ? leftRarely : left).add(node);
       if (isKanji && kana === "の") next.push(pathOf(node, UNWRITTEN, 1, false, isRare));
       const lastUnit = node.stretch.charCodeAt(node.stretch.length - 1);
-      // After a kanji, け may be a folded ヶ.
-      const ke = isKanji && "がか".includes(kana) && tree.follow(node, "け");
-      if (ke) next.push(pathOf(ke, kana, 1, false, isRare));
+      // け may be a folded ヶ.
+      const ke = "がか".includes(kana) && tree.follow(node, "け");
+      if (ke && (isKanji || [...LANDFORMS].some((landform) => tree.follow(ke, landform)))) {
+        next.push(pathOf(ke, kana, 1, false, isRare));
+      }
       tree.childrenOf(node).forEach((child, unit) => {
         const character = characterOf(REPEAT_MARKS.includes(unit) ? lastUnit : unit);
         if (needsKanji && !character.isKanji) return;

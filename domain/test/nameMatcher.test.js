@@ -41,6 +41,15 @@ test("names match in other spellings, by their readings and with a slip", () =>
     },
   ));
 
+test("ヶ is が after kana too, and a plain け is not", () =>
+  expectRanks(named("ひばりヶ丘", "ひばりが丘", "つけ麺"), {
+    ひばりケ丘: [[0, 1]],
+    ひばりが丘: [[0, 1]],
+    hibarigaoka: [[], [0, 1]],
+    つが: [],
+    tsugamen: [],
+  }));
+
 test("a word may match the district or the town, from its start", () =>
   expectRanks(
     [

@@ -2,8 +2,11 @@ const KANJI = "[\\u4e00-\\u9fff]";
 const LETTER = "[0-9a-zあ-ゖー々\\u4e00-\\u9fff]";
 // After a kana with a vowel, ー is that vowel and no hyphen.
 const JOINER = `(?:['./・]|ー(?<![あ-をゔー].))(?<=${LETTER}.)(?=${LETTER})(?!(?<=\\d.)\\d)`;
+// After kana, a folded ヶ is known from a plain け only by what follows: ひばりヶ丘, but つけ麺.
+export const LANDFORMS = "丘岡原崎谷浦浜峰";
+const KE_AFTER_KANA = `け(?<=[あ-ゖ].)(?=[${LANDFORMS}])`;
 const VARIANT = new RegExp(
-  `[々ゝゞ]|ゔ[あいえお]?|[けっ之乃](?<=${KANJI}.)(?=${KANJI})|${JOINER}`,
+  `[々ゝゞ]|ゔ[あいえお]?|[けっ之乃](?<=${KANJI}.)(?=${KANJI})|${KE_AFTER_KANA}|${JOINER}`,
   "g",
 );
 const USUAL = {
