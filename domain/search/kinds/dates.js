@@ -86,6 +86,7 @@ const PARTS = [
   [`${NUMBER}(?:日|${NTH}$)`, ([day]) => [dateOf("", "", day)]],
   [`([春夏秋冬])|${NAME}$`, ([season, name]) => dayOfMonthNamed(season ?? name)],
   [`${YEAR}${MARK}${NUMBER}(?:${MARK}${NUMBER}?)?$`, (numbers) => [dateOf(...numbers)]],
+  [`${NUMBER}${MARK}${YEAR}$`, ([month, year]) => [dateOf(year, month)]],
   // 3/4 is in March for some people and in April for others.
   [
     `${NUMBER}/${NUMBER}(?:/${YEAR}?)?$`,
