@@ -138,16 +138,3 @@ export const termsStartingWith = (text) => {
     .reduce((parent, unit) => parent && childOf(parent, unit.charCodeAt(0)), dictionary());
   return [...new Set(node?.spellings.map(({ usual }) => usual))].filter(Boolean);
 };
-
-// Shorter Latin spellings turn up inside other words: shio in Toshio.
-const SHORTEST_SAFE_LATIN = 5;
-
-// The spellings of a term that can be looked for in text whose word boundaries are unknown.
-export const unmistakableSpellings = (usual) =>
-  dictionary()
-    .spellings.filter((spelling) => spelling.usual === usual)
-    .flatMap(spelledOut)
-    .filter(({ text, scope }) =>
-      isLatin(text[0]) ? scope !== ALONE && text.length >= SHORTEST_SAFE_LATIN : scope === ANYWHERE,
-    )
-    .map(({ text }) => text);
