@@ -11,6 +11,9 @@ const RECORD_NAMES = ["id", ...CONTENT_FIELDS, "createdAt", "updatedAt", "delete
 const NAMES = [...RECORD_NAMES, "rowId", "syncState", "town"];
 const WRITTEN_NAMES = [...NAMES, "shopKey", "localDay", "areaMarks"];
 
+// Filling in an object that has all its properties is quicker than adding them one by one.
+const BLANK_ROW = Object.fromEntries([...WRITTEN_NAMES, "areaEntries"].map((name) => [name, null]));
+
 // Row ids are eaten_at in seconds, times this, plus a turn among the bowls of that second.
 const ROW_IDS_PER_SECOND = 2 ** 18;
 
@@ -64,14 +67,14 @@ export const writeBowls = async (tx, bowls) => {
   ]);
   const rowIds = await chooseRowIds(tx, bowls, replaced);
   const towns = await findTowns(tx, bowls);
-  const placed = bowls.map((bowl, at) => ({
-    ...bowl,
-    ...towns[at],
-    rowId: rowIds[at],
-    editedAt: bowl.editedAt ?? "",
-    shopKey: nameKey(bowl.shopName),
-    localDay: localDayOf(bowl),
-  }));
+  const placed = bowls.map((bowl, at) =>
+    Object.assign({ ...BLANK_ROW }, bowl, towns[at], {
+      rowId: rowIds[at],
+      editedAt: bowl.editedAt ?? "",
+      shopKey: nameKey(bowl.shopName),
+      localDay: localDayOf(bowl),
+    }),
+  );
   const rows = placed.map((bowl) => WRITTEN_NAMES.map((name) => bowl[name]));
   await tx.query(INSERT_BOWLS, [JSON.stringify(rows)]);
   await removeFromIndex(tx, replaced);
