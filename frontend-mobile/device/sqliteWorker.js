@@ -5,6 +5,7 @@ import wasmUrl from "@sqlite.org/sqlite-wasm/sqlite3.wasm";
 import { expose } from "comlink";
 
 import { JOURNAL_PRAGMAS } from "@/config/journal";
+import { queryOn } from "@/device/sqliteStatements";
 
 const FILES_PER_DATABASE = 3;
 const databases = new Map();
@@ -27,10 +28,9 @@ expose({
     const database = new pool.OpfsSAHPoolDb(pathOf(name));
     // This file system offers WAL only under an exclusive lock.
     database.exec(`PRAGMA locking_mode = EXCLUSIVE; ${JOURNAL_PRAGMAS}`);
-    databases.set(name, database);
+    databases.set(name, { query: queryOn(database), close: () => database.close() });
   },
-  query: (name, sql, params) =>
-    databases.get(name).selectObjects(sql, params.length > 0 ? params : undefined),
+  query: (name, sql, params) => databases.get(name).query(sql, params),
   close: (name) => {
     databases.get(name).close();
     databases.delete(name);

@@ -2,14 +2,16 @@ import loadSqlite from "@sqlite.org/sqlite-wasm";
 
 import { selectBowls } from "@/database/bowlRows";
 import { openJournal } from "@/database/journal";
+import { queryOn } from "@/device/sqliteStatements";
 
 const sqlite = await loadSqlite();
 
 // The same SQLite version as on the phones and in the browser.
 export const openMemoryDriver = () => {
   const database = new sqlite.oo1.DB(":memory:");
+  const query = queryOn(database);
   return {
-    query: async (sql, params) => database.selectObjects(sql, params.length ? params : undefined),
+    query: async (sql, params) => query(sql, params),
     close: async () => database.close(),
   };
 };
