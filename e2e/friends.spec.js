@@ -193,7 +193,7 @@ test("a friend's page names each shop once, nearest first, and says where a bowl
   const SAPPORO = { lat: 43.055, lng: 141.353 };
   const { aiko, kenji } = await befriendKenji(account, [
     { shopName: "自宅", isFavorite: true, lat: 35.61234, lng: 139.61234 },
-    { shopName: "夕凪", isFavorite: true, ...SAPPORO },
+    { shopName: "夕凪", shopReading: "ゆうなぎ", isFavorite: true, ...SAPPORO },
     { ...FAVOURITE, dish: "特製中華そば", soupTags: ["煮干し", "行列"] },
     { ...FAVOURITE, lat: 35.691 },
   ]);
@@ -203,7 +203,7 @@ test("a friend's page names each shop once, nearest first, and says where a bowl
   await onScreen(page, "friend-row").click();
   await expect(onScreen(page, "shared-bowl")).toHaveText([
     /月影.*Tokyo · 6\.\d km/,
-    /夕凪.*Hokkaido · 83\d km/,
+    /夕凪Yuunagi.*Hokkaido · 83\d km/,
     /自宅At home/,
   ]);
 

@@ -80,7 +80,7 @@ test("a first visit takes 5 taps at a listed shop, and at a friend's with no sig
     await saveBowl(page);
   };
 
-  await logAtFirstOffer(/^六厘舎 東京駅店160 m/);
+  await logAtFirstOffer(/^六厘舎 東京駅店160 m · Rokurinsha/);
   expect(await counts()).toEqual(tapsOnly(5));
   expect(await syncedBowl(user, "六厘舎 東京駅店")).toMatchObject({
     shopReading: "ろくりんしゃ とうきょうえきてん",

@@ -73,6 +73,7 @@ test("a shop's page tells its history, hands it to other apps, and merges it wit
     { ...shop, shopName: "月影 本店", shopReading: "つきかげ ほんてん", eatenAt: noonOn(1) },
   ]);
   await openApp();
+  await expect(bowlRow(page, "月影 本店")).toContainText("Tsukikage Honten");
   await bowlRow(page, "麺屋 月影").first().click();
   await onScreen(page, "bowl-shop").click();
   const texts = {

@@ -178,6 +178,9 @@ test("a reading is shown in romaji", () => {
     ["ﾁｭｳｶｿﾊﾞ･ｲｯﾍﾟｲ", "Chuukasoba Ippei"],
     ["らぁめん カフェ", "Ramen Kafe"],
     ["AFURI えびす", "AFURI Ebisu"],
+    ["マタイラーメンメンギョ", "Matai Ramen Mengyo"],
+    ["はかたとんこつらぁめんたつ", "Hakata Tonkotsu Ramen Tatsu"],
+    ["らーめんや なぎ", "Ramenya Nagi"],
     ["", ""],
   ]) {
     assert.equal(romanise(reading), romaji);

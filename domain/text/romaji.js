@@ -27,6 +27,10 @@ const HOMOGRAPHS = new Map([
 // Sounds of loan words, which wanakana would spell out as two syllables.
 const LOAN_SOUNDS = { ふぁ: "fa", ふぃ: "fi", ふぇ: "fe", ふぉ: "fo", てぃ: "ti", でぃ: "di" };
 
+// Lists write most readings with no spaces. These words stand apart on a sign.
+const SIGN_WORDS =
+  /[らラ][ーあぁアァ][めメ][んン](?![やヤ](?:\s|$))|ちゅうかそば|チュウカソバ|つけめん|ツケメン|とんこつ|トンコツ/g;
+
 // Hepburn writes ん as m before b and p, and っち as tchi. A keyboard's habit writes ん as nn.
 // Passports write おう as oh. In English l is no small kana.
 const convert = (romaji) =>
@@ -111,7 +115,9 @@ export const withoutOpenSyllable = (word) => {
 export const romanise = (reading) =>
   reading
     .normalize("NFKC")
-    .replaceAll("・", " ")
+    .replace(SIGN_WORDS, " $& ")
+    .replace(/[・\s]+/g, " ")
+    .trim()
     .replace(/[ぁ-ゖァ-ヶ][ぁ-ゖァ-ヶー]*/g, (kana) => {
       // Signs write ラーメン and らぁめん as Ramen, and めんや with no apostrophe.
       const short = kana.replace(/ー|(?<=[らラ])[ぁァ]/g, "");

@@ -1,8 +1,12 @@
 import { hasPosition } from "@ramen-log/domain/geo/distance";
 import { saysAtHome } from "@ramen-log/domain/records/atHome";
+import { KANJI } from "@ramen-log/domain/search/nameReader";
 import { romanise } from "@ramen-log/domain/text/romaji";
+import memoize from "lodash/memoize";
 
 import { language, t } from "@/constants/i18n";
+
+const KANA = /[ぁ-ゖァ-ヶ]/;
 
 export const distanceText = (metres) => {
   if (metres < 995) return `${Math.max(Math.round(metres / 10), 1) * 10} m`;
@@ -12,7 +16,16 @@ export const distanceText = (metres) => {
 
 export const visitsText = (count) => t("shop.visitCount", { count });
 
-export const readingText = (reading) => (language === "ja" ? reading : romanise(reading));
+// Rows ask again at each keystroke of a search.
+export const readingText = memoize((reading) => (language === "ja" ? reading : romanise(reading)));
+
+// How a Japanese name sounds, for those who cannot read it. It is empty in Japanese, and for kanji
+// whose reading is not known.
+export const romajiNameOf = ({ shopName, shopReading }) => {
+  if (language === "ja") return "";
+  if (KANJI.test(shopName)) return readingText(shopReading ?? "");
+  return KANA.test(shopName) ? readingText(shopName) : "";
+};
 
 // Where a bowl or a shop is, in words. `town` is "" when none is known.
 export const placeText = (place, town) =>

@@ -7,6 +7,7 @@ import { InfoCard, InfoLine } from "@/components/common/InfoCard";
 import { Chip } from "@/components/input/Chip";
 import { ChipGroup } from "@/components/input/ChipGroup";
 import { MiniMap } from "@/components/map/MiniMap";
+import { RomajiName } from "@/components/shop/RomajiName";
 import { SyncBadge } from "@/components/sync/SyncBadge";
 import { AppText } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
@@ -54,6 +55,7 @@ export const BowlFacts = ({ bowl, onSearch, onOpenShop, onOpenMap, onToggleFavou
           onToggle={onToggleFavourite}
         />
       </View>
+      <RomajiName shop={bowl} selectable variant="body" numberOfLines={2} />
       {bowl.dish !== "" && (
         <AppText testID="bowl-dish" selectable style={styles.dish}>
           {bowl.dish}

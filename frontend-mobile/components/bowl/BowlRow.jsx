@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Stars } from "@/components/bowl/Stars";
 import { BowlPhoto } from "@/components/image/BowlPhoto";
 import { MarkedText, SearchWords } from "@/components/search/Matches";
+import { RomajiName } from "@/components/shop/RomajiName";
 import { SyncBadge } from "@/components/sync/SyncBadge";
 import { Icon } from "@/components/themed/Icon";
 import { Tappable } from "@/components/themed/Tappable";
@@ -33,6 +34,7 @@ const RowTexts = ({ bowl, town }) => {
     <View style={styles.texts}>
       <MarkedText variant="caption" tone="muted" lines={2} runs={texts.dateline} />
       <MarkedText variant="strong" lines={2} runs={texts.shopName} />
+      <RomajiName shop={bowl} />
       <MarkedText variant="small" lines={1} runs={texts.dish} />
       <View style={styles.verdict}>
         <Stars count={bowl.stars} />

@@ -7,7 +7,7 @@ import { t } from "@/constants/i18n";
 import { RADIUS, SPACE } from "@/constants/sizes";
 import { useColors } from "@/contexts/ColorsContext";
 import { useTownTexts } from "@/hooks/queries/useTowns";
-import { distanceText, visitsText } from "@/utils/shopText";
+import { distanceText, romajiNameOf, visitsText } from "@/utils/shopText";
 
 // One line that scrolls sideways, out to the screen's edges.
 export const OfferRow = ({ children }) => (
@@ -25,6 +25,7 @@ export const OfferRow = ({ children }) => (
 const detailOf = (shop, town) =>
   [
     shop.metres <= NEARBY_METRES && distanceText(shop.metres),
+    romajiNameOf(shop),
     shop.isOwn && visitsText(shop.visits),
     shop.friendName && t("editor.friendWent", { name: shop.friendName }),
     town || shop.district,

@@ -10,6 +10,7 @@ import { Icon } from "@/components/themed/Icon";
 import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
 import { RADIUS, SPACE } from "@/constants/sizes";
+import { romajiNameOf } from "@/utils/shopText";
 
 const SECTIONS = ["incoming", "friends", "outgoing"];
 
@@ -25,7 +26,7 @@ const ROWS = {
   incoming: ({ person }) => <RequestRow key={person.id} person={person} />,
   friends: ({ person }, { bowlsByFriend, onOpen }) => {
     const bowls = bowlsByFriend[person.id] ?? [];
-    const shop = bowls[0]?.shopName;
+    const shop = bowls[0] && (romajiNameOf(bowls[0]) || bowls[0].shopName);
     const photoKey = bowls.find((bowl) => bowl.photoKey)?.photoKey;
     return (
       <Tappable testID="friend-row" onPress={() => onOpen(person)}>

@@ -37,13 +37,14 @@ const PlaceLine = ({ bowl, here }) => {
 // One of a friend's `bowls`. `here` is the user's position, if it is known.
 export const SharedBowlSheet = ({ bowl, bowls, here, onShowShop, onZoom, onClose }) => {
   const atShop = groupByShop(bowls).find((group) => group.includes(bowl));
+  const reading = atShop.find(({ shopReading }) => shopReading)?.shopReading;
   const tags = distinctTags(bowl.soupTags).map((tag) => tagLabel(tag, language));
   return (
     <Sheet title={bowl.shopName} onClose={onClose}>
       <View style={styles.content}>
-        {Boolean(bowl.shopReading) && (
+        {reading && (
           <AppText variant="small" tone="muted">
-            {readingText(bowl.shopReading)}
+            {readingText(reading)}
           </AppText>
         )}
         <PlaceLine bowl={bowl} here={here} />

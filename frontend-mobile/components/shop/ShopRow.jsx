@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { BowlPhoto } from "@/components/image/BowlPhoto";
 import { MatchedText } from "@/components/search/Matches";
+import { RomajiName } from "@/components/shop/RomajiName";
 import { AverageStars } from "@/components/shop/ShopFigures";
 import { AppText } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
@@ -39,6 +40,7 @@ export const ShopRow = ({ shop, caption, friendId, onOpen, onPress, testID = "sh
       />
       <View style={styles.text}>
         <MatchedText variant="strong" text={shop.shopName} />
+        <RomajiName shop={shop} />
         {Boolean(town || caption) && (
           <AppText variant="small" tone="muted">
             {[town, caption].filter(Boolean).join(" · ")}
