@@ -45,6 +45,12 @@ export const listedOffer = ({ id, name, reading, lat, lng, approximate, district
 
 const isOneShop = (a, b) => (a.placeId !== null && a.placeId === b.placeId) || isSameShop(a, b);
 
+// A listing knows the reading of a name that the user or a friend only typed.
+const withReadingFrom = (others, shop) => {
+  const known = [shop, ...others].find((other) => other.shopReading && isSameShop(other, shop));
+  return { ...shop, shopReading: known?.shopReading ?? "" };
+};
+
 // Each shop once, with its `metres` from `near`. Matches of a typed name keep their groups.
 // Otherwise whatever is nearby comes first, and then the user's recent shops.
 export const arrangeOffers = ({ own, ofFriends, listed, near, isTyped }) => {
@@ -54,7 +60,8 @@ export const arrangeOffers = ({ own, ofFriends, listed, near, isTyped }) => {
       metres: near && hasPosition(shop) ? metresBetween(near, shop) : Infinity,
     }));
   const friendsNearest = sortBy(measured(ofFriends), "metres").slice(0, MOST_OF_FRIENDS);
-  const offers = uniqWith([...measured(own), ...friendsNearest, ...measured(listed)], isOneShop);
+  const all = [...measured(own), ...friendsNearest, ...measured(listed)];
+  const offers = uniqWith(all, isOneShop).map((shop) => withReadingFrom(all, shop));
   if (isTyped) return offers;
 
   const isNearby = ({ metres }) => metres <= NEARBY_METRES;

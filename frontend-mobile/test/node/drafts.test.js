@@ -29,6 +29,8 @@ import {
   OSAKA,
   OWN_SHOP,
   run,
+  SHIBUYA,
+  STARTER_LISTING,
   TOKYO,
 } from "./draftSupport.js";
 import { openMemoryJournal } from "./memoryJournal.js";
@@ -202,6 +204,12 @@ test("nearby shops are offered by distance and each once, then only the user's o
   assert.deepEqual(names(10), ["favourite", "listed", "regular", "recent"]);
   assert.deepEqual(names(500), ["regular", "favourite", "listed", "recent"]);
   assert.deepEqual(names(10, true), ["recent", "regular", "favourite", "abroad", "listed"]);
+});
+
+test("a friend's shop that is also listed is offered once, with the listing's reading", () => {
+  const ofFriends = [{ ...SHIBUYA, shopName: "一蘭 渋谷店", shopReading: "", friendName: "Ben" }];
+  const offers = arrangeOffers({ own: [], ofFriends, listed: [STARTER_LISTING], near: SHIBUYA });
+  assert.deepEqual(offers, [{ ...ofFriends[0], shopReading: "いちらん しぶやてん", metres: 0 }]);
 });
 
 test("a bowl's number counts the earlier bowls of its own year", async () => {
