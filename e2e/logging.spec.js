@@ -24,9 +24,16 @@ test("a known shop takes 4 taps, and 5 with a dish, with no typing", async ({
 }) => {
   const user = await account();
   const tsukemen = { dish: "つけ麺", soupType: "tsukemen", soupTags: ["太麺"] };
+  // An import's "unrated" is not handed on to a new bowl.
   await user.addBowls([
-    { ...NAGI, dish: "特製", eatenAt: "2025-03-08T03:00:00.000Z" },
-    { ...NAGI, ...tsukemen, stars: 2, eatenAt: "2025-03-01T03:00:00.000Z" },
+    { ...NAGI, dish: "特製", soupTags: ["unrated", "煮干し"], eatenAt: "2025-03-08T03:00:00.000Z" },
+    {
+      ...NAGI,
+      ...tsukemen,
+      soupTags: ["未評価", "太麺"],
+      stars: 2,
+      eatenAt: "2025-03-01T03:00:00.000Z",
+    },
     { shopName: "遠い店", lat: 34.7, lng: 135.5, eatenAt: "2025-04-01T03:00:00.000Z" },
   ]);
   await openApp();

@@ -9,6 +9,7 @@ import sortBy from "lodash/sortBy";
 import uniqWith from "lodash/uniqWith";
 
 import { placeFrom } from "@/utils/draftPlace";
+import { withoutUnratedTag } from "@/utils/tagRules";
 
 const MOST_OF_FRIENDS = 5;
 
@@ -25,7 +26,7 @@ export const ownOffer = (shop) => ({
   atHome: shop.atHome,
   visits: shop.visits,
   soupType: shop.last.soupType,
-  soupTags: shop.last.soupTags,
+  soupTags: withoutUnratedTag(shop.last.soupTags),
 });
 
 export const friendsOffers = (bowls) =>

@@ -1,6 +1,7 @@
 import { READY_MADE_TAGS } from "@ramen-log/domain/records/soupTags";
 import { nameKey } from "@ramen-log/domain/text/fold";
 import uniqBy from "lodash/uniqBy";
+import without from "lodash/without";
 
 const READY_MADE_BY_KEY = new Map(
   READY_MADE_TAGS.flatMap((tag) => [tag.en, tag.ja].map((label) => [nameKey(label), tag.en])),
@@ -18,13 +19,27 @@ export const tagIdentity = (tag) => READY_MADE_BY_KEY.get(nameKey(tag)) ?? nameK
 
 export const distinctTags = (tags) => uniqBy(tags, tagIdentity);
 
+// Marks an imported bowl whose stars are only a stand-in. It says nothing about the soup.
+export const UNRATED_TAG = { en: "unrated", ja: "未評価" };
+
+export const withoutUnratedTag = (tags) => without(tags, ...Object.values(UNRATED_TAG));
+
+// The changes that rate a bowl. Tags that stay as they are must not count as entered.
+export const givingStars = ({ soupTags }, stars) => {
+  const kept = withoutUnratedTag(soupTags);
+  return kept.length < soupTags.length ? { stars, soupTags: kept } : { stars };
+};
+
 // The changes that add the tag which is being typed.
 export const addingTypedTag = ({ soupTags, newTag }) =>
   newTag.trim() ? { soupTags: distinctTags([...soupTags, newTag.trim()]), newTag: "" } : {};
 
 // Tags that are on offer keep their place when tapped; the bowl's other tags come first.
 export const tagsOnOffer = ({ chosen, mostUsed, language }) => {
-  const offered = distinctTags([...mostUsed, ...READY_MADE_TAGS.map((tag) => tag[language])]);
+  const offered = distinctTags([
+    ...withoutUnratedTag(mostUsed),
+    ...READY_MADE_TAGS.map((tag) => tag[language]),
+  ]);
   const identities = new Set(offered.map(tagIdentity));
   return [...distinctTags(chosen).filter((tag) => !identities.has(tagIdentity(tag))), ...offered];
 };

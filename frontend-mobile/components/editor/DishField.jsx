@@ -8,6 +8,7 @@ import { SPACE } from "@/constants/sizes";
 import { listShopDishes } from "@/database/shops";
 import { useDraftForm, useDraftValue } from "@/hooks/editor/useDraftForm";
 import { useShopHistory } from "@/hooks/editor/useShopOffers";
+import { withoutUnratedTag } from "@/utils/tagRules";
 
 const DishSuggestions = () => {
   const { change } = useDraftForm();
@@ -17,7 +18,9 @@ const DishSuggestions = () => {
 
   const handlePress = ({ dish, soupType, soupTags }) => {
     Keyboard.dismiss();
-    change(dish === ordered ? { dish: "" } : { dish, soupType, soupTags });
+    change(
+      dish === ordered ? { dish: "" } : { dish, soupType, soupTags: withoutUnratedTag(soupTags) },
+    );
   };
 
   return (

@@ -7,18 +7,19 @@ import { FieldError } from "@/components/input/FieldError";
 import { t } from "@/constants/i18n";
 import { feelTick } from "@/device/haptics";
 import { useDraftForm, useDraftValue, useFieldError } from "@/hooks/editor/useDraftForm";
+import { givingStars } from "@/utils/tagRules";
 
 const RATINGS = range(1, LIMITS.stars + 1);
 
 export const StarPicker = () => {
-  const { change } = useDraftForm();
+  const { change, getValues } = useDraftForm();
   const given = useDraftValue(({ stars }) => stars);
   const error = useFieldError("stars");
 
   const handlePick = (stars) => {
     feelTick();
     Keyboard.dismiss();
-    change({ stars });
+    change(givingStars(getValues(), stars));
   };
 
   return (

@@ -6,9 +6,10 @@ import { ListRow } from "@/components/common/ListRow";
 import { Chip } from "@/components/input/Chip";
 import { ChipGroup } from "@/components/input/ChipGroup";
 import { AppText } from "@/components/themed/AppText";
-import { t } from "@/constants/i18n";
+import { language, t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
 import { eatenDayText } from "@/utils/dateText";
+import { UNRATED_TAG } from "@/utils/tagRules";
 
 const ENCODINGS = ["UTF-8", "Shift_JIS", "UTF-16", "Windows-1252"];
 
@@ -80,7 +81,7 @@ export const SheetQuestions = ({ sheet: { dateOrder, scale, unrated }, onChoose 
       <ChipQuestion
         name="unratedStars"
         title={t("transfer.unrated", { count: unrated.count })}
-        hint={t("transfer.unratedHint", { tag: t("transfer.unratedTag") })}
+        hint={t("transfer.unratedHint", { tag: UNRATED_TAG[language] })}
         options={range(1, LIMITS.stars + 1)}
         chosen={unrated.chosen}
         textOf={(stars) => `★${stars}`}

@@ -4,7 +4,7 @@ import uniqueId from "lodash/uniqueId";
 import { useEffect, useState } from "react";
 import { create } from "zustand";
 
-import { t } from "@/constants/i18n";
+import { language } from "@/constants/i18n";
 import { useAccount } from "@/contexts/AccountContext";
 import { findLastImport } from "@/database/imports";
 import { TOPICS } from "@/database/topics";
@@ -12,6 +12,7 @@ import { pickFile } from "@/device/filePicker";
 import { JOURNAL_READ, useJournalQuery } from "@/hooks/queries/useJournalQuery";
 import { showError } from "@/hooks/store/useNoticeStore";
 import { useTask } from "@/hooks/transfer/useTask";
+import { UNRATED_TAG } from "@/utils/tagRules";
 
 const FILE_READ = { ...JOURNAL_READ, gcTime: 0, structuralSharing: false };
 
@@ -50,7 +51,7 @@ export const useImport = (file) => {
   const account = useAccount();
   const [choices, setChoices] = useState({
     encoding: "UTF-8",
-    unratedTag: t("transfer.unratedTag"),
+    unratedTag: UNRATED_TAG[language],
   });
   const opening = useQuery({
     ...FILE_READ,

@@ -19,7 +19,7 @@ import { findNumberInYear, listMostUsedTags } from "@/database/editorHints";
 import { findingShop, pickingShop } from "@/utils/draftEvidence";
 import { NO_PLACE } from "@/utils/draftPlace";
 import { arrangeOffers } from "@/utils/shopOffers";
-import { tagLabel, tagsOnOffer } from "@/utils/tagRules";
+import { givingStars, tagLabel, tagsOnOffer } from "@/utils/tagRules";
 
 import {
   editOfBowl,
@@ -204,6 +204,15 @@ test("nearby shops are offered by distance and each once, then only the user's o
   assert.deepEqual(names(10), ["favourite", "listed", "regular", "recent"]);
   assert.deepEqual(names(500), ["regular", "favourite", "listed", "recent"]);
   assert.deepEqual(names(10, true), ["recent", "regular", "favourite", "abroad", "listed"]);
+});
+
+test("rating an imported bowl ends its tag for unrated, which no other bowl is offered", async () => {
+  const edit = await editOfBowl({ soupTags: ["未評価", "家系"] });
+  await edit.change(givingStars(await edit.values(), 3));
+  assert.deepEqual((await edit.save()).soupTags, ["家系"]);
+  assert.deepEqual(givingStars({ soupTags: ["家系"] }, 4), { stars: 4 });
+  const [first] = tagsOnOffer({ chosen: [], mostUsed: ["unrated", "家系"], language: "en" });
+  assert.equal(first, "家系");
 });
 
 test("a friend's shop that is also listed is offered once, with the listing's reading", () => {
