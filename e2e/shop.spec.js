@@ -1,7 +1,7 @@
 import { audit } from "./support/audit.js";
 import { countInput } from "./support/editor.js";
 import { expect, test } from "./support/fixtures.js";
-import { bowlRow, fillBowl, onScreen, saveBowl } from "./support/screens.js";
+import { bowlRow, fillBowl, onScreen, saveBowl, searchFor } from "./support/screens.js";
 
 const IKEBUKURO = { lat: 35.73, lng: 139.711 };
 const noonOn = (day) => `2025-03-${String(day).padStart(2, "0")}T03:00:00.000Z`;
@@ -119,4 +119,32 @@ test("a shop's page tells its history, hands it to other apps, and merges it wit
   await onScreen(page, "log-here").click();
   await onScreen(page, "shutter").click();
   await expect(onScreen(page, "shop-name")).toHaveValue("月影 本店");
+});
+
+test("one tap gives a shop's imported bowls its place, so that its town finds them", async ({
+  page,
+  openApp,
+  account,
+}) => {
+  const imported = [1, 2].map((day) => ({ shopName: "月影", eatenAt: noonOn(day) }));
+  await (await account()).addBowls([{ shopName: "月影", ...IKEBUKURO }, ...imported]);
+  await openApp();
+  await searchFor(page, "ikebukuro");
+  await expect(onScreen(page, "result-count")).toHaveText("1 bowl");
+  await bowlRow(page, "月影").click();
+  await onScreen(page, "bowl-shop").click();
+
+  const offer = onScreen(page, "place-bowls");
+  await expect(offer).toContainText("Pin the 2 bowls with no place here");
+  await audit(page, "shop-unplaced");
+  await offer.click();
+  await page.getByRole("button", { name: "Undo" }).click();
+  await onScreen(page, "back").click();
+  await onScreen(page, "bowl-shop").click();
+  await offer.click();
+  await expect(offer).toHaveCount(0);
+  await onScreen(page, "back").click();
+  await expect(onScreen(page, "edit-bowl")).toBeVisible();
+  await onScreen(page, "back").click();
+  await expect(onScreen(page, "result-count")).toHaveText("3 bowls");
 });

@@ -10,6 +10,7 @@ import { RowList } from "@/components/common/RowList";
 import { SectionLabel } from "@/components/common/SectionLabel";
 import { Chip } from "@/components/input/Chip";
 import { DishList } from "@/components/shop/DishList";
+import { PlaceBowlsRow } from "@/components/shop/PlaceBowlsRow";
 import { RenameSheet } from "@/components/shop/RenameSheet";
 import { ShopFigures } from "@/components/shop/ShopFigures";
 import { ShopLinks } from "@/components/shop/ShopLinks";
@@ -72,6 +73,7 @@ export default function ShopScreen({ navigation, route }) {
             </ShopLinks>
           </View>
           <ShopFigures shop={shop} />
+          <PlaceBowlsRow shop={shop} />
           {shop.dishes.length > 0 && (
             <>
               <SectionLabel>{t("shop.dishes")}</SectionLabel>

@@ -16,7 +16,7 @@ import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
 import { useShopSuggestionsQuery } from "@/hooks/queries/useShopQueries";
-import { useRenameShop } from "@/hooks/useRenameShop";
+import { useShopEdits } from "@/hooks/useShopEdits";
 import { errorText } from "@/utils/errorText";
 import { visitsText } from "@/utils/shopText";
 
@@ -43,9 +43,9 @@ export const RenameSheet = ({ shop, onClose }) => {
   const knownReading = joined?.shopReading || shop.shopReading;
   const shopReading = typedReading ?? knownReading;
 
-  const { rename } = useRenameShop();
+  const { edit } = useShopEdits();
   const ids = shop.bowls.map(({ id }) => id);
-  const renaming = useMutation({ mutationFn: (names) => rename(ids, names), onSuccess: onClose });
+  const renaming = useMutation({ mutationFn: (names) => edit(ids, names), onSuccess: onClose });
 
   const confirm = () => {
     const names = { shopName: shopName.trim(), shopReading: shopReading.trim() };

@@ -11,7 +11,7 @@ import { TOPICS } from "@/database/topics";
 import { feelSuccess } from "@/device/haptics";
 import { useDraftForm, useEditorQuery } from "@/hooks/editor/useDraftForm";
 import { showError, showNotice } from "@/hooks/store/useNoticeStore";
-import { useRenameShop } from "@/hooks/useRenameShop";
+import { useShopEdits } from "@/hooks/useShopEdits";
 import { userPartOf } from "@/utils/draftEvidence";
 import { savedText } from "@/utils/editorText";
 import { addingTypedTag } from "@/utils/tagRules";
@@ -40,7 +40,7 @@ export const useDraftExits = (draft) => {
   const navigation = useNavigation();
   const form = useDraftForm();
   const pile = usePile(draft);
-  const { offerRename } = useRenameShop();
+  const { offerRename } = useShopEdits();
 
   const openNext = (draftId, params) =>
     navigation.replace("Editor", { draftId, fromList: pile.fromList, ...params });

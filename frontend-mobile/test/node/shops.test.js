@@ -7,8 +7,8 @@ import { InfiniteQueryObserver, QueryClient } from "@tanstack/react-query";
 
 import { addBowl, changeBowl, deleteBowl } from "@/database/bowls";
 import { NO_FILTERS } from "@/database/search";
+import { editAlike, findCorrection, listUnplaced, undoEditAlike } from "@/database/shopEdits";
 import { summariseShopsOfYear } from "@/database/shopLists";
-import { findCorrection, renameBowls, undoRenaming } from "@/database/shopRenaming";
 import {
   findEarlierVisits,
   findNearestShop,
@@ -275,11 +275,11 @@ test("renaming to a neighbour's name merges the two, and Undo parts them as they
   const journal = await journalOf(MISSPELT);
   const ids = (await findShop(journal, IDS[1])).bowls.map(({ id }) => id);
   const names = { shopName: "一蘭", shopReading: "いちらん" };
-  const before = await journal.transaction((tx) => renameBowls(tx, ids, names));
+  const before = await journal.transaction((tx) => editAlike(tx, ids, names));
   assert.deepEqual(await storedNames(journal), ["一蘭", "一蘭", "一蘭", "一蘭", "一欄"]);
   assert.equal((await findShop(journal, IDS[1])).visits, 4);
 
-  await journal.transaction((tx) => undoRenaming(tx, before, names));
+  await journal.transaction((tx) => undoEditAlike(tx, before, names));
   assert.deepEqual(
     await storedNames(journal),
     MISSPELT.map(({ shopName }) => shopName),
@@ -290,13 +290,13 @@ test("renaming to a neighbour's name merges the two, and Undo parts them as they
 test("Undo leaves what has changed since, and a refused name changes nothing", async () => {
   const journal = await journalOf(MISSPELT);
   const rename = (shopName) =>
-    journal.transaction((tx) => renameBowls(tx, IDS.slice(1, 4), { shopName }));
+    journal.transaction((tx) => editAlike(tx, IDS.slice(1, 4), { shopName }));
   await assert.rejects(rename("長".repeat(61)));
   const before = await rename("新");
   await journal.transaction(async (tx) => {
     await changeBowl(tx, IDS[1], { shopName: "別" });
     await deleteBowl(tx, IDS[3]);
-    await undoRenaming(tx, before, { shopName: "新" });
+    await undoEditAlike(tx, before, { shopName: "新" });
   });
   assert.deepEqual(await storedNames(journal), ["一蘭", "別", "一 欄", "一欄"]);
   assert.equal(await findShop(journal, IDS[3]), null);
@@ -314,4 +314,13 @@ test("correcting one bowl's name is offered for the rest of its branch, unless t
   assert.equal(await correct(1, { ...names, ...north(5000) }), null);
   assert.equal(await correct(1, { shopName: "自宅", atHome: true }), null);
   assert.equal(await correct(4, names), null);
+});
+
+test("a shop's place is on offer for its bowls with none, but never a home's or for a takeaway", () => {
+  const imported = { shopName: "月影", lat: null, lng: null };
+  const takeaway = { ...imported, soupTags: ["テイクアウト"] };
+  const visit = { ...imported, ...north(0) };
+  assert.deepEqual(listUnplaced([takeaway, visit, imported]), [imported]);
+  assert.deepEqual(listUnplaced([{ ...visit, atHome: true }, imported]), []);
+  assert.deepEqual(listUnplaced([imported, imported]), []);
 });

@@ -1,19 +1,19 @@
 import { t } from "@/constants/i18n";
 import { useAccount } from "@/contexts/AccountContext";
-import { findCorrection, renameBowls, undoRenaming } from "@/database/shopRenaming";
+import { findCorrection, editAlike, undoEditAlike } from "@/database/shopEdits";
 import { showError, showNotice } from "@/hooks/store/useNoticeStore";
 
-export const useRenameShop = () => {
+export const useShopEdits = () => {
   const { journal } = useAccount();
 
   // Rejects if nothing could be written.
-  const rename = async (ids, names) => {
-    const before = await journal.transaction((tx) => renameBowls(tx, ids, names));
+  const edit = async (ids, changes) => {
+    const before = await journal.transaction((tx) => editAlike(tx, ids, changes));
     if (before.length === 0) return;
     const undo = () =>
-      journal.transaction((tx) => undoRenaming(tx, before, names)).catch(showError);
+      journal.transaction((tx) => undoEditAlike(tx, before, changes)).catch(showError);
     showNotice({
-      text: t("shop.renamed", { count: before.length }),
+      text: t("shop.changed", { count: before.length }),
       action: { label: t("bowl.undo"), onPress: undo },
     });
   };
@@ -25,10 +25,10 @@ export const useRenameShop = () => {
     const { ids, names } = correction;
     showNotice({
       text: t("shop.renameOthers", { count: ids.length, shopName: before.shopName }),
-      action: { label: t("shop.rename"), onPress: () => rename(ids, names).catch(showError) },
+      action: { label: t("shop.rename"), onPress: () => edit(ids, names).catch(showError) },
     });
     return true;
   };
 
-  return { rename, offerRename };
+  return { edit, offerRename };
 };
