@@ -163,6 +163,14 @@ test("a soup is known in any spelling, and whatever says more is kept as a tag",
   );
 });
 
+test("a genre that names no soup leaves the soup to the dish", async () => {
+  const sheet = await withColumn("系統\tメニュー", [
+    "煮干し\t煮干し醤油そば",
+    "塩\t味噌ダレ和え麺",
+  ]);
+  assert.deepEqual(valuesOf(sheet, "soupType").flat(), ["shoyu", "shio"]);
+});
+
 test("a cell that its field cannot hold goes into the memo", async () => {
   const cells = {
     dish: "麺".repeat(61),

@@ -84,7 +84,7 @@ const tagsIn = (cell) =>
     .filter(Boolean);
 
 const readSoupAndTags = (cells, firstTags) => {
-  const soupType = soupNamedIn(cells.soup || cells.dish) ?? FIELDS.soupType.default;
+  const soupType = soupNamedIn(cells.soup) ?? soupNamedIn(cells.dish) ?? FIELDS.soupType.default;
   const { word } = SOUP_WORDS.find((soup) => soup.soupType === soupType);
   const saysMore = (text) => usualSpelling(text).replace(SAYS_NO_MORE, "") !== word;
   const wanted = { soup: tagsIn(cells.soup).filter(saysMore), tags: tagsIn(cells.tags) };
