@@ -171,6 +171,15 @@ test("a genre that names no soup leaves the soup to the dish", async () => {
   assert.deepEqual(valuesOf(sheet, "soupType").flat(), ["shoyu", "shio"]);
 });
 
+test("a running number ends the memo", async () => {
+  const sheet = await withColumn("No.\tエリア", ["7\t新宿", "8\t池袋", "9\t"]);
+  assert.deepEqual(valuesOf(sheet, "memo").flat(), [
+    "エリア: 新宿\nNo.: 7",
+    "エリア: 池袋\nNo.: 8",
+    "No.: 9",
+  ]);
+});
+
 test("a cell that its field cannot hold goes into the memo", async () => {
   const cells = {
     dish: "麺".repeat(61),

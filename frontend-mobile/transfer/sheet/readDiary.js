@@ -1,7 +1,9 @@
 import { LIMITS, tidyContent } from "@ramen-log/domain/records/fields";
 import { findContentProblems } from "@ramen-log/domain/records/validation";
 import { withoutFormulaGuard } from "@ramen-log/domain/tables/delimited";
+import intersection from "lodash/intersection";
 import partition from "lodash/partition";
+import sortBy from "lodash/sortBy";
 
 import { chooseColumns, SHEET_FIELDS } from "@/transfer/sheet/columns";
 import { readDate, settleDateOrder } from "@/transfer/sheet/dates";
@@ -45,12 +47,17 @@ const withoutEmptyTimes = (dates) =>
     ? dates.map((date) => date && { ...date, time: undefined, offset: undefined })
     : dates;
 
+// A column such as No. or 杯目, which only counts the rows.
+const isRunningNumber = (rows, column) => {
+  const [first, second, third] = rows.slice(0, 3).map(({ cells }) => parseInt(cells[column], 10));
+  return Math.abs(second - first) === 1 && third - second === second - first;
+};
+
 const memoOf = (memo, { headings, cells, columns }) =>
   [
     memo,
     ...columns
       .filter((column) => cells[column])
-      .sort((a, b) => a - b)
       .map((column) =>
         headings[column] ? `${headings[column]}: ${cells[column]}` : cells[column],
       ),
@@ -96,6 +103,8 @@ export const readDiary = (table, choices) => {
     (column) => examples[column] && !Object.values(columns).includes(column),
   );
   const inMemo = others.filter((column) => !omitted.includes(column));
+  // A bowl's row shows the first line of its memo.
+  const memoOrder = sortBy([...headings.keys()], (column) => isRunningNumber(rows, column));
 
   const dateTexts = fieldCells.map(dateTextOf);
   const dates = withoutEmptyTimes(dateTexts.map((text) => readDate(text, table.dateSystem)));
@@ -119,7 +128,10 @@ export const readDiary = (table, choices) => {
 
     const rating = starsOf(ratings[at], scale);
     const read = readRowContent({ cells, date, rating }, { unratedStars, unratedTag });
-    const noted = [...inMemo, ...read.unused.map((field) => columns[field])];
+    const noted = intersection(memoOrder, [
+      ...inMemo,
+      ...read.unused.map((field) => columns[field]),
+    ]);
     const memo = memoOf(cells.memo, { headings, cells: row.cells, columns: noted });
     const content = tidyContent({ ...read, memo });
     const [problem] = findContentProblems(content);
