@@ -7,7 +7,7 @@ import partition from "lodash/partition";
 
 import { areaMark } from "@/database/searchTokens";
 
-export const GAP = { text: " · " };
+const GAP = { text: " · " };
 // A row shows these only to say why it matched.
 const UNSHOWN_FIELDS = TEXT_FIELDS.filter(
   ({ field }) => !["shopName", "dish", "soupTags", "memo"].includes(field),
@@ -17,7 +17,7 @@ const MEMO_OPENING = /^[^\n]{0,80}/u;
 
 const whole = (text, isMatch = false) => (text ? [{ text, isMatch }] : []);
 
-const joined = (texts, gap = GAP) =>
+export const joined = (texts, gap = GAP) =>
   texts.filter((runs) => runs.length > 0).flatMap((runs, at) => (at > 0 ? [gap, ...runs] : runs));
 
 export const hasMatch = (runs) => runs.some(({ isMatch }) => isMatch);

@@ -12,7 +12,7 @@ import { language, t } from "@/constants/i18n";
 import { RADIUS, SPACE } from "@/constants/sizes";
 import { useColors } from "@/contexts/ColorsContext";
 import { useTownText } from "@/hooks/queries/useTowns";
-import { GAP, rowTextsOf } from "@/search/rowTexts";
+import { joined, rowTextsOf } from "@/search/rowTexts";
 import { eatenDayText } from "@/utils/dateText";
 import { tagLabel } from "@/utils/tagRules";
 
@@ -29,7 +29,9 @@ const RowTexts = ({ bowl, town }) => {
     isMatch: texts.isSoupMatch,
     style: { color: colors.soups[bowl.soupType], fontWeight: "700" },
   };
-  const flavours = texts.tags.length > 0 ? [soup, GAP, ...texts.tags] : [soup];
+  // A bowl for which no soup was chosen is stored as Other too.
+  const showsSoup = bowl.soupType !== "other" || soup.isMatch;
+  const flavours = joined([showsSoup ? [soup] : [], texts.tags]);
   return (
     <View style={styles.texts}>
       <MarkedText variant="caption" tone="muted" lines={2} runs={texts.dateline} />
