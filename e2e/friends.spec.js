@@ -202,13 +202,13 @@ test("a friend's page names each shop once, nearest first, and says where a bowl
   await expectPhotoIn(onScreen(page, "friend-row"));
   await onScreen(page, "friend-row").click();
   await expect(onScreen(page, "shared-bowl")).toHaveText([
-    /月影.*Tokyo · 6\.\d km/,
-    /夕凪Yuunagi.*Hokkaido · 83\d km/,
+    /月影.*Tokyo · 6\.\d\u00a0km/,
+    /夕凪Yuunagi.*Hokkaido · 83\d\u00a0km/,
     /自宅At home/,
   ]);
 
   await onScreen(page, "shared-bowl").first().click();
-  await expect(onScreen(page, "shared-place")).toHaveText(/^Near .*Tokyo · 6\.\d km$/);
+  await expect(onScreen(page, "shared-place")).toHaveText(/^Near .*Tokyo · 6\.\d\u00a0km$/);
   await expect(onScreen(page, "shared-dish")).toHaveText("特製中華そば");
   await expect(page.getByRole("dialog")).toContainText("niboshi · 行列");
   await expect(onScreen(page, "copy-shop-name")).toBeVisible();

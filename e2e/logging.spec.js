@@ -87,7 +87,7 @@ test("a first visit takes 5 taps at a listed shop, and at a friend's with no sig
     await saveBowl(page);
   };
 
-  await logAtFirstOffer(/^六厘舎 東京駅店160 m · Rokurinsha/);
+  await logAtFirstOffer(/^六厘舎 東京駅店160\u00a0m · Rokurinsha/);
   expect(await counts()).toEqual(tapsOnly(5));
   expect(await syncedBowl(user, "六厘舎 東京駅店")).toMatchObject({
     shopReading: "ろくりんしゃ とうきょうえきてん",
@@ -97,7 +97,7 @@ test("a first visit takes 5 taps at a listed shop, and at a friend's with no sig
 
   await server.stop();
   await context.setGeolocation({ latitude: soho.lat, longitude: soho.lng + 0.0003 });
-  await logAtFirstOffer(/^Kanada-Ya20 m · Ben went here/);
+  await logAtFirstOffer(/^Kanada-Ya20\u00a0m · Ben went here/);
   expect(await counts()).toEqual(tapsOnly(5 + 5));
   await server.start();
   await reconnect(page);

@@ -8,10 +8,11 @@ import { language, t } from "@/constants/i18n";
 
 const KANA = /[ぁ-ゖァ-ヶ]/;
 
+// The space does not break, so a number keeps its unit.
 export const distanceText = (metres) => {
-  if (metres < 995) return `${Math.max(Math.round(metres / 10), 1) * 10} m`;
+  if (metres < 995) return `${Math.max(Math.round(metres / 10), 1) * 10}\u00a0m`;
   const kilometres = Number((metres / 1000).toFixed(metres < 10_000 ? 1 : 0));
-  return `${kilometres.toLocaleString("en")} km`;
+  return `${kilometres.toLocaleString("en")}\u00a0km`;
 };
 
 export const visitsText = (count) => t("shop.visitCount", { count });
