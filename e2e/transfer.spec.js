@@ -126,7 +126,11 @@ test("a Shift_JIS diary is previewed, corrected, imported, given photos and take
     "07/08/2019,,Shio,6,,3,",
   ];
   await openApp();
-  await chooseImport(page, "日記.csv", Buffer.from(lines.join("\r\n"), "latin1"));
+  await pickFiles(
+    page,
+    "first-import",
+    asFile("日記.csv", Buffer.from(lines.join("\r\n"), "latin1")),
+  );
   await expect(page.getByText("Its text is not UTF-8.")).toBeVisible();
   await audit(page, "import-refused");
   await onScreen(page, "encoding-Shift_JIS").click();

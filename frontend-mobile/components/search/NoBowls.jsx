@@ -7,10 +7,12 @@ import { LoadFailure } from "@/components/common/LoadFailure";
 import { t } from "@/constants/i18n";
 import { useAccount } from "@/contexts/AccountContext";
 import { useSyncState } from "@/hooks/sync/useSyncState";
+import { useChooseFile } from "@/hooks/transfer/useImport";
 
 // Until one pull has reached its end, an empty journal says nothing about the diary.
 const EmptyJournal = () => {
   const navigation = useNavigation();
+  const chooseFile = useChooseFile();
   const { sync } = useAccount();
   const hasPulledAll = useSyncState((status) => status.hasPulledAll);
   const problem = useSyncState((status) => status.problem);
@@ -34,6 +36,12 @@ const EmptyJournal = () => {
         icon="camera"
         label={t("search.start")}
         onPress={() => navigation.navigate("Camera")}
+      />
+      <ActionButton
+        testID="first-import"
+        kind="plain"
+        label={t("home.import")}
+        onPress={chooseFile}
       />
     </BlankSlate>
   );
