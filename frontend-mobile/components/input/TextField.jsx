@@ -2,17 +2,15 @@ import { StyleSheet, TextInput as NativeInput, View } from "react-native";
 import { TextInput } from "react-native-paper";
 
 import { FieldError } from "@/components/input/FieldError";
-import { TYPEFACE } from "@/components/themed/AppText";
 import { MAX_TEXT_SCALE } from "@/constants/sizes";
 import { useDefaultText } from "@/hooks/useDefaultText";
 
 // The native input owns its text, because writing it back would break an IME's composition.
-const UncontrolledInput = ({ text, style, ...props }) => {
+const UncontrolledInput = ({ text, ...props }) => {
   const defaultValue = useDefaultText(() => text);
   return (
     <NativeInput
       defaultValue={defaultValue}
-      style={[style, TYPEFACE]}
       {...props}
       maxFontSizeMultiplier={MAX_TEXT_SCALE.field}
     />

@@ -1,9 +1,11 @@
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
+import mapValues from "lodash/mapValues";
 import { useEffect, useMemo } from "react";
 import { Appearance, useColorScheme } from "react-native";
 import { DefaultTheme, ThemeProvider } from "react-native-paper";
 
+import { TYPEFACE } from "@/components/themed/AppText";
 import { RADIUS } from "@/constants/sizes";
 import { ColorsContext } from "@/contexts/ColorsContext";
 import { setBrowserBarColor } from "@/device/browser";
@@ -15,6 +17,7 @@ const paperThemeFor = (colors, inverse) => ({
   ...DefaultTheme,
   dark: colors.isDark,
   roundness: RADIUS.input,
+  fonts: mapValues(DefaultTheme.fonts, (font) => ({ ...font, ...TYPEFACE })),
   colors: {
     ...DefaultTheme.colors,
     primary: colors.accent,
