@@ -97,7 +97,7 @@ test("a first visit takes 5 taps at a listed shop, and at a friend's with no sig
 
   await server.stop();
   await context.setGeolocation({ latitude: soho.lat, longitude: soho.lng + 0.0003 });
-  await logAtFirstOffer(/^Kanada-Ya20\u00a0m · Ben went here/);
+  await logAtFirstOffer(/^Kanada-Ya20\u00a0m · Ben went here$/);
   expect(await counts()).toEqual(tapsOnly(5 + 5));
   await server.start();
   await reconnect(page);

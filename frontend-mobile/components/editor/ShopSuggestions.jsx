@@ -1,4 +1,4 @@
-import { NEARBY_METRES } from "@ramen-log/domain/shops/sameShop";
+import { NEARBY_METRES, SAME_SHOP_METRES } from "@ramen-log/domain/shops/sameShop";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { AppText } from "@/components/themed/AppText";
@@ -28,7 +28,8 @@ const detailOf = (shop, town) =>
     romajiNameOf(shop),
     shop.isOwn && visitsText(shop.visits),
     shop.friendName && t("editor.friendWent", { name: shop.friendName }),
-    town || shop.district,
+    // The town of a shop next door would only push the next suggestion out of view.
+    shop.metres > SAME_SHOP_METRES && (town || shop.district),
   ]
     .filter(Boolean)
     .join(" · ");
