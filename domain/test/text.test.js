@@ -180,6 +180,7 @@ test("a reading is shown in romaji", () => {
     ["AFURI えびす", "AFURI Ebisu"],
     ["マタイラーメンメンギョ", "Matai Ramen Mengyo"],
     ["はかたとんこつらぁめんたつ", "Hakata Tonkotsu Ramen Tatsu"],
+    ["ふううんじ", "Fuunji"],
     ["らーめんや なぎ", "Ramenya Nagi"],
     ["", ""],
   ]) {

@@ -119,8 +119,8 @@ export const romanise = (reading) =>
     .replace(/[・\s]+/g, " ")
     .trim()
     .replace(/[ぁ-ゖァ-ヶ][ぁ-ゖァ-ヶー]*/g, (kana) => {
-      // Signs write ラーメン and らぁめん as Ramen, and めんや with no apostrophe.
-      const short = kana.replace(/ー|(?<=[らラ])[ぁァ]/g, "");
+      // Signs write ラーメン and らぁめん as Ramen, ふううんじ as Fuunji, and めんや with no apostrophe.
+      const short = kana.replace(/ー|(?<=[らラ])[ぁァ]|(?<=[うウ])[うウ]/g, "");
       const romaji = toRomaji(short, { customRomajiMapping: LOAN_SOUNDS }).replaceAll("'", "");
       return romaji.charAt(0).toUpperCase() + romaji.slice(1);
     });
