@@ -2,6 +2,16 @@ import zip from "lodash/zip";
 
 // Newest first. A feature's words are under "features" in the settings locale files.
 export const RELEASES = [
+  {
+    version: "1.1.0",
+    features: [
+      { id: "shops", icon: "storefront-outline" },
+      { id: "recall", icon: "magnify" },
+      { id: "calendar", icon: "calendar-month-outline" },
+      { id: "transfer", icon: "tray-arrow-down" },
+      { id: "home", icon: "home-outline" },
+    ],
+  },
   { version: "1.0.1", features: [{ id: "speed", icon: "lightning-bolt-outline" }] },
   {
     version: "1.0.0",

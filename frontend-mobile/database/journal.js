@@ -8,12 +8,11 @@ import { SYNC_SCHEMA } from "@/database/migrations/005-sync";
 import { BRIEF_STAMPS_SCHEMA } from "@/database/migrations/006-briefStamps";
 import { INDEX_SEGMENTS_SCHEMA } from "@/database/migrations/007-indexSegments";
 import { FIELDS_SCHEMA } from "@/database/migrations/008-fields";
-import { SHOPS_SCHEMA } from "@/database/migrations/009-shops";
-import { SEARCH_KINDS_SCHEMA } from "@/database/migrations/010-searchKinds";
-import { DRAFT_EVIDENCE_SCHEMA } from "@/database/migrations/011-draftEvidence";
-import { PHOTO_PICKS_SCHEMA } from "@/database/migrations/012-photoPicks";
-import { IMPORTS_SCHEMA } from "@/database/migrations/013-imports";
-import { ACCOUNT_SCHEMA } from "@/database/migrations/014-account";
+import { SEARCH_KINDS_SCHEMA } from "@/database/migrations/009-searchKinds";
+import { DRAFT_EVIDENCE_SCHEMA } from "@/database/migrations/010-draftEvidence";
+import { PHOTO_PICKS_SCHEMA } from "@/database/migrations/011-photoPicks";
+import { IMPORTS_SCHEMA } from "@/database/migrations/012-imports";
+import { ACCOUNT_SCHEMA } from "@/database/migrations/013-account";
 import { refreshIndex } from "@/database/searchRebuild";
 import { NewerDataError } from "@/utils/errors";
 
@@ -28,7 +27,6 @@ const MIGRATIONS = [
   BRIEF_STAMPS_SCHEMA,
   INDEX_SEGMENTS_SCHEMA,
   FIELDS_SCHEMA,
-  SHOPS_SCHEMA,
   SEARCH_KINDS_SCHEMA,
   DRAFT_EVIDENCE_SCHEMA,
   PHOTO_PICKS_SCHEMA,

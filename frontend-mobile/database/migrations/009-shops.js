@@ -1,1 +1,0 @@
-export const SHOPS_SCHEMA = [];
