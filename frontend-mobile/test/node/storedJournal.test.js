@@ -31,6 +31,24 @@ const RELEASES = {
       memo: "2027-01-09T13:29:33.305Z",
     },
   },
+  1.1: {
+    firstBowl: {
+      dish: "特製醤油",
+      shopReading: "つきかげ",
+      atHome: true,
+      placeIsApproximate: true,
+    },
+    times: {
+      created: {
+        1: "2027-01-09T14:49:27.341Z",
+        2: "2027-01-09T14:49:27.374Z",
+        3: "2027-01-09T14:49:27.379Z",
+        6: "2027-01-09T14:49:27.941Z",
+      },
+      stars: "2027-01-09T14:49:27.787Z",
+      memo: "2027-01-09T14:49:27.925Z",
+    },
+  },
 };
 
 const readBowls = async (journal) =>
