@@ -10,7 +10,7 @@ import { onScreen, openTab } from "./support/screens.js";
 const TABS = ["home", "map", "calendar", "friends", "settings"];
 const readText = (file) => readFileSync(new URL(file, import.meta.url), "utf8");
 const { version } = JSON.parse(readText("../package.json"));
-const PREFS_1_0 = readText("../frontend-mobile/test/fixtures/1.0/prefs.json").trim();
+const prefsOf = (release) => readText(`../frontend-mobile/test/fixtures/${release}/prefs.json`);
 
 // From 0 for black to 255 for white.
 const brightnessOf = async (page) => {
@@ -72,10 +72,14 @@ test("older preferences open, and newer ones are refused untouched", async ({ pa
     await page.reload();
   };
   await openApp();
-  await relaunchWith(PREFS_1_0);
+  await relaunchWith(prefsOf("1.0"));
   await onScreen(page, "got-it").click();
   await openTab(page, "settings");
   await expect(onScreen(page, "settings-appearance")).toContainText("Dark · Negi");
+  expect(await readPrefs(page)).toEqual({
+    ...JSON.parse(prefsOf("1.1")).state,
+    lastSeenVersion: version,
+  });
 
   await relaunchWith(JSON.stringify({ state: { accent: "chili" }, version: 0 }));
   await openTab(page, "settings");
