@@ -92,14 +92,14 @@ export default function BowlScreen({ navigation, route }) {
           icon="pencil-outline"
           label={t(isBeingEdited ? "bowl.continueEdit" : "bowl.edit")}
           onPress={() => edit(bowl)}
-          style={styles.action}
+          style={styles.edit}
         />
         <ActionButton
           testID="log-again"
           icon="repeat"
           label={t("bowl.logAgain")}
           onPress={() => logAgain(bowl)}
-          style={styles.action}
+          style={styles.logAgain}
         />
       </BottomBar>
       {isDeleting && (
@@ -111,5 +111,7 @@ export default function BowlScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   body: { padding: SPACE.lg, paddingTop: SPACE.sm },
-  action: { flexGrow: 1, flexShrink: 1, minWidth: "30%" },
+  // One word cannot wrap, so with large text the other button gives way.
+  edit: { flexGrow: 1, maxWidth: "55%" },
+  logAgain: { flexGrow: 1, flexShrink: 1 },
 });
