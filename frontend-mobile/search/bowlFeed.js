@@ -47,3 +47,9 @@ export const bowlFeedQuery = (journal, search) => ({
   select: joinPages,
   gcTime: 0,
 });
+
+// A refresh swallows a request for the next page, and a list asks only once for the same `feed`.
+export const readPastFeed = async (feed, fetchNextPage) => {
+  const { data, hasNextPage, isError } = await fetchNextPage({ cancelRefetch: false });
+  if (data === feed && hasNextPage && !isError) await readPastFeed(feed, fetchNextPage);
+};

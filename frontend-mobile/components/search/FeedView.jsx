@@ -9,6 +9,7 @@ import { SearchNotes } from "@/components/search/ResultCount";
 import { t } from "@/constants/i18n";
 import { showError } from "@/hooks/store/useNoticeStore";
 import { usePullToSync } from "@/hooks/sync/usePullToRefresh";
+import { readPastFeed } from "@/search/bowlFeed";
 
 const SCREENS_READ_AHEAD = 3;
 const NO_WORDS = [];
@@ -55,7 +56,7 @@ export const FeedView = ({
         <RowList
           ref={list}
           data={rows}
-          onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
+          onEndReached={() => hasNextPage && readPastFeed(feed, fetchNextPage)}
           onEndReachedThreshold={SCREENS_READ_AHEAD}
           refreshControl={refreshControl}
           {...listProps}

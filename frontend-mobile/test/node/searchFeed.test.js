@@ -6,7 +6,7 @@ import { InfiniteQueryObserver, QueryClient } from "@tanstack/react-query";
 import { changeBowl, deleteBowl } from "@/database/bowls";
 import { forgetSearches, listRecentSearches, rememberSearch } from "@/database/recentSearches";
 import { listYears, NO_FILTERS } from "@/database/search";
-import { bowlFeedQuery } from "@/search/bowlFeed";
+import { bowlFeedQuery, readPastFeed } from "@/search/bowlFeed";
 
 import { daysBack, journalWith, saveBowl } from "./searchSupport.js";
 
@@ -92,4 +92,18 @@ test("keeps the eight latest searches, each once", async () => {
   assert.deepEqual(await listRecentSearches(journal), ["9", "みそ", ..."876543"]);
   await journal.transaction(forgetSearches);
   assert.deepEqual(await listRecentSearches(journal), []);
+});
+
+test("the next page comes although a refresh is under way, or cuts in", async () => {
+  const { journal } = await manyBowls(60);
+  const refresh = (feed) => feed.refetch();
+  const readOn = (feed) => readPastFeed(feed.getCurrentResult().data, feed.fetchNextPage);
+  for (const steps of [
+    [refresh, readOn],
+    [readOn, refresh],
+  ]) {
+    const feed = await openFeed(journal);
+    await Promise.all(steps.map((step) => step(feed)));
+    assert.equal(idsIn(feed).length, 60);
+  }
 });
