@@ -7,7 +7,7 @@ test("anyone can read the privacy page, in their own language or a chosen one", 
   t.after(server.close);
 
   const ENGLISH = /lang="en".*What is stored.*Who sees it.*20 most recent.*Delete account/s;
-  const JAPANESE = /lang="ja".*保存される情報.*記録を見られる人.*最近の20杯.*アカウントを削除/s;
+  const JAPANESE = /lang="ja".*保存される情報.*記録を見られる人.*直近20杯.*アカウントを削除/s;
   for (const [query, language, words] of [
     ["", "en-GB", ENGLISH],
     ["", "ja-JP,ja;q=0.9,en;q=0.8", JAPANESE],
