@@ -1,8 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
-import { ListCell } from "@/components/common/ListCell";
 import { LIST_END_SPACE, SPACE } from "@/constants/sizes";
 
 // Otherwise a row added at the top would arrive above the screen's edge.
@@ -12,6 +11,19 @@ const KEEP_OFFSET = { disabled: true };
 const DRAW_DISTANCE = { atTop: 20, scrolled: 250 };
 
 const idOf = ({ id }) => id;
+
+// FlashList throws when a row reports its size just after the list has shrunk past it.
+// That size no longer matters.
+export const ListCell = ({ onLayout, index: _index, ...props }) => {
+  const handleLayout = (event) => {
+    try {
+      onLayout(event);
+    } catch (error) {
+      if (!error.message.includes("not enough layouts")) throw error;
+    }
+  };
+  return <View {...props} onLayout={handleLayout} />;
+};
 
 // A tab's FlashList. `children` stand above its rows, and its end clears the camera button.
 export const RowList = ({ children, ...props }) => {

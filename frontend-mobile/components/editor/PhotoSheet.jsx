@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { ListRow } from "@/components/common/ListRow";
-import { FieldError } from "@/components/input/FieldError";
+import { FieldError } from "@/components/input/TextField";
 import { Sheet } from "@/components/modals/Sheet";
 import { t } from "@/constants/i18n";
 import { useAccount } from "@/contexts/AccountContext";

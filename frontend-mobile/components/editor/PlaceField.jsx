@@ -5,9 +5,8 @@ import { Platform } from "react-native";
 
 import { SectionLabel } from "@/components/common/SectionLabel";
 import { PlaceSheet } from "@/components/editor/PlaceSheet";
-import { Chip } from "@/components/input/Chip";
-import { ChipGroup } from "@/components/input/ChipGroup";
-import { FieldError } from "@/components/input/FieldError";
+import { Chip, ChipGroup } from "@/components/input/Chip";
+import { FieldError } from "@/components/input/TextField";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
 import { listHomesNear } from "@/database/editorHints";

@@ -1,8 +1,7 @@
 import { SOUP_TYPES } from "@ramen-log/domain/records/fields";
 import { StyleSheet } from "react-native";
 
-import { Chip } from "@/components/input/Chip";
-import { ChipGroup } from "@/components/input/ChipGroup";
+import { Chip, ChipGroup } from "@/components/input/Chip";
 import { t } from "@/constants/i18n";
 import { useDraftForm, useDraftValue } from "@/hooks/editor/useDraftForm";
 

@@ -3,7 +3,7 @@ import range from "lodash/range";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { IconAction } from "@/components/button/IconAction";
-import { FieldError } from "@/components/input/FieldError";
+import { FieldError } from "@/components/input/TextField";
 import { t } from "@/constants/i18n";
 import { feelTick } from "@/device/haptics";
 import { useDraftForm, useDraftValue, useFieldError } from "@/hooks/editor/useDraftForm";

@@ -2,8 +2,7 @@ import { LIMITS } from "@ramen-log/domain/records/fields";
 import { useState } from "react";
 
 import { SectionLabel } from "@/components/common/SectionLabel";
-import { Chip } from "@/components/input/Chip";
-import { ChipGroup } from "@/components/input/ChipGroup";
+import { Chip, ChipGroup } from "@/components/input/Chip";
 import { language, t } from "@/constants/i18n";
 import { listMostUsedTags } from "@/database/editorHints";
 import { TOPICS } from "@/database/topics";

@@ -1,9 +1,8 @@
 import { deviceOffsetAt, eatenAtWallClock, wallClockOf } from "@ramen-log/domain/records/localTime";
 
 import { SectionLabel } from "@/components/common/SectionLabel";
-import { Chip } from "@/components/input/Chip";
-import { ChipGroup } from "@/components/input/ChipGroup";
-import { FieldError } from "@/components/input/FieldError";
+import { Chip, ChipGroup } from "@/components/input/Chip";
+import { FieldError } from "@/components/input/TextField";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
 import { useColors } from "@/contexts/ColorsContext";

@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
 
-import { ListCell } from "@/components/common/ListCell";
+import { ListCell } from "@/components/common/RowList";
 import { SectionLabel } from "@/components/common/SectionLabel";
 import { PersonLine } from "@/components/friends/PersonLine";
 import { RequestRow, SentRequestRow } from "@/components/friends/RequestRow";

@@ -4,9 +4,8 @@ import { StyleSheet } from "react-native";
 
 import { BowlRow } from "@/components/bowl/BowlRow";
 import { BlankSlate } from "@/components/common/BlankSlate";
-import { ListCell } from "@/components/common/ListCell";
-import { Chip } from "@/components/input/Chip";
-import { ChipGroup } from "@/components/input/ChipGroup";
+import { ListCell } from "@/components/common/RowList";
+import { Chip, ChipGroup } from "@/components/input/Chip";
 import { BowlMap } from "@/components/map/BowlMap";
 import { ShopRow } from "@/components/shop/ShopRow";
 import { AppText } from "@/components/themed/AppText";

@@ -30,6 +30,8 @@ export const Chip = ({ text, label = text, icon, trailingIcon, isOn, style, ...p
   );
 };
 
+export const ChipGroup = ({ style, ...props }) => <View style={[styles.group, style]} {...props} />;
+
 const styles = StyleSheet.create({
   target: { maxWidth: "100%", paddingVertical: SPACE.xs },
   pill: {
@@ -43,4 +45,5 @@ const styles = StyleSheet.create({
   },
   trailing: { marginRight: -6 },
   text: { flexShrink: 1, fontSize: 14, fontWeight: "500" },
+  group: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.sm },
 });

@@ -1,8 +1,8 @@
 import { StyleSheet, TextInput as NativeInput, View } from "react-native";
 import { TextInput } from "react-native-paper";
 
-import { FieldError } from "@/components/input/FieldError";
-import { MAX_TEXT_SCALE } from "@/constants/sizes";
+import { AppText } from "@/components/themed/AppText";
+import { MAX_TEXT_SCALE, SPACE } from "@/constants/sizes";
 import { useDefaultText } from "@/hooks/useDefaultText";
 
 // The native input owns its text, because writing it back would break an IME's composition.
@@ -37,8 +37,16 @@ export const TextField = ({ label, value, revision, error, style, ...props }) =>
   </View>
 );
 
+export const FieldError = ({ message }) =>
+  message ? (
+    <AppText role="alert" variant="small" tone="error" style={styles.message}>
+      {message}
+    </AppText>
+  ) : null;
+
 const styles = StyleSheet.create({
   input: { fontSize: 16 },
   oneLine: { height: 48 },
   manyLines: { minHeight: 110 },
+  message: { paddingTop: SPACE.xs },
 });

@@ -13,7 +13,7 @@ import { TOPICS } from "@/database/topics";
 import { useInstallation } from "@/device/browser";
 import { useFirstDraftsQuery } from "@/hooks/queries/useBowlQueries";
 import { useJournalQuery } from "@/hooks/queries/useJournalQuery";
-import { useIsOnline } from "@/hooks/sync/useIsOnline";
+import { useIsOnline } from "@/hooks/sync/useSyncState";
 
 // A saved bowl is usually synced by then, and a warning would only flash.
 const USUAL_SYNC_MS = 8000;

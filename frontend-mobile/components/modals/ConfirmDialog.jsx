@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { ActionButton } from "@/components/button/ActionButton";
-import { FieldError } from "@/components/input/FieldError";
+import { FieldError } from "@/components/input/TextField";
 import { Overlay } from "@/components/modals/Overlay";
 import { AppText } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";

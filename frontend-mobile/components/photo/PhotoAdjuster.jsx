@@ -3,7 +3,7 @@ import { useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { ActionButton } from "@/components/button/ActionButton";
-import { FieldError } from "@/components/input/FieldError";
+import { FieldError } from "@/components/input/TextField";
 import { CaptionedAction } from "@/components/photo/CaptionedAction";
 import { CropStage } from "@/components/photo/CropStage";
 import { FilterStrip } from "@/components/photo/FilterStrip";

@@ -1,7 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { Chip } from "@/components/input/Chip";
-import { ChipGroup } from "@/components/input/ChipGroup";
+import { Chip, ChipGroup } from "@/components/input/Chip";
 import { Sheet } from "@/components/modals/Sheet";
 import { t } from "@/constants/i18n";
 

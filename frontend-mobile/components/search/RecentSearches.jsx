@@ -1,8 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { ActionButton } from "@/components/button/ActionButton";
-import { Chip } from "@/components/input/Chip";
-import { ChipGroup } from "@/components/input/ChipGroup";
+import { Chip, ChipGroup } from "@/components/input/Chip";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";
 import { SPACE, TOUCH_TARGET } from "@/constants/sizes";

@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 
-import { Chip } from "@/components/input/Chip";
-import { ChipGroup } from "@/components/input/ChipGroup";
+import { Chip, ChipGroup } from "@/components/input/Chip";
 import { FeedView } from "@/components/search/FeedView";
 import { ShopRow } from "@/components/shop/ShopRow";
 import { AppText } from "@/components/themed/AppText";

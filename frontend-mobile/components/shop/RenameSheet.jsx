@@ -7,10 +7,8 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ActionButton } from "@/components/button/ActionButton";
-import { Chip } from "@/components/input/Chip";
-import { ChipGroup } from "@/components/input/ChipGroup";
-import { FieldError } from "@/components/input/FieldError";
-import { TextField } from "@/components/input/TextField";
+import { Chip, ChipGroup } from "@/components/input/Chip";
+import { FieldError, TextField } from "@/components/input/TextField";
 import { Sheet } from "@/components/modals/Sheet";
 import { AppText } from "@/components/themed/AppText";
 import { t } from "@/constants/i18n";

@@ -3,9 +3,8 @@ import { setStringAsync } from "expo-clipboard";
 import { useState } from "react";
 import { Linking, Platform, View } from "react-native";
 
-import { Chip } from "@/components/input/Chip";
-import { ChipGroup } from "@/components/input/ChipGroup";
-import { FieldError } from "@/components/input/FieldError";
+import { Chip, ChipGroup } from "@/components/input/Chip";
+import { FieldError } from "@/components/input/TextField";
 import { t } from "@/constants/i18n";
 import { mapsLinkOf } from "@/utils/shopText";
 

@@ -6,7 +6,7 @@ import { ActionButton } from "@/components/button/ActionButton";
 import { BottomBar } from "@/components/common/BottomBar";
 import { InfoCard } from "@/components/common/InfoCard";
 import { SectionLabel } from "@/components/common/SectionLabel";
-import { FieldError } from "@/components/input/FieldError";
+import { FieldError } from "@/components/input/TextField";
 import { AppText } from "@/components/themed/AppText";
 import { SheetColumns } from "@/components/transfer/SheetColumns";
 import { EncodingQuestion, SheetQuestions } from "@/components/transfer/SheetQuestions";

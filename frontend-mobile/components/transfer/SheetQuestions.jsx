@@ -3,8 +3,7 @@ import range from "lodash/range";
 import { StyleSheet, View } from "react-native";
 
 import { ListRow } from "@/components/common/ListRow";
-import { Chip } from "@/components/input/Chip";
-import { ChipGroup } from "@/components/input/ChipGroup";
+import { Chip, ChipGroup } from "@/components/input/Chip";
 import { AppText } from "@/components/themed/AppText";
 import { language, t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";

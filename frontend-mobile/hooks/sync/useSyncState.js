@@ -1,3 +1,5 @@
+import { onlineManager } from "@tanstack/react-query";
+import { useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 
 import { useAccount } from "@/contexts/AccountContext";
@@ -11,3 +13,7 @@ export const useSyncState = (select) => useStore(useAccount().sync.status, selec
 // Undefined until it has been read.
 export const useUnsentCount = () =>
   useJournalQuery([TOPICS.bowls, "unsent"], countUnsyncedBowls).data;
+
+const subscribe = (onChange) => onlineManager.subscribe(onChange);
+
+export const useIsOnline = () => useSyncExternalStore(subscribe, () => onlineManager.isOnline());

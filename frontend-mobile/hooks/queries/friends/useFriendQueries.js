@@ -4,8 +4,8 @@ import { useCallback } from "react";
 
 import { useAccount } from "@/contexts/AccountContext";
 import { friendListQuery, FRIENDS_KEY, REFRESH, sharedBowlsQuery } from "@/friends/friendQueries";
-import { useIsOnline } from "@/hooks/sync/useIsOnline";
 import { usePullToRefresh } from "@/hooks/sync/usePullToRefresh";
+import { useIsOnline } from "@/hooks/sync/useSyncState";
 import { AppError } from "@/utils/errors";
 
 const STILL_OFFLINE = new AppError("offline");

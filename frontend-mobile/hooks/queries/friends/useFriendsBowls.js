@@ -5,7 +5,7 @@ import { useCallback } from "react";
 import { useAccount } from "@/contexts/AccountContext";
 import { friendListQuery, FRIENDS_KEY, REFRESH, sharedBowlsQuery } from "@/friends/friendQueries";
 import { bowlsOfFriend, distinctBowlsOf } from "@/friends/sharedBowls";
-import { useIsOnline } from "@/hooks/sync/useIsOnline";
+import { useIsOnline } from "@/hooks/sync/useSyncState";
 
 const NO_FRIENDS = [];
 const STALE_ON_SHOW = { queryKey: [FRIENDS_KEY], stale: true, type: "active" };
