@@ -56,6 +56,7 @@ test("an install says what it is doing, and goes on from where it was stopped", 
     "install.js": 'import { ensureInstalled } from "./scripts/lib/install.js"; ensureInstalled();',
     "no-compiler": "",
     "scripts/tables/.empty": "",
+    "domain/text/.empty": "",
     "bin/npm": `#!/bin/sh
       echo "$1" >> calls
       if [ "$1" = ci ]; then mkdir node_modules && cp package-lock.json node_modules/.package-lock.json
