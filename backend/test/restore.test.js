@@ -1,8 +1,12 @@
 import assert from "node:assert/strict";
-import { cp } from "node:fs/promises";
+import { randomUUID } from "node:crypto";
+import { cp, truncate } from "node:fs/promises";
 import { describe, it } from "node:test";
 import { DAY_MS } from "../src/config/limits.js";
+import { replaceAllTables } from "../src/repositories/tableCopy.js";
+import { startServer } from "../src/server.js";
 import { restoreBackup, writeBackup } from "../src/services/backupService.js";
+import { storePhoto } from "../src/services/photoService.js";
 import { sweep } from "../src/services/sweepService.js";
 import { befriend, join, photoForm } from "./support/apiUser.js";
 import { filesOfPhoto, scratchFolder } from "./support/folders.js";
@@ -10,7 +14,10 @@ import { minute, samplePictures, sampleRecord } from "./support/samples.js";
 import { DATABASES } from "./support/testDatabase.js";
 import { serverForTest } from "./support/testServer.js";
 
-const [red, blue] = [await samplePictures("red"), await samplePictures("blue")];
+// With a thumbnail of its own plain colour, a photo would pass for an enlargement.
+const { thumbnail } = await samplePictures("tan");
+const picturesOf = async (colour) => ({ ...(await samplePictures(colour)), thumbnail });
+const [red, blue] = [await picturesOf("red"), await picturesOf("blue")];
 
 // Gives the function that restores this backup, into that server or another.
 const backUp = async (t, server) => {
@@ -90,6 +97,48 @@ for (const database of DATABASES) {
       const [again] = await joinAll(fresh, "Aki");
       assert.deepEqual((await again.push(bowl)).rejected, []);
       assert.deepEqual(await again.photoOf(bowl), red.photo);
+    });
+
+    // `goBack` puts back the tables alone, as loading a dump does, and starts a server on them.
+    const startWithDump = async (t) => {
+      const server = await serverForTest(t, { DATA_DIR: await scratchFolder(t) }, database);
+      const [aki] = await joinAll(server, "Aki");
+      await aki.logWithPhoto(blue);
+      const [{ db, settings }, { db: dump }] = [server.context, (await start(t)).context];
+      await dump.transaction().execute((into) => replaceAllTables(db, into));
+      const goBack = async () => {
+        await db.transaction().execute((into) => replaceAllTables(dump, into));
+        await (await startServer(settings)).close();
+      };
+      return { server, aki, goBack };
+    };
+
+    it("keeps the photos that are newer than a dump of the database alone", async (t) => {
+      const { server, aki, goBack } = await startWithDump(t);
+      const [soon, late] = [await aki.logWithPhoto(red), await aki.logWithPhoto(blue)];
+      await goBack();
+      assert.deepEqual((await aki.push(soon)).rejected, []);
+
+      t.mock.timers.enable({ apis: ["Date"], now: Date.now() + 400 * DAY_MS });
+      await sweep(server.context);
+      const [again] = await joinAll(server, "Aki");
+      assert.deepEqual((await again.push(late)).rejected, []);
+      assert.deepEqual(await again.photoOf(soon), red.photo);
+      assert.deepEqual(await again.photoOf(late), blue.photo);
+    });
+
+    it("still takes the real photo after finding an enlargement or half a file", async (t) => {
+      const { server, aki, goBack } = await startWithDump(t);
+      const [cut, enlarged] = [await aki.upload(red), randomUUID()];
+      for (const file of await filesOfPhoto(server, cut)) await truncate(file, 500);
+      await storePhoto(server.context, aki.id, { key: enlarged, size: "thumbnail" }, red);
+      await goBack();
+      for (const photoKey of [cut, enlarged]) {
+        const bowl = sampleRecord({ photoKey });
+        assert.equal((await aki.push(bowl)).rejected[0].code, "photo_missing");
+        await aki.upload(red, photoKey);
+        assert.deepEqual(await aki.photoOf(bowl), red.photo);
+      }
     });
 
     it("brings back nothing that was removed since the backup", async (t) => {

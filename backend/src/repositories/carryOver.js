@@ -1,4 +1,5 @@
 import { deleteKeptPhotosOfDeletedBowls, reclaimKeptPhotos } from "./keptPhotoRepository.js";
+import { deletePhotos } from "./photoRepository.js";
 import { applyRemovals, noteRemovals, takeUnlistedRemovalsMark } from "./removalRepository.js";
 import { readInPages, replaceRows } from "./tableCopy.js";
 
@@ -82,11 +83,16 @@ export const lackingFromBackup = async (backup, photos) => {
   });
 };
 
-export const keepPhotos = async (backup, photos) => {
-  const keys = photos.map(({ key }) => key);
-  // A key is in one of the two tables only.
-  await backup.deleteFrom("photos").where("key", "in", keys).execute();
-  await replaceRows(backup, "keptPhotos", photos);
+export const keepPhotos = async (db, photos) => {
+  for (const photo of photos) {
+    // A key is in one of the two tables only.
+    await deletePhotos(db, [photo.key]);
+    await db
+      .insertInto("keptPhotos")
+      .values(photo)
+      .onConflict((conflict) => conflict.column("key").doUpdateSet(photo))
+      .execute();
+  }
 };
 
 // The photos that bowls name in the replaced database, and those that an earlier restore kept.

@@ -17,7 +17,12 @@ export const reclaimKeptPhotos = async (transaction, ownerId, keys) => {
   for (const { googleSub, recordId, ...photo } of kept) {
     if (googleSub !== null && googleSub !== owner.googleSub) continue;
     const row = { ...photo, ownerId, uploadedAt: timestampNow() };
-    await transaction.insertInto("photos").values(row).execute();
+    // A process that starts during another's upload may have kept a photo that now has its row.
+    await transaction
+      .insertInto("photos")
+      .values(row)
+      .onConflict((conflict) => conflict.column("key").doNothing())
+      .execute();
     await transaction.deleteFrom("keptPhotos").where("key", "=", photo.key).execute();
   }
 };

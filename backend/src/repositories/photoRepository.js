@@ -31,6 +31,15 @@ export const listPhotoFiles = (db, ownerId) =>
 export const findPhotoFiles = (db, keys) =>
   db.selectFrom("photos").select(FILE_FIELDS).where("key", "in", keys).execute();
 
+// In ms, and 0 if there is no photo.
+export const readLastUploadTime = async (db) => {
+  const { at } = await db
+    .selectFrom("photos")
+    .select(({ fn }) => fn.max("uploadedAt").as("at"))
+    .executeTakeFirstOrThrow();
+  return at ? Date.parse(at) : 0;
+};
+
 export const deletePhotos = async (db, keys) =>
   keys.length === 0
     ? []

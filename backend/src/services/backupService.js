@@ -10,16 +10,15 @@ import {
 import { beginNewEpoch } from "../repositories/identityRepository.js";
 import {
   copyPhotoFiles,
-  describePictures,
   discardPhotoFiles,
   listOtherPhotoFolders,
-  readPictures,
   walkPhotoFiles,
   whileHoldingPhotoFiles,
 } from "../repositories/photoFileRepository.js";
 import { replaceSecret } from "../repositories/storage.js";
 import { countRows, readInPages, replaceAllTables } from "../repositories/tableCopy.js";
 import { repeatMoves } from "./accountMoveService.js";
+import { describeFoundPhoto, keepNewerPhotos } from "./foundPhotoService.js";
 
 // Copies photo files into `target`, and remembers what it did.
 const createPhotoCopier = (target) => {
@@ -69,11 +68,11 @@ export const writeBackup = ({ db, photoFolder, secret }, folder) =>
 const keepPhotosFoundIn = async (folder, backupDb, copier) => {
   for await (const files of walkPhotoFiles(folder)) {
     const photos = files.filter(({ kind }) => kind === "photo");
-    for (const { key, fileId } of await lackingFromBackup(backupDb, photos)) {
-      const pictures = await readPictures(folder, { key, fileId });
-      if (!pictures) continue;
-      await copier.copy(folder, { key, fileId });
-      await keepPhotos(backupDb, [{ key, fileId, ...describePictures(pictures) }]);
+    for (const file of await lackingFromBackup(backupDb, photos)) {
+      const photo = await describeFoundPhoto(folder, file);
+      if (!photo) continue;
+      await copier.copy(folder, photo);
+      await keepPhotos(backupDb, [photo]);
     }
   }
 };
@@ -101,6 +100,7 @@ export const restoreBackup = (storage, folder, { replace }) =>
     if (hasAccounts && !replace) {
       throw new OperatorError("This server already has accounts. Add --replace to discard them");
     }
+    await keepNewerPhotos(storage);
     const leftoverFolders = hasAccounts ? [] : await listOtherPhotoFolders(photoFolder);
     const copier = createPhotoCopier(photoFolder);
     try {

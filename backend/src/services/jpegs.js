@@ -34,6 +34,12 @@ export const requireJpeg = async (kind, bytes) => {
     .catch(refuseDamaged);
 };
 
+export const isWholeJpeg = (kind, bytes) =>
+  requireJpeg(kind, bytes).then(
+    () => true,
+    (error) => (error instanceof HttpError ? false : Promise.reject(error)),
+  );
+
 export const enlargeThumbnail = async (bytes) => {
   const sharp = await loadSharp();
   return sharp(bytes)

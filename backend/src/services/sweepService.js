@@ -1,23 +1,16 @@
 import cron from "node-cron";
 import { DAY_MS } from "../config/limits.js";
 import { cutLog } from "../database/connection.js";
-import {
-  deleteKeptPhotosOfDeletedBowls,
-  findKeptPhotos,
-} from "../repositories/keptPhotoRepository.js";
-import {
-  removePhotoFiles,
-  walkPhotoFiles,
-  wasWrittenBefore,
-} from "../repositories/photoFileRepository.js";
+import { deleteKeptPhotosOfDeletedBowls } from "../repositories/keptPhotoRepository.js";
+import { removePhotoFiles, wasWrittenBefore } from "../repositories/photoFileRepository.js";
 import {
   deleteAbandonedPhotos,
   findOwnersOfAbandonedPhotos,
-  findPhotoFiles,
 } from "../repositories/photoRepository.js";
 import { deleteExpiredSignIns } from "../repositories/sessionRepository.js";
 import { logFailure } from "../utils/log.js";
 import { timestampIn, timestampNow } from "../utils/time.js";
+import { walkStrayFiles } from "./foundPhotoService.js";
 import { writeAsUser } from "./sessionService.js";
 
 // Hourly, since a laptop is rarely awake at any one time of day.
@@ -37,16 +30,10 @@ const sweepAbandonedPhotos = async ({ db, photoFolder }) => {
 };
 
 // Files that a crash or a backup left with no row. A young one may belong to an upload in progress.
-const sweepStrayFiles = async ({ db, photoFolder }) => {
+const sweepStrayFiles = async (context) => {
   const before = Date.now() - WAIT_FOR_ROW_MS;
-  for await (const files of walkPhotoFiles(photoFolder)) {
-    const keys = files.map((file) => file.key);
-    // In this order, a kept photo that its owner reclaims meanwhile is in one list or both.
-    const rows = [...(await findKeptPhotos(db, keys)), ...(await findPhotoFiles(db, keys))];
-    const inUse = new Set(rows.map(({ fileId }) => fileId));
-    for (const file of files.filter(({ fileId }) => !inUse.has(fileId))) {
-      if (await wasWrittenBefore(file, before)) await removePhotoFiles(photoFolder, [file]);
-    }
+  for await (const file of walkStrayFiles(context)) {
+    if (await wasWrittenBefore(file, before)) await removePhotoFiles(context.photoFolder, [file]);
   }
 };
 

@@ -1,0 +1,57 @@
+// Photo files that no row names, though a bowl on some device may.
+import { DAY_MS } from "../config/limits.js";
+import { keepPhotos, reclaimNamedPhotos } from "../repositories/carryOver.js";
+import { findKeptPhotos } from "../repositories/keptPhotoRepository.js";
+import {
+  describePictures,
+  hasPhotoFiles,
+  readPictures,
+  walkPhotoFiles,
+  wasWrittenBefore,
+} from "../repositories/photoFileRepository.js";
+import { findPhotoFiles, readLastUploadTime } from "../repositories/photoRepository.js";
+import { enlargeThumbnail, isWholeJpeg } from "./jpegs.js";
+
+// Yields each file that no row names, with the `holder`: the row that has its key, if any.
+export async function* walkStrayFiles({ db, photoFolder }) {
+  for await (const files of walkPhotoFiles(photoFolder)) {
+    const keys = files.map((file) => file.key);
+    // In this order, a kept photo that its owner reclaims meanwhile is in one list or both.
+    const rows = [...(await findKeptPhotos(db, keys)), ...(await findPhotoFiles(db, keys))];
+    const inUse = new Set(rows.map(({ fileId }) => fileId));
+    for (const file of files.filter(({ fileId }) => !inUse.has(fileId))) {
+      yield { ...file, holder: rows.find(({ key }) => key === file.key) };
+    }
+  }
+}
+
+// Gives the row with which to keep these files, or null if a crash left them incomplete.
+export const describeFoundPhoto = async (folder, { key, fileId }) => {
+  const pictures = await readPictures(folder, { key, fileId });
+  if (!pictures) return null;
+  for (const [kind, bytes] of Object.entries(pictures)) {
+    if (!(await isWholeJpeg(kind, bytes))) return null;
+  }
+  const isEnlarged = pictures.photo.equals(await enlargeThumbnail(pictures.thumbnail));
+  return { key, fileId, ...describePictures(pictures), isEnlarged: Number(isEnlarged) };
+};
+
+// A database that was loaded from a dump lacks the photos uploaded since, and the sweep would take
+// them for leftovers. Call this before anything is uploaded, which would hide the database's age.
+export const keepNewerPhotos = async (storage) => {
+  const { db, photoFolder } = storage;
+  // The day allows for uploads that were under way, and for a disk with a clock of its own.
+  const knownUntil = (await readLastUploadTime(db)) - DAY_MS;
+  const found = [];
+  for await (const file of walkStrayFiles(storage)) {
+    if (file.kind !== "photo" || (await wasWrittenBefore(file, knownUntil))) continue;
+    if (file.holder && (await hasPhotoFiles(photoFolder, file.holder))) continue;
+    const photo = await describeFoundPhoto(photoFolder, file);
+    if (photo) found.push(photo);
+  }
+  if (found.length === 0) return;
+  await db.transaction().execute(async (transaction) => {
+    await keepPhotos(transaction, found);
+    await reclaimNamedPhotos(transaction);
+  });
+};
