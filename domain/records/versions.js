@@ -72,6 +72,16 @@ export const editRecord = (record, content, now) => {
 export const onServerClock = (deviceTime, { skewMs, serverNow }, least = "") =>
   later(least, new Date(Math.min(Date.parse(deviceTime) + skewMs, serverNow)).toISOString());
 
+// More than a measured skew can be wrong by.
+const SKEW_ERROR_MS = 60_000;
+
+// An edit that seems older than the version it changed was made on a clock that has been changed
+// since. Its time is unknown, and taking it as now lets no earlier deletion beat it.
+const editTimeOf = (deviceTime, clock, least) =>
+  Date.parse(deviceTime) + clock.skewMs < Date.parse(least) - SKEW_ERROR_MS
+    ? later(least, new Date(clock.serverNow).toISOString())
+    : onServerClock(deviceTime, clock, least);
+
 // Moves a device's unsent stamps onto the server's clock. `madeAt` holds the device's own time
 // for each field edited, and `madeAfter` is the updatedAt of the version they changed. Without
 // `madeAfter` the record is new, and its creation is corrected too.
@@ -83,7 +93,7 @@ export const correctStamps = (record, { madeAt, madeAfter }, clock) => {
   const edited = Object.keys(madeAt);
   if (edited.length === 0) return dated;
   const least = madeAfter ? justAfter(madeAfter) : createdAt;
-  const stamps = mapFields(edited, (field) => onServerClock(madeAt[field], clock, least));
+  const stamps = mapFields(edited, (field) => editTimeOf(madeAt[field], clock, least));
   return restamp(dated, stamps, least);
 };
 

@@ -159,7 +159,8 @@ test("a corrected stamp is the true time of the edit, on a fast clock or a slow 
 
 test("if the clock was put right since, the stamp lies between the old version and now", () => {
   assert.equal(correctedMemoStamp(at(YEAR_MS), 0), at(9000));
-  assert.equal(correctedMemoStamp(at(-YEAR_MS), 0), at(1));
+  assert.equal(correctedMemoStamp(at(-YEAR_MS), 0), at(9000));
+  assert.equal(correctedMemoStamp(at(-5000), 0), at(1));
 });
 
 test("a new record's stamps are all corrected, createdAt too", () => {

@@ -23,6 +23,8 @@ import {
 import { addingFix, FIX_SEARCH_MS, fixRequestsOf, reviseDraft } from "@/utils/draftEvidence";
 import { placeFrom } from "@/utils/draftPlace";
 
+const MEMO_AND_PHOTO = ["memo", "photoKey"];
+
 const editOf = (bowl, id, origin) => {
   const draft = emptyDraft(id, origin);
   const saved = pick(bowl, CONTENT_FIELDS);
@@ -36,24 +38,34 @@ export const beginEdit = async (tx, bowl) => {
   if (!draft || isUntouched(draft)) await putDraft(tx, editOf(bowl, bowl.id, "edit"));
 };
 
-// `lost` holds a memo, a photo or the tags that did not fit, which lost to `bowl` in a merge.
-// They wait as an unsaved edit of their own, so another edit of the bowl stays as it is.
-export const keepLostValues = async (tx, bowl, { soupTags, ...lost }) => {
-  const changes = { ...lost, ...(soupTags && { soupTags: union(bowl.soupTags, soupTags) }) };
+// The changes wait as an unsaved edit of their own, so another edit of the bowl stays as it is.
+const keepAsUnsavedEdit = async (tx, bowl, changes, origin) => {
   const holdsThem = (content) => isEqual(pick(content, Object.keys(changes)), changes);
-  const waiting = await listDraftsOfBowl(tx, bowl.id);
-  if (holdsThem(bowl) || waiting.some(({ content }) => holdsThem(content))) return;
+  if (holdsThem(bowl)) return;
+  if ((await listDraftsOfBowl(tx, bowl.id)).some(({ content }) => holdsThem(content))) return;
   const [{ id }] = await tx.query("SELECT lower(hex(randomblob(16))) AS id");
-  await putDraft(tx, withChanges(editOf(bowl, id, "conflict"), changes));
+  await putDraft(tx, withChanges(editOf(bowl, id, origin), changes));
+};
+
+// `lost` holds a memo, a photo or the tags that did not fit, which lost to `bowl` in a merge.
+export const keepLostValues = (tx, bowl, { soupTags, ...lost }) => {
+  const changes = { ...lost, ...(soupTags && { soupTags: union(bowl.soupTags, soupTags) }) };
+  return keepAsUnsavedEdit(tx, bowl, changes, "conflict");
+};
+
+// A deletion of the version `seen` has beaten the version `edited`. A changed clock can put the two
+// in the wrong order, so a memo or a photo that only the latter has is offered to the user.
+export const keepUnseenValues = (tx, seen, edited) => {
+  const unseen = MEMO_AND_PHOTO.filter((field) => edited[field] && edited[field] !== seen[field]);
+  const before = { ...edited, ...pick(seen, unseen) };
+  return keepAsUnsavedEdit(tx, before, pick(edited, unseen.flatMap(groupOf)), "edit");
 };
 
 // The memo and photo fields that the edit and someone else have both replaced, each differently.
 const contestedFields = ({ base, content }, bowl) =>
-  ["memo", "photoKey"]
-    .filter(
-      (field) => bowl[field] && new Set([base, content, bowl].map((of) => of[field])).size > 2,
-    )
-    .flatMap(groupOf);
+  MEMO_AND_PHOTO.filter(
+    (field) => bowl[field] && new Set([base, content, bowl].map((of) => of[field])).size > 2,
+  ).flatMap(groupOf);
 
 // The edit as if it had begun on the bowl as that is now, so that what it shows is what Save stores.
 // A contested field keeps its old base, by which Save knows that it overwrites something.

@@ -1,13 +1,14 @@
 // Stores what the server holds. Each function resolves to photo keys that may now be unused.
 // `clock` is the server's: {skewMs, serverNow}.
 import { mergeThreeWays } from "@ramen-log/domain/records/conflicts";
-import { isSameVersion, onServerClock } from "@ramen-log/domain/records/versions";
+import { isSameVersion, mergeRecords, onServerClock } from "@ramen-log/domain/records/versions";
 import isEmpty from "lodash/isEmpty";
+import mapValues from "lodash/mapValues";
 
 import { eraseBowls, selectBowlsById, writeBowls } from "@/database/bowlRows";
 import { importBowls } from "@/database/bowls";
 import { findDeletions, followDeletions, keepDeletions } from "@/database/deletedBowls";
-import { keepLostValues } from "@/database/draftSteps";
+import { keepLostValues, keepUnseenValues } from "@/database/draftSteps";
 import { leaveOutbox, markSynced, settleStamps, writeNotes } from "@/database/outbox";
 import { TOPICS } from "@/database/topics";
 import { wantThumbnails } from "@/database/wantedThumbnails";
@@ -29,11 +30,10 @@ export const deletionTimeOf = ({ deletedAt, updatedAt }, clock) =>
     : onServerClock(deletedAt, clock, updatedAt);
 
 // What the journal should hold once it has met `record`: the `next` bowl and, if that is still to
-// be sent, its `note` and the values that were `lost`. Null leaves the journal as it is.
-const meet = (record, { bowl, note, wasEdited } = {}, { clock, isReceipt }) => {
+// be sent, its `note` and the values that were `lost`.
+const meet = (record, { bowl, note, wasEdited } = {}, { isReceipt }) => {
   const asStored = { next: { ...record, syncState: "synced" } };
   if (!bowl) return asStored;
-  if (bowl.deletedAt && deletionTimeOf(bowl, clock) >= record.updatedAt) return null;
   if (isReceipt && !wasEdited && !bowl.deletedAt) return asStored;
 
   const mine = { ...bowl, deletedAt: null };
@@ -51,11 +51,14 @@ export const applyRecords = async (tx, records, { clock, isReceipt }) => {
 
   const [changed, notes, losses, confirmedIds, withNewPhoto, freedKeys] = [[], [], [], [], [], []];
   for (const record of records) {
+    if (deletions.has(record.id)) continue;
     const entry = held.get(record.id);
-    const outcome = !deletions.has(record.id) && meet(record, entry, { clock, isReceipt });
-    if (!outcome) continue;
-    const { next, note, lost } = outcome;
     const bowl = entry?.bowl;
+    if (bowl?.deletedAt && deletionTimeOf(bowl, clock) >= record.updatedAt) {
+      await keepUnseenValues(tx, bowl, mergeRecords({ ...bowl, deletedAt: null }, record));
+      continue;
+    }
+    const { next, note, lost } = meet(record, entry, { isReceipt });
 
     if (!bowl || bowl.deletedAt || !isSameVersion(bowl, next)) changed.push(next);
     else if (note && bowl.syncState !== next.syncState) changed.push(next);
@@ -80,6 +83,11 @@ export const applyRecords = async (tx, records, { clock, isReceipt }) => {
 
 const lastWriteOf = ({ bowl, note }, clock) =>
   note.importedAt ? onServerClock(note.importedAt, clock, bowl.updatedAt) : bowl.updatedAt;
+
+const beforeUnsentEdits = ({ bowl, note }) => ({
+  ...bowl,
+  ...mapValues(note.bases, ({ values }) => values[0]),
+});
 
 // Every device derives the same id, so their late edits meet there as edits to one bowl.
 const moveBowl = async (tx, { bowl, note }, { id, bowl: before }, clock) => {
@@ -107,9 +115,11 @@ export const applyDeletions = async (tx, markers, { clock }) => {
 
   for (const { id, deletedAt } of markers) {
     const entry = held.get(id);
-    if (!entry || entry.bowl.deletedAt || lastWriteOf(entry, clock) <= deletedAt) continue;
-    const target = (await followDeletions(tx, [id])).get(id);
-    if (lastWriteOf(entry, clock) > target.lastDeletedAt) await moveBowl(tx, entry, target, clock);
+    if (!entry || entry.bowl.deletedAt) continue;
+    const writtenAt = lastWriteOf(entry, clock);
+    const target = writtenAt > deletedAt && (await followDeletions(tx, [id])).get(id);
+    if (target && writtenAt > target.lastDeletedAt) await moveBowl(tx, entry, target, clock);
+    else await keepUnseenValues(tx, beforeUnsentEdits(entry), entry.bowl);
   }
   return [...held.values()].map(({ bowl }) => bowl.photoKey).filter(Boolean);
 };

@@ -100,6 +100,7 @@ const readRecordsToSend = async (round, ids) => {
     const { bowl, note } = entry;
     const isPhotoChanged = note.photoKey || note.bases?.photoKey;
     if (bowl.deletedAt) {
+      await fetchPhotosOfDrafts(round, bowl);
       records.push(deletionMarker(bowl.id, deletionTimeOf(bowl, readClock())));
     } else if (unknownFields.some((field) => usesField(bowl, field))) {
       round.isServerOutdated = true;

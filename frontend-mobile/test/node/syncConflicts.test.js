@@ -3,6 +3,8 @@ import { describe, test } from "node:test";
 
 import { findImportTargets, importBowls } from "@/database/bowls";
 import { derivedIdOf } from "@/database/deletedBowls";
+import { listDrafts } from "@/database/drafts";
+import { saveDraft } from "@/database/draftSteps";
 
 import { DATABASES } from "../../../backend/test/support/testDatabase.js";
 import { jpegFor } from "./syncSupport/hardware.js";
@@ -35,6 +37,11 @@ const defineRaces = (database, first) => {
   };
   const edit = (id, changes) => (device) => device.edit(id, changes);
   const remove = (id) => (device) => device.remove(id);
+  const editWhileSlow = (id, changes, slowMs) => async (device) => {
+    device.clock.setOffset(-slowMs);
+    await device.edit(id, changes);
+    device.clock.setOffset(0);
+  };
 
   test("a memo and a photo given after a deletion keep the bowl", async (t) => {
     const { phone, tablet, devices, shareBowl, race } = await setUp(t, { clockOffsetMs: DAY_MS });
@@ -103,6 +110,41 @@ const defineRaces = (database, first) => {
     await race(editThenFixClock, edit(id, { memo: "newer" }));
     const memos = [(await devices[0].bowl(id)).memo, ...(await inDrafts(devices, "memo"))];
     assert.deepEqual(memos.sort(), ["newer", "older"]);
+  });
+
+  test("an edit on a slow clock that is then put right beats an earlier deletion", async (t) => {
+    const { devices, shareBowl, race } = await setUp(t);
+    const id = await shareBowl();
+    await race(remove(id), editWhileSlow(id, { stars: 1 }, 365 * DAY_MS));
+    await expectOnAll(devices, first === "phone" ? derivedIdOf(id) : id, { stars: 1 });
+  });
+
+  test("a memo and a photo that seem older than a deletion wait as an unsaved edit", async (t) => {
+    const { tablet, devices, shareBowl, race, passTime } = await setUp(t);
+    const id = await shareBowl({ dish: "特製" });
+    passTime(2 * DAY_MS);
+    const changes = { memo: "やっぱり残す", photoKey: await tablet.takePhoto() };
+    await race(remove(id), editWhileSlow(id, changes, DAY_MS));
+    assert.deepEqual(await inDrafts(devices, "memo"), [changes.memo]);
+
+    const [sooner, keeper] = devices;
+    await keeper.restart();
+    await keeper.photos.sweep();
+    const [draft] = await listDrafts(keeper.journal);
+    await keeper.journal.transaction((tx) => saveDraft(tx, draft.id, {}));
+    await syncInTurn([keeper, sooner]);
+    await expectOnAll(devices, derivedIdOf(id), { ...changes, dish: "特製" });
+    assert.deepEqual(await sooner.readPhoto(changes.photoKey), jpegFor(changes.photoKey, "photo"));
+  });
+
+  test("a deletion leaves no unsaved edit of a memo that the user saw", async (t) => {
+    const { devices, shareBowl, race } = await setUp(t);
+    const id = await shareBowl({ memo: "seen" });
+    await race(edit(id, { stars: 1 }), async (tablet) => {
+      await tablet.edit(id, { memo: "rewritten" });
+      await tablet.remove(id);
+    });
+    assert.deepEqual([await idsOn(devices[0]), await inDrafts(devices, "memo")], [[], []]);
   });
 
   test("a clock that is put right before a deletion is sent erases no later edit", async (t) => {
