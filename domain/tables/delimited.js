@@ -25,11 +25,40 @@ const withStrictQuotes = (text, separator) =>
 const parse = (text, delimiter) =>
   Papa.parse(withStrictQuotes(text, delimiter), { delimiter, newline: "\n" });
 
+export const withoutQuotedCells = (text) =>
+  text.replace(/(^|[,;\t\n]) *"[^"]*(?:""[^"]*)*"(?= *(?:[,;\t\n]|$))/g, "$1");
+
 export const cellsOfLine = (line, separator) => parse(line, separator).data[0] ?? [];
 
 export const guessSeparator = (lines) =>
   Papa.parse(lines.join("\n"), { delimitersToGuess: SEPARATORS, skipEmptyLines: true }).meta
     .delimiter;
+
+// The same for 6-Nov-2017 and 12-Dec-2017, or for two latitudes. Empty with fewer than two numbers.
+const patternOf = (cell = "") =>
+  /\d\D+\d/.test(cell)
+    ? cell
+        .trim()
+        .replace(/\p{L}+/gu, "a")
+        .replace(/\d+/g, "0")
+    : "";
+
+// Two stray quotes pass for one quoted cell. Ditto marks show by each filling a cell. Others, such
+// as an inch mark, show by the lines that they join being whole rows with a column alike.
+const hasStrayQuotes = (cells, separator, width) =>
+  cells.some((cell, at) => {
+    if (!cell.includes(separator)) return false;
+    const lines = cell.split("\n").map((line) => line.split(separator));
+    const [first, last] = [lines[0], lines.at(-1)];
+    if (!(first[0] + last.at(-1)).trim() && first.length + last.length > 2) return true;
+
+    first.unshift(...cells.slice(0, at));
+    last.push(...cells.slice(at + 1));
+    const isLikeFirst = (text, column) =>
+      patternOf(text) && patternOf(text) === patternOf(first[column]);
+    const isRow = (line) => line.length >= width && line.some(isLikeFirst);
+    return lines.slice(1).some(isRow) && isRow(first);
+  });
 
 // Gives {line, cells} for each row, counting lines from `firstLine`.
 export const delimitedRows = (lines, separator, firstLine) => {
@@ -42,6 +71,9 @@ export const delimitedRows = (lines, separator, firstLine) => {
   });
   // Such a quote swallows the rows after it, so none of the file is used.
   if (errors.length > 0) throw new UnclosedQuoteError(rows[errors[0].row].line);
+  const widthFor = (cells) => (data[0].length > 1 ? data[0] : cells).length;
+  const joined = rows.find(({ cells }) => hasStrayQuotes(cells, separator, widthFor(cells)));
+  if (joined) throw new UnclosedQuoteError(joined.line);
   return rows;
 };
 

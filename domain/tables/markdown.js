@@ -2,6 +2,11 @@ const RULE_CELL = /^:?-+:?$/;
 const ADDRESS = String.raw`\(((?:[^()\s]|\([^()\s]*\))*)(?:\s[^()]*)?\)`;
 const IMAGE = new RegExp(String.raw`!\[[^[\]]*\]${ADDRESS}|<img [^<>]*src="([^"]*)"[^<>]*>`, "g");
 const LINK = new RegExp(String.raw`\[([^[\]]*)\]${ADDRESS}`, "g");
+const ESCAPE = /\\([\\|*_[\]#<>&])|&#(\d+|x[\da-f]+);|&([a-z]+);/gi;
+const NAMED_CHARACTERS = new Map(
+  Object.entries({ amp: "&", lt: "<", gt: ">", quot: '"', apos: "'", nbsp: " ", vert: "|" }),
+);
+const LAST_CODE_POINT = 0x10ffff;
 
 const cellsOf = (line) =>
   line
@@ -10,16 +15,26 @@ const cellsOf = (line) =>
     .split(/(?<!\\)\|/)
     .map((cell) => cell.replace(IMAGE, "$1$2 ").trim());
 
-const isRule = (line) => line.includes("|") && cellsOf(line).every((cell) => RULE_CELL.test(cell));
+export const isRule = (line) =>
+  line.includes("|") && cellsOf(line).every((cell) => RULE_CELL.test(cell));
+
+const unescaped = (text) =>
+  text.replace(ESCAPE, (escape, character, number, name) => {
+    if (!number) return character ?? NAMED_CHARACTERS.get(name) ?? escape;
+    const code = Number(`0${number}`);
+    return code > 0 && code <= LAST_CODE_POINT ? String.fromCodePoint(code) : escape;
+  });
 
 const plainText = (cell) =>
-  cell
-    .replace(LINK, "$1")
-    .replace(/\*\*([^*]+)\*\*/g, "$1")
-    .replace(/ ?<br ?\/?> ?/gi, "\n")
-    .replace(/\\([\\|*_[\]#<>])/g, "$1");
+  unescaped(
+    cell
+      .replace(LINK, "$1")
+      .replace(/\*\*([^*]+)\*\*/g, "$1")
+      .replace(/ ?<br ?\/?> ?/gi, "\n"),
+  );
 
-const linksOf = (cell = "") => Array.from(cell.matchAll(LINK), (link) => link[2]).join(" ");
+const linksOf = (cell = "") =>
+  Array.from(cell.matchAll(LINK), (link) => unescaped(link[2])).join(" ");
 
 // A link's text stays in its cell, and its address gets a column of its own.
 const withLinkColumns = ([header, ...rows]) => {

@@ -1,6 +1,12 @@
-import { cellsOfLine, delimitedRows, guessSeparator, SEPARATORS } from "./delimited.js";
+import {
+  cellsOfLine,
+  delimitedRows,
+  guessSeparator,
+  SEPARATORS,
+  withoutQuotedCells,
+} from "./delimited.js";
 import { headingKey } from "./headings.js";
-import { markdownTables } from "./markdown.js";
+import { isRule, markdownTables } from "./markdown.js";
 
 // A table is {headerLine, headings, rows}, and a row is {line, sheet?, cells, problem?}.
 // A row has one cell of text for each heading, unless it has a `problem`:
@@ -119,7 +125,9 @@ const rowsFromHeader = (lines, kind) => {
 // Reads CSV, TSV or Markdown. Gives null for an empty text, and throws an UnclosedQuoteError.
 export const readTextTable = (text, kind) => {
   const lines = text.replace(CODE_FENCE, "").split(/\r{0,2}\n|\r/);
-  const tables = markdownTables(lines);
+  // A table inside a quoted cell is part of a memo.
+  const mayBeMarkdown = withoutQuotedCells(lines.join("\n")).split("\n").some(isRule);
+  const tables = mayBeMarkdown ? markdownTables(lines) : [];
   return joinTables(tables.length > 0 ? tables : [rowsFromHeader(lines, kind)], kind);
 };
 

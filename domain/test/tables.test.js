@@ -65,6 +65,40 @@ test("an unclosed quote names its line, whatever follows it", () => {
   }
 });
 
+test("two stray quotes do not join their rows or cells", () => {
+  for (const rows of [
+    ['4/3,",miso', '4/4,",shio'],
+    ['4/3,a,"', '4/4,b,"'],
+    ['4/3,","'],
+    ['2021/4/3,a,"huge', '2021/4/14,b,a bowl of 12"'],
+    ['6-Nov-2017,"Big Joe,good', "7-Nov-2017,b", '1-Dec-2017,Pizza 12",fine'],
+  ]) {
+    assert.throws(() => read("date,shop,memo", "4/2,a,b", ...rows), { line: 3 }, rows[0]);
+  }
+});
+
+test("a quoted memo may hold commas, dates and a Markdown table", () => {
+  for (const memo of [
+    "good\nrich, thick, hot",
+    "\nwent again on\n2021/4/9, alone\n",
+    "prices\n| size | yen |\n|---|---|\n| large | 950 |",
+    "| size | yen |\n|---|---|\n| large | 950 |",
+  ]) {
+    const [, ...rows] = read("date,shop,memo", `2021/4/2,a,"${memo}"`);
+    assert.deepEqual(rows, [[2, "2021/4/2", "a", memo]]);
+  }
+});
+
+test("Markdown's character references are read once", () =>
+  assert.deepEqual(
+    read(
+      "|date|shop|",
+      "|-|-|",
+      "|&#49;&#x9EBA;&#9999999;|[A &amp; B](/?a&amp;b) &amp;lt; \\&lt; &lt;br&gt; R&D;|",
+    )[1],
+    [3, "1麺&#9999999;", "A & B &lt; &lt; <br> R&D;", "/?a&b"],
+  ));
+
 test("Markdown tables are joined, and a link's address is kept in a column", () =>
   assert.deepEqual(
     read(
