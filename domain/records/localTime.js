@@ -1,5 +1,7 @@
 const MINUTE_MS = 60_000;
 
+export const twoDigits = (number) => String(number).padStart(2, "0");
+
 // Minutes east of UTC in this device's zone at that moment. "0 -" avoids a negative zero.
 export const deviceOffsetAt = (moment) => 0 - Math.round(new Date(moment).getTimezoneOffset());
 

@@ -1,5 +1,10 @@
 // When a photo was taken, as {eatenAt, eatenOffset}. Each source gives null if it has no true date.
-import { deviceOffsetAt, eatenAtWallClock, localDayOf } from "@ramen-log/domain/records/localTime";
+import {
+  deviceOffsetAt,
+  eatenAtWallClock,
+  localDayOf,
+  twoDigits,
+} from "@ramen-log/domain/records/localTime";
 import { checkTimestamp } from "@ramen-log/domain/records/validation";
 import minBy from "lodash/minBy";
 import range from "lodash/range";
@@ -19,8 +24,6 @@ const NAME_DAY = /(?:^|\D)((?:19|20)\d\d)(?:(\d\d)(\d\d)|[-_.年](\d\d?)[-_.月]
 const NAME_TIME = /^(?:[-_ T]| at )?(\d\d?)[-_.:]?(\d\d)[-_.:]?(\d\d)(?:\d{3})?(?!\d)\s?([AP]M)?/;
 // Chat apps name a saved photo by its milliseconds since 1970.
 const NAME_MILLISECONDS = /^(?:FB_IMG_|line_|mmexport)?(1\d{12})\D/i;
-
-const twoDigits = (number) => String(number).padStart(2, "0");
 
 const atMoment = (moment) => {
   const eatenAt = new Date(moment).toISOString();

@@ -84,6 +84,29 @@ test("day or month first is settled by the column, or asked; it is never guessed
   );
 });
 
+test("a year that may be of a Japanese era is asked about", async () => {
+  const { sheet } = await withDates(["30.5.13"]);
+  assert.deepEqual([sheet.needs, sheet.dateOrder.options], ["dateOrder", ["dmy", "era"]]);
+  const read = await withDates(["30.5.13", "31.4.2", "1.5.3"], { dateOrder: "era" });
+  assert.deepEqual(valuesOf(read, "when").flat(), [
+    "2018-05-13T12:00",
+    "2019-04-02T12:00",
+    "2019-05-03T12:00",
+  ]);
+  assert.equal((await withDates(["2021/4/2", "3.4.2"])).skipped[0].cause, "bad_date");
+});
+
+test("a span of time is read as its start, and stays in the memo", async () => {
+  for (const span of ["11:30-12:00", "11:30-12", "11:30 - 13:00", "11:30〜12:00"]) {
+    const [date, fields] = [`2021/4/2 ${span}`, ["eatenAt", "eatenOffset", "memo"]];
+    const start = ["2021-04-02T02:30:00.000Z", 540];
+    assert.deepEqual(valuesOf(await withDates([date]), ...fields), [[...start, `date: ${date}`]]);
+    assert.deepEqual(valuesOf(await withColumn("time", [span]), ...fields), [
+      [...start, `time: ${span}`],
+    ]);
+  }
+});
+
 test("ratings become stars, and one that is rounded stays in the memo", async () => {
   const read = async (cells, choices) =>
     valuesOf(await withColumn("評価", cells.split(" "), choices), "stars", "memo").map((pair) =>

@@ -1,14 +1,18 @@
 import { checkTimestamp } from "@ramen-log/domain/records/checks";
+import { twoDigits } from "@ramen-log/domain/records/localTime";
 
 // Date.parse is of no use here: each engine reads other spellings, and guesses where in doubt.
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const ORDERS = ["dmy", "mdy", "ymd"];
+const WESTERN_ORDERS = ["dmy", "mdy", "ymd"];
+// In "era", a Japanese year comes first without its letter: 30.5.13 is in 2018.
+const ORDERS = [...WESTERN_ORDERS, "era"];
 const MONTHS =
   "january february march april may june july august september october november december".split(
     " ",
   );
 const YEAR_BEFORE_ERA = { r: 2018, 令: 2018, h: 1988, 平: 1988, s: 1925, 昭: 1925 };
+const HEISEI_YEARS = 31;
 const EXCEL_DAY_ZERO = { 1900: Date.UTC(1899, 11, 30), 1904: Date.UTC(1904, 0, 1) };
 // No diary is older, so a year of two digits can be told from most days.
 const FIRST_SHORT_YEAR = 1980;
@@ -28,8 +32,8 @@ const CLOCK = new RegExp(
     String.raw`(?: ?\(?((?:utc|gmt)[+-]\d\d?(?::?\d\d)?|[+-]\d\d(?::?\d\d)?|z\b|utc|gmt|jst)\)?)?`,
   ].join(""),
 );
-
-const twoDigits = (number) => String(number).padStart(2, "0");
+// The end of 11:30-12:00. Programs, which mean an offset by that, write seconds or a T as well.
+const SPAN_END = /(?<=(?:^|[^t:\d])\d\d?:\d\d) ?[-–~〜] ?\d\d?(?::\d\d(?![:\d]| ?[ap]\.?m)|$)/;
 
 const offsetOf = (zone) => {
   if (zone === "jst") return 9 * 60;
@@ -38,9 +42,10 @@ const offsetOf = (zone) => {
   return sign === "-" ? 0 - offset : offset;
 };
 
-// Gives {time: "19:30", offset?} if the cell holds a time of day, and the `rest` of its text.
+// Gives {time: "19:30", offset?, isSpan} if the cell holds a time of day, and the `rest` of its text.
 export const readTime = (cell) => {
-  const text = cell.normalize("NFKC").toLowerCase();
+  const whole = cell.normalize("NFKC").toLowerCase();
+  const text = whole.replace(SPAN_END, "");
   const [clock, halfInKanji, hourText, minuteText, minuteInKanji, half, zone] =
     CLOCK.exec(text) ?? [];
   const isAfterNoon = half === "p" || halfInKanji === "午後";
@@ -50,6 +55,7 @@ export const readTime = (cell) => {
   return {
     time: `${twoDigits(hour)}:${twoDigits(minute)}`,
     offset: zone && offsetOf(zone),
+    isSpan: text !== whole,
     rest: text.replace(clock, " ").trim(),
   };
 };
@@ -63,7 +69,16 @@ const yearOf = (part) => {
 const monthOf = (part) =>
   /^[a-z]{3,}$/.test(part) ? MONTHS.findIndex((name) => name.startsWith(part)) + 1 : part;
 
+// Reiwa as far as it has run, and Heisei above that.
+const yearOfEra = (part) => {
+  const year = Number(part);
+  if (!(year >= 1 && year <= HEISEI_YEARS)) return null;
+  const isReiwa = YEAR_BEFORE_ERA.r + year <= new Date().getFullYear();
+  return YEAR_BEFORE_ERA[isReiwa ? "r" : "h"] + year;
+};
+
 const dayInOrder = (parts, order) => {
+  if (order === "era") return dayInOrder([yearOfEra(parts[0]), ...parts.slice(1)], "ymd");
   const [year, month, date] = [..."ymd"].map((letter) => parts[order.indexOf(letter)]);
   const day = `${yearOf(year)}-${twoDigits(monthOf(month))}-${twoDigits(date)}`;
   const isReal =
@@ -120,7 +135,8 @@ export const hasNote = (cell) => NOTE.test(cell.normalize("NFKC"));
 // Takes a column of what readDate gave. Gives {order} if the column settles it. Otherwise it gives
 // the `orders` to choose from, and an `example` that tells them apart.
 export const settleDateOrder = (dates) => {
-  const open = dates.filter((date) => date?.dayByOrder);
+  // A slip such as 31/4/13 fits an era alone, and must not rule out the other orders.
+  const open = dates.filter((date) => WESTERN_ORDERS.some((order) => date?.dayByOrder?.[order]));
   const fitting = ORDERS.filter((order) => open.every(({ dayByOrder }) => dayByOrder[order]));
   const orders =
     fitting.length > 0

@@ -29,8 +29,8 @@ const readMoment = (cells, date) => {
   const clock = readTime(cells.time);
   const minutes = decimalOf(cells.eatenOffset);
   const isOffset = (value) => FIELDS.eatenOffset.check(value) === null;
-  // "12:00-13:00" is a span, so an offset counts only in a date's own cell.
-  const isClockWhole = clock.rest === "" && clock.offset === undefined;
+  // An offset counts only in a date's own cell.
+  const isClockWhole = clock.rest === "" && clock.offset === undefined && !clock.isSpan;
   const time = clock.time ?? date.time;
   const moment = eatenAtWallClock(
     `${date.day}T${time ?? NOON}`,
@@ -42,7 +42,7 @@ const readMoment = (cells, date) => {
     ...moment,
     hasTime: Boolean(time),
     unused: [
-      hasNote(cells.date) && "date",
+      (hasNote(cells.date) || date.isSpan) && "date",
       !isClockWhole && "time",
       !isOffset(minutes) && "eatenOffset",
     ],
