@@ -18,6 +18,16 @@ const OTHER_NAMES = new Map([
 const LEVELS = ["town", "city", "region", "country"];
 
 const KIND_OF_PLACE = /(?:[都府県州郡市区町村]|city)$/;
+const KINDS_IN_ROMAJI = {
+  都: ["to"],
+  府: ["fu", "prefecture"],
+  県: ["ken", "prefecture"],
+  郡: ["gun"],
+  市: ["shi", "city"],
+  区: ["ku", "ward", "city"],
+  町: ["machi", "cho", "town"],
+  村: ["mura", "son", "village"],
+};
 const PART_OF_ADDRESS = /北海道|東京都|[^\s,]{2,3}?[府県]|[^\s,]+?[郡市区]+|[^\s,]+/g;
 
 // Romaji marks long vowels and ん in many ways: Ōsaka, Oosaka; Namba, Nanba.
@@ -55,6 +65,17 @@ const areasNamed = (lexicon, start) =>
     .map((area) => ({ areas: [area], isWhole: area.keys.includes(start) }))
     .filter(({ isWhole }) => isWhole || isLongEnough(start));
 
+// The table's romaji names lack the kind of place that the Japanese ones end in: Shinjuku, 新宿区.
+const areasNamedWithKind = (lexicon, start) =>
+  lexicon
+    .areasStartingWith(start.slice(0, FEWEST_CHARACTERS))
+    .filter(({ key }) => start.length > key.length)
+    .flatMap(({ key, area }) => {
+      const names = (KINDS_IN_ROMAJI[area.ja?.at(-1)] ?? []).map((kind) => key + kind);
+      const isNamed = names.some((name) => name.startsWith(start));
+      return isNamed ? { areas: [area], isWhole: names.includes(start) } : [];
+    });
+
 // Japanese runs two names together: 東京都豊島区, 東京・池袋.
 const pairsNamed = (lexicon, key) =>
   lexicon
@@ -73,6 +94,7 @@ export const findPlaces = ({ typed, phrases }, { lexicon }) => {
   const keys = new Set([typed, respell(typed), ...inRomaji, ...phrases].map(keyOf));
   return [
     ...[...keys].flatMap((key) => areasNamed(lexicon, key)),
+    ...[...keys].flatMap((key) => areasNamedWithKind(lexicon, key)),
     ...(isLatin(typed) ? [] : pairsNamed(lexicon, keyOf(typed))),
   ];
 };
