@@ -18,3 +18,8 @@ export const READY_MADE_TAGS = [
   { en: "thin noodles", ja: "細麺" },
   { en: "soupless", ja: "汁なし" },
 ];
+
+// Marks an imported bowl whose stars are only a stand-in. It says nothing about the soup.
+export const UNRATED_TAG = { en: "unrated", ja: "未評価" };
+
+export const isUnratedTag = (tag) => tag === UNRATED_TAG.en || tag === UNRATED_TAG.ja;

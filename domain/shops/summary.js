@@ -1,5 +1,6 @@
 // What is known of a shop. Each function takes the bowls of one shop, newest first.
 import { saysAtHome } from "../records/atHome.js";
+import { isUnratedTag } from "../records/soupTags.js";
 import { nameKey } from "../text/fold.js";
 import { groupByShop, placedBowlOf } from "./sameShop.js";
 
@@ -12,8 +13,13 @@ export const isSameSitting = (a, b) =>
 export const countVisits = (bowls) =>
   bowls.filter((bowl, at) => at === 0 || !isSameSitting(bowl, bowls[at - 1])).length;
 
-export const averageStars = (bowls) =>
-  bowls.reduce((sum, { stars }) => sum + stars, 0) / bowls.length;
+// Of the bowls that the user has rated. Null if there are none.
+export const averageStars = (bowls) => {
+  const rated = bowls.filter(({ soupTags }) => !soupTags?.some(isUnratedTag));
+  return rated.length > 0 ? rated.reduce((sum, { stars }) => sum + stars, 0) / rated.length : null;
+};
+
+export const byAverageStars = (a, b) => (b.averageStars ?? 0) - (a.averageStars ?? 0);
 
 // Home has a page and a pin as a shop does, but is not listed or counted as one.
 export const isHome = (bowls) =>
@@ -22,7 +28,7 @@ export const isHome = (bowls) =>
     atHome: bowls.every(({ atHome }) => atHome),
   });
 
-// Best first, then the most ordered. The name, stars, soup and tags are those of the last time.
+// Best first, then the most ordered. The name, soup and tags are those of the last time.
 export const listDishes = (bowls) => {
   const byDish = new Map();
   for (const bowl of bowls.filter(({ dish }) => dish)) {
@@ -32,11 +38,11 @@ export const listDishes = (bowls) => {
   }
   return [...byDish.values()]
     .map((orders) => {
-      const [{ id: bowlId, dish, stars, soupType, soupTags }] = orders;
+      const [{ id: bowlId, dish, soupType, soupTags }] = orders;
       const figures = { averageStars: averageStars(orders), count: orders.length };
-      return { bowlId, dish, stars, soupType, soupTags, ...figures };
+      return { bowlId, dish, soupType, soupTags, ...figures };
     })
-    .sort((a, b) => b.averageStars - a.averageStars || b.count - a.count);
+    .sort((a, b) => byAverageStars(a, b) || b.count - a.count);
 };
 
 export const summariseShop = (bowls) => {

@@ -17,6 +17,7 @@ const bowlsOf = (contents) =>
     id,
     shopName: "月影",
     stars: 3,
+    soupTags: [],
     eatenAt: hoursAgo(24 * id),
     ...content,
   }));
@@ -94,10 +95,10 @@ test("dishes come best first, each once, as they were last time", () => {
     ]),
   );
   assert.deepEqual(
-    dishes.map((one) => [one.dish, one.stars, one.averageStars, one.count, one.soupType]),
+    dishes.map((one) => [one.dish, one.averageStars, one.count, one.soupType]),
     [
-      ["特製ラーメン", 4, 4.5, 2, "shoyu"],
-      ["つけ麺", 3, 3, 1, "tsukemen"],
+      ["特製ラーメン", 4.5, 2, "shoyu"],
+      ["つけ麺", 3, 1, "tsukemen"],
     ],
   );
 });

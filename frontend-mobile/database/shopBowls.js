@@ -17,18 +17,10 @@ const BRIEF = [
   "atHome",
   "eatenAt",
   "stars",
+  "soupTags",
   "isFavorite",
 ];
-export const DETAILS = [
-  "id",
-  "shopName",
-  "placeId",
-  "eatenOffset",
-  "dish",
-  "soupType",
-  "soupTags",
-  "photoKey",
-];
+export const DETAILS = ["id", "shopName", "placeId", "eatenOffset", "dish", "soupType", "photoKey"];
 // A shop's photo is looked for among this many of its latest bowls.
 const LATEST_COUNT = 3;
 

@@ -1,18 +1,17 @@
 // Shops in order, for Home and the calendar. A shop's figures are those of the bowls asked for.
-import { averageStars, countVisits, isHome } from "@ramen-log/domain/shops/summary";
+import { averageStars, byAverageStars, countVisits, isHome } from "@ramen-log/domain/shops/summary";
 import reject from "lodash/reject";
 
 import { createShopCache, readRowIds, readShops, summariseShops } from "@/database/shopBowls";
 
 const MOST_VISITED_COUNT = 5;
 
-const byStars = (a, b) => b.stars - a.stars;
 const byVisits = (a, b) => b.visits - a.visits;
 
 // Among equals, the shop that was visited last stays first.
 const ORDERS = {
-  best: (a, b) => byStars(a, b) || byVisits(a, b),
-  visits: (a, b) => byVisits(a, b) || byStars(a, b),
+  best: (a, b) => byAverageStars(a, b) || byVisits(a, b),
+  visits: (a, b) => byVisits(a, b) || byAverageStars(a, b),
 };
 
 const EVERY_BOWL = "SELECT * FROM bowls NOT INDEXED WHERE deleted_at IS NULL";
@@ -37,7 +36,7 @@ export const rankShops = async (journal, hits, order) => {
       const bowls = rowIds ? all.filter(({ rowId }) => rowIds.has(rowId)) : all;
       if (bowls.length === 0) return [];
       const isNew = bowls.at(-1) === all.at(-1);
-      return { bowls, isNew, stars: averageStars(bowls), visits: countVisits(bowls) };
+      return { bowls, isNew, averageStars: averageStars(bowls), visits: countVisits(bowls) };
     })
     .sort(ORDERS[order]);
 };

@@ -1,7 +1,6 @@
-import { READY_MADE_TAGS } from "@ramen-log/domain/records/soupTags";
+import { isUnratedTag, READY_MADE_TAGS } from "@ramen-log/domain/records/soupTags";
 import { nameKey } from "@ramen-log/domain/text/fold";
 import uniqBy from "lodash/uniqBy";
-import without from "lodash/without";
 
 const READY_MADE_BY_KEY = new Map(
   READY_MADE_TAGS.flatMap((tag) => [tag.en, tag.ja].map((label) => [nameKey(label), tag.en])),
@@ -19,10 +18,9 @@ export const tagIdentity = (tag) => READY_MADE_BY_KEY.get(nameKey(tag)) ?? nameK
 
 export const distinctTags = (tags) => uniqBy(tags, tagIdentity);
 
-// Marks an imported bowl whose stars are only a stand-in. It says nothing about the soup.
-export const UNRATED_TAG = { en: "unrated", ja: "未評価" };
+export { UNRATED_TAG } from "@ramen-log/domain/records/soupTags";
 
-export const withoutUnratedTag = (tags) => without(tags, ...Object.values(UNRATED_TAG));
+export const withoutUnratedTag = (tags) => tags.filter((tag) => !isUnratedTag(tag));
 
 // The changes that rate a bowl. Tags that stay as they are must not count as entered.
 export const givingStars = ({ soupTags }, stars) => {

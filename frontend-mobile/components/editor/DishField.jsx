@@ -10,6 +10,12 @@ import { useDraftForm, useDraftValue } from "@/hooks/editor/useDraftForm";
 import { useShopHistory } from "@/hooks/editor/useShopOffers";
 import { withoutUnratedTag } from "@/utils/tagRules";
 
+const chipTextsOf = ({ dish, averageStars }) => {
+  if (averageStars === null) return { text: dish };
+  const average = Number(averageStars.toFixed(1));
+  return { text: `${dish} ★${average}`, label: `${dish}, ${t("shop.averageLabel", { average })}` };
+};
+
 const DishSuggestions = () => {
   const { change } = useDraftForm();
   const ordered = useDraftValue(({ dish }) => dish);
@@ -29,8 +35,7 @@ const DishSuggestions = () => {
         <Chip
           key={earlier.dish}
           testID="dish-suggestion"
-          text={`${earlier.dish} ★${earlier.stars}`}
-          label={`${earlier.dish}, ${t("starCount", { count: earlier.stars })}`}
+          {...chipTextsOf(earlier)}
           isOn={earlier.dish === ordered}
           onPress={() => handlePress(earlier)}
         />

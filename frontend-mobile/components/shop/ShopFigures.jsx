@@ -7,18 +7,18 @@ import { SPACE } from "@/constants/sizes";
 import { eatenDayText } from "@/utils/dateText";
 
 export const AverageStars = ({ stars, variant }) => {
-  const average = stars.toFixed(1);
+  const average = stars?.toFixed(1);
   return (
     <AppText
       role="img"
-      aria-label={t("shop.averageLabel", { average })}
+      aria-label={average ? t("shop.averageLabel", { average }) : t("shop.notRated")}
       variant={variant}
       style={styles.average}
     >
       <AppText variant={variant} tone="star">
         {"★ "}
       </AppText>
-      {average}
+      {average ?? "–"}
     </AppText>
   );
 };

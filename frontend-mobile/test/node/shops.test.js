@@ -184,7 +184,7 @@ test("a second bowl at one sitting is the same visit, and a bowl is never its ow
   assert.deepEqual(
     (await listShopDishes(journal, shop)).map((one) => [
       one.dish,
-      one.stars,
+      one.averageStars,
       one.soupType,
       one.soupTags,
     ]),
@@ -226,6 +226,29 @@ test("the list names each shop once, by the bowls that match, and leaves out hom
     ["名店", 1, 2],
   ]);
   assert.deepEqual(await list("あ".repeat(201), {}, "best"), []);
+});
+
+test("the stand-in stars of unrated bowls count in no average", async () => {
+  const journal = await journalOf([
+    { shopName: "凪", dish: "並", stars: 5, id: IDS[0] },
+    { shopName: "凪", dish: "並", soupTags: ["unrated"] },
+    ...Array(3).fill({ shopName: "凪", dish: "特製", soupTags: ["煮干し", "未評価"] }),
+    { shopName: "月影", stars: 1 },
+    { shopName: "星", soupTags: ["unrated"] },
+  ]);
+  const { shops } = await readFirstShops(journal, { text: "", filters: NO_FILTERS }, "best");
+  assert.deepEqual(figuresOf(shops), [
+    ["凪", 5, 5],
+    ["月影", 1, 1],
+    ["星", 1, null],
+  ]);
+  assert.deepEqual(
+    (await findShop(journal, IDS[0])).dishes.map(({ dish, averageStars }) => [dish, averageStars]),
+    [
+      ["並", 5],
+      ["特製", null],
+    ],
+  );
 });
 
 test("the list of shops comes in pages", async () => {
