@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { View } from "react-native";
 
 import { ActionButton } from "@/components/button/ActionButton";
 import { Explainer } from "@/components/common/Explainer";
@@ -25,11 +26,14 @@ export const WhatsNew = () => {
       onClose={markSeen}
       footer={<ActionButton testID="got-it" label={t("settings.gotIt")} onPress={markSeen} />}
     >
-      {unseen
-        .flatMap(({ features }) => features)
-        .map(({ id, icon }) => (
-          <Explainer key={id} icon={icon} {...t(`settings.features.${id}`)} />
-        ))}
+      {/* Focusable, so that a keyboard can scroll it. */}
+      <View tabIndex={0}>
+        {unseen
+          .flatMap(({ features }) => features)
+          .map(({ id, icon }) => (
+            <Explainer key={id} icon={icon} {...t(`settings.features.${id}`)} />
+          ))}
+      </View>
     </Sheet>
   );
 };

@@ -10,7 +10,7 @@ import { setConnected } from "./support/fakes/network";
 const server = setUpWholeApp();
 
 const goBack = () =>
-  Platform.OS === "android" ? act(() => DeviceEventEmitter.emit("hardwareBackPress")) : tap("back");
+  Platform.OS === "android" ? DeviceEventEmitter.emit("hardwareBackPress") : tap("back");
 
 test("sign in, shoot a bowl offline, finish it after a restart, find it, and see it reach the server", async () => {
   expect([typeof crypto, typeof Intl.Segmenter, typeof [].toSorted]).toEqual(

@@ -16,9 +16,6 @@ import {
   reportMapReady,
 } from "./mapSupport";
 
-jest.mock("expo/src/dom/base", () => ({ getBaseURL: () => "file:///www.bundle" }));
-jest.mock("expo/src/dom/webview/ExpoDOMWebView", () => "WebView");
-
 const SHIBUYA = { lat: 35.658, lng: 139.7016 };
 const north = (degrees) => ({ ...SHIBUYA, lat: SHIBUYA.lat + degrees });
 

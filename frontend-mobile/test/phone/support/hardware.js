@@ -13,6 +13,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () =>
   require("./fakes/listLayout"),
 );
 jest.mock("@shopify/react-native-skia", () => require("./fakes/skia"));
+jest.mock("expo/src/dom/base", () => ({ getBaseURL: () => "file:///www.bundle" }));
+jest.mock("expo/src/dom/webview/ExpoDOMWebView", () => "WebView");
 jest.mock("expo-camera", () => require("./fakes/camera"));
 jest.mock("expo-constants", () => require("./fakes/constants"));
 jest.mock("expo-crypto", () => require("./fakes/crypto"));
