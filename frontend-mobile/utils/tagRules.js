@@ -18,8 +18,6 @@ export const tagIdentity = (tag) => READY_MADE_BY_KEY.get(nameKey(tag)) ?? nameK
 
 export const distinctTags = (tags) => uniqBy(tags, tagIdentity);
 
-export { UNRATED_TAG } from "@ramen-log/domain/records/soupTags";
-
 export const withoutUnratedTag = (tags) => tags.filter((tag) => !isUnratedTag(tag));
 
 // The changes that rate a bowl. Tags that stay as they are must not count as entered.

@@ -1,4 +1,5 @@
 import { LIMITS } from "@ramen-log/domain/records/fields";
+import { UNRATED_TAG } from "@ramen-log/domain/records/soupTags";
 import range from "lodash/range";
 import { StyleSheet, View } from "react-native";
 
@@ -8,7 +9,6 @@ import { AppText } from "@/components/themed/AppText";
 import { language, t } from "@/constants/i18n";
 import { SPACE } from "@/constants/sizes";
 import { eatenDayText } from "@/utils/dateText";
-import { UNRATED_TAG } from "@/utils/tagRules";
 
 const ENCODINGS = ["UTF-8", "Shift_JIS", "UTF-16", "Windows-1252"];
 

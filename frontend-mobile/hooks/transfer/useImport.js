@@ -1,3 +1,4 @@
+import { UNRATED_TAG } from "@ramen-log/domain/records/soupTags";
 import { useNavigation } from "@react-navigation/native";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import uniqueId from "lodash/uniqueId";
@@ -12,7 +13,6 @@ import { pickFile } from "@/device/filePicker";
 import { JOURNAL_READ, useJournalQuery } from "@/hooks/queries/useJournalQuery";
 import { showError } from "@/hooks/store/useNoticeStore";
 import { useTask } from "@/hooks/transfer/useTask";
-import { UNRATED_TAG } from "@/utils/tagRules";
 
 const FILE_READ = { ...JOURNAL_READ, gcTime: 0, structuralSharing: false };
 
