@@ -12,6 +12,8 @@ export const loadReadings = async () =>
     () => null,
   ));
 
+const openingOf = (text) => text.slice(0, 2);
+
 const createNameSet = (scope, names, table) => {
   const trees = ["folded", "loosened", "respelled"].map((form) =>
     createTextTree(names.map((name) => name[form])),
@@ -29,11 +31,12 @@ const createNameSet = (scope, names, table) => {
 // out once for a query, and not for each bowl. `shops` and `labels` are what nameForms gave.
 export const createLexicon = ({ shops = [], labels = [], areas = [], readings: table }) => {
   const nameSets = [createNameSet("shop", shops, table), createNameSet("label", labels, table)];
-  const areasByInitial = new Map();
+  const areasByOpening = new Map();
   for (const area of areas) {
     for (const key of area.keys) {
-      if (!areasByInitial.has(key[0])) areasByInitial.set(key[0], []);
-      areasByInitial.get(key[0]).push({ key, area });
+      const opening = openingOf(key);
+      if (!areasByOpening.has(opening)) areasByOpening.set(opening, []);
+      areasByOpening.get(opening).push({ key, area });
     }
   }
 
@@ -46,8 +49,8 @@ export const createLexicon = ({ shops = [], labels = [], areas = [], readings: t
   return {
     nameSets,
     hasReadings: Boolean(table),
-    areasStartingWith: (start) =>
-      (areasByInitial.get(start[0]) ?? []).filter(({ key }) => key.startsWith(start)),
+    // Each {key, area} whose key has the same first two characters as the text.
+    areasOpeningLike: (text) => areasByOpening.get(openingOf(text)) ?? [],
     hasLatinWord: (word) => (latinWords ??= findLatinWords()).has(word),
   };
 };

@@ -44,25 +44,34 @@ const UNWRITTEN = "_";
 export const createNameReader = (tree, table) => {
   const described = new Map();
   const [kept, recent] = [new Map(), new Map()];
+  let alphabet;
 
-  const characterOf = (unit) => {
-    if (!described.has(unit)) described.set(unit, describe(String.fromCharCode(unit), table));
-    return described.get(unit);
-  };
+  const characterOf = (unit) =>
+    described.get(unit) ??
+    described.set(unit, describe(String.fromCharCode(unit), table)).get(unit);
 
   // Every character is below the root, so most are ruled out before they are described.
+  const initialsFor = (kana) => {
+    if (!KANA.test(kana)) return [tree.follow(tree.root, kana)].filter(Boolean);
+    alphabet ??= Array.from(tree.childrenOf(tree.root).values(), (child) => ({
+      child,
+      entries: table[child.stretch] ?? soundOf(child.stretch),
+    }));
+    const startsReading = new RegExp(`(?<![あ-ゖー])${kana}`);
+    return alphabet
+      .filter(({ child, entries }) => child.stretch === kana || startsReading.test(entries))
+      .map(({ child }) => child);
+  };
+
   const firstPaths = (kana) => {
-    const startsReading = KANA.test(kana) && new RegExp(`(?:^|[^あ-ゖー])${kana}`);
     const paths = [];
-    tree.childrenOf(tree.root).forEach((child, unit) => {
-      const entries = table[child.stretch] ?? soundOf(child.stretch);
-      if (child.stretch !== kana && !(startsReading && startsReading.test(entries))) return;
-      const { readings, isKanji } = characterOf(unit);
+    for (const child of initialsFor(kana)) {
+      const { readings, isKanji } = characterOf(child.stretch.charCodeAt(0));
       for (const { rest, sound, isRare } of readings.get(kana) ?? []) {
         const node = sound[0] === kana && tree.follow(child, rest);
         if (node) paths.push(pathOf(node, sound, 1, isKanji, isRare));
       }
-    });
+    }
     return paths;
   };
 
@@ -134,14 +143,17 @@ export const createNameReader = (tree, table) => {
       return known.get(sound);
     };
 
-    return sounds.flatMap((heard) => {
+    const matches = [];
+    for (const heard of sounds) {
+      const paths = pathsFor(heard);
+      if (paths.length === 0) continue;
       const silent = silentAmong(lengthenersAfter(heard));
-      return pathsFor(heard)
-        .filter(({ sound }) => sound !== UNWRITTEN)
-        .map(({ node, sound, at, isRare }) => {
-          const isCutShort = [...sound.slice(at)].some((kana) => !silent.includes(kana));
-          return { sound: heard, node, isCutShort, isRare };
-        });
-    });
+      for (const { node, sound, at, isRare } of paths) {
+        if (sound === UNWRITTEN) continue;
+        const isCutShort = [...sound.slice(at)].some((kana) => !silent.includes(kana));
+        matches.push({ sound: heard, node, isCutShort, isRare });
+      }
+    }
+    return matches;
   };
 };

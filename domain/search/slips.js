@@ -62,6 +62,7 @@ const correctionOf = async (word, context, findsAny) => {
 // that finds something. That word has `slip`: what was typed in its place.
 export const parseCorrectedQuery = async (query, context, findsAny) => {
   const words = parseQuery(query, context);
+  if (!words.some(maySlip)) return words;
   const used = await Promise.all(words.map((word) => correctionOf(word, context, findsAny)));
   if (words.every((word, at) => word === used[at])) return words;
   // Neighbours change what a word means: tonkotsu ramen.

@@ -27,11 +27,17 @@ const waysToWrite = (kana, before) => {
 };
 
 // Every way to pick one entry from each list, joined, up to `limit`. First entries come first.
-export const combinations = (choices, limit) =>
-  choices.reduce(
-    (starts, ways) => ways.flatMap((way) => starts.map((start) => start + way)).slice(0, limit),
-    [""],
-  );
+export const combinations = (choices, limit) => {
+  let starts = [""];
+  for (const ways of choices) {
+    const longer = [];
+    for (const way of ways) {
+      for (const start of starts) if (longer.length < limit) longer.push(start + way);
+    }
+    starts = longer;
+  }
+  return starts;
+};
 
 // A folded word, then its spellings with ー for a long vowel or the reverse: すーぷ, すうぷ.
 export const longVowelSpellings = (word) =>

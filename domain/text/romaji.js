@@ -108,7 +108,7 @@ export const kanaSpellings = (word) =>
 // While にぼし is being typed on a romaji keyboard, the field holds にぼs and then にぼsh.
 export const withoutOpenSyllable = (word) => {
   const stem = word.replace(OPEN_SYLLABLE, "");
-  return /[あ-ゖー]$/.test(stem) && !/[a-z]ー$/.test(stem) ? stem : word;
+  return stem !== word && /[あ-ゖー]$/.test(stem) && !/[a-z]ー$/.test(stem) ? stem : word;
 };
 
 // A reading as English shows it: めんや むさし is Menya Musashi. Latin letters stay as they are.

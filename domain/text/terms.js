@@ -31,7 +31,13 @@ const spelledOut = (entry) =>
 
 // The dictionary is a tree with one level for each character, so that a scan costs one look-up at
 // most places. A node's children are made at its first visit, so a first search builds few of them.
-const createNode = (depth, spellings) => ({ depth, spellings, spelling: null, children: null });
+const createNode = (depth, spellings) => ({
+  depth,
+  spellings,
+  spelling: null,
+  children: null,
+  usuals: null,
+});
 
 const visit = (node) => {
   const { depth } = node;
@@ -133,8 +139,8 @@ export const respell = (text, pieces = splitAtTerms(text)) =>
 
 // The usual spellings of the terms that can be written beginning with this folded text.
 export const termsStartingWith = (text) => {
-  const node = text
-    .split("")
-    .reduce((parent, unit) => parent && childOf(parent, unit.charCodeAt(0)), dictionary());
-  return [...new Set(node?.spellings.map(({ usual }) => usual))].filter(Boolean);
+  let node = dictionary();
+  for (let at = 0; node && at < text.length; at++) node = childOf(node, text.charCodeAt(at));
+  if (!node) return [];
+  return (node.usuals ??= [...new Set(node.spellings.map(({ usual }) => usual))].filter(Boolean));
 };

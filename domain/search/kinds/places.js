@@ -60,16 +60,18 @@ const isLatin = (text) => text < "\u3000";
 
 const isLongEnough = (key) => key.length >= (isLatin(key) ? FEWEST_LETTERS : FEWEST_CHARACTERS);
 
-const areasNamed = (lexicon, start) =>
-  [...new Set(lexicon.areasStartingWith(start).map(({ area }) => area))]
+const areasNamed = (lexicon, start) => {
+  const begun = lexicon.areasOpeningLike(start).filter(({ key }) => key.startsWith(start));
+  return [...new Set(begun.map(({ area }) => area))]
     .map((area) => ({ areas: [area], isWhole: area.keys.includes(start) }))
     .filter(({ isWhole }) => isWhole || isLongEnough(start));
+};
 
 // The table's romaji names lack the kind of place that the Japanese ones end in: Shinjuku, 新宿区.
 const areasNamedWithKind = (lexicon, start) =>
   lexicon
-    .areasStartingWith(start.slice(0, FEWEST_CHARACTERS))
-    .filter(({ key }) => start.length > key.length)
+    .areasOpeningLike(start)
+    .filter(({ key }) => start !== key && start.startsWith(key))
     .flatMap(({ key, area }) => {
       const names = (KINDS_IN_ROMAJI[area.ja?.at(-1)] ?? []).map((kind) => key + kind);
       const isNamed = names.some((name) => name.startsWith(start));
@@ -79,7 +81,7 @@ const areasNamedWithKind = (lexicon, start) =>
 // Japanese runs two names together: 東京都豊島区, 東京・池袋.
 const pairsNamed = (lexicon, key) =>
   lexicon
-    .areasStartingWith(key.slice(0, FEWEST_CHARACTERS))
+    .areasOpeningLike(key)
     .filter((wider) => key !== wider.key && key.startsWith(wider.key))
     .flatMap((wider) =>
       areasNamed(lexicon, key.slice(wider.key.length)).map(({ areas, isWhole }) => ({
@@ -91,10 +93,14 @@ const pairsNamed = (lexicon, key) =>
 // The known places whose names the word begins, as {areas, isWhole}. A bowl must lie in each area.
 export const findPlaces = ({ typed, phrases }, { lexicon }) => {
   const inRomaji = /^[あ-ゖ]{2,}$/.test(typed) ? [toRomaji(typed)] : [];
-  const keys = new Set([typed, respell(typed), ...inRomaji, ...phrases].map(keyOf));
+  const spelled = [...new Set([typed, respell(typed), ...inRomaji, ...phrases])].map(keyOf);
+  const keys = spelled.filter(
+    (key, at) => lexicon.areasOpeningLike(key).length > 0 && spelled.indexOf(key) === at,
+  );
+  if (keys.length === 0) return [];
   return [
-    ...[...keys].flatMap((key) => areasNamed(lexicon, key)),
-    ...[...keys].flatMap((key) => areasNamedWithKind(lexicon, key)),
-    ...(isLatin(typed) ? [] : pairsNamed(lexicon, keyOf(typed))),
+    ...keys.flatMap((key) => areasNamed(lexicon, key)),
+    ...keys.flatMap((key) => areasNamedWithKind(lexicon, key)),
+    ...(isLatin(typed) ? [] : pairsNamed(lexicon, spelled[0])),
   ];
 };
