@@ -12,21 +12,25 @@ const DECODERS = { boolean: (cell) => cell === 1, list: (cell) => JSON.parse(cel
 const cellOf = (name) =>
   FIELDS[name]?.type === "real" ? `json(lower(quote(${columnOf(name)})))` : columnOf(name);
 
-// The rows of `select`, in its order, as objects with these `names`. Each is read from the column
-// of that name in snake_case. A bowl's fields get their own types, and other cells stay as they are.
-export const readRows = async (db, names, select, params) => {
-  const [{ rows }] = await db.query(
-    `SELECT json_group_array(json_array(${names.map(cellOf).join(", ")})) AS rows FROM (${select})`,
-    params,
-  );
+// Gives a function that reads the rows of `select`, in its order, as objects with these `names`.
+// Each is read from the column of that name in snake_case. A bowl's fields get their own types, and
+// other cells stay as they are.
+export const rowReader = (names) => {
+  const asJson = `SELECT json_group_array(json_array(${names.map(cellOf).join(", ")})) AS rows`;
   const decoders = names.map((name) => DECODERS[FIELDS[name]?.type]);
   const blank = Object.fromEntries(names.map((name) => [name, null]));
-  return JSON.parse(rows).map((cells) => {
+  const rowOf = (cells) => {
     const row = { ...blank };
     names.forEach((name, at) => (row[name] = decoders[at] ? decoders[at](cells[at]) : cells[at]));
     return row;
-  });
+  };
+  return async (db, select, params) => {
+    const [{ rows }] = await db.query(`${asJson} FROM (${select})`, params);
+    return JSON.parse(rows).map(rowOf);
+  };
 };
+
+export const readRows = (db, names, select, params) => rowReader(names)(db, select, params);
 
 // A SELECT over one JSON parameter that holds rows of `width` cells each. Every row is parsed
 // once, into JSONB: reading cells straight from json_each would parse it again for each cell.

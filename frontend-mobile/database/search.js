@@ -1,6 +1,6 @@
 import { SEARCHED_FIELDS } from "@ramen-log/domain/records/fields";
 
-import { columnOf, readRows } from "@/database/jsonRows";
+import { columnOf, rowReader } from "@/database/jsonRows";
 import { completeIndex } from "@/database/searchRebuild";
 import { allOf, anyOf, butNot, waysToMatch } from "@/database/searchTokens";
 
@@ -12,13 +12,20 @@ const ROW_NAMES = "rowId id stars isFavorite eatenAt eatenOffset photoKey syncSt
   .split(" ")
   .concat(SEARCHED_FIELDS);
 
-// What a row shows of each bowl. `tier` and `from` are SQL, and the latter includes `bowls`.
-// A row needs the bowl's areas only to say which of them a word named.
-export const readListRows = (db, { tier, from, withAreas }, params) => {
-  const names = withAreas ? [...ROW_NAMES, "areaMarks"] : ROW_NAMES;
-  const columns = names.map((name) => `bowls.${columnOf(name)}`);
-  return readRows(db, ["tier", ...names], `SELECT ${tier} AS tier, ${columns} ${from}`, params);
+const listReader = (names) => {
+  const read = rowReader(["tier", ...names]);
+  const columns = names.map((name) => `bowls.${columnOf(name)}`).join();
+  return (db, { tier, from }, params) =>
+    read(db, `SELECT ${tier} AS tier, ${columns} ${from}`, params);
 };
+
+const readWithoutAreas = listReader(ROW_NAMES);
+const readWithAreas = listReader([...ROW_NAMES, "areaMarks"]);
+
+// What a row shows of each bowl. A page is {tier, from, withAreas}. The first two are SQL, and
+// `from` includes `bowls`. A row needs the bowl's areas only to say which of them a word named.
+export const readListRows = (db, page, params) =>
+  (page.withAreas ? readWithAreas : readWithoutAreas)(db, page, params);
 
 const filterConditions = ({ soupType, leastStars, favouritesOnly, year }) => {
   const conditions = [
@@ -35,26 +42,45 @@ const filterConditions = ({ soupType, leastStars, favouritesOnly, year }) => {
 
 // The ways of waysToMatch, from the surest. A bowl ranks by the least sure of its words.
 const PLAIN = ["shop", "details", "place"];
-const GUESSED = [...PLAIN, "shopReading", "labelReading"];
+const READ = ["shopReading", "labelReading"];
+const GUESSED = [...PLAIN, ...READ];
 const ANY_WAY = [...GUESSED, "placeBegun"];
 
 // FTS5 refuses an empty expression, and finds nothing for an empty phrase.
 const NOTHING = '""';
 
-const someWord = (words, ways) => anyOf(words.flatMap((word) => ways.flatMap((way) => word[way])));
-const everyWord = (words, ways) => allOf(words.map((word) => someWord([word], ways)));
+const oneWord = (word, ways) => anyOf(ways.map((way) => word[way]));
+const someWord = (words, ways) => anyOf(words.map((word) => oneWord(word, ways)));
+const everyWord = (words, ways) => allOf(words.map((word) => oneWord(word, ways)));
+
+// FTS5 looks a term up as often as it is named, so a tier repeats as few as it can.
+const shopTier = (words) => {
+  const named = words.filter(({ shop }) => shop);
+  if (named.length === 0) return "";
+  return named.length === 1
+    ? allOf(words.map((word) => word.shop || oneWord(word, PLAIN)))
+    : allOf([someWord(named, ["shop"]), everyWord(words, PLAIN)]);
+};
+
+// The bowls in which some word matches in one of these `ways` and in no `surer` one.
+const guessTier = (words, ways, surer) => {
+  const unsure = words.filter((word) => ways.some((way) => word[way]));
+  if (unsure.length === 0) return "";
+  const wanted =
+    unsure.length === 1
+      ? allOf(words.map((word) => oneWord(word, ways) || oneWord(word, surer)))
+      : everyWord(words, [...surer, ...ways]);
+  return butNot(wanted, everyWord(unsure, surer));
+};
 
 // An expression for each tier that can have hits. The first has a word in the shop's name.
-const tiersFor = (words) => {
-  const inShop = someWord(words, ["shop"]);
-  const [plain, guessed, all] = [PLAIN, GUESSED, ANY_WAY].map((ways) => everyWord(words, ways));
-  return [
-    words.length === 1 ? inShop : allOf([inShop, plain]),
-    butNot(everyWord(words, ["details", "place"]), inShop),
-    butNot(guessed, plain),
-    butNot(all, guessed),
+const tiersFor = (words) =>
+  [
+    shopTier(words),
+    butNot(everyWord(words, ["details", "place"]), someWord(words, ["shop"])),
+    guessTier(words, READ, PLAIN),
+    guessTier(words, ["placeBegun"], GUESSED),
   ].filter(Boolean);
-};
 
 const fromMatches = (conditions) =>
   `FROM bowl_text ${conditions.sql && "CROSS JOIN bowls ON row_id = -bowl_text.rowid"}
@@ -71,18 +97,27 @@ const fromCriteria = ({ words, filters = NO_FILTERS }) => {
   return { from: fromMatches(conditions), params: [expression, ...conditions.params] };
 };
 
-// CROSS JOIN keeps its loops in order: tier by tier, and each in the index's order, newest first.
 // Phones bind every number as a float, and FTS5 ignores a row id bound that is not an integer.
+const OLDER = " AND bowl_text.rowid > -CAST(? AS INTEGER)";
+
+// Hits come tier by tier, each in the index's order, newest first, and CROSS JOIN keeps that order.
+// Their bowls are joined outside the LIMIT, whose subquery would copy every cell.
 const readMatches = async (db, words, conditions, after, limit) => {
   await completeIndex(db);
-  const from = `FROM json_each(?) AS tiers CROSS JOIN bowl_text CROSS JOIN bowls
-    WHERE tiers.key >= ? AND bowl_text MATCH tiers.value AND row_id = -bowl_text.rowid
-      AND bowl_text.rowid > -CAST(iif(tiers.key = ?, ?, ${START.rowId}) AS INTEGER)
-      ${conditions.sql} LIMIT ${limit}`;
-  const tiers = JSON.stringify(tiersFor(words.map(waysToMatch)));
-  const params = [tiers, after.tier, after.tier, after.rowId, ...conditions.params];
+  const selects = [];
+  const params = [];
+  tiersFor(words.map(waysToMatch)).forEach((expression, tier) => {
+    if (tier < after.tier) return;
+    const resumes = after !== START && tier === after.tier;
+    const from = fromMatches(conditions) + (resumes ? OLDER : "");
+    selects.push(`SELECT ${tier} AS tier, -bowl_text.rowid AS hit ${from}`);
+    params.push(expression, ...conditions.params);
+    if (resumes) params.push(after.rowId);
+  });
+  if (selects.length === 0) return [];
+  const from = `FROM (${selects.join(" UNION ALL ")} LIMIT ${limit}) CROSS JOIN bowls ON row_id = hit`;
   const withAreas = words.some(({ places }) => places.length > 0);
-  return readListRows(db, { tier: "tiers.key", from, withAreas }, params);
+  return readListRows(db, { tier: "tier", from, withAreas }, params);
 };
 
 const readNewest = (db, conditions, after, limit) => {

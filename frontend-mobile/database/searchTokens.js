@@ -41,14 +41,14 @@ export const marksOf = ({ soupType, localDay, areaMarks }) => {
 
 const quoted = (text) => `"${text.replaceAll('"', '""')}"`;
 
+const joined = (expressions, operator) =>
+  expressions.length > 1 ? `(${expressions.join(operator)})` : (expressions[0] ?? "");
+
 // An empty expression matches nothing.
-export const anyOf = (expressions) => {
-  const possible = expressions.filter(Boolean);
-  return possible.length > 0 ? `(${possible.join(" OR ")})` : "";
-};
+export const anyOf = (expressions) => joined(expressions.filter(Boolean), " OR ");
 
 export const allOf = (expressions) =>
-  expressions.every(Boolean) ? `(${expressions.join(" AND ")})` : "";
+  expressions.every(Boolean) ? joined(expressions, " AND ") : "";
 
 export const butNot = (wanted, unwanted) => {
   if (wanted === unwanted) return "";
@@ -69,32 +69,30 @@ const matchText = (text, scope) => {
   return `NEAR(${pairs.join(" ")}, ${2 * pairs.length - 3})`;
 };
 
-const matchSpellings = ({ spellings }, scope) =>
-  spellings
-    .filter(({ scopes }) => scopes.includes(scope))
-    .map(({ text, isRespelled }) => (isRespelled ? "" : "-respelled:") + matchText(text, scope));
-
-const matchReadings = ({ readings }, scope) =>
-  readings
-    .filter((reading) => reading.scope === scope)
-    .map(({ text }) => `folded:${matchText(text, scope)}`);
-
-const matchPlaces = ({ places }, isWhole) =>
-  places
-    .filter((place) => place.isWhole === isWhole)
-    .map(({ areas }) => allOf(areas.map(areaMark).map(quoted)));
-
-// The ways in which a word can match a bowl, each as a list of expressions of which one must hold.
-export const waysToMatch = (word) => ({
-  shop: matchSpellings(word, "shop"),
-  details: [
-    ...matchSpellings(word, "label"),
-    ...matchSpellings(word, "prose"),
-    ...word.soups.map(soupMark).map(quoted),
-    ...word.dates.map((date) => allOf(dateMarks(date).map(quoted))),
-  ],
-  place: matchPlaces(word, true),
-  shopReading: matchReadings(word, "shop"),
-  labelReading: matchReadings(word, "label"),
-  placeBegun: matchPlaces(word, false),
-});
+// The ways in which a word can match a bowl, each as an expression.
+export const waysToMatch = ({ spellings, readings, soups, places, dates }) => {
+  const ways = {
+    shop: "",
+    details: "",
+    place: "",
+    shopReading: "",
+    labelReading: "",
+    placeBegun: "",
+  };
+  const add = (way, expression) => (ways[way] += ways[way] ? ` OR ${expression}` : expression);
+  for (const { text, isRespelled, scopes } of spellings) {
+    const columns = isRespelled ? "" : "-respelled:";
+    for (const scope of scopes) {
+      add(scope === "shop" ? "shop" : "details", columns + matchText(text, scope));
+    }
+  }
+  for (const { text, scope } of readings)
+    add(`${scope}Reading`, `folded:${matchText(text, scope)}`);
+  for (const soup of soups) add("details", quoted(soupMark(soup)));
+  for (const date of dates) add("details", allOf(dateMarks(date).map(quoted)));
+  for (const { areas, isWhole } of places) {
+    add(isWhole ? "place" : "placeBegun", allOf(areas.map(areaMark).map(quoted)));
+  }
+  for (const way in ways) ways[way] &&= `(${ways[way]})`;
+  return ways;
+};
