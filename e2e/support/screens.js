@@ -53,8 +53,15 @@ export const startBowl = async (page, { filter, photo } = {}) => {
   await onScreen(page, "shop-name").waitFor();
 };
 
+// A known shop that fills itself in replaces the input, which can be between focus and typing.
+const typeShopName = async (page, shopName) => {
+  const input = onScreen(page, "shop-name");
+  await input.fill(shopName);
+  if ((await input.inputValue()) !== shopName) await input.fill(shopName);
+};
+
 export const fillBowl = async (page, { shopName, stars, soupType, memo, isFavorite }) => {
-  if (shopName !== undefined) await onScreen(page, "shop-name").fill(shopName);
+  if (shopName !== undefined) await typeShopName(page, shopName);
   if (stars) await onScreen(page, `star-${stars}`).click();
   if (soupType) await onScreen(page, `soup-${soupType}`).click();
   if (memo !== undefined) await onScreen(page, "memo").fill(memo);
