@@ -88,7 +88,7 @@ describe("limits", () => {
     const { url } = await start(t);
     const user = await join(url);
     const codeFor = async (body) => (await user.call("PUT", "/records", body)).code;
-    assert.equal(await codeFor({ records: Array.from({ length: 201 }, sampleRecord) }), "too_many");
+    assert.equal(await codeFor({ records: Array.from({ length: 801 }, sampleRecord) }), "too_many");
     assert.equal(await codeFor({ records: "all" }), "invalid");
     assert.equal(await codeFor(undefined), "required");
     assert.equal(await codeFor("only a string"), "malformed");

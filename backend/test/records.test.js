@@ -233,19 +233,29 @@ describeOnEachDatabase("records", (server) => {
 
   it("pages through changes and says how many remain", async () => {
     const user = await join(server.url);
-    const records = manyRecords(1200);
-    for (let at = 0; at < records.length; at += 200)
-      await user.push(...records.slice(at, at + 200));
+    const records = manyRecords(2700);
+    for (let at = 0; at < records.length; at += 800)
+      await user.push(...records.slice(at, at + 800));
 
     const first = await user.pull();
-    assert.deepEqual([first.records.length, first.more, first.remaining], [1000, true, 200]);
+    assert.deepEqual([first.records.length, first.more, first.remaining], [2500, true, 200]);
     await user.push({ ...records[0], stars: 1, updatedAt: minute(1) });
     const second = await user.pull(first.cursor);
     assert.deepEqual([second.more, second.remaining, second.reset], [false, 0, false]);
     assert.deepEqual(
       second.records.map(({ id }) => id),
-      [...records.slice(1000), records[0]].map(({ id }) => id),
+      [...records.slice(2500), records[0]].map(({ id }) => id),
     );
+  });
+
+  it("takes a full batch of records with every field, stamp and tag", async () => {
+    const user = await join(server.url);
+    const records = manyRecords(800).map((record) => ({
+      ...createRecord(record.id, tidyContent({ ...record, soupTags: [..."12345678"] }), minute(0)),
+      editedAt: stampEveryField(minute(0)),
+      basedOn: { memo: minute(0), soupTags: minute(0), photoKey: minute(0) },
+    }));
+    assert.equal((await user.push(...records)).records.length, 800);
   });
 
   it("ends a page of the longest memos early", async () => {

@@ -84,7 +84,7 @@ export const LIMITS = {
   ...MOST,
   ...YEARS,
   displayName: 30,
-  recordsPerBatch: 200,
+  recordsPerBatch: 800,
   recentForFriends: 20,
 };
 

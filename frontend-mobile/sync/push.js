@@ -26,6 +26,8 @@ const TEXT_BATCHES = { size: LIMITS.recordsPerBatch, atOnce: 4 };
 const PHOTO_BATCHES = { size: 5, atOnce: 1 };
 // In one round, for a bowl that another device keeps changing.
 const MOST_MERGES = 3;
+// A proxy or a server may take less at once than this device sends.
+const TOO_MUCH = ["too_large", "too_many"];
 
 const idsOf = (entries) => entries.map(({ id }) => id);
 const among = (records, ids) => records.filter(({ id }) => ids.includes(id));
@@ -59,7 +61,7 @@ const sendRecords = async (round, records) => {
       round.lackOfRoom = error;
       return [];
     }
-    if (error.status !== 413 || records.length === 1) throw error;
+    if (!TOO_MUCH.includes(error.code) || records.length === 1) throw error;
     const [first, second] = chunk(records, Math.ceil(records.length / 2));
     return [...(await sendRecords(round, first)), ...(await sendRecords(round, second))];
   }

@@ -5,7 +5,7 @@ import { indexingAtEnd } from "@/database/searchWrites";
 import { applyDeletions, applyRecords } from "@/database/serverVersions";
 
 // A save or a search waits for at most one step of this size, and a commit.
-const RECORDS_PER_STEP = 200;
+const RECORDS_PER_STEP = 500;
 
 export const storeRecords = async ({ journal, photos, readClock }, records, { isReceipt }) => {
   const freedKeys = [];

@@ -100,7 +100,7 @@ test("a bowl deleted during its upload is deleted everywhere", async (t) => {
 
 test("a large diary goes in batches, is not fetched back, and lets a reader in as it arrives", async (t) => {
   const { phone, tablet } = await setUpOwner(t);
-  for (let bowl = 0; bowl < 450; bowl++) await phone.log();
+  for (let bowl = 0; bowl < 850; bowl++) await phone.log();
   const pulled = [];
   phone.network.meddle = async ({ route, send }) => {
     const reply = await send();
@@ -108,7 +108,7 @@ test("a large diary goes in batches, is not fetched back, and lets a reader in a
     return reply;
   };
   await phone.syncNow();
-  assert.deepEqual([phone.network.countOf("PUT /records"), pulled], [3, []]);
+  assert.deepEqual([phone.network.countOf("PUT /records"), pulled], [2, []]);
 
   const criteria = await findCriteria(phone.journal, "凪");
   let readMidway;
@@ -116,8 +116,8 @@ test("a large diary goes in batches, is not fetched back, and lets a reader in a
     if (sql.startsWith("BEGIN")) readMidway ??= countBowls(tablet.journal, criteria);
   };
   await tablet.syncNow();
-  assert.deepEqual([await readMidway, (await tablet.bowls()).length], [200, 450]);
-  assert.equal(await countBowls(tablet.journal, criteria), 450);
+  assert.deepEqual([await readMidway, (await tablet.bowls()).length], [500, 850]);
+  assert.equal(await countBowls(tablet.journal, criteria), 850);
   assert.equal(await countSegments(tablet.journal), 1);
 });
 

@@ -102,16 +102,18 @@ test("a bowl that the server rejects fails alone, and is tried again only on com
   assert.equal(phone.network.countOf("PUT /records"), uploads + 1);
 });
 
-test("a batch too large for a proxy goes in halves", async (t) => {
-  const { phone } = await setUpOwner(t);
-  for (let bowl = 0; bowl < 5; bowl++) await phone.log();
-  phone.network.meddle = ({ route, config, send }) =>
-    route === "PUT /records" && JSON.parse(config.data).records.length > 2
-      ? FAULTS.tooLarge({ config })
-      : send();
-  await phone.syncNow();
-  assert.deepEqual(await statesOn(phone), Array(5).fill("synced"));
-});
+for (const fault of ["tooLarge", "tooManyRecords"]) {
+  test(`a batch that meets ${fault} goes in halves`, async (t) => {
+    const { phone } = await setUpOwner(t);
+    for (let bowl = 0; bowl < 5; bowl++) await phone.log();
+    phone.network.meddle = ({ route, config, send }) =>
+      route === "PUT /records" && JSON.parse(config.data).records.length > 2
+        ? FAULTS[fault]({ config })
+        : send();
+    await phone.syncNow();
+    assert.deepEqual(await statesOn(phone), Array(5).fill("synced"));
+  });
+}
 
 test("three bowls pending at a 401 upload once each when their owner signs in again", async (t) => {
   const { phone, tablet, newToken } = await setUpOwner(t);

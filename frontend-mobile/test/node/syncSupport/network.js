@@ -16,6 +16,10 @@ export const FAULTS = {
     answer(config, 401, { "content-type": "application/json" }, '{"error":"log in"}'),
   badGateway: ({ config }) => answer(config, 502, { "content-type": "text/plain" }, "Bad Gateway"),
   tooLarge: ({ config }) => answer(config, 413, { "content-type": "text/html" }, "Too Large"),
+  tooManyRecords: ({ config }) => {
+    const envelope = { status: 400, message: "Too many", code: "too_many", field: "records" };
+    return answer(config, 400, { "content-type": "application/json" }, JSON.stringify(envelope));
+  },
   tooManyRequests: ({ config }) => answer(config, 429, { "retry-after": "30" }, ""),
 };
 
