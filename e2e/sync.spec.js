@@ -76,13 +76,13 @@ test("a new phone lists and searches its bowls while more are on their way", asy
   account,
 }) => {
   const aiko = await account();
-  await aiko.addBowls([{ shopName: "月影", memo: "煮干し" }, ...Array(2599).fill({})]);
+  await aiko.addBowls([{ shopName: "月影", memo: "煮干し" }, ...Array(599).fill({})]);
   let sendLastPage;
   const mayFinish = new Promise((resolve) => (sendLastPage = resolve));
   await page.route(/\/records\?since=/, (route) => mayFinish.then(() => route.continue()));
 
   await openApp();
-  await expect(onScreen(page, "sync-progress")).toHaveText("Fetching your bowls: 2500 of 2600");
+  await expect(onScreen(page, "sync-progress")).toHaveText("Fetching your bowls: 500 of 600");
   await expect(bowlRow(page, "Shop 2").first()).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, "first-pull");
@@ -90,8 +90,8 @@ test("a new phone lists and searches its bowls while more are on their way", asy
   await expect(onScreen(page, "bowl-row")).toHaveText([/月影/]);
 
   sendLastPage();
-  await searchFor(page, "Shop 2600");
-  await expect(onScreen(page, "bowl-row")).toHaveText([/Shop 2600/]);
+  await searchFor(page, "Shop 600");
+  await expect(onScreen(page, "bowl-row")).toHaveText([/Shop 600/]);
   await expect(onScreen(page, "sync-progress")).toHaveCount(0);
 });
 

@@ -233,19 +233,24 @@ describeOnEachDatabase("records", (server) => {
 
   it("pages through changes and says how many remain", async () => {
     const user = await join(server.url);
-    const records = manyRecords(2700);
+    const records = manyRecords(1200);
     for (let at = 0; at < records.length; at += 800)
       await user.push(...records.slice(at, at + 800));
 
     const first = await user.pull();
-    assert.deepEqual([first.records.length, first.more, first.remaining], [2500, true, 200]);
+    assert.deepEqual([first.records.length, first.more, first.remaining], [1000, true, 200]);
     await user.push({ ...records[0], stars: 1, updatedAt: minute(1) });
     const second = await user.pull(first.cursor);
     assert.deepEqual([second.more, second.remaining, second.reset], [false, 0, false]);
     assert.deepEqual(
       second.records.map(({ id }) => id),
-      [...records.slice(2500), records[0]].map(({ id }) => id),
+      [...records.slice(1000), records[0]].map(({ id }) => id),
     );
+
+    const pageOf = (limit) => user.call("GET", `/records?limit=${limit}`);
+    assert.equal((await pageOf(1)).data.remaining, 1199);
+    assert.equal((await pageOf(2500)).data.records.length, 1200);
+    for (const limit of [0, 2501]) assert.equal((await pageOf(limit)).code, "out_of_range");
   });
 
   it("takes a full batch of records with every field, stamp and tag", async () => {

@@ -14,9 +14,9 @@ export const pushRecordsApi = async (client, records) => {
 };
 
 // The reply's `fields` are those that the server stores.
-export const pullRecordsApi = async (client, since) => ({
+export const pullRecordsApi = async (client, since, limit) => ({
   fields: ORIGINAL_FIELDS,
   ...readRecords(
-    await client.get("/records", { timeout: TIMEOUT_MS, params: { since, brief: true } }),
+    await client.get("/records", { timeout: TIMEOUT_MS, params: { since, limit, brief: true } }),
   ),
 });

@@ -11,14 +11,17 @@ import {
 } from "@/database/syncState";
 import { storeRecords } from "@/sync/storeRecords";
 
+// A short first page shows bowls soon. Long ones save commits, and segments of the index.
+const PAGE_SIZES = { first: 500, later: 2500 };
+
 const pullPages = async (round, shouldPause) => {
   const { journal, client, onPage } = round;
-  let nextPage = pullRecordsApi(client, (await readSyncState(journal)).cursor);
+  let nextPage = pullRecordsApi(client, (await readSyncState(journal)).cursor, PAGE_SIZES.first);
   for (;;) {
     const page = await nextPage;
     const goesOn = page.more && !page.reset && !shouldPause();
     // The next page travels while this one is stored. Its failure is met at the next await.
-    if (goesOn) (nextPage = pullRecordsApi(client, page.cursor)).catch(() => {});
+    if (goesOn) (nextPage = pullRecordsApi(client, page.cursor, PAGE_SIZES.later)).catch(() => {});
 
     if (page.reset) await journal.transaction(startOver);
     if (page.records.some(hasPosition)) await prepareTowns();
@@ -31,7 +34,7 @@ const pullPages = async (round, shouldPause) => {
 
 // A restore can undo a write that the pull had not reached, and leave the pull's own cursor good.
 const hasLostWrites = async ({ client }, cursors) => {
-  for (const cursor of cursors) if ((await pullRecordsApi(client, cursor)).reset) return true;
+  for (const cursor of cursors) if ((await pullRecordsApi(client, cursor, 1)).reset) return true;
   return false;
 };
 

@@ -16,7 +16,7 @@ export const MAX_BYTES = {
 // A full batch of records, with every field and stamp, has about 45,000.
 export const MAX_JSON_VALUES = 100_000;
 
-export const RECORDS_PER_PAGE = 2500;
+export const RECORDS_PER_PAGE = { usual: 1000, most: 2500 };
 export const RECORDS_PER_ACCOUNT = 250_000;
 export const FAVOURITES_FOR_FRIENDS = 5000;
 export const HOME_POSITIONS = 10_000;

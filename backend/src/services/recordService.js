@@ -7,7 +7,6 @@ import {
   stampsOf,
   withEveryField,
 } from "@ramen-log/domain/records/versions";
-import { RECORDS_PER_PAGE } from "../config/limits.js";
 import {
   numberChanges,
   readChangeCount,
@@ -104,7 +103,7 @@ export const saveRecords = async (context, ownerId, { records, brief }) => {
 export const eraseRecord = async (context, ownerId, id) =>
   (await saveRecords(context, ownerId, { records: [deletionMarker(id, LATEST_STAMP)] })).records[0];
 
-export const pullChanges = async ({ db }, ownerId, { since, brief }) => {
+export const pullChanges = async ({ db }, ownerId, { since, limit, brief }) => {
   const changeCount = await readChangeCount(db, ownerId);
   if (changeCount === undefined) throw await refusalFor(db, ownerId);
 
@@ -112,7 +111,7 @@ export const pullChanges = async ({ db }, ownerId, { since, brief }) => {
   const reset =
     Boolean(since) && (seen > changeCount || since !== (await readCursorAt(db, ownerId, seen)));
 
-  const { records, last } = await readChanges(db, ownerId, reset ? 0 : seen, RECORDS_PER_PAGE);
+  const { records, last } = await readChanges(db, ownerId, reset ? 0 : seen, limit);
   const remaining = last < changeCount ? await countChanges(db, ownerId, last) : 0;
   return {
     records: brief ? records : inFull(records, ownerId),

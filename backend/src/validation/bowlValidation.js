@@ -3,6 +3,7 @@ import { LIMITS } from "@ramen-log/domain/records/fields";
 import { PHOTO_SIZES } from "@ramen-log/domain/records/photoSizes";
 import { findQueryProblem, QUERY_LIMITS } from "@ramen-log/domain/text/query";
 import Joi from "joi";
+import { RECORDS_PER_PAGE } from "../config/limits.js";
 import { uuid } from "./commonValidation.js";
 
 // The records themselves are checked one by one later, so that a bad one spoils no other.
@@ -16,6 +17,7 @@ export const pullSchema = Joi.object({
     .empty("")
     .pattern(/^[0-9a-f-]{36}\.\d{1,15}$/)
     .message('"since" must be a cursor from an earlier reply'),
+  limit: Joi.number().integer().min(1).max(RECORDS_PER_PAGE.most).default(RECORDS_PER_PAGE.usual),
   brief: Joi.boolean(),
 });
 

@@ -100,7 +100,7 @@ test("a bowl deleted during its upload is deleted everywhere", async (t) => {
 
 test("a large diary goes in batches, is not fetched back, and lets a reader in as it arrives", async (t) => {
   const { phone, tablet } = await setUpOwner(t);
-  for (let bowl = 0; bowl < 850; bowl++) await phone.log();
+  for (let bowl = 0; bowl < 1050; bowl++) await phone.log();
   const pulled = [];
   phone.network.meddle = async ({ route, send }) => {
     const reply = await send();
@@ -112,12 +112,14 @@ test("a large diary goes in batches, is not fetched back, and lets a reader in a
 
   const criteria = await findCriteria(phone.journal, "凪");
   let readMidway;
+  const hasStoredPage = () => tablet.sync.status.getState().progress !== null;
   tablet.beforeStatement = (sql) => {
-    if (sql.startsWith("BEGIN")) readMidway ??= countBowls(tablet.journal, criteria);
+    if (sql.startsWith("BEGIN") && hasStoredPage())
+      readMidway ??= countBowls(tablet.journal, criteria);
   };
   await tablet.syncNow();
-  assert.deepEqual([await readMidway, (await tablet.bowls()).length], [500, 850]);
-  assert.equal(await countBowls(tablet.journal, criteria), 850);
+  assert.deepEqual([await readMidway, (await tablet.bowls()).length], [1000, 1050]);
+  assert.equal(await countBowls(tablet.journal, criteria), 1050);
   assert.equal(await countSegments(tablet.journal), 1);
 });
 
