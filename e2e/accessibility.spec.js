@@ -11,7 +11,7 @@ import { logBowl, onScreen, reconnect, searchFor, signIn } from "./support/scree
 test.use({ viewport: { width: 360, height: 640 } });
 
 const BOWL = {
-  shopName: "自家製麺と煮干し中華そば 月影 Golden Gai Main Branch",
+  shopName: "自家製麺と煮干し中華そば 月影 Kabukichogoldengai Branch",
   soupType: "tonkotsu",
   soupTags: ["煮干し", "こってり", "very thick soup"],
   memo: "煮干しが強い。The broth gets better with every spoonful, so come early and come hungry.",

@@ -12,7 +12,7 @@ import { language, t } from "@/constants/i18n";
 import { RADIUS, SPACE } from "@/constants/sizes";
 import { useColors } from "@/contexts/ColorsContext";
 import { useTownText } from "@/hooks/queries/useTowns";
-import { joined, rowTextsOf } from "@/search/rowTexts";
+import { hasMatch, joined, rowTextsOf } from "@/search/rowTexts";
 import { eatenDayText } from "@/utils/dateText";
 import { tagLabel } from "@/utils/tagRules";
 
@@ -50,7 +50,7 @@ const RowTexts = ({ bowl, town }) => {
           tone="muted"
           lines={1}
           runs={flavours}
-          style={styles.flavours}
+          style={!hasMatch(flavours) && styles.cutFlavours}
         />
       </View>
       <MarkedText variant="small" tone="muted" lines={1} runs={texts.memo} />
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   photo: { width: "35%", borderRadius: RADIUS.card },
   texts: { flex: 1, gap: 2 },
   verdict: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
-  // With large text it drops below the stars.
-  flavours: { flexGrow: 1, flexBasis: 96 },
+  // With large text it drops below the stars, as does a long one that a match keeps whole.
+  cutFlavours: { flexGrow: 1, flexBasis: 96 },
   badge: { position: "absolute", left: SPACE.xs, top: SPACE.lg },
 });

@@ -10,7 +10,7 @@ import { Chip } from "@/components/input/Chip";
 import { AppText } from "@/components/themed/AppText";
 import { Tappable } from "@/components/themed/Tappable";
 import { t } from "@/constants/i18n";
-import { PHOTO_RATIO, RADIUS, SPACE } from "@/constants/sizes";
+import { MAX_TEXT_SCALE, PHOTO_RATIO, RADIUS, SPACE } from "@/constants/sizes";
 import { useDraftForm, useDraftValue } from "@/hooks/editor/useDraftForm";
 import { useTownText } from "@/hooks/queries/useTowns";
 import { eatenMomentText } from "@/utils/dateText";
@@ -66,7 +66,13 @@ export const PhotoHeader = ({ onShowDate }) => {
   return (
     <View style={styles.header}>
       <DraftPhoto />
-      <AppText testID="shot-summary" variant="caption" tone="muted" style={styles.summary}>
+      <AppText
+        testID="shot-summary"
+        variant="caption"
+        tone="muted"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.caption}
+        style={styles.summary}
+      >
         {eatenMomentText(time)}
         {"  ·  "}
         {placeSummary(place, town)}

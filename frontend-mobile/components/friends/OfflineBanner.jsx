@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/themed/AppText";
 import { Icon } from "@/components/themed/Icon";
 import { t } from "@/constants/i18n";
-import { SPACE } from "@/constants/sizes";
+import { MAX_TEXT_SCALE, SPACE } from "@/constants/sizes";
 import { useColors } from "@/contexts/ColorsContext";
 
 export const OfflineBanner = () => (
@@ -13,8 +13,10 @@ export const OfflineBanner = () => (
     style={[styles.banner, { backgroundColor: useColors().fill }]}
   >
     <Icon name="cloud-off-outline" size={16} />
-    <AppText variant="label">{t("offline")}</AppText>
-    <AppText variant="caption" tone="muted">
+    <AppText variant="label" maxFontSizeMultiplier={MAX_TEXT_SCALE.caption}>
+      {t("offline")}
+    </AppText>
+    <AppText variant="caption" tone="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE.caption}>
       {t("friends.savedCopy")}
     </AppText>
   </View>

@@ -13,10 +13,17 @@ export const { TYPEFACE } = StyleSheet.create({
 // `variant` names a style below; `tone` names a colour of the theme.
 export const AppText = ({ variant = "body", tone = "text", style, ...props }) => {
   const colors = useColors();
-  return <Text style={[TYPEFACE, styles[variant], { color: colors[tone] }, style]} {...props} />;
+  return (
+    <Text
+      style={[TYPEFACE, styles.any, styles[variant], { color: colors[tone] }, style]}
+      {...props}
+    />
+  );
 };
 
 const styles = StyleSheet.create({
+  // As on phones. In a row, a browser would otherwise never break a word that is too wide.
+  any: { minWidth: 0 },
   display: { fontSize: 28, fontWeight: "700" },
   title: { fontSize: 20, fontWeight: "700" },
   heading: { fontSize: 18, fontWeight: "600" },
