@@ -1,4 +1,4 @@
-import { PRIVACY_TEXT } from "@ramen-log/domain/friends/privacyText";
+import { PRIVACY_TEXT } from "@ramen-log/domain/privacy/privacyText";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Page } from "@/components/common/Page";

@@ -1,4 +1,4 @@
-import { PRIVACY_TEXT } from "@ramen-log/domain/friends/privacyText";
+import { PRIVACY_TEXT } from "@ramen-log/domain/privacy/privacyText";
 import { Router } from "express";
 import { createHtmlPage, escapeHtml } from "../utils/replies.js";
 
