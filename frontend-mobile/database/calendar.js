@@ -32,12 +32,20 @@ export const summariseMonth = async (db, month) => {
   };
 };
 
-// Twelve of {month, count}.
-export const countBowlsByMonth = async (db, year) => {
+// {rowId, month} for each bowl of the year.
+export const listBowlsOfYear = async (db, year) => {
   const times = await db.query(
-    `SELECT eaten_at AS eatenAt, eaten_offset AS eatenOffset FROM bowls ${AROUND_DAYS}`,
+    `SELECT row_id AS rowId, eaten_at AS eatenAt, eaten_offset AS eatenOffset
+     FROM bowls ${AROUND_DAYS}`,
     around(`${year}-01-01`, `${year}-12-31`),
   );
-  const counts = countBy(times, (time) => monthOf(localDayOf(time)));
+  return times
+    .map((time) => ({ rowId: time.rowId, month: monthOf(localDayOf(time)) }))
+    .filter(({ month }) => month.startsWith(year));
+};
+
+// Twelve of {month, count}.
+export const countBowlsByMonth = async (db, year) => {
+  const counts = countBy(await listBowlsOfYear(db, year), "month");
   return monthsOfYear(year).map((month) => ({ month, count: counts[month] ?? 0 }));
 };

@@ -1,10 +1,20 @@
 // Shops in order, for Home and the calendar. A shop's figures are those of the bowls asked for.
-import { averageStars, byAverageStars, countVisits, isHome } from "@ramen-log/domain/shops/summary";
+import {
+  averageStars,
+  byAverageStars,
+  countVisits,
+  isHome,
+  summariseShop,
+} from "@ramen-log/domain/shops/summary";
+import pick from "lodash/pick";
 import reject from "lodash/reject";
 
-import { createShopCache, readRowIds, readShops, summariseShops } from "@/database/shopBowls";
+import { listBowlsOfYear } from "@/database/calendar";
+import { createShopCache, readShops, summariseShops } from "@/database/shopBowls";
 
 const MOST_VISITED_COUNT = 5;
+// The bowls asked for may lack these, as imported ones do.
+const FROM_ALL_BOWLS = ["shopReading", "lat", "lng", "placeIsApproximate"];
 
 const byVisits = (a, b) => b.visits - a.visits;
 
@@ -27,35 +37,33 @@ const readEveryShop = async (journal) => {
   return cache.get(EVERY_BOWL);
 };
 
-// `hits` is a SELECT of row ids, or null for every bowl. Gives for each shop {bowls, isNew}: its
-// bowls among the hits, and whether its very first is one of them.
-export const rankShops = async (journal, hits, order) => {
-  const rowIds = hits && (await readRowIds(journal, hits));
-  return (await readEveryShop(journal))
+// `rowIds` is a Set, or null for every bowl. Each shop has `all` its bowls, and the `bowls` in that Set.
+export const rankShops = async (journal, rowIds, order) =>
+  (await readEveryShop(journal))
     .flatMap((all) => {
       const bowls = rowIds ? all.filter(({ rowId }) => rowIds.has(rowId)) : all;
       if (bowls.length === 0) return [];
-      const isNew = bowls.at(-1) === all.at(-1);
-      return { bowls, isNew, averageStars: averageStars(bowls), visits: countVisits(bowls) };
+      return { all, bowls, averageStars: averageStars(bowls), visits: countVisits(bowls) };
     })
     .sort(ORDERS[order]);
-};
 
-export const summariseRanked = (db, ranked) =>
-  summariseShops(
+export const summariseRanked = async (db, ranked) => {
+  const shops = await summariseShops(
     db,
     ranked.map(({ bowls }) => bowls),
   );
+  return shops.map((shop) => {
+    const { all } = ranked.find(({ bowls }) => bowls[0] === shop.last);
+    return { ...shop, ...pick(summariseShop(all), FROM_ALL_BOWLS) };
+  });
+};
 
 export const summariseShopsOfYear = async (db, year) => {
-  const hits = {
-    sql: "SELECT row_id FROM bowls WHERE deleted_at IS NULL AND local_day BETWEEN ? AND ?",
-    params: [`${year}-01-01`, `${year}-12-31`],
-  };
-  const ranked = await rankShops(db, hits, "visits");
+  const rowIds = new Set((await listBowlsOfYear(db, year)).map(({ rowId }) => rowId));
+  const ranked = await rankShops(db, rowIds, "visits");
   return {
     shopCount: ranked.length,
-    newShopCount: ranked.filter(({ isNew }) => isNew).length,
+    newShopCount: ranked.filter(({ all }) => rowIds.has(all.at(-1).rowId)).length,
     mostVisited: await summariseRanked(db, ranked.slice(0, MOST_VISITED_COUNT)),
   };
 };

@@ -2,7 +2,7 @@ import { PAGE_SIZE } from "@/database/bowls";
 import { countBowls, searchBowls } from "@/database/search";
 import { hasUnreadNames } from "@/database/searchWords";
 import { TOPICS } from "@/database/topics";
-import { findCriteria } from "@/search/criteria";
+import { countHiddenByFilters, findCriteria } from "@/search/criteria";
 
 // A change in the journal reads every loaded page again, so a long scroll should leave few.
 const LATER_PAGE_SIZE = 10 * PAGE_SIZE;
@@ -22,8 +22,8 @@ const readFirstPage = async (journal, { text, filters }) => {
   // A sync can bring a new name between the two reads, and the words would not know it.
   const isOutdated = first.criteria.words.length > 0 && hasUnreadNames(journal);
   const { criteria, ...page } = isOutdated ? await read() : first;
-  const mayHide = page.bowls.length === 0 && criteria.isFiltered && !criteria.problem;
-  const hiddenByFilters = mayHide ? await countBowls(journal, { words: criteria.words }) : 0;
+  const count = (unfiltered) => countBowls(journal, unfiltered);
+  const hiddenByFilters = page.bowls.length > 0 ? 0 : await countHiddenByFilters(criteria, count);
   return { ...page, criteria, hiddenByFilters };
 };
 

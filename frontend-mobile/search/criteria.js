@@ -21,3 +21,7 @@ export const findCriteria = async (journal, query, filters = NO_FILTERS) => {
     lacksTables: words.length > 0 && !(await hasEveryTable(journal)),
   };
 };
+
+// For an empty list: how many bowls clearing the filters would bring. `count` takes criteria.
+export const countHiddenByFilters = ({ words, isFiltered, problem }, count) =>
+  isFiltered && !problem ? count({ words }) : 0;

@@ -6,6 +6,7 @@ import { countBowlsByMonth, summariseMonth } from "@/database/calendar";
 import { summariseShopsOfYear } from "@/database/shopLists";
 import { TOPICS } from "@/database/topics";
 import { JOURNAL_READ, useJournalQuery } from "@/hooks/queries/useJournalQuery";
+import { useToday } from "@/hooks/useToday";
 import { addMonths } from "@/utils/months";
 
 // The zone is in the keys because bowls with no offset of their own move with it.
@@ -29,7 +30,7 @@ export const useMonthSummary = (month, zoneOffset) => {
 
 export const useYearSummary = (year) =>
   useJournalQuery(
-    [TOPICS.bowls, "year", year],
+    [TOPICS.bowls, "year", year, useToday().zoneOffset],
     async (journal) => ({
       months: await countBowlsByMonth(journal, year),
       ...(await summariseShopsOfYear(journal, year)),

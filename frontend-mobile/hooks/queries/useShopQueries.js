@@ -4,9 +4,9 @@ import { useAccount } from "@/contexts/AccountContext";
 import { listBowlsAtPins, listPins } from "@/database/pins";
 import { findNearestShop, findShop, suggestShops } from "@/database/shops";
 import { TOPICS } from "@/database/topics";
-import { shopFeedQuery } from "@/hooks/queries/shopFeed";
 import { JOURNAL_READ, useJournalQuery } from "@/hooks/queries/useJournalQuery";
 import { useOwnPosition } from "@/hooks/queries/useOwnPosition";
+import { shopFeedQuery } from "@/search/shopFeed";
 
 const AS_TYPED = { placeholderData: keepPreviousData, gcTime: 0 };
 

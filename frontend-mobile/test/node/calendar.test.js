@@ -9,6 +9,7 @@ import mapValues from "lodash/mapValues";
 import { addBowl, deleteBowl } from "@/database/bowls";
 import { countBowlsByMonth, summariseMonth } from "@/database/calendar";
 import { listYears } from "@/database/search";
+import { summariseShopsOfYear } from "@/database/shopLists";
 import { addMonths, weeksOf, withMonthHeadings } from "@/utils/months";
 
 import { openMemoryJournal } from "./memoryJournal.js";
@@ -80,6 +81,15 @@ test("a bowl with no offset follows the phone, even across the date line", async
   movePhoneTo("Pacific/Pago_Pago");
   assert.deepEqual(await countsByDay(journal, "2026-03"), { "2026-03-31": 1 });
   assert.deepEqual(await totalsOf(journal, ["2026-04"]), [0]);
+});
+
+test("a bowl with no offset takes its shop along into another year", async () => {
+  movePhoneTo("Asia/Tokyo");
+  const journal = await journalWith([{ eatenAt: "2025-12-31T16:00:00.000Z", eatenOffset: null }]);
+  movePhoneTo("America/Los_Angeles");
+  const shopsIn = async (year) => (await summariseShopsOfYear(journal, year)).shopCount;
+  assert.equal((await countBowlsByMonth(journal, "2025")).at(-1).count, 1);
+  assert.deepEqual([await shopsIn("2025"), await shopsIn("2026")], [1, 0]);
 });
 
 test("every bowl is counted once, on the day that lists it, whatever the zones", async () => {

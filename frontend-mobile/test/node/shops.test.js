@@ -17,7 +17,7 @@ import {
   listShopDishes,
   suggestShops,
 } from "@/database/shops";
-import { readFirstShops, shopFeedQuery } from "@/hooks/queries/shopFeed";
+import { readFirstShops, shopFeedQuery } from "@/search/shopFeed";
 
 import { listBowls, openMemoryJournal } from "./memoryJournal.js";
 
@@ -226,6 +226,26 @@ test("the list names each shop once, by the bowls that match, and leaves out hom
     ["名店", 1, 2],
   ]);
   assert.deepEqual(await list("あ".repeat(201), {}, "best"), []);
+});
+
+test("the list says that filters hide only the bowls that clearing them would show", async () => {
+  const journal = await journalOf(DIARY);
+  const filters = { ...NO_FILTERS, favouritesOnly: true };
+  const hiddenFor = async (text) =>
+    (await readFirstShops(journal, { text, filters }, "best")).hiddenByFilters;
+  assert.deepEqual([await hiddenFor("常連"), await hiddenFor("自宅")], [3, 0]);
+});
+
+test("a listed shop has its reading and place although the bowls that match lack them", async () => {
+  const journal = await journalOf([
+    { shopName: "雪洞", soupType: "miso", eatenAt: "2019-06-01T03:00:00.000Z" },
+    { shopName: "雪洞", soupType: "shio", shopReading: "ぼんぼり", ...north(0) },
+  ]);
+  const { shops } = await readFirstShops(journal, { text: "miso", filters: NO_FILTERS }, "best");
+  const { mostVisited } = await summariseShopsOfYear(journal, "2019");
+  for (const [{ shopReading, lat, lng, visits }] of [shops, mostVisited]) {
+    assert.deepEqual([shopReading, { lat, lng }, visits], ["ぼんぼり", north(0), 1]);
+  }
 });
 
 test("the stand-in stars of unrated bowls count in no average", async () => {

@@ -1,7 +1,10 @@
-import { countBowls, matchingBowls } from "@/database/search";
+import sumBy from "lodash/sumBy";
+
+import { matchingBowls } from "@/database/search";
+import { readRowIds } from "@/database/shopBowls";
 import { rankShops, summariseRanked } from "@/database/shopLists";
 import { TOPICS } from "@/database/topics";
-import { findCriteria } from "@/search/criteria";
+import { countHiddenByFilters, findCriteria } from "@/search/criteria";
 
 const PAGE_SIZE = 50;
 
@@ -13,10 +16,13 @@ const readPage = async (journal, ranked) => ({
 
 export const readFirstShops = async (journal, { text, filters }, order) => {
   const criteria = await findCriteria(journal, text, filters);
-  const hits = criteria.isNarrowed ? matchingBowls(criteria) : null;
-  const ranked = criteria.problem ? [] : await rankShops(journal, hits, order);
-  const mayHide = ranked.length === 0 && criteria.isFiltered && !criteria.problem;
-  const hiddenByFilters = mayHide ? await countBowls(journal, { words: criteria.words }) : 0;
+  const rank = async (wanted) => {
+    const rowIds = criteria.isNarrowed ? await readRowIds(journal, matchingBowls(wanted)) : null;
+    return rankShops(journal, rowIds, order);
+  };
+  const ranked = criteria.problem ? [] : await rank(criteria);
+  const count = async (unfiltered) => sumBy(await rank(unfiltered), "bowls.length");
+  const hiddenByFilters = ranked.length > 0 ? 0 : await countHiddenByFilters(criteria, count);
   return { ...(await readPage(journal, ranked)), criteria, hiddenByFilters, total: ranked.length };
 };
 
