@@ -1,4 +1,4 @@
-import { hasPosition, METRES_PER_DEGREE, metresBetween } from "./distance.js";
+import { hasPosition, lngScaleAt, METRES_PER_DEGREE, metresBetween } from "./distance.js";
 
 // Further than this from every town, a position has none.
 const FARTHEST_METRES = 150_000;
@@ -45,7 +45,7 @@ const createLookUp = ({ rows, regions }) => {
   // Rows are taken by how far north or south they lie, so that a near one soon rules out the rest.
   const rowsAround = (position) => {
     const { lat, lng } = position;
-    const metresPerLng = METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
+    const metresPerLng = METRES_PER_DEGREE * lngScaleAt(lat);
     const found = [];
     let least = Infinity;
     let north = firstNorthOf(lats, lat);

@@ -5,7 +5,7 @@ import { nameKey } from "../text/fold.js";
 // Fixes taken indoors wander this far. Branches of one chain stand farther apart.
 export const SAME_SHOP_METRES = 300;
 // How far off an approximate place may be.
-export const ROUGH_METRES = 2000;
+const ROUGH_METRES = 2000;
 // A shop within this distance is offered as nearby.
 export const NEARBY_METRES = 3000;
 

@@ -10,7 +10,7 @@ import pick from "lodash/pick";
 import { TOPICS } from "@/database/topics";
 import { NO_EVIDENCE, reviseDraft } from "@/utils/draftEvidence";
 
-export const EMPTY_CONTENT = { ...FIELD_DEFAULTS, shopName: "", stars: null, soupType: null };
+const EMPTY_CONTENT = { ...FIELD_DEFAULTS, shopName: "", stars: null, soupType: null };
 const ORIGINS_WITH_A_PHOTO = ["camera", "library"];
 
 const EATEN_AT = "content ->> 'eatenAt'";

@@ -1,5 +1,5 @@
 // What the editor learns from earlier bowls, beside their shops.
-import { METRES_PER_DEGREE, metresBetween } from "@ramen-log/domain/geo/distance";
+import { boxAround, metresBetween } from "@ramen-log/domain/geo/distance";
 import { saysAtHome } from "@ramen-log/domain/records/atHome";
 
 import { readRows } from "@/database/jsonRows";
@@ -21,15 +21,12 @@ export const listMostUsedTags = async (db) => {
 
 // The bowls within `metres` of `place` that say they were eaten at home, but for the bowl `place.id`.
 export const listHomesNear = async (db, place, metres) => {
-  const latReach = metres / METRES_PER_DEGREE;
-  const lngReach = latReach / Math.cos((place.lat * Math.PI) / 180);
   const bowls = await readRows(
     db,
     ["shopName", "soupTags", "atHome", "lat", "lng"],
     `SELECT DISTINCT shop_name, soup_tags, at_home, lat, lng FROM bowls
-     WHERE deleted_at IS NULL AND lat BETWEEN ?1 - ?3 AND ?1 + ?3 AND lng BETWEEN ?2 - ?4 AND ?2 + ?4
-       AND id IS NOT ?5`,
-    [place.lat, place.lng, latReach, lngReach, place.id ?? null],
+     WHERE deleted_at IS NULL AND lat BETWEEN ? AND ? AND lng BETWEEN ? AND ? AND id IS NOT ?`,
+    [...boxAround(place, metres), place.id ?? null],
   );
   return bowls.filter((bowl) => metresBetween(bowl, place) <= metres && saysAtHome(bowl));
 };

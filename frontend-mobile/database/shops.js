@@ -1,5 +1,5 @@
 // The user's own shops, one at a time or as suggestions. domain/shops says what a shop is.
-import { hasPosition, METRES_PER_DEGREE, metresBetween } from "@ramen-log/domain/geo/distance";
+import { boxAround, hasPosition, lngScaleAt, metresBetween } from "@ramen-log/domain/geo/distance";
 import { LIMITS } from "@ramen-log/domain/records/fields";
 import { findMatches } from "@ramen-log/domain/search/highlight";
 import {
@@ -35,10 +35,7 @@ const CERTAIN_METRES = 50;
 const LIKELY_METRES = 120;
 
 // The nearest names that match every one of `words`.
-const nearbyKeys = async (db, { lat, lng }, metres, words = []) => {
-  const latReach = metres / METRES_PER_DEGREE;
-  const lngScale = Math.cos((lat * Math.PI) / 180);
-  const lngReach = latReach / lngScale;
+const nearbyKeys = async (db, near, metres, words = []) => {
   const names = await readRows(
     db,
     ["shopKey", "shopName", "shopReading"],
@@ -49,7 +46,7 @@ const nearbyKeys = async (db, { lat, lng }, metres, words = []) => {
          WHERE deleted_at IS NULL AND lat BETWEEN ? AND ? AND lng BETWEEN ? AND ?
        ) GROUP BY shop_key
      ) CROSS JOIN bowls USING (row_id) ORDER BY distance`,
-    [lat, lng, lngScale, lat - latReach, lat + latReach, lng - lngReach, lng + lngReach],
+    [near.lat, near.lng, lngScaleAt(near.lat), ...boxAround(near, metres)],
   );
   const keys = [];
   for (const { shopKey, shopName, shopReading } of names) {

@@ -24,4 +24,4 @@ export const findCriteria = async (journal, query, filters = NO_FILTERS) => {
 
 // For an empty list: how many bowls clearing the filters would bring. `count` takes criteria.
 export const countHiddenByFilters = ({ words, isFiltered, problem }, count) =>
-  isFiltered && !problem ? count({ words }) : 0;
+  isFiltered && !problem ? count({ words, isNarrowed: words.length > 0 }) : 0;

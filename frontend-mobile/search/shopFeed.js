@@ -17,7 +17,7 @@ const readPage = async (journal, ranked) => ({
 export const readFirstShops = async (journal, { text, filters }, order) => {
   const criteria = await findCriteria(journal, text, filters);
   const rank = async (wanted) => {
-    const rowIds = criteria.isNarrowed ? await readRowIds(journal, matchingBowls(wanted)) : null;
+    const rowIds = wanted.isNarrowed ? await readRowIds(journal, matchingBowls(wanted)) : null;
     return rankShops(journal, rowIds, order);
   };
   const ranked = criteria.problem ? [] : await rank(criteria);

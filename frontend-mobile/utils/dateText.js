@@ -4,7 +4,7 @@ import once from "lodash/once";
 import { language, languageTag } from "@/constants/i18n";
 
 // Takes a wall-clock time ("2026-04-01T00:30") and shows it as it is, in any time zone.
-export const wallClockFormatter = (options) => {
+const wallClockFormatter = (options) => {
   const format = once(() => new Intl.DateTimeFormat(languageTag, { ...options, timeZone: "UTC" }));
   return (wallClock) => format().format(new Date(`${wallClock}Z`));
 };
