@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, metresBetween } from "@ramen-log/domain/geo/distance";
+import { lngScaleAt, METRES_PER_DEGREE, metresBetween } from "@ramen-log/domain/geo/distance";
 import clamp from "lodash/clamp";
 
 // An area is its centre and the degrees that it spans: {lat, lng, latSpan, lngSpan}.
@@ -28,7 +28,7 @@ export const areaAround = (points, leastMetres) => {
   const [southWest, northEast] = boundsOf(points);
   const lat = clamp((southWest.lat + northEast.lat) / 2, -LAST_LATITUDE, LAST_LATITUDE);
   const leastLatSpan = leastMetres / METRES_PER_DEGREE;
-  const leastLngSpan = leastLatSpan / Math.cos((lat * Math.PI) / 180);
+  const leastLngSpan = leastLatSpan / lngScaleAt(lat);
   return {
     lat,
     lng: (southWest.lng + northEast.lng) / 2,
