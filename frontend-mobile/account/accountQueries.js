@@ -16,7 +16,16 @@ export const openAccountQueries = async (journal, sync) => {
   const queryClient = new QueryClient({ defaultOptions: DEFAULT_OPTIONS });
   const stopSaving = await persistFriendsQueries(queryClient, journal);
 
-  const refresh = (topic) => queryClient.invalidateQueries({ queryKey: [topic] });
+  const refresh = (topic) => {
+    // A first read, or one that no screen shows, is not restarted and would end up counted as fresh.
+    const underWay = { queryKey: [topic], fetchStatus: "fetching" };
+    for (const { promise, queryKey } of queryClient.getQueryCache().findAll(underWay)) {
+      const readAgain = () =>
+        queryClient.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false });
+      promise?.then(readAgain, () => {});
+    }
+    queryClient.invalidateQueries({ queryKey: [topic] });
+  };
   const refreshBowls = throttle(() => refresh(TOPICS.bowls), REFRESH_DURING_SYNC_MS);
 
   // A long sync commits many times a second. The user's own change still shows at once.

@@ -10,8 +10,6 @@ import { completeIndex } from "@/database/searchRebuild";
 // For each journal, its lexicon as last read. It is dropped when a write adds to it.
 const lexicons = new WeakMap();
 
-export const hasUnreadNames = (journal) => !lexicons.get(journal);
-
 const readLexicon = async (journal) => {
   const readings = await loadReadings();
   if (lexicons.get(journal)?.hasReadings === Boolean(readings)) return lexicons.get(journal);

@@ -1,6 +1,5 @@
 import { PAGE_SIZE } from "@/database/bowls";
 import { countBowls, searchBowls } from "@/database/search";
-import { hasUnreadNames } from "@/database/searchWords";
 import { TOPICS } from "@/database/topics";
 import { countHiddenByFilters, findCriteria } from "@/search/criteria";
 
@@ -14,14 +13,8 @@ const readPage = async (journal, criteria, { after, limit }) => {
 };
 
 const readFirstPage = async (journal, { text, filters }) => {
-  const read = async () => {
-    const criteria = await findCriteria(journal, text, filters);
-    return { criteria, ...(await readPage(journal, criteria, { limit: PAGE_SIZE })) };
-  };
-  const first = await read();
-  // A sync can bring a new name between the two reads, and the words would not know it.
-  const isOutdated = first.criteria.words.length > 0 && hasUnreadNames(journal);
-  const { criteria, ...page } = isOutdated ? await read() : first;
+  const criteria = await findCriteria(journal, text, filters);
+  const page = await readPage(journal, criteria, { limit: PAGE_SIZE });
   const count = (unfiltered) => countBowls(journal, unfiltered);
   const hiddenByFilters = page.bowls.length > 0 ? 0 : await countHiddenByFilters(criteria, count);
   return { ...page, criteria, hiddenByFilters };
