@@ -8,8 +8,7 @@ import path from "node:path";
 import { ensureInstalled } from "./lib/install.js";
 import { APP_DIR, CALLER_DIR, EXPO_CLI, EXPO_ENV, fail, ROOT } from "./lib/project.js";
 
-const BACKEND_PATHS =
-  /^\/(health|auth|account|records|photos|friends|places|privacy|local-sign-in|app-settings\.json)([/?]|$)/;
+const BACKEND_PAGES = ["/privacy", "/local-sign-in", "/app-settings.json"];
 
 const findFreePort = async () => {
   const server = createServer().listen(0, "localhost");
@@ -28,11 +27,13 @@ const start = (args, cwd, env) => {
 
 ensureInstalled();
 const { createProxyMiddleware } = await import("http-proxy-middleware");
+const { API_PATHS } = await import("../backend/src/routes/apiRoutes.js");
+const backendPaths = new RegExp(`^(${[...API_PATHS, ...BACKEND_PAGES].join("|")})([/?]|$)`);
 for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => process.exit());
 
 const [backendPort, metroPort] = await Promise.all([findFreePort(), findFreePort()]);
 const proxy = createProxyMiddleware({
-  router: ({ url }) => `http://localhost:${BACKEND_PATHS.test(url) ? backendPort : metroPort}`,
+  router: ({ url }) => `http://localhost:${backendPaths.test(url) ? backendPort : metroPort}`,
 });
 const server = createServer(proxy)
   .on("upgrade", proxy.upgrade)

@@ -22,25 +22,27 @@ const reportHealth = async (req, res) => {
   sendData(res, "Ready.", { time: timestampNow() });
 };
 
+const RESOURCES = {
+  "/health": () => Router().get("/", reportHealth),
+  "/auth": createSessionRoutes,
+  "/account": (signedIn) => [signedIn, Router().delete("/", deleteAccount)],
+  "/records": (signedIn) => [signedIn, createRecordRoutes()],
+  "/photos": (signedIn) => [signedIn, createPhotoRoutes()],
+  "/friends": (signedIn) => [signedIn, createFriendshipRoutes()],
+  "/places": (signedIn) => [signedIn, createPlaceRoutes()],
+};
+
+export const API_PATHS = Object.keys(RESOURCES);
+
 export const createApiRoutes = (context) => {
   const signedIn = [
     requireSession,
     limitRequests(context.settings.requestsPerMinute),
     queueRequests(),
   ];
-  const resources = {
-    "/health": Router().get("/", reportHealth),
-    "/auth": createSessionRoutes(signedIn),
-    "/account": [signedIn, Router().delete("/", deleteAccount)],
-    "/records": [signedIn, createRecordRoutes()],
-    "/photos": [signedIn, createPhotoRoutes()],
-    "/friends": [signedIn, createFriendshipRoutes()],
-    "/places": [signedIn, createPlaceRoutes()],
-  };
-
   const router = Router();
-  for (const [path, handlers] of Object.entries(resources)) {
-    router.use(path, forbidCaching, handlers, refuseUnknownPath);
+  for (const [path, createHandlers] of Object.entries(RESOURCES)) {
+    router.use(path, forbidCaching, createHandlers(signedIn), refuseUnknownPath);
   }
   return router;
 };
