@@ -148,3 +148,10 @@ test("one tap gives a shop's imported bowls its place, so that its town finds th
   await onScreen(page, "back").click();
   await expect(onScreen(page, "result-count")).toHaveText("3 bowls");
 });
+
+test("a diary of bowls eaten at home has no shops yet", async ({ page, openApp, account }) => {
+  await (await account()).addBowls([{ shopName: "自宅" }]);
+  await openApp();
+  await onScreen(page, "list-shops").click();
+  await expect(page.getByText("No shops yet")).toBeVisible();
+});

@@ -113,6 +113,20 @@ test("Delete account offers an export, which counts the photos it cannot fetch b
   expect(downloads).toHaveLength(2);
 });
 
+test("an export whose code cannot be fetched says so, and works on Retry", async ({
+  page,
+  context,
+  openApp,
+}) => {
+  await openApp();
+  await openTab(page, "settings");
+  await context.setOffline(true);
+  await onScreen(page, "settings-export").click();
+  await expect(page.getByText("No connection.")).toBeVisible();
+  await context.setOffline(false);
+  expect(Object.keys(unzipSync(await downloadBy(page, "export-retry")))).toContain("index.html");
+});
+
 test("a Shift_JIS diary is previewed, corrected, imported, given photos and taken back", async ({
   page,
   openApp,

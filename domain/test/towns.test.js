@@ -10,7 +10,10 @@ const towns = await loadTowns();
 
 test("a position is named by its town, in both languages", () => {
   const expected = [
-    [35.73, 139.711, "Ikebukuro, Tokyo", "東京・池袋"],
+    [35.6812, 139.7671, "Marunouchi, Tokyo", "東京・丸の内"],
+    [33.588, 130.422, "Hakata, Fukuoka", "福岡・博多"],
+    [33.584, 130.36, "Fukuoka", "福岡市"],
+    [35.7295, 139.7109, "Ikebukuro, Tokyo", "東京・池袋"],
     [35.661, 139.701, "Shibuya, Tokyo", "東京・渋谷区"],
     [43.055, 141.353, "Sapporo, Hokkaido", "北海道・札幌市"],
     [35.011, 135.76, "Kyoto", "京都市"],

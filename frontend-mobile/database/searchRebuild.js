@@ -9,7 +9,7 @@ import { findTowns, prepareTowns, TOWN_MISSING } from "@/database/searchTowns";
 import { TOPICS } from "@/database/topics";
 
 // Raise this whenever a bowl would get another shop key, town or row in the index.
-const INDEX_VERSION = 4;
+const INDEX_VERSION = 5;
 const RULES = JSON.stringify([INDEX_VERSION, VOCABULARY, LOOKALIKES, SOUP_TYPES, SEARCHED_FIELDS]);
 
 // A save waits for at most one step, and a commit.

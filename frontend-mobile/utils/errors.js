@@ -26,5 +26,7 @@ const FULL_DISK = /disk is full|SQLITE_FULL|Quota|ENOSPC|No space left|enough sp
 
 export const errorCodeOf = (error) => {
   if (FULL_DISK.test(`${error?.name} ${error?.message}`)) return "disk_full";
+  // A browser could not fetch a part of the app.
+  if (error?.name === "AsyncRequireError") return "offline";
   return error instanceof AppError ? error.code : "unexpected";
 };

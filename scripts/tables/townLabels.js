@@ -1,7 +1,9 @@
 // The towns as the outline map labels them: [latitude, longitude, first zoom, English, Japanese].
+import partition from "lodash/partition.js";
 import round from "lodash/round.js";
 import uniqBy from "lodash/uniqBy.js";
 
+import { DISTRICTS } from "./towns/districts.js";
 import { TOWNS_IN_JAPAN } from "./towns/japan.js";
 import { TOWNS_ABROAD } from "./towns/world.js";
 
@@ -47,9 +49,15 @@ const firstZoomsOf = (towns) => {
 const hasOwnName = ({ town, city }) => (town[0] === city[0]) === (town[1] === city[1]);
 
 export default () => {
+  // Many populations are unknown, and among those this order decides.
+  const [cities, neighbourhoods] = partition(
+    TOWNS_IN_JAPAN.filter(hasOwnName),
+    ({ town, city }) => town[0] === city[0],
+  );
+  const inJapan = [...DISTRICTS, ...cities, ...neighbourhoods];
   const towns = [
     TOKYO,
-    ...uniqBy(TOWNS_IN_JAPAN.filter(hasOwnName), ({ region, city, town }) => region + city + town),
+    ...uniqBy(inJapan, ({ region, city, town }) => region + city + town),
     ...TOWNS_ABROAD.filter(({ population }) => population >= LEAST_POPULATION_ABROAD),
   ].sort((a, b) => b.population - a.population);
   return [...firstZoomsOf(towns)].map(([{ lat, lng, town }, zoom]) => [

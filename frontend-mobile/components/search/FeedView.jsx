@@ -69,6 +69,7 @@ export const FeedView = ({
             <NoBowls
               criteria={criteria}
               hiddenByFilters={hiddenByFilters}
+              listsShops={Boolean(feed?.shops)}
               error={error}
               onRetry={refetch}
               onUnfilter={onUnfilter}

@@ -6,17 +6,22 @@ import { BlankSlate } from "@/components/common/BlankSlate";
 import { LoadFailure } from "@/components/common/LoadFailure";
 import { t } from "@/constants/i18n";
 import { useAccount } from "@/contexts/AccountContext";
+import { useYearsQuery } from "@/hooks/queries/useBowlQueries";
 import { useSyncState } from "@/hooks/sync/useSyncState";
 import { useChooseFile } from "@/hooks/transfer/useImport";
 
 // Until one pull has reached its end, an empty journal says nothing about the diary.
-const EmptyJournal = () => {
+const EmptyJournal = ({ listsShops }) => {
   const navigation = useNavigation();
   const chooseFile = useChooseFile();
   const { sync } = useAccount();
   const hasPulledAll = useSyncState((status) => status.hasPulledAll);
   const problem = useSyncState((status) => status.problem);
+  const { data: years } = useYearsQuery();
   if (hasPulledAll === undefined) return null;
+  if (listsShops && years?.length > 0) {
+    return <BlankSlate title={t("home.noShops")} hint={t("home.noShopsHint")} />;
+  }
   if (!hasPulledAll && !problem) return <BlankSlate title={t("home.fetching")} />;
   if (!hasPulledAll) {
     return (
@@ -48,7 +53,7 @@ const EmptyJournal = () => {
 };
 
 // Says why Home's list is empty, and offers the way out.
-export const NoBowls = ({ criteria, hiddenByFilters, error, onRetry, onUnfilter }) => {
+export const NoBowls = ({ criteria, hiddenByFilters, listsShops, error, onRetry, onUnfilter }) => {
   if (error) return <LoadFailure error={error} onRetry={onRetry} />;
   if (!criteria) return null;
   if (criteria.problem) {
@@ -74,5 +79,5 @@ export const NoBowls = ({ criteria, hiddenByFilters, error, onRetry, onUnfilter 
   if (criteria.words.length > 0) {
     return <BlankSlate icon="magnify" title={t("search.noMatches")} hint={t("search.tryOther")} />;
   }
-  return <EmptyJournal />;
+  return <EmptyJournal listsShops={listsShops} />;
 };
