@@ -1,5 +1,4 @@
 // The towns as the outline map labels them: [latitude, longitude, first zoom, English, Japanese].
-import partition from "lodash/partition.js";
 import round from "lodash/round.js";
 import uniqBy from "lodash/uniqBy.js";
 
@@ -8,6 +7,7 @@ import { TOWNS_IN_JAPAN } from "./towns/japan.js";
 import { TOWNS_ABROAD } from "./towns/world.js";
 
 const [FIRST_ZOOM, LAST_ZOOM] = [3, 15];
+const FIRST_NEIGHBOURHOOD_ZOOM = 11;
 const TILE_SIZE = 256;
 // The room that a label keeps to itself, in pixels.
 const [LEAST_WIDTH, LETTER_WIDTH, HEIGHT] = [80, 8, 48];
@@ -25,6 +25,8 @@ const pixelOf = ({ lat, lng }, zoom) => {
 // Otherwise a village in a gap would take the room that a city needs at the next zoom.
 const leastPopulationAt = (zoom) => 3_000_000 / 3 ** (zoom - FIRST_ZOOM);
 
+const isNeighbourhood = ({ town, city = town }) => town[0] !== city[0];
+
 // Larger towns go first, and a label that is shown stays when the map zooms in.
 const firstZoomsOf = (towns) => {
   const firstZooms = new Map();
@@ -32,6 +34,7 @@ const firstZoomsOf = (towns) => {
     const byLine = {};
     for (const town of new Set([...firstZooms.keys(), ...towns])) {
       if (town.population < leastPopulationAt(zoom)) break;
+      if (zoom < FIRST_NEIGHBOURHOOD_ZOOM && isNeighbourhood(town)) continue;
       const width = Math.max(LEAST_WIDTH, LETTER_WIDTH * town.town[0].length);
       const { x, y } = pixelOf(town, zoom);
       const line = Math.floor(y / HEIGHT);
@@ -49,12 +52,7 @@ const firstZoomsOf = (towns) => {
 const hasOwnName = ({ town, city }) => (town[0] === city[0]) === (town[1] === city[1]);
 
 export default () => {
-  // Many populations are unknown, and among those this order decides.
-  const [cities, neighbourhoods] = partition(
-    TOWNS_IN_JAPAN.filter(hasOwnName),
-    ({ town, city }) => town[0] === city[0],
-  );
-  const inJapan = [...DISTRICTS, ...cities, ...neighbourhoods];
+  const inJapan = [...DISTRICTS, ...TOWNS_IN_JAPAN.filter(hasOwnName)];
   const towns = [
     TOKYO,
     ...uniqBy(inJapan, ({ region, city, town }) => region + city + town),
