@@ -4,6 +4,7 @@
 // is that of the server's value that the edit changed. `values` holds that value, and then each
 // that the device may have sent since without getting a reply.
 import { FIELDS, groupOf, THREE_WAY_FIELDS } from "./fields.js";
+import { findFork, hasSeen, withLineage } from "./lineage.js";
 import {
   isSameValue,
   justAfter,
@@ -16,12 +17,12 @@ import {
 
 // `basedOn` is {field: stamp}, as a write names them. Gives a field in conflict, if there is one.
 export const findConflict = (stored, incoming, basedOn) =>
-  THREE_WAY_FIELDS.find(
-    (field) =>
-      basedOn[field] &&
-      basedOn[field] !== stampOf(stored, field) &&
-      !isSameValue(stored[field], incoming[field]),
-  );
+  THREE_WAY_FIELDS.find((field) => {
+    if (isSameValue(stored[field], incoming[field])) return false;
+    return basedOn?.[field]
+      ? basedOn[field] !== stampOf(stored, field)
+      : findFork(stored, incoming, field);
+  });
 
 // Tags added or removed on either side all take effect, so there may be too many for a bowl.
 export const mergeTags = (base, mine, theirs) =>
@@ -38,6 +39,9 @@ const groupIn = (record, field) => mapFields(groupOf(field), (each) => record[ea
 
 // Gives the values that are `kept`, and those that are `lost`.
 const resolveField = (field, base, { mine, theirs, latest }) => {
+  if (hasSeen(theirs, mine, field) && !hasSeen(mine, theirs, field)) {
+    return { kept: groupIn(theirs, field) };
+  }
   const isNews =
     stampOf(theirs, field) >= base.stamp &&
     ![mine[field], ...base.values].some((value) => isSameValue(value, theirs[field]));
@@ -55,12 +59,22 @@ const resolveField = (field, base, { mine, theirs, latest }) => {
   return { kept: groupIn(latest, field), lost: usesField(loser, field) && groupIn(loser, field) };
 };
 
-// Merges the server's version into one with unsent edits. Gives the `merged` record, the `bases`
+// A fork is the better base: it shows which uploads arrived, and needs no unsent edit, so it also
+// covers an edit that a restored server has forgotten.
+const baseOf = (field, mine, theirs, noted) => {
+  const fork = findFork(mine, theirs, field);
+  if (!fork) return noted;
+  return { stamp: fork.stamp, values: fork.value ? [fork.value] : (noted?.values ?? []) };
+};
+
+// Merges the server's version into the device's. Gives the `merged` record, the `bases`
 // with which to send it, and the values that were `lost` and should be offered to the user.
 export const mergeThreeWays = (mine, theirs, oldBases) => {
   const latest = mergeRecords(mine, theirs);
   const outcome = { merged: latest, bases: {}, lost: {} };
-  for (const [field, base] of Object.entries(oldBases)) {
+  for (const field of THREE_WAY_FIELDS) {
+    const base = baseOf(field, mine, theirs, oldBases[field]);
+    if (!base) continue;
     const { kept, lost } = resolveField(field, base, { mine, theirs, latest });
     Object.assign(outcome.lost, lost);
     if (!isSameValue(kept[field], latest[field])) {
@@ -73,5 +87,5 @@ export const mergeThreeWays = (mine, theirs, oldBases) => {
       outcome.bases[field] = { stamp, values: [theirs[field]] };
     }
   }
-  return outcome;
+  return { ...outcome, merged: withLineage(outcome.merged, theirs, mine) };
 };

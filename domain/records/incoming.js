@@ -1,5 +1,6 @@
 // Reads a record that comes from outside, in the form that docs/api.md describes.
-import { FIELD_GROUPS, THREE_WAY_FIELDS, tidyContent } from "./fields.js";
+import { FIELD_GROUPS, FIELDS, THREE_WAY_FIELDS, tidyContent } from "./fields.js";
+import { cutToFit, isTooLong } from "./lineage.js";
 import { checkTimestamp, findContentProblems, isUuid } from "./validation.js";
 import { deletionMarker, earlier, later, mapFields, restamp, stampOf } from "./versions.js";
 
@@ -52,6 +53,24 @@ const readBasedOn = ({ basedOn }, readStamp) =>
     (field) => readStamp("basedOn", basedOn[field]),
   );
 
+const isLine = (line, { type, check }) =>
+  Array.isArray(line) &&
+  !isTooLong(line) &&
+  line.every(
+    (version) =>
+      version?.stamp && (type === "list" ? !check(version.value) : version.value === undefined),
+  );
+
+const readReplaced = ({ replaced }, readStamp, problems) => {
+  const fields = THREE_WAY_FIELDS.filter((field) => !isAbsent(replaced[field]));
+  if (!fields.every((field) => isLine(replaced[field], FIELDS[field]))) {
+    problems.push({ field: "replaced", code: "invalid" });
+    return null;
+  }
+  const readVersion = ({ stamp, value }) => ({ stamp: readStamp("replaced", stamp), value });
+  return mapFields(fields, (field) => cutToFit(replaced[field].map(readVersion)));
+};
+
 export const findIdProblem = (input) => {
   if (isAbsent(input?.id)) return { field: "id", code: "required" };
   return isUuid(input.id) ? null : { field: "id", code: "invalid" };
@@ -67,7 +86,7 @@ export const readRecord = (input, { stored, latestAllowed = Date.now() } = {}) =
     const record = deletionMarker(input.id, readStamp("deletedAt", input.deletedAt));
     return problems.length > 0 ? { problem: problems[0] } : { record };
   }
-  const field = ["editedAt", "basedOn"].find((name) => !isObject(input[name] ?? null));
+  const field = ["editedAt", "basedOn", "replaced"].find((name) => !isObject(input[name] ?? null));
   if (field) return { problem: { field, code: "invalid" } };
 
   const content = tidyContent(stored ? { ...stored, ...input } : input);
@@ -76,6 +95,8 @@ export const readRecord = (input, { stored, latestAllowed = Date.now() } = {}) =
   const createdAt = isAbsent(input.createdAt) ? updatedAt : readStamp("createdAt", input.createdAt);
   const stamps = readStamps(input, { createdAt, updatedAt }, stored, readStamp);
   const basedOn = input.basedOn && readBasedOn(input, readStamp);
+  // A client that does not merge may send back a pulled `replaced` beside a new value.
+  const replaced = basedOn && input.replaced && readReplaced(input, readStamp, problems);
   if (problems.length > 0) return { problem: problems[0] };
 
   // An offset can carry a time in the first or last year out of the range that devices accept.
@@ -83,5 +104,6 @@ export const readRecord = (input, { stored, latestAllowed = Date.now() } = {}) =
   const code = eatenAt === content.eatenAt ? null : checkTimestamp(eatenAt);
   if (code) return { problem: { field: "eatenAt", code } };
   const record = { id: input.id, ...content, eatenAt, createdAt, updatedAt, deletedAt: null };
+  if (replaced) record.replaced = replaced;
   return { record: Object.keys(stamps).length > 0 ? restamp(record, stamps) : record, basedOn };
 };

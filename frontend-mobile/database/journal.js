@@ -13,6 +13,7 @@ import { DRAFT_EVIDENCE_SCHEMA } from "@/database/migrations/010-draftEvidence";
 import { PHOTO_PICKS_SCHEMA } from "@/database/migrations/011-photoPicks";
 import { IMPORTS_SCHEMA } from "@/database/migrations/012-imports";
 import { ACCOUNT_SCHEMA } from "@/database/migrations/013-account";
+import { LINEAGE_SCHEMA } from "@/database/migrations/014-lineage";
 import { refreshIndex } from "@/database/searchRebuild";
 import { NewerDataError } from "@/utils/errors";
 
@@ -32,6 +33,7 @@ const MIGRATIONS = [
   PHOTO_PICKS_SCHEMA,
   IMPORTS_SCHEMA,
   ACCOUNT_SCHEMA,
+  LINEAGE_SCHEMA,
 ];
 
 const migrate = async (journal) => {

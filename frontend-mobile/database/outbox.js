@@ -7,12 +7,14 @@
 //   bases       what its edits to three-way fields changed; see domain/records/conflicts.js
 //   importedAt  the device time of the import that wrote it
 import { CONTENT_FIELDS, THREE_WAY_FIELDS } from "@ramen-log/domain/records/fields";
+import { replacedByEdit } from "@ramen-log/domain/records/lineage";
 import { correctStamps, isSameValue, mapFields, stampOf } from "@ramen-log/domain/records/versions";
 import difference from "lodash/difference";
 import intersection from "lodash/intersection";
 import omit from "lodash/omit";
 
 import { readRows, selectJsonRows } from "@/database/jsonRows";
+import { addLineages, writeLineages } from "@/database/lineages";
 import { TOPICS } from "@/database/topics";
 
 const TRIES_BEFORE_FAILED = 3;
@@ -46,19 +48,40 @@ export const writeNotes = (tx, notes) =>
 const restampedFields = ({ before, bowl }) =>
   before ? CONTENT_FIELDS.filter((field) => stampOf(bowl, field) !== stampOf(before, field)) : [];
 
-const basesAfterEdit = ({ bases, madeAt, madeAfter }, before, edited) => {
-  // No other device can have a new bowl that was never sent.
-  if (!before || (madeAt && !madeAfter)) return null;
-  const mayHaveBeenSent = intersection(edited, THREE_WAY_FIELDS).filter(
-    (field) => !madeAt?.[field],
-  );
+// The three-way fields among those `edited` whose old value another device may have.
+const mayHaveBeenSent = ({ madeAt, madeAfter }, edited) =>
+  madeAt && !madeAfter
+    ? []
+    : intersection(edited, THREE_WAY_FIELDS).filter((field) => !madeAt?.[field]);
+
+const basesAfterEdit = (note, before, edited) => {
+  const { bases } = note;
+  const fields = mayHaveBeenSent(note, edited);
+  if (fields.length === 0) return bases;
   return {
     ...bases,
-    ...mapFields(mayHaveBeenSent, (field) => ({
+    ...mapFields(fields, (field) => ({
       stamp: bases?.[field]?.stamp ?? stampOf(before, field),
       values: [...(bases?.[field]?.values ?? []), before[field]],
     })),
   };
+};
+
+const extendLineages = async (tx, changes, noteOf) => {
+  const fieldsOf = (change) => mayHaveBeenSent(noteOf(change.bowl.id), restampedFields(change));
+  const edits = changes.filter((change) => change.before && fieldsOf(change).length > 0);
+  const befores = await addLineages(
+    tx,
+    edits.map(({ before }) => before),
+  );
+  const extended = befores.map((before, at) => ({
+    id: before.id,
+    replaced: {
+      ...before.replaced,
+      ...mapFields(fieldsOf(edits[at]), (field) => replacedByEdit(before, field)),
+    },
+  }));
+  await writeLineages(tx, extended);
 };
 
 // `changes` is a list of {before, bowl}, with no `before` for a new bowl.
@@ -71,6 +94,7 @@ const noteChanges = async (tx, changes, describe) => {
     return { ...note, photoKey, ...describe(note, change, restampedFields(change)) };
   });
   await writeNotes(tx, notes);
+  await extendLineages(tx, changes, noteOf);
 };
 
 export const noteEdits = (tx, changes, now) =>
@@ -107,11 +131,12 @@ export const listUnsent = (db, { includesFailed }) =>
 const stampCells = (bowl) => [bowl.id, bowl.createdAt, bowl.updatedAt, bowl.editedAt ?? ""];
 
 // Puts the bowls' unsent stamps on the server's clock, once. Gives {bowl, note, wasEdited} for
-// each, where wasEdited means since its stamps were last settled. `clock` is {skewMs, serverNow}.
+// each: the bowl has its lineage, and wasEdited means since its stamps were last settled.
+// `clock` is {skewMs, serverNow}.
 export const settleStamps = async (tx, bowls, clock) => {
   const noteOf = await readNotes(tx, idsOf(bowls));
   const [editedIds, restamped] = [[], []];
-  const settled = bowls.map((stored) => {
+  const settled = (await addLineages(tx, bowls)).map((stored) => {
     const note = noteOf(stored.id);
     if (!note.madeAt) return { bowl: stored, note, wasEdited: false };
     const bowl = correctStamps(stored, note, clock);

@@ -1,7 +1,12 @@
 // Stores what the server holds. Each function resolves to photo keys that may now be unused.
 // `clock` is the server's: {skewMs, serverNow}.
 import { mergeThreeWays } from "@ramen-log/domain/records/conflicts";
-import { isSameVersion, mergeRecords, onServerClock } from "@ramen-log/domain/records/versions";
+import {
+  isSameValue,
+  isSameVersion,
+  mergeRecords,
+  onServerClock,
+} from "@ramen-log/domain/records/versions";
 import isEmpty from "lodash/isEmpty";
 import mapValues from "lodash/mapValues";
 
@@ -9,6 +14,7 @@ import { eraseBowls, selectBowlsById, writeBowls } from "@/database/bowlRows";
 import { importBowls } from "@/database/bowls";
 import { findDeletions, followDeletions, keepDeletions } from "@/database/deletedBowls";
 import { keepLostValues, keepUnseenValues } from "@/database/draftSteps";
+import { eraseLineages, writeLineages } from "@/database/lineages";
 import { leaveOutbox, markSynced, settleStamps, writeNotes } from "@/database/outbox";
 import { TOPICS } from "@/database/topics";
 import { wantThumbnails } from "@/database/wantedThumbnails";
@@ -39,7 +45,7 @@ const meet = (record, { bowl, note, wasEdited } = {}, { isReceipt }) => {
   const mine = { ...bowl, deletedAt: null };
   const { merged, bases, lost } = mergeThreeWays(mine, record, note.bases ?? {});
   // A synced bowl knows more than the server only after a restore that is yet to be noticed.
-  if (bowl.syncState === "synced" && isSameVersion(merged, record)) return asStored;
+  if (bowl.syncState === "synced" && isSameVersion(merged, record)) return { ...asStored, lost };
   return { next: { ...merged, syncState: "pending" }, note: { ...note, bases }, lost };
 };
 
@@ -50,6 +56,7 @@ export const applyRecords = async (tx, records, { clock, isReceipt }) => {
   const deletions = await findDeletions(tx, idsOf(records));
 
   const [changed, notes, losses, confirmedIds, withNewPhoto, freedKeys] = [[], [], [], [], [], []];
+  const withNewLineage = [];
   for (const record of records) {
     if (deletions.has(record.id)) continue;
     const entry = held.get(record.id);
@@ -62,6 +69,7 @@ export const applyRecords = async (tx, records, { clock, isReceipt }) => {
 
     if (!bowl || bowl.deletedAt || !isSameVersion(bowl, next)) changed.push(next);
     else if (note && bowl.syncState !== next.syncState) changed.push(next);
+    if (!isSameValue(next.replaced, bowl?.replaced)) withNewLineage.push(next);
     if (note) notes.push(note);
     else if (bowl && bowl.syncState !== "synced") confirmedIds.push(bowl.id);
     if (!isEmpty(lost)) losses.push({ next, lost });
@@ -74,6 +82,7 @@ export const applyRecords = async (tx, records, { clock, isReceipt }) => {
   }
 
   if (changed.length > 0) await writeBowls(tx, changed);
+  await writeLineages(tx, withNewLineage);
   if (notes.length > 0) await writeNotes(tx, notes);
   if (confirmedIds.length > 0) await markSynced(tx, confirmedIds);
   if (withNewPhoto.length > 0) await wantThumbnails(tx, withNewPhoto);
@@ -96,9 +105,11 @@ const moveBowl = async (tx, { bowl, note }, { id, bowl: before }, clock) => {
     const [{ bowl: there }] = await settleStamps(tx, [before], clock);
     const { merged, lost } = mergeThreeWays(moved, there, note.bases ?? {});
     await importBowls(tx, [{ before: there, record: merged }], note.importedAt);
+    await writeLineages(tx, [merged]);
     await keepLostValues(tx, merged, lost);
   } else {
     await writeBowls(tx, [moved]);
+    await writeLineages(tx, [moved]);
     await writeNotes(tx, [{ ...note, id }]);
   }
   tx.announce(TOPICS.localEdit);
@@ -111,6 +122,7 @@ export const applyDeletions = async (tx, markers, { clock }) => {
   const ids = [...held.keys()];
   if (ids.length === 0) return [];
   await eraseBowls(tx, ids);
+  await eraseLineages(tx, ids);
   await leaveOutbox(tx, ids);
 
   for (const { id, deletedAt } of markers) {

@@ -107,9 +107,8 @@ const readRecordsToSend = async (round, ids) => {
     } else if (unknownFields.some((field) => usesField(bowl, field))) {
       round.isServerOutdated = true;
     } else if (!isPhotoChanged || (await preparePhoto(round, entry))) {
-      records.push(
-        isEmpty(note.bases) ? bowl : { ...bowl, basedOn: mapValues(note.bases, "stamp") },
-      );
+      const mayConflict = bowl.replaced || !isEmpty(note.bases);
+      records.push(mayConflict ? { ...bowl, basedOn: mapValues(note.bases, "stamp") } : bowl);
     }
   }
   return records;

@@ -1,5 +1,6 @@
 import { findConflict } from "@ramen-log/domain/records/conflicts";
 import { readRecord } from "@ramen-log/domain/records/incoming";
+import { withLineage } from "@ramen-log/domain/records/lineage";
 import { isSameVersion, mergeRecords } from "@ramen-log/domain/records/versions";
 
 // Only the photo that wins the merge is asked for, and only from a sender that names it: a stale
@@ -19,10 +20,12 @@ const mergeOne = (input, stored, photos) => {
   const latestAllowed = Math.max(Date.now(), stored ? Date.parse(stored.updatedAt) + 1 : 0);
   const { record, basedOn, problem } = readRecord(input, { stored, latestAllowed });
   if (problem) return { problem };
-  const field = basedOn && stored && !stored.deletedAt && findConflict(stored, record, basedOn);
+  const areLive = stored && !stored.deletedAt && !record.deletedAt;
+  const field = areLive && findConflict(stored, record, basedOn);
   if (field) return { problem: { field, code: "conflict", stored } };
   const overrules = record.deletedAt && input.isFinal === true && !stored?.deletedAt;
-  const merged = stored && !overrules ? mergeRecords(stored, record) : record;
+  const latest = stored && !overrules ? mergeRecords(stored, record) : record;
+  const merged = areLive ? withLineage(latest, stored, record) : latest;
   return { merged, problem: findPhotoProblem(input, merged, photos) };
 };
 

@@ -6,6 +6,7 @@ import { stampOf } from "@ramen-log/domain/records/versions";
 import { findBowl } from "@/database/bowls";
 import { listDrafts } from "@/database/drafts";
 import { openJournal } from "@/database/journal";
+import { addLineages } from "@/database/lineages";
 import { listUnsent } from "@/database/outbox";
 import { listRecentSearches } from "@/database/recentSearches";
 import { countBowls } from "@/database/search";
@@ -47,6 +48,24 @@ const RELEASES = {
       },
       stars: "2027-01-09T14:49:27.787Z",
       memo: "2027-01-09T14:49:27.925Z",
+    },
+  },
+  "1.1-journal-14": {
+    firstBowl: {
+      dish: "特製醤油",
+      shopReading: "つきかげ",
+      atHome: true,
+      placeIsApproximate: true,
+    },
+    times: {
+      created: {
+        1: "2027-01-09T17:30:39.731Z",
+        2: "2027-01-09T17:30:39.744Z",
+        3: "2027-01-09T17:30:39.759Z",
+        6: "2027-01-09T17:30:40.245Z",
+      },
+      stars: "2027-01-09T17:30:40.095Z",
+      memo: "2027-01-09T17:30:40.229Z",
     },
   },
 };
@@ -144,6 +163,12 @@ for (const [release, { firstBowl, times }] of Object.entries(RELEASES)) {
     assert.equal((await readSyncState(journal)).hasPulledAll, true);
   });
 }
+
+test("a stored journal still knows which memo its edit replaced", async () => {
+  const journal = await openJournal(openStoredJournal("1.1-journal-14"));
+  const [{ replaced, createdAt }] = await addLineages(journal, [await findBowl(journal, idOf(2))]);
+  assert.deepEqual(replaced, { memo: [{ stamp: createdAt }] });
+});
 
 for (const release of ["1.0", ...Object.keys(RELEASES)]) {
   test(`a bowl that ${release} wrote is found by every field`, async () => {

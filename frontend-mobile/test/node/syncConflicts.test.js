@@ -196,6 +196,25 @@ test("a device is never in conflict with what it sent before a lost reply", asyn
   assert.deepEqual(await inDrafts([phone, tablet], "memo"), []);
 });
 
+for (const added of [[], ["b"]]) {
+  test(`what was removed after a lost reply stays gone, with ${added.length} tags added since`, async (t) => {
+    const { phone, tablet, shareBowl, syncBoth, passTime } = await setUpOwner(t);
+    const id = await shareBowl();
+    await phone.edit(id, { memo: "one", soupTags: ["a"], photoKey: await phone.takePhoto() });
+    phone.network.once("PUT /records", FAULTS.loseReply);
+    await phone.syncNow();
+    await tablet.syncNow();
+    passTime(1000);
+    await tablet.edit(id, { memo: "two", soupTags: [], photoKey: null });
+    await tablet.syncNow();
+    passTime(1000);
+    await phone.edit(id, { soupTags: ["a", ...added] });
+    await syncBoth();
+    await expectOnAll([phone, tablet], id, { memo: "two", soupTags: added, photoKey: null });
+    assert.deepEqual(await inDrafts([phone, tablet], "memo"), []);
+  });
+}
+
 test("a bowl that comes back with only its thumbnail left shows that everywhere", async (t) => {
   const { phone, tablet, shareBowl, passTime } = await setUpOwner(t);
   const photoKey = await phone.takePhoto();

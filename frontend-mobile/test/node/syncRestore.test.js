@@ -42,7 +42,72 @@ const defineTests = (database) => {
       assert.deepEqual([await statesOn(phone), await phone.drafts()], [["synced", "synced"], []]);
       assert.deepEqual(await tablet.readPhoto(photoKey), jpegFor(photoKey, "photo"));
     });
+
+    for (const forgotten of ["earlier", "later"]) {
+      test(`the ${forgotten} of two edits, which a ${name} lacks, is merged with the other`, async (t) => {
+        const { server, phone, tablet, shareBowl, passTime } = await setUpOwner(t, { database });
+        const id = await shareBowl({ memo: "old", soupTags: [..."abc"] });
+        const putBack = await prepare(server);
+        const [first, second] = forgotten === "earlier" ? [phone, tablet] : [tablet, phone];
+        const earlier = { memo: "earlier", photoKey: await first.takePhoto() };
+        const later = { memo: "later", photoKey: await second.takePhoto() };
+        await first.edit(id, { ...earlier, soupTags: [..."bcd"] });
+        passTime(1000);
+        await second.edit(id, { ...later, soupTags: [..."ace"] });
+        passTime(1000);
+        await phone.syncNow();
+
+        await putBack();
+        for (const device of [tablet, phone, tablet]) await device.syncNow();
+        const { soupTags } = await phone.bowl(id);
+        assert.deepEqual(soupTags.toSorted(), [..."cde"]);
+        await expectOnAll([phone, tablet], id, { ...later, soupTags });
+        const drafts = (await phone.drafts()).map(({ memo, photoKey }) => ({ memo, photoKey }));
+        assert.deepEqual([drafts, await tablet.drafts()], [[earlier], []]);
+        await phone.photos.sweep();
+        assert.deepEqual(
+          await phone.readPhoto(earlier.photoKey),
+          jpegFor(earlier.photoKey, "photo"),
+        );
+      });
+    }
   }
+
+  for (const first of ["phone", "tablet"]) {
+    test(`what a user replaced stays gone when the ${first} reaches a lost server first`, async (t) => {
+      const owner = await setUpOwner(t, { database });
+      const { phone, tablet, shareBowl, syncBoth, passTime, loseServer } = owner;
+      const id = await shareBowl({ memo: "one" });
+      await phone.edit(id, { memo: "two", soupTags: ["a"], photoKey: await phone.takePhoto() });
+      await syncBoth();
+      passTime(1000);
+      const last = { memo: "three", soupTags: ["b"], photoKey: await phone.takePhoto() };
+      await phone.edit(id, last);
+      await phone.syncNow();
+
+      await loseServer();
+      await owner[first].syncNow();
+      await syncBoth();
+      await expectOnAll([phone, tablet], id, last);
+      assert.deepEqual([await phone.drafts(), await tablet.drafts()], [[], []]);
+    });
+  }
+
+  test("a bowl that is sent again does not overwrite a memo that came after the pull", async (t) => {
+    const { server, phone, tablet, shareBowl, passTime } = await setUpOwner(t, { database });
+    const id = await shareBowl();
+    const putBack = await takeSnapshot(server);
+    await tablet.edit(id, { memo: "tablet" });
+    passTime(1000);
+    await phone.edit(id, { memo: "phone" });
+    await phone.syncNow();
+
+    await putBack();
+    phone.network.once("PUT /records", ({ send }) => tablet.syncNow().then(send));
+    await phone.syncNow();
+    const drafts = (await phone.drafts()).map(({ memo }) => memo);
+    assert.deepEqual([await memosOnServer(phone), drafts], [["phone"], ["tablet"]]);
+  });
 
   test("a snapshot is noticed although another device has written past the gap", async (t) => {
     const { server, phone, tablet, shareBowl } = await setUpOwner(t, { database });

@@ -11,8 +11,7 @@ const MOST_RETURNS = 6;
 //   writes     {turn, values}, the first being the logging. A turn counts the user's actions
 //   deletions  the turns of those that were not undone
 //   replaced   the memos, photos and tags that the user took away while looking at them
-//   doubtful   tags removed on one device while another still had them in a list to send
-export const createDiarist = ({ devices, random, passTime, note }) => {
+export const createDiarist = ({ random, passTime, note }) => {
   const histories = [];
   const historyById = new Map();
   const undoByDevice = new Map();
@@ -55,7 +54,6 @@ export const createDiarist = ({ devices, random, passTime, note }) => {
       writes: [{ turn, values: await device.bowl(id) }],
       deletions: [],
       replaced: new Set(),
-      doubtful: new Set(),
     };
     histories.push(history);
     for (let count = 0; count <= MOST_RETURNS; count++, id = derivedIdOf(id)) {
@@ -77,10 +75,6 @@ export const createDiarist = ({ devices, random, passTime, note }) => {
     const removedTags = bowl.soupTags.filter((tag) => !after.soupTags.includes(tag));
     for (const value of [...changed.map((field) => bowl[field]), ...removedTags]) {
       history.replaced.add(value);
-    }
-    for (const other of devices.filter((each) => each !== device && removedTags.length > 0)) {
-      const copy = (await other.bowls()).find(({ id }) => historyById.get(id) === history);
-      if (copy?.syncState !== "synced") copy?.soupTags.forEach((tag) => history.doubtful.add(tag));
     }
   };
 

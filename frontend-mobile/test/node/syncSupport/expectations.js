@@ -34,18 +34,13 @@ const expectLastWrites = (bowl, writes) => {
   }
 };
 
-// What a device had synced before a restore is sent again with no base, and then the last write
-// wins. So this holds for what was written since.
-const expectBothSidesKept = (bowl, { writes, replaced, doubtful }, { inDrafts, restoredAt }) => {
-  const [earlier, since] = [false, true].map((isSince) =>
-    writes.filter(({ turn }) => turn > restoredAt === isSince),
-  );
+const expectBothSidesKept = (bowl, { writes, replaced }, inDrafts) => {
   for (const field of ["memo", "photoKey", "soupTags"]) {
     const shown = [bowl[field]].flat();
-    for (const value of difference(valuesWritten(since, field), valuesWritten(earlier, field))) {
+    for (const value of valuesWritten(writes, field)) {
       if (!replaced.has(value)) {
         assert.ok(shown.includes(value) || inDrafts.has(value), `${value} was lost`);
-      } else if (field === "soupTags" && !doubtful.has(value)) {
+      } else if (field === "soupTags") {
         assert.ok(!shown.includes(value), `${value} came back`);
       }
     }
@@ -104,7 +99,7 @@ export const expectNothingLost = async ({ devices, diarist, restoredAt, note }) 
     expectLastWrites(bowl, lateWrites);
     if (valuesWritten(lateWrites, "photoKey").includes(bowl.photoKey))
       wholeKeys.push(bowl.photoKey);
-    if (deletions.length === 0) expectBothSidesKept(bowl, history, { inDrafts, restoredAt });
+    if (deletions.length === 0) expectBothSidesKept(bowl, history, inDrafts);
     else note(bowl.id === writes[0].values.id ? "deletionIgnored" : "cameBackUnderNewId");
   }
 

@@ -21,7 +21,14 @@ export const OLDER_APP = {
   },
 };
 
-const asOlderServerStores = ({ editedAt, basedOn, isFinal, photoMayBeMissing, ...record }) => ({
+const asOlderServerStores = ({
+  editedAt,
+  basedOn,
+  replaced,
+  isFinal,
+  photoMayBeMissing,
+  ...record
+}) => ({
   ...omit(record, NEWER_FIELDS),
   editedAt: editedAt && omit(editedAt, NEWER_FIELDS),
 });

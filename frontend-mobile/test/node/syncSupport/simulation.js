@@ -33,7 +33,7 @@ export const simulate = async ({ server, seed, passTime, tally }) => {
   const older = devices[2];
   older.network.translate = OLDER_APP;
   const upgradeStep = STEPS / 4 + random.below((STEPS * 3) / 4);
-  const diarist = createDiarist({ devices, random, passTime, note });
+  const diarist = createDiarist({ random, passTime, note });
   const stragglers = [];
 
   const mishapsFor = (device) => ({

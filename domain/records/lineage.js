@@ -1,0 +1,59 @@
+// Stamps say which of two values is later, but not whether its writer had seen the other. So an
+// edited record has `replaced`, {field: versions}: what came before the value of a three-way
+// field, oldest first. A version is {stamp}, and a list's has its `value` too.
+import { FIELDS, THREE_WAY_FIELDS } from "./fields.js";
+import { isSameValue, later, stampOf } from "./versions.js";
+
+// As JSON: 40 versions of a memo or a photo, and about 20 of three tags.
+const MAX_LINE_LENGTH = 1500;
+
+export const isTooLong = (line) => JSON.stringify(line).length > MAX_LINE_LENGTH;
+
+export const cutToFit = (line) => (isTooLong(line) ? cutToFit(line.slice(1)) : line);
+
+const versionOf = (record, field) => ({
+  stamp: stampOf(record, field),
+  ...(FIELDS[field].type === "list" && { value: record[field] }),
+});
+
+const lineOf = (record, field) => [...(record.replaced?.[field] ?? []), versionOf(record, field)];
+
+const includes = (line, version) => line.some((each) => isSameValue(each, version));
+
+// Whether the record's value is the other's, or took its place.
+export const hasSeen = (record, other, field) =>
+  includes(lineOf(record, field), versionOf(other, field));
+
+const lastSharedVersion = (a, b, field) => {
+  const line = lineOf(b, field);
+  return lineOf(a, field).findLast((version) => includes(line, version));
+};
+
+// The version that both records changed, neither having seen the other's change, if that is known.
+export const findFork = (a, b, field) =>
+  hasSeen(a, b, field) || hasSeen(b, a, field) ? undefined : lastSharedVersion(a, b, field);
+
+// What an edit to this field of the record replaces.
+export const replacedByEdit = (record, field) => cutToFit(lineOf(record, field));
+
+const joinLines = (merged, stored, incoming, field) => {
+  const current = versionOf(merged, field);
+  if (isSameValue(current, versionOf(stored, field))) return stored.replaced?.[field] ?? [];
+  const [a, b] = [lineOf(stored, field), lineOf(incoming, field)];
+  // Between lines that never meet there may be versions that neither lists. Across such a gap,
+  // one of those would pass for a fork.
+  const start = lastSharedVersion(stored, incoming, field) ? "" : later(a[0].stamp, b[0].stamp);
+  return [...a, ...b.filter((version) => !includes(a, version))]
+    .filter((version) => version.stamp >= start && !isSameValue(version, current))
+    .sort((one, other) => Date.parse(one.stamp) - Date.parse(other.stamp));
+};
+
+// `merged` came of the server's `stored` record and a device's `incoming` one.
+export const withLineage = (merged, stored, incoming) => {
+  if (!stored.replaced && !incoming.replaced) return merged;
+  const lines = THREE_WAY_FIELDS.map((field) => [
+    field,
+    cutToFit(joinLines(merged, stored, incoming, field)),
+  ]).filter(([, line]) => line.length > 0);
+  return { ...merged, replaced: lines.length > 0 ? Object.fromEntries(lines) : undefined };
+};
