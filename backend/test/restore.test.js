@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { cp, truncate } from "node:fs/promises";
+import { cp, truncate, utimes } from "node:fs/promises";
 import { describe, it } from "node:test";
 import { DAY_MS } from "../src/config/limits.js";
 import { replaceAllTables } from "../src/repositories/tableCopy.js";
@@ -8,7 +8,7 @@ import { startServer } from "../src/server.js";
 import { restoreBackup, writeBackup } from "../src/services/backupService.js";
 import { storePhoto } from "../src/services/photoService.js";
 import { sweep } from "../src/services/sweepService.js";
-import { befriend, join, photoForm } from "./support/apiUser.js";
+import { actAs, befriend, join, photoForm } from "./support/apiUser.js";
 import { filesOfPhoto, scratchFolder } from "./support/folders.js";
 import { minute, samplePictures, sampleRecord } from "./support/samples.js";
 import { DATABASES } from "./support/testDatabase.js";
@@ -106,11 +106,12 @@ for (const database of DATABASES) {
       await aki.logWithPhoto(blue);
       const [{ db, settings }, { db: dump }] = [server.context, (await start(t)).context];
       await dump.transaction().execute((into) => replaceAllTables(db, into));
+      const loadDump = () => db.transaction().execute((into) => replaceAllTables(dump, into));
       const goBack = async () => {
-        await db.transaction().execute((into) => replaceAllTables(dump, into));
+        await loadDump();
         await (await startServer(settings)).close();
       };
-      return { server, aki, goBack };
+      return { server, aki, loadDump, goBack };
     };
 
     it("keeps the photos that are newer than a dump of the database alone", async (t) => {
@@ -125,6 +126,25 @@ for (const database of DATABASES) {
       assert.deepEqual((await again.push(late)).rejected, []);
       assert.deepEqual(await again.photoOf(soon), red.photo);
       assert.deepEqual(await again.photoOf(late), blue.photo);
+    });
+
+    it("keeps them too when the dump is loaded under a running server", async (t) => {
+      const { server, aki, loadDump } = await startWithDump(t);
+      t.mock.timers.enable({ apis: ["Date"], now: Date.now() + 3 * DAY_MS });
+      const newer = await aki.logWithPhoto(red);
+      for (const file of await filesOfPhoto(server, newer.photoKey)) {
+        await utimes(file, new Date(), new Date());
+      }
+      t.mock.timers.tick(3 * DAY_MS);
+      const lastSweepAt = new Date().toISOString();
+      await loadDump();
+      t.mock.timers.tick(1000);
+      await aki.logWithPhoto(blue);
+
+      await sweep(server.context, lastSweepAt);
+      await sweep(server.context);
+      assert.deepEqual((await aki.push(newer)).rejected, []);
+      assert.deepEqual(await aki.photoOf(newer), red.photo);
     });
 
     it("still takes the real photo after finding an enlargement or half a file", async (t) => {
@@ -175,6 +195,51 @@ for (const database of DATABASES) {
       }
     });
 
+    it("keeps what was removed on a server that had started again with nothing", async (t) => {
+      const [lost, emptied] = [await start(t), await start(t)];
+      const meet = async (server) => {
+        const [aki, ...others] = await joinAll(server, "Aki", "Ex", "Leaver", "Friend");
+        for (const other of others) await befriend(aki, other);
+        return [aki, ...others];
+      };
+      const [aki, ex, leaver] = await meet(lost);
+      const restore = await backUp(t, lost);
+      const [newAki, newEx, newLeaver] = await meet(emptied);
+      await newAki.succeed("DELETE", `/friends/${newEx.id}`);
+      await newLeaver.succeed("DELETE", "/account");
+
+      for (let round = 0; round < 2; round += 1) {
+        await restore(emptied);
+        const asBefore = (user) => actAs(emptied.url, user);
+        // As the restart after a restore does.
+        emptied.context.secret = lost.context.secret;
+        assert.deepEqual(await namesAround(asBefore(aki)), ["Friend"]);
+        assert.equal((await asBefore(ex).call("GET", `/friends/${aki.id}/records`)).status, 403);
+        assert.equal(await refusalOf(asBefore(leaver)), "unauthorized");
+      }
+    });
+
+    it("spares an account whose owner left the replaced server before the backup", async (t) => {
+      const [source, target] = [await start(t), await start(t)];
+      await joinAll(source, "Aki");
+      const [trial] = await joinAll(target, "Aki");
+      await trial.succeed("DELETE", "/account");
+      const restore = await backUp(t, source);
+      assert.equal((await restore(target)).accounts, 1);
+    });
+
+    it("keeps the ending of a friendship that the server had lost at the time", async (t) => {
+      const server = await start(t);
+      const [aki, ex] = await joinAll(server, "Aki", "Ex");
+      const restoreOlder = await backUp(t, server);
+      await befriend(aki, ex);
+      const restoreNewer = await backUp(t, server);
+      await restoreOlder();
+      await aki.succeed("DELETE", `/friends/${ex.id}`);
+      await restoreNewer();
+      assert.deepEqual(await namesAround(aki), []);
+    });
+
     it("keeps the removals of 1.0.1, which listed none", async (t) => {
       const server = await start(t);
       const [aki, ex, friend] = await joinAll(server, "Aki", "Ex", "Friend");
@@ -212,6 +277,32 @@ for (const database of DATABASES) {
       ];
       await aki.succeed("POST", "/friends/ended", { endings });
       assert.deepEqual(await namesAround(aki), ["Reunited"]);
+    });
+
+    it("ends a deleted account's friendships again, given the proof, and no others", async (t) => {
+      const [server, { context: dump }] = [await start(t), await start(t)];
+      const { db } = server.context;
+      const [aki, ex, friend] = await joinAll(server, "Aki", "Ex", "Friend");
+      await befriend(aki, ex);
+      await befriend(ex, friend);
+      await dump.db.transaction().execute((into) => replaceAllTables(db, into));
+      await aki.succeed("DELETE", "/account");
+      const post = (path, body) => actAs(server.url, {}).succeed("POST", `/auth/${path}`, body);
+      const { proofs } = await post("deletion-proofs", { userIds: [aki.id, ex.id] });
+      assert.equal(proofs.length, 1);
+
+      await db.transaction().execute((into) => replaceAllTables(dump.db, into));
+      t.mock.timers.enable({ apis: ["Date"], now: Date.now() + DAY_MS });
+      const [again] = await joinAll(server, "Aki");
+      const { records } = await again.push(sampleRecord());
+      await befriend(again, friend);
+      await post("repeat-deletions", { proofs: [aki.token, ex.token, "nonsense"] });
+      assert.deepEqual(await namesAround(ex), ["Aki", "Friend"]);
+
+      await post("repeat-deletions", { proofs });
+      assert.equal((await ex.call("GET", `/friends/${aki.id}/records`)).status, 403);
+      assert.deepEqual([await namesAround(ex), await namesAround(again)], [["Friend"], ["Friend"]]);
+      assert.deepEqual(await again.pullAll(), records);
     });
 
     it("spares a friendship that was asked for again before a device saw it end", async (t) => {

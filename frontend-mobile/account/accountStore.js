@@ -3,6 +3,7 @@ import { jwtDecode } from "jwt-decode";
 import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 
+import { noteDeletedAccount, repeatNotedDeletions } from "@/account/deletionProofs";
 import { openAccount } from "@/account/openAccount";
 import {
   forgetSession,
@@ -31,7 +32,8 @@ export const createAccountStore = () => {
     inTurn(async () => {
       if (store.getState().opened !== opened) return;
       // An erasure that is cut short keeps the token, whose next 401 starts it again.
-      if (!erases) await forgetSession();
+      if (erases) noteDeletedAccount(opened.account.user.id).then(repeatNotedDeletions);
+      else await forgetSession();
       show(erases ? "opening" : "signedOut", { error });
       await opened.close({ erases });
       if (!erases) return;
@@ -84,7 +86,8 @@ export const createAccountStore = () => {
       endNotedSessions();
       readSavedSession()
         .then(eraseDeletedAccounts)
-        .catch(() => {});
+        .catch(() => {})
+        .then(repeatNotedDeletions);
     },
     enter: async (session) => {
       // First, or a deleted account's journal would be merged into this person's new one.

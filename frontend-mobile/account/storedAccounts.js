@@ -4,6 +4,7 @@ import { jwtDecode } from "jwt-decode";
 import union from "lodash/union";
 import pLimit from "p-limit";
 
+import { noteDeletedAccount } from "@/account/deletionProofs";
 import { findDeletedAccountsApi } from "@/api/account";
 import { createClient } from "@/api/client";
 import { SERVER_URL } from "@/config/server";
@@ -86,5 +87,8 @@ export const eraseDeletedAccounts = (session) =>
       createClient({ serverUrl: SERVER_URL }),
       userIds,
     );
-    for (const userId of union(deletedIds, session?.deletedUserIds)) await eraseAccount(userId);
+    for (const userId of union(deletedIds, session?.deletedUserIds)) {
+      await noteDeletedAccount(userId);
+      await eraseAccount(userId);
+    }
   });

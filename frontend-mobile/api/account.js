@@ -29,3 +29,11 @@ export const findDeletedAccountsApi = async (client, userIds) => {
   const replies = await postList(client, "/auth/deleted-accounts", "userIds", userIds);
   return replies.flatMap((reply) => reply.userIds);
 };
+
+export const fetchDeletionProofsApi = async (client, userIds) => {
+  const replies = await postList(client, "/auth/deletion-proofs", "userIds", userIds);
+  return replies.flatMap((reply) => reply.proofs);
+};
+
+export const repeatDeletionsApi = (client, proofs) =>
+  postList(client, "/auth/repeat-deletions", "proofs", proofs);

@@ -7,6 +7,7 @@ export const DAY_MS = 24 * HOUR_MS;
 
 export const MAX_BYTES = {
   body: 16 * KB,
+  proofs: 64 * KB,
   recordBatch: 8 * MB,
   recordList: 4 * MB,
   photo: 5 * MB,

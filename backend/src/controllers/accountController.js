@@ -1,4 +1,5 @@
 import { eraseAccount, findDeletedAccounts } from "../services/accountService.js";
+import { proveDeletions, repeatDeletions } from "../services/deletionProofService.js";
 import { endSession, prolongSession } from "../services/sessionService.js";
 import { beginSignIn, exchangeIdToken, returnFromProvider } from "../services/signInService.js";
 import { sendData } from "../utils/replies.js";
@@ -38,4 +39,14 @@ export const deleteAccount = async (req, res) => {
 export const listDeletedAccounts = async (req, res) => {
   const userIds = await findDeletedAccounts(req.context, req.input.userIds);
   sendData(res, "Deleted accounts listed.", { userIds });
+};
+
+export const listDeletionProofs = async (req, res) => {
+  const proofs = await proveDeletions(req.context, req.input.userIds);
+  sendData(res, "Deletions proved.", { proofs });
+};
+
+export const takeDeletionProofs = async (req, res) => {
+  await repeatDeletions(req.context, req.input.proofs);
+  sendData(res, "Deletions repeated.");
 };

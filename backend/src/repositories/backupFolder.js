@@ -1,5 +1,5 @@
 import { existsSync } from "node:fs";
-import { copyFile, chmod, mkdtemp, rm } from "node:fs/promises";
+import { copyFile, chmod, mkdtemp, readFile, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { dataPathsIn } from "../config/settings.js";
@@ -36,7 +36,10 @@ export const withExistingBackup = async (folder, read) => {
   try {
     await copyFile(paths.sqliteFile, scratch.sqliteFile);
     await chmod(scratch.sqliteFile, 0o600);
-    return await withStorage({ ...paths, sqliteFile: scratch.sqliteFile }, read);
+    const madeAt = (await readFile(sealOf(folder), "utf8")).trim();
+    return await withStorage({ ...paths, sqliteFile: scratch.sqliteFile }, (storage) =>
+      read({ ...storage, madeAt }),
+    );
   } finally {
     await rm(scratch.dataDir, { recursive: true });
   }

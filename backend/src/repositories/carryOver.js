@@ -1,6 +1,12 @@
+import { pairOf } from "./friendshipRepository.js";
 import { deleteKeptPhotosOfDeletedBowls, reclaimKeptPhotos } from "./keptPhotoRepository.js";
 import { deletePhotos } from "./photoRepository.js";
-import { applyRemovals, noteRemovals, takeUnlistedRemovalsMark } from "./removalRepository.js";
+import {
+  applyRemovals,
+  noteRemoval,
+  noteRemovals,
+  takeUnlistedRemovalsMark,
+} from "./removalRepository.js";
 import { readInPages, replaceRows } from "./tableCopy.js";
 
 // What a restore carries from the database that it replaces into its working copy of the backup.
@@ -42,6 +48,18 @@ const addDeletionMarker = async (backup, marker) => {
     .where("ownerId", "=", ownerId)
     .execute();
   await replaceRows(backup, "records", [{ ...marker, changeNumber: owner.changeCount }]);
+};
+
+// Notes the accounts and friendships removed after `since` under the ids that the backup has for
+// the same people. `backupIds` maps the replaced database's user ids to those.
+export const translateRemovals = async (replaced, backup, backupIds, since) => {
+  const recent = replaced.selectFrom("removals").selectAll().where("at", ">=", since);
+  for await (const rows of readInPages(replaced, "removals", recent)) {
+    for (const { id, at } of rows) {
+      const ids = id.split(" ").map((userId) => backupIds.get(userId));
+      if (ids.every(Boolean)) await noteRemoval(backup, ids[1] ? pairOf(...ids) : ids[0], at);
+    }
+  }
 };
 
 // Deleted accounts and bowls, ended sessions and friendships, and declined requests.

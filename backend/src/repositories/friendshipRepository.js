@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { noteRemovals, removeRows } from "./removalRepository.js";
 
 // The same text whoever asked first. Its unique index allows one row for two people.
-const pairOf = (oneId, otherId) => [oneId, otherId].sort().join(" ");
+export const pairOf = (oneId, otherId) => [oneId, otherId].sort().join(" ");
 
 export const findFriendship = (db, oneId, otherId) =>
   db

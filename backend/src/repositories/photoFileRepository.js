@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from "node:crypto";
-import { mkdir, readFile, readdir, rm, stat, statfs } from "node:fs/promises";
+import { mkdir, readFile, readdir, rm, stat, statfs, utimes } from "node:fs/promises";
 import path from "node:path";
 import { isDeepStrictEqual } from "node:util";
 import { PHOTO_SIZES } from "@ramen-log/domain/records/photoSizes";
@@ -55,9 +55,17 @@ export const whileHoldingPhotoFiles = async (folder, work) => {
   return work().finally(() => rm(hold, { recursive: true }));
 };
 
+// So that they never pass for photos that are newer than the database.
+const backdatePhotoFiles = async (folder, photos) => {
+  for (const photo of photos) {
+    for (const kind of KINDS) await utimes(pathOf(folder, photo, kind), 0, 0).catch(unlessMissing);
+  }
+};
+
 // For photos whose rows have been deleted. During a backup, the files are left to a later sweep.
 export const removePhotoFiles = async (folder, photos) => {
-  if (photos.length > 0 && !(await isHeld(folder))) await discardPhotoFiles(folder, photos);
+  if (photos.length === 0) return;
+  await ((await isHeld(folder)) ? backdatePhotoFiles : discardPhotoFiles)(folder, photos);
 };
 
 // Writes both files or neither.

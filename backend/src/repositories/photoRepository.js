@@ -31,11 +31,12 @@ export const listPhotoFiles = (db, ownerId) =>
 export const findPhotoFiles = (db, keys) =>
   db.selectFrom("photos").select(FILE_FIELDS).where("key", "in", keys).execute();
 
-// In ms, and 0 if there is no photo.
-export const readLastUploadTime = async (db) => {
+// In ms, and 0 if no photo had been uploaded by then.
+export const readLastUploadTime = async (db, until) => {
   const { at } = await db
     .selectFrom("photos")
     .select(({ fn }) => fn.max("uploadedAt").as("at"))
+    .where("uploadedAt", "<=", until)
     .executeTakeFirstOrThrow();
   return at ? Date.parse(at) : 0;
 };

@@ -18,6 +18,16 @@ export const noteRemovals = (db, table, condition) => {
     .execute();
 };
 
+// For something whose row this database does not have.
+export const noteRemoval = (db, id, at) =>
+  db
+    .insertInto("removals")
+    .values({ id, at })
+    .onConflict((conflict) =>
+      conflict.column("id").doUpdateSet({ at }).where("removals.at", "<", at),
+    )
+    .execute();
+
 export const removeRows = async (db, table, condition) => {
   await noteRemovals(db, table, condition);
   await db.deleteFrom(table).where(condition).execute();

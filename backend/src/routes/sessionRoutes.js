@@ -1,18 +1,22 @@
 import { Router } from "express";
+import { MAX_BYTES } from "../config/limits.js";
 import {
   continueSignIn,
   endNamedSession,
   finishSignIn,
   listDeletedAccounts,
+  listDeletionProofs,
   renewSession,
   signOut,
   startSignIn,
+  takeDeletionProofs,
 } from "../controllers/accountController.js";
 import { requireOwnOrigin } from "../middlewares/callers.js";
 import { checkInput, jsonBody } from "../middlewares/checkInput.js";
 import { limitCallsByAddress, limitFailedSignIns } from "../middlewares/rateLimits.js";
 import {
   idTokenSchema,
+  proofsSchema,
   providerReturnSchema,
   sessionIdSchema,
   signInStartSchema,
@@ -28,4 +32,11 @@ export const createSessionRoutes = (signedIn) =>
     .post("/renew", signedIn, renewSession)
     .post("/sign-out", signedIn, signOut)
     .post("/end-session", limitCallsByAddress(), jsonBody(sessionIdSchema), endNamedSession)
-    .post("/deleted-accounts", limitCallsByAddress(), jsonBody(userIdsSchema), listDeletedAccounts);
+    .post("/deleted-accounts", limitCallsByAddress(), jsonBody(userIdsSchema), listDeletedAccounts)
+    .post("/deletion-proofs", limitCallsByAddress(), jsonBody(userIdsSchema), listDeletionProofs)
+    .post(
+      "/repeat-deletions",
+      limitCallsByAddress(),
+      jsonBody(proofsSchema, MAX_BYTES.proofs),
+      takeDeletionProofs,
+    );

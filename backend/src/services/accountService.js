@@ -34,7 +34,7 @@ const deriveUserId = (secret, googleSub, attempt) =>
     .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, "$1-$2-4$3-8$4-$5");
 
 // The ids of this person's deleted and removed accounts, and last the id that is not used up.
-const listIdsOf = async (db, secret, googleSub) => {
+export const listIdsOf = async (db, secret, googleSub) => {
   const ids = [];
   for (let attempt = 0; ; attempt += 1) {
     const id = deriveUserId(secret, googleSub, attempt);
@@ -72,12 +72,13 @@ export const findDeletedAccounts = ({ db }, userIds) => findDeletedUserIds(db, u
 export const listDeletedIdsOf = async ({ db, secret }, googleSub) =>
   findDeletedUserIds(db, await listIdsOf(db, secret, googleSub));
 
-// `remember(transaction, googleSub)` notes what must outlive the account.
+// `remember(transaction, googleSub)` notes what else must outlive the account.
 const deleteAllOf = async ({ db, photoFolder }, userId, remember) => {
   const photos = await writeAsUser(db, userId, async (transaction) => {
     const { googleSub } = await findUser(transaction, { id: userId });
     const files = await listPhotoFiles(transaction, userId);
-    await remember(transaction, googleSub);
+    await remember?.(transaction, googleSub);
+    await noteRemovals(transaction, "users", (eb) => eb("id", "=", userId));
     await deleteUserRow(transaction, userId);
     return [...files, ...(await deleteKeptPhotosOf(transaction, [googleSub]))];
   });
@@ -92,7 +93,4 @@ export const eraseAccount = (context, userId) =>
   });
 
 // The operator's removal. It signs the devices out, and leaves them the last copy of the diary.
-export const removeAccount = (context, userId) =>
-  deleteAllOf(context, userId, (transaction) =>
-    noteRemovals(transaction, "users", (eb) => eb("id", "=", userId)),
-  );
+export const removeAccount = (context, userId) => deleteAllOf(context, userId);

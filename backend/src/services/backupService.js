@@ -6,6 +6,7 @@ import {
   keepPhotos,
   lackingFromBackup,
   reclaimNamedPhotos,
+  translateRemovals,
 } from "../repositories/carryOver.js";
 import { beginNewEpoch } from "../repositories/identityRepository.js";
 import {
@@ -18,6 +19,7 @@ import {
 import { replaceSecret } from "../repositories/storage.js";
 import { countRows, readInPages, replaceAllTables } from "../repositories/tableCopy.js";
 import { repeatMoves } from "./accountMoveService.js";
+import { listIdsOf } from "./accountService.js";
 import { describeFoundPhoto, keepNewerPhotos } from "./foundPhotoService.js";
 
 // Copies photo files into `target`, and remembers what it did.
@@ -77,6 +79,19 @@ const keepPhotosFoundIn = async (folder, backupDb, copier) => {
   }
 };
 
+// A server that started again with an empty DATA_DIR gave everyone another id. Maps each such id
+// to the one that the backup has for that person.
+const matchUserIds = async (replaced, backupDb) => {
+  const backupIds = new Map();
+  for await (const users of readInPages(backupDb, "users")) {
+    for (const user of users) {
+      const ids = await listIdsOf(replaced.db, replaced.secret, user.googleSub);
+      if (!ids.includes(user.id)) ids.forEach((id) => backupIds.set(id, user.id));
+    }
+  }
+  return backupIds;
+};
+
 // `backup.db` is a working copy. It is brought up to date, and then takes the tables' place.
 const restoreInto = async (transaction, backup, copier, leftoverFolders) => {
   await backup.db.transaction().execute(async (copy) => {
@@ -101,6 +116,7 @@ export const restoreBackup = (storage, folder, { replace }) =>
       throw new OperatorError("This server already has accounts. Add --replace to discard them");
     }
     await keepNewerPhotos(storage);
+    await translateRemovals(db, backup.db, await matchUserIds(storage, backup.db), backup.madeAt);
     const leftoverFolders = hasAccounts ? [] : await listOtherPhotoFolders(photoFolder);
     const copier = createPhotoCopier(photoFolder);
     try {

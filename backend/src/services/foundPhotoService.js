@@ -10,6 +10,7 @@ import {
   wasWrittenBefore,
 } from "../repositories/photoFileRepository.js";
 import { findPhotoFiles, readLastUploadTime } from "../repositories/photoRepository.js";
+import { timestampNow } from "../utils/time.js";
 import { enlargeThumbnail, isWholeJpeg } from "./jpegs.js";
 
 // Yields each file that no row names, with the `holder`: the row that has its key, if any.
@@ -37,11 +38,12 @@ export const describeFoundPhoto = async (folder, { key, fileId }) => {
 };
 
 // A database that was loaded from a dump lacks the photos uploaded since, and the sweep would take
-// them for leftovers. Call this before anything is uploaded, which would hide the database's age.
-export const keepNewerPhotos = async (storage) => {
+// them for leftovers. It was loaded after `loadedAfter`, if at all: later uploads would hide its age.
+export const keepNewerPhotos = async (storage, loadedAfter = timestampNow()) => {
   const { db, photoFolder } = storage;
   // The day allows for uploads that were under way, and for a disk with a clock of its own.
-  const knownUntil = (await readLastUploadTime(db)) - DAY_MS;
+  // A file dated 0 was removed during a backup.
+  const knownUntil = Math.max(1, (await readLastUploadTime(db, loadedAfter)) - DAY_MS);
   const found = [];
   for await (const file of walkStrayFiles(storage)) {
     if (file.kind !== "photo" || (await wasWrittenBefore(file, knownUntil))) continue;

@@ -8,10 +8,12 @@ import {
   findFriendship,
   insertRequest,
   listConnections,
+  pairOf,
   removeFriendship,
 } from "../repositories/friendshipRepository.js";
 import { changeAccount, findUser } from "../repositories/accountRepository.js";
 import { numberChanges } from "../repositories/identityRepository.js";
+import { noteRemoval } from "../repositories/removalRepository.js";
 import { timestampIn, timestampNow } from "../utils/time.js";
 import { writeAsUser } from "./sessionService.js";
 
@@ -73,6 +75,10 @@ export const respondToRequest = ({ db }, userId, requesterId, status) =>
 export const endFriendship = ({ db }, userId, otherId) =>
   writeAsUser(db, userId, async (transaction) => {
     await removeFriendship(transaction, userId, otherId);
+    // A backup may hold a friendship that this database has lost.
+    if (await findUser(transaction, { id: otherId })) {
+      await noteRemoval(transaction, pairOf(userId, otherId), timestampNow());
+    }
     await numberChanges(transaction, userId, 1);
   });
 

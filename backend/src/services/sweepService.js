@@ -10,7 +10,7 @@ import {
 import { deleteExpiredSignIns } from "../repositories/sessionRepository.js";
 import { logFailure } from "../utils/log.js";
 import { timestampIn, timestampNow } from "../utils/time.js";
-import { walkStrayFiles } from "./foundPhotoService.js";
+import { keepNewerPhotos, walkStrayFiles } from "./foundPhotoService.js";
 import { writeAsUser } from "./sessionService.js";
 
 // Hourly, since a laptop is rarely awake at any one time of day.
@@ -38,11 +38,12 @@ const sweepStrayFiles = async (context) => {
 };
 
 // Any number of processes may sweep at once.
-export const sweep = async (context) => {
+export const sweep = async (context, lastSweepAt) => {
   const { db, photoFolder } = context;
   await deleteExpiredSignIns(db, timestampNow());
   await sweepAbandonedPhotos(context);
   await removePhotoFiles(photoFolder, await deleteKeptPhotosOfDeletedBowls(db));
+  await keepNewerPhotos(context, lastSweepAt);
   await sweepStrayFiles(context);
   await cutLog(db);
 };
@@ -50,7 +51,13 @@ export const sweep = async (context) => {
 // Gives a function that ends the schedule and waits for a sweep in progress.
 export const scheduleSweep = (context) => {
   let running;
-  const run = () => (running = sweep(context).catch((error) => logFailure("The sweep", error)));
+  let lastSweepAt = timestampNow();
+  const sweepOnce = async () => {
+    const startedAt = timestampNow();
+    await sweep(context, lastSweepAt);
+    lastSweepAt = startedAt;
+  };
+  const run = () => (running = sweepOnce().catch((error) => logFailure("The sweep", error)));
   const task = cron.schedule(SCHEDULE, run, { noOverlap: true, suppressMissedWarning: true });
   return async () => {
     await task.destroy();

@@ -23,6 +23,8 @@ export const sessionIdSchema = Joi.object({ sessionId: uuid });
 
 export const userIdsSchema = Joi.object({ userIds: shortList(uuid) });
 
+export const proofsSchema = Joi.object({ proofs: shortList(Joi.string().max(512)) });
+
 export const friendCodeSchema = Joi.object({ code: text(100) });
 
 // isoDate() also rewrites the time in UTC, in which form times compare as text.

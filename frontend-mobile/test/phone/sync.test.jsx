@@ -1,5 +1,6 @@
 import "./support/hermes";
 
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { captureException } from "@sentry/react-native";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import Constants from "expo-constants";
@@ -140,4 +141,21 @@ test.each([
   await deleteAccount(account);
   await screen.findByTestId("sign-in");
   expect([photosOf(account), filesUnder(Paths.cache), [...secrets]]).toEqual([[], [], []]);
+});
+
+test("a deleted account that a snapshot brings back loses its friends again", async () => {
+  const [account, friend] = [await signInWithBowl("Iku"), await server.account("Jun")];
+  await friend.call("POST", "/friends/request", { code: account.user.friendCode });
+  await account.call("POST", `/friends/${friend.user.id}/accept`);
+  const readBowls = () => friend.call("GET", `/friends/${account.user.id}/records`);
+  const snapshot = await server.takeSnapshot();
+
+  await deleteHere();
+  await screen.findByTestId("sign-in");
+  const note = `deletedAccount/${server.url}/${account.user.id}`;
+  await waitFor(async () => expect(await AsyncStorage.getItem(note)).toContain("."));
+  await server.replaceData(snapshot);
+  await waitFor(readBowls);
+  await comeToFront();
+  await waitFor(() => expect(readBowls()).rejects.toThrow("403"));
 });
