@@ -47,12 +47,14 @@ const expectBothSidesKept = (bowl, { writes, replaced }, inDrafts) => {
   }
 };
 
-// The memos and tags of unsaved edits, and their photos where the device has the file.
-const readDrafts = async (devices) => {
+// The memos and tags of unsaved edits, and their photos where the device has the file. Of a
+// photo that the server had lost, the device may have got only the thumbnail.
+const readDrafts = async (devices, keysBeforeRestore) => {
   const values = new Set();
   for (const device of devices) {
     for (const { memo, soupTags, photoKey } of await device.drafts()) {
-      const hasPhoto = await device.photos.files.has(photoKey, "photo");
+      const kind = keysBeforeRestore.includes(photoKey) ? "thumbnail" : "photo";
+      const hasPhoto = await device.photos.files.has(photoKey, kind);
       [memo, ...soupTags, hasPhoto && photoKey].forEach((value) => values.add(value));
     }
   }
@@ -79,7 +81,10 @@ const expectDeviceToHold = async (device, onServer, thumbnailKeys) => {
 // `restoredAt` is the diarist's turn at which the server last went back in time, or 0.
 export const expectNothingLost = async ({ devices, diarist, restoredAt, note }) => {
   const onServer = await devices[0].bowlsOnServer();
-  const inDrafts = await readDrafts(devices);
+  const beforeRestore = diarist.histories
+    .flatMap(({ writes }) => writes)
+    .filter(({ turn }) => turn <= restoredAt);
+  const inDrafts = await readDrafts(devices, valuesWritten(beforeRestore, "photoKey"));
   if (inDrafts.size > 0) note("unsavedEdit");
   assert.ok(onServer.every(({ id }) => diarist.historyOf(id)));
 
