@@ -53,13 +53,14 @@ const readBasedOn = ({ basedOn }, readStamp) =>
     (field) => readStamp("basedOn", basedOn[field]),
   );
 
-const isLine = (line, { type, check }) =>
+const isVersion = (version, { type, check }) =>
+  typeof version?.stamp === "string" &&
+  (type === "list" ? !check(version.value) : version.value === undefined);
+
+const isLine = (line, rules) =>
   Array.isArray(line) &&
-  !isTooLong(line) &&
-  line.every(
-    (version) =>
-      version?.stamp && (type === "list" ? !check(version.value) : version.value === undefined),
-  );
+  line.every((version) => isVersion(version, rules)) &&
+  !isTooLong(line.map(({ stamp, value }) => ({ stamp, value })));
 
 const readReplaced = ({ replaced }, readStamp, problems) => {
   const fields = THREE_WAY_FIELDS.filter((field) => !isAbsent(replaced[field]));
