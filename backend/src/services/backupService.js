@@ -1,4 +1,5 @@
 import { OperatorError } from "../errors/errors.js";
+import { findUser } from "../repositories/accountRepository.js";
 import { withExistingBackup, withNewBackup } from "../repositories/backupFolder.js";
 import {
   carryOverPhotos,
@@ -85,6 +86,8 @@ const matchUserIds = async (replaced, backupDb) => {
   const backupIds = new Map();
   for await (const users of readInPages(backupDb, "users")) {
     for (const user of users) {
+      // After move-account, its old name may be someone else's.
+      if (await findUser(replaced.db, { id: user.id })) continue;
       const ids = await listIdsOf(replaced.db, replaced.secret, user.googleSub);
       if (!ids.includes(user.id)) ids.forEach((id) => backupIds.set(id, user.id));
     }
