@@ -18,7 +18,15 @@ const versionOf = (record, field) => ({
 
 const lineOf = (record, field) => [...(record.replaced?.[field] ?? []), versionOf(record, field)];
 
-const includes = (line, version) => line.some((each) => isSameValue(each, version));
+// The server brings a stamp that is slightly ahead back to its clock. If its reply is lost, the
+// sender knows that list under another stamp.
+const MAX_STAMP_SHIFT_MS = 500;
+
+const isOneVersion = (a, b) =>
+  isSameValue(a.value, b.value) &&
+  Math.abs(Date.parse(a.stamp) - Date.parse(b.stamp)) <= (a.value ? MAX_STAMP_SHIFT_MS : 0);
+
+const includes = (line, version) => line.some((each) => isOneVersion(each, version));
 
 // Whether the record's value is the other's, or took its place.
 export const hasSeen = (record, other, field) =>

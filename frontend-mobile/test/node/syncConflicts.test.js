@@ -215,6 +215,24 @@ for (const added of [[], ["b"]]) {
   });
 }
 
+test("a removed tag stays gone although the lost reply had changed its stamp", async (t) => {
+  const { phone, tablet, shareBowl, syncBoth, passTime } = await setUpOwner(t);
+  const id = await shareBowl();
+  await tablet.edit(id, { soupTags: ["a"] });
+  await tablet.syncNow();
+  passTime(1000);
+  // The merged list is stamped just after this edit, and so ahead of the server.
+  await phone.edit(id, { soupTags: ["b"] });
+  phone.network.once("PUT /records", FAULTS.loseReply);
+  await phone.syncNow();
+  await tablet.syncNow();
+  passTime(1000);
+  await tablet.edit(id, { soupTags: ["a"] });
+  await tablet.syncNow();
+  await syncBoth();
+  await expectOnAll([phone, tablet], id, { soupTags: ["a"] });
+});
+
 test("a bowl that comes back with only its thumbnail left shows that everywhere", async (t) => {
   const { phone, tablet, shareBowl, passTime } = await setUpOwner(t);
   const photoKey = await phone.takePhoto();
