@@ -6,6 +6,7 @@ const BOWLS_PER_STEP = 200;
 // Beside the bowls and imports, these hold what exists only on this device and lasts.
 const COPIED_TABLES = [
   "outbox",
+  "lineages",
   "deleted_bowls",
   "drafts",
   "photo_recipes",

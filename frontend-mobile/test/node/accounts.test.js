@@ -45,6 +45,8 @@ for (const database of DATABASES) {
     assert.equal(await after.syncNow(), null);
 
     assert.deepEqual(await memosOf(aiko), ["edited", ...Array(250).fill("synced")]);
+    const { replaced } = (await aiko.pullAll()).find(({ id }) => id === edited);
+    assert.equal(replaced.memo.length, 1);
     assert.deepEqual(await aiko.photoOf({ photoKey }), Buffer.from(jpegFor(photoKey, "photo")));
     assert.deepEqual(await listDrafts(after.journal), await listDrafts(before.journal));
     assert.equal((await listDrafts(after.journal))[0].content.memo, draft.content.memo);
