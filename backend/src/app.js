@@ -8,7 +8,8 @@ import { createWebAppRoutes } from "./routes/webAppRoutes.js";
 import { logRequest } from "./utils/log.js";
 
 // A compressed reply leaves only after the next request's work, which stalls a sync's receipts.
-const COMPRESSION = { level: 1, threshold: "16kb" };
+// That of a full batch is just under the threshold.
+const COMPRESSION = { level: 1, threshold: "32kb" };
 
 // `context` is what services work with: {settings, db, photoFolder, secretFile, secret, openId}.
 export const createApp = (context, localSignInRoutes) => {

@@ -24,6 +24,8 @@ const reusingStatements = (database) => {
 const sqliteDialect = async (file) => {
   const { default: Sqlite } = await import("better-sqlite3");
   const database = new Sqlite(file, { timeout: WAIT_MS });
+  // This applies only to a new file, and makes a large batch cheaper.
+  database.pragma("page_size = 16384");
   database.pragma("synchronous = FULL");
   database.pragma("foreign_keys = ON");
   // Otherwise a deleted memo would stay readable in the file's free pages.
