@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import { it } from "node:test";
+import { readRecord } from "@ramen-log/domain/records/incoming";
+import { mergeBatch } from "../src/services/batchMerge.js";
 import { befriend, join } from "./support/apiUser.js";
 import { describeOnEachDatabase } from "./support/eachDatabase.js";
 import { minute, sampleRecord } from "./support/samples.js";
@@ -67,4 +69,22 @@ describeOnEachDatabase("what an edit replaced", (server) => {
     await user.succeed("DELETE", `/records/${edited.id}`);
     assert.doesNotMatch(JSON.stringify(await user.pullAll()), /tag/);
   });
+});
+
+// A batch holds hundreds of these, and nobody else is served meanwhile.
+it("joins the longest lines without reading each version once for every other", (t) => {
+  const bowl = sampleRecord();
+  const [first, second] = [0, 1].map((side) => {
+    const line = (length, value) =>
+      Array.from({ length }, (_, at) => ({ stamp: minute(2 * at + side), value }));
+    const replaced = { memo: line(40), soupTags: line(31, []) };
+    return { ...bowl, ...tagsAt(100 + side), memo: `memo ${side}`, basedOn: {}, replaced };
+  });
+  const stored = new Map([[bowl.id, readRecord(first).record]]);
+  const spies = [t.mock.method(Date, "parse"), t.mock.method(JSON, "stringify")];
+  const { records } = mergeBatch([second], stored, { ownKeys: new Set() });
+  const readings = spies.flatMap(({ mock }) => mock.calls).length;
+  assert.ok(readings < 1000, `${readings} readings`);
+  const { memo, soupTags } = records[0].replaced;
+  assert.deepEqual([memo.length, memo.at(-1).stamp, soupTags.length], [40, minute(100), 31]);
 });

@@ -9,7 +9,14 @@ const MAX_LINE_LENGTH = 1500;
 
 export const isTooLong = (line) => JSON.stringify(line).length > MAX_LINE_LENGTH;
 
-export const cutToFit = (line) => (isTooLong(line) ? cutToFit(line.slice(1)) : line);
+export const cutToFit = (line) => {
+  if (!isTooLong(line)) return line;
+  // The opening bracket, and then each version with the comma or bracket after it.
+  let room = MAX_LINE_LENGTH - 1;
+  return line.slice(
+    line.findLastIndex((each) => (room -= JSON.stringify(each).length + 1) < 0) + 1,
+  );
+};
 
 const versionOf = (record, field) => ({
   stamp: stampOf(record, field),
@@ -22,11 +29,18 @@ const lineOf = (record, field) => [...(record.replaced?.[field] ?? []), versionO
 // sender knows that list under another stamp.
 const MAX_STAMP_SHIFT_MS = 500;
 
-const isOneVersion = (a, b) =>
-  isSameValue(a.value, b.value) &&
-  Math.abs(Date.parse(a.stamp) - Date.parse(b.stamp)) <= (a.value ? MAX_STAMP_SHIFT_MS : 0);
+const shifted = (stamp, ms) => new Date(Date.parse(stamp) + ms).toISOString();
 
-const includes = (line, version) => line.some((each) => isOneVersion(each, version));
+const isSameList = (a, b) => a.length === b.length && a.every((item, at) => item === b[at]);
+
+// Each version of one line is looked for in the other, so a comparison parses nothing.
+const includes = (line, { stamp, value }) => {
+  if (!value) return line.some((each) => each.stamp === stamp);
+  const [from, to] = [shifted(stamp, -MAX_STAMP_SHIFT_MS), shifted(stamp, MAX_STAMP_SHIFT_MS)];
+  return line.some(
+    (each) => each.stamp >= from && each.stamp <= to && isSameList(each.value, value),
+  );
+};
 
 // Whether the record's value is the other's, or took its place.
 export const hasSeen = (record, other, field) =>
@@ -46,14 +60,16 @@ export const replacedByEdit = (record, field) => cutToFit(lineOf(record, field))
 
 const joinLines = (merged, stored, incoming, field) => {
   const current = versionOf(merged, field);
-  if (isSameValue(current, versionOf(stored, field))) return stored.replaced?.[field] ?? [];
+  const isCurrent = ({ stamp, value }) =>
+    stamp === current.stamp && isSameValue(value, current.value);
+  if (isCurrent(versionOf(stored, field))) return stored.replaced?.[field] ?? [];
   const [a, b] = [lineOf(stored, field), lineOf(incoming, field)];
   // Between lines that never meet there may be versions that neither lists. Across such a gap,
   // one of those would pass for a fork.
   const start = lastSharedVersion(stored, incoming, field) ? "" : later(a[0].stamp, b[0].stamp);
   return [...a, ...b.filter((version) => !includes(a, version))]
-    .filter((version) => version.stamp >= start && !isSameValue(version, current))
-    .sort((one, other) => Date.parse(one.stamp) - Date.parse(other.stamp));
+    .filter((version) => version.stamp >= start && !isCurrent(version))
+    .sort((one, other) => (one.stamp < other.stamp ? -1 : Number(one.stamp > other.stamp)));
 };
 
 // `merged` came of the server's `stored` record and a device's `incoming` one.
