@@ -6,13 +6,14 @@ import { request } from "node:http";
 import { it } from "node:test";
 import { setTimeout as pause } from "node:timers/promises";
 import { gzipSync } from "node:zlib";
+import { LIMITS } from "@ramen-log/domain/records/fields";
 import { sql } from "kysely";
 import { MB } from "../src/config/limits.js";
 import { readSettings } from "../src/config/settings.js";
 import { withStorage } from "../src/repositories/storage.js";
 import { befriend, join, photoForm } from "./support/apiUser.js";
 import { scratchInstallation } from "./support/program.js";
-import { padded, samplePictures, sampleRecord } from "./support/samples.js";
+import { minute, padded, samplePictures, sampleRecord } from "./support/samples.js";
 import { DATABASES } from "./support/testDatabase.js";
 
 const pictures = await samplePictures();
@@ -108,6 +109,20 @@ const INPUTS = {
       assert.ok(Buffer.byteLength(JSON.stringify(reply)) < 5 * MB);
       assert.equal(reply.more ?? reply.moreFavourites, true);
     }
+  },
+
+  "small edits to a full batch of the longest memos": async ({ user }) => {
+    const memo = `あ${"\u3099".repeat(15)}`.repeat(1000);
+    const edits = [];
+    while (edits.length < LIMITS.recordsPerBatch) {
+      const bowls = Array.from({ length: 100 }, () => sampleRecord({ memo }));
+      await user.succeed("PUT", "/records", { records: bowls, brief: true });
+      edits.push(...bowls.map(({ id }) => ({ id, stars: 1, updatedAt: minute(1) })));
+    }
+    const send = async () => (await user.call("PUT", "/records", { records: edits })).code;
+    const codes = await Promise.all(Array.from({ length: 4 }, send));
+    assert.deepEqual(codes, Array(4).fill("too_large"));
+    assert.equal((await user.push(...edits.slice(0, 100))).records.length, 100);
   },
 };
 

@@ -8,6 +8,15 @@ const recordsOf = (db, ownerId) => db.selectFrom("records").where("ownerId", "="
 
 const parseAll = (rows) => rows.map((row) => withEveryField(JSON.parse(row.document)));
 
+// Gives {id, size} for those of `ids` that are stored.
+export const measureRecords = async (db, ownerId, ids) =>
+  ids.length === 0
+    ? []
+    : recordsOf(db, ownerId)
+        .where("id", "in", ids)
+        .select(({ fn }) => ["id", fn("octet_length", ["document"]).as("size")])
+        .execute();
+
 export const findRecords = async (db, ownerId, ids) =>
   ids.length === 0
     ? []

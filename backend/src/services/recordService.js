@@ -7,6 +7,8 @@ import {
   stampsOf,
   withEveryField,
 } from "@ramen-log/domain/records/versions";
+import { MAX_BYTES } from "../config/limits.js";
+import { HttpError } from "../errors/errors.js";
 import {
   numberChanges,
   readChangeCount,
@@ -18,6 +20,7 @@ import {
   countChanges,
   findPhotoStates,
   findRecords,
+  measureRecords,
   readChanges,
   upsertRecords,
 } from "../repositories/recordRepository.js";
@@ -64,9 +67,19 @@ const storeChanges = async (transaction, ownerId, records) => {
   return cursor;
 };
 
+// A small request can name very long records, and all of them are read, merged and sent back.
+const findStored = async (transaction, ownerId, ids) => {
+  const found = await measureRecords(transaction, ownerId, ids);
+  if (found.reduce((bytes, { size }) => bytes + size, 0) > MAX_BYTES.recordBatch) {
+    throw new HttpError(413, "too_large", "These records are too long to change in one call.");
+  }
+  const storedIds = found.map(({ id }) => id);
+  return findRecords(transaction, ownerId, storedIds);
+};
+
 const storeBatch = async (transaction, ownerId, byId, changeCount) => {
   const inputs = [...byId.values()];
-  const stored = await findRecords(transaction, ownerId, [...byId.keys()]);
+  const stored = await findStored(transaction, ownerId, [...byId.keys()]);
   const photoKeys = [...inputs, ...stored].map((record) => record.photoKey).filter(isUuid);
   const { changed, displacedKeys, ...outcome } = mergeBatch(
     inputs,
