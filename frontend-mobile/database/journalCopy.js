@@ -1,4 +1,5 @@
 import { selectBowls, selectBowlsById, writeBowls } from "@/database/bowlRows";
+import { addLineages, writeLineages } from "@/database/lineages";
 import { startOver } from "@/database/syncState";
 
 const BOWLS_PER_STEP = 200;
@@ -6,7 +7,6 @@ const BOWLS_PER_STEP = 200;
 // Beside the bowls and imports, these hold what exists only on this device and lasts.
 const COPIED_TABLES = [
   "outbox",
-  "lineages",
   "deleted_bowls",
   "drafts",
   "photo_recipes",
@@ -15,7 +15,7 @@ const COPIED_TABLES = [
   "endings",
 ];
 
-// Of a bowl that both have, the later version stays.
+// Of a bowl that both have, the later version stays, with its own lineage.
 const copyBowls = async (source, tx, after = "") => {
   const bowls = await selectBowls(source, "WHERE id > ? ORDER BY id LIMIT ?", [
     after,
@@ -27,10 +27,9 @@ const copyBowls = async (source, tx, after = "") => {
     bowls.map(({ id }) => id),
   );
   const heldStamps = new Map(held.map(({ id, updatedAt }) => [id, updatedAt]));
-  await writeBowls(
-    tx,
-    bowls.filter(({ id, updatedAt }) => updatedAt > (heldStamps.get(id) ?? "")),
-  );
+  const later = bowls.filter(({ id, updatedAt }) => updatedAt > (heldStamps.get(id) ?? ""));
+  await writeBowls(tx, later);
+  await writeLineages(tx, await addLineages(source, later));
   return copyBowls(source, tx, bowls.at(-1).id);
 };
 

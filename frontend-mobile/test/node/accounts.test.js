@@ -85,6 +85,22 @@ for (const database of DATABASES) {
   });
 }
 
+test("a bowl that two merged journals hold is not in conflict with its own past", async (t) => {
+  const server = await serverForTest(t);
+  const [aiko, source] = await signInOnDevice(t, server, "Aiko");
+  const [, target] = await signInOnDevice(t, server, "Aiko");
+  const id = await source.log({ memo: "one" });
+  await source.syncNow();
+  await source.edit(id, { memo: "two", soupTags: ["a"] });
+  for (const device of [source, target]) await device.syncNow();
+  await source.edit(id, { memo: "three", soupTags: [] });
+
+  await copyJournal(source.journal, target.journal);
+  await target.syncNow();
+  const [{ memo, soupTags }] = await aiko.pullAll();
+  assert.deepEqual([memo, soupTags, await target.drafts()], ["three", [], []]);
+});
+
 test("after two journals are merged, each one's import can still be taken back", async (t) => {
   const server = await serverForTest(t);
   const journalWithImport = async (fileName) => {
