@@ -7,6 +7,7 @@ import { editRecord } from "@ramen-log/domain/records/versions";
 import sharp from "sharp";
 import { DAY_MS } from "../src/config/limits.js";
 import { writePhotoFiles } from "../src/repositories/photoFileRepository.js";
+import { claimPhotoKey, deletePhotos, findPhoto } from "../src/repositories/photoRepository.js";
 import { sweep } from "../src/services/sweepService.js";
 import { timestampIn } from "../src/utils/time.js";
 import { join, photoForm } from "./support/apiUser.js";
@@ -177,6 +178,22 @@ describeOnEachDatabase("photos", (server) => {
     await makeOlder(crashed, 2);
     await sweep(server.context);
     assert.deepEqual([await countFiles(crashed), await countFiles(inProgress)], [0, 2]);
+  });
+
+  it("leaves an upload that ends during a sweep with its owner, to go with the account", async (t) => {
+    const { db, photoFolder } = server.context;
+    const user = await join(server.url);
+    const key = await user.upload(red);
+    const row = await findPhoto(db, key);
+    await deletePhotos(db, [key]);
+    const endUploadFirst = () => ({
+      execute: (write) => claimPhotoKey(db, row).then(() => db.transaction().execute(write)),
+    });
+    const { mock } = t.mock.method(db, "transaction", endUploadFirst, { times: 1 });
+    await sweep({ db, photoFolder });
+    assert.equal(mock.callCount(), 1);
+    await user.succeed("DELETE", "/account");
+    assert.equal(await countFiles(key), 0);
   });
 
   it("never leaves a stored record without its photo when sweeps race it", async () => {

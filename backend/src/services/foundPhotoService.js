@@ -9,7 +9,7 @@ import {
   walkPhotoFiles,
   wasWrittenBefore,
 } from "../repositories/photoFileRepository.js";
-import { findPhotoFiles, readLastUploadTime } from "../repositories/photoRepository.js";
+import { findPhoto, findPhotoFiles, readLastUploadTime } from "../repositories/photoRepository.js";
 import { timestampNow } from "../utils/time.js";
 import { enlargeThumbnail, isWholeJpeg } from "./jpegs.js";
 
@@ -53,7 +53,11 @@ export const keepNewerPhotos = async (storage, loadedAfter = timestampNow()) => 
   }
   if (found.length === 0) return;
   await db.transaction().execute(async (transaction) => {
-    await keepPhotos(transaction, found);
+    for (const photo of found) {
+      // An upload that was under way may have its row by now.
+      const row = await findPhoto(transaction, photo.key);
+      if (row?.fileId !== photo.fileId) await keepPhotos(transaction, [photo]);
+    }
     await reclaimNamedPhotos(transaction);
   });
 };
