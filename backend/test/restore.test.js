@@ -5,6 +5,7 @@ import { describe, it } from "node:test";
 import { DAY_MS } from "../src/config/limits.js";
 import { replaceAllTables } from "../src/repositories/tableCopy.js";
 import { startServer } from "../src/server.js";
+import { removeAccount } from "../src/services/accountService.js";
 import { restoreBackup, writeBackup } from "../src/services/backupService.js";
 import { storePhoto } from "../src/services/photoService.js";
 import { sweep } from "../src/services/sweepService.js";
@@ -226,6 +227,17 @@ for (const database of DATABASES) {
       await trial.succeed("DELETE", "/account");
       const restore = await backUp(t, source);
       assert.equal((await restore(target)).accounts, 1);
+    });
+
+    it("spares an account that the operator cleared away to make room for the backup", async (t) => {
+      const [lost, emptied] = [await start(t), await start(t)];
+      const [aki] = await joinAll(lost, "Aki");
+      await aki.push(sampleRecord());
+      const restore = await backUp(t, lost);
+      const [newAki] = await joinAll(emptied, "Aki");
+      await removeAccount(emptied.context, newAki.id);
+      const { accounts, records } = await restore(emptied);
+      assert.deepEqual([accounts, records], [1, 1]);
     });
 
     it("keeps the ending of a friendship that the server had lost at the time", async (t) => {

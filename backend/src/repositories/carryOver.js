@@ -1,3 +1,4 @@
+import { findDeletedUserIds } from "./accountRepository.js";
 import { pairOf } from "./friendshipRepository.js";
 import { deleteKeptPhotosOfDeletedBowls, reclaimKeptPhotos } from "./keptPhotoRepository.js";
 import { deletePhotos } from "./photoRepository.js";
@@ -51,13 +52,18 @@ const addDeletionMarker = async (backup, marker) => {
 };
 
 // Notes the accounts and friendships removed after `since` under the ids that the backup has for
-// the same people. `backupIds` maps the replaced database's user ids to those.
+// the same people. `backupIds` maps the replaced database's user ids to those. An account counts
+// only if its owner deleted it: the operator may have removed it to make room for the backup.
 export const translateRemovals = async (replaced, backup, backupIds, since) => {
   const recent = replaced.selectFrom("removals").selectAll().where("at", ">=", since);
   for await (const rows of readInPages(replaced, "removals", recent)) {
     for (const { id, at } of rows) {
       const ids = id.split(" ").map((userId) => backupIds.get(userId));
-      if (ids.every(Boolean)) await noteRemoval(backup, ids[1] ? pairOf(...ids) : ids[0], at);
+      if (!ids.every(Boolean)) continue;
+      if (ids.length === 2) await noteRemoval(backup, pairOf(...ids), at);
+      else if ((await findDeletedUserIds(replaced, [id])).length > 0) {
+        await noteRemoval(backup, ids[0], at);
+      }
     }
   }
 };
