@@ -41,19 +41,20 @@ const firstRowIdOf = (bowl) => Math.floor(Date.parse(bowl.eatenAt) / 1000) * ROW
 // A bowl keeps its row id while its second stays the same, so an edit never reorders a list.
 const chooseRowIds = async (tx, bowls, replaced) => {
   const held = new Map(replaced.map(({ id, rowId }) => [id, rowId]));
+  const firsts = bowls.map(firstRowIdOf);
   const taken = await tx.query(
     `SELECT value AS first, (SELECT max(row_id) FROM bowls
        WHERE row_id BETWEEN value AND value + ${ROW_IDS_PER_SECOND - 1}) AS last
-     FROM json_each(?)`,
-    [JSON.stringify([...new Set(bowls.map(firstRowIdOf))])],
+     FROM json_each(?) WHERE last IS NOT NULL`,
+    [JSON.stringify([...new Set(firsts)])],
   );
-  const lastTaken = new Map(taken.map(({ first, last }) => [first, last ?? first - 1]));
-  return bowls.map((bowl) => {
-    const first = firstRowIdOf(bowl);
-    const rowId = held.get(bowl.id);
+  const nextFree = new Map(taken.map(({ first, last }) => [first, last + 1]));
+  return firsts.map((first, at) => {
+    const rowId = held.get(bowls[at].id);
     if (rowId >= first && rowId < first + ROW_IDS_PER_SECOND) return rowId;
-    lastTaken.set(first, lastTaken.get(first) + 1);
-    return lastTaken.get(first);
+    const next = nextFree.get(first) ?? first;
+    nextFree.set(first, next + 1);
+    return next;
   });
 };
 

@@ -28,15 +28,21 @@ export const refuseBodyOver = (limit) => (req, _res, next) =>
 
 const [QUOTE, BACKSLASH, COMMA, BRACKET, BRACE] = Buffer.from('"\\,[{');
 
+const endOfText = (bytes, start) => {
+  const { length } = bytes;
+  let index = start + 1;
+  while (index < length && bytes[index] !== QUOTE) index += bytes[index] === BACKSLASH ? 2 : 1;
+  return index;
+};
+
 // JSON.parse cannot be interrupted, and its time and memory go by values and not by bytes.
 const refuseManyValues = (_req, _res, bytes, charset) => {
   if (charset !== "utf-8") throw unreadableEncoding();
-  let [values, isInText] = [0, false];
+  let values = 0;
   for (let index = 0; index < bytes.length && values <= MAX_JSON_VALUES; index += 1) {
     const byte = bytes[index];
-    if (byte === BACKSLASH) index += 1;
-    else if (byte === QUOTE) isInText = !isInText;
-    else if (!isInText && (byte === COMMA || byte === BRACKET || byte === BRACE)) values += 1;
+    if (byte === QUOTE) index = endOfText(bytes, index);
+    else if (byte === COMMA || byte === BRACKET || byte === BRACE) values += 1;
   }
   if (values > MAX_JSON_VALUES) {
     throw new HttpError(413, "too_large", `The body has more than ${MAX_JSON_VALUES} values.`);
