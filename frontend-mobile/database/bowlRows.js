@@ -2,7 +2,7 @@ import { CONTENT_FIELDS } from "@ramen-log/domain/records/fields";
 import { localDayOf } from "@ramen-log/domain/records/localTime";
 import { nameKey } from "@ramen-log/domain/text/fold";
 
-import { columnOf, readRows, selectJsonRows } from "@/database/jsonRows";
+import { AMONG_IDS, columnOf, readRows, selectJsonRows } from "@/database/jsonRows";
 import { findTowns } from "@/database/searchTowns";
 import { addToIndex, removeFromIndex } from "@/database/searchWrites";
 import { TOPICS } from "@/database/topics";
@@ -17,8 +17,6 @@ const BLANK_ROW = Object.fromEntries([...WRITTEN_NAMES, "areaEntries"].map((name
 // Row ids are eaten_at in seconds, times this, plus a turn among the bowls of that second.
 const ROW_IDS_PER_SECOND = 2 ** 18;
 
-const AMONG_IDS = "WHERE id IN (SELECT value FROM json_each(?))";
-
 // edited_at is empty for a record with no `editedAt`.
 const select = async (db, names, clauses, params) => {
   const bowls = await readRows(db, names, `SELECT bowls.* FROM bowls ${clauses}`, params);
@@ -30,11 +28,12 @@ const select = async (db, names, clauses, params) => {
 export const selectBowls = (db, clauses, params) => select(db, NAMES, clauses, params);
 
 // Deleted bowls that still wait to be sent are included.
-export const selectBowlsById = (db, ids) => selectBowls(db, AMONG_IDS, [JSON.stringify(ids)]);
+export const selectBowlsById = (db, ids) =>
+  selectBowls(db, `WHERE ${AMONG_IDS}`, [JSON.stringify(ids)]);
 
 // The same, with nothing that belongs to this journal alone.
 export const selectRecordsById = (db, ids) =>
-  select(db, RECORD_NAMES, AMONG_IDS, [JSON.stringify(ids)]);
+  select(db, RECORD_NAMES, `WHERE ${AMONG_IDS}`, [JSON.stringify(ids)]);
 
 const firstRowIdOf = (bowl) => Math.floor(Date.parse(bowl.eatenAt) / 1000) * ROW_IDS_PER_SECOND;
 
@@ -63,7 +62,7 @@ const INSERT_BOWLS = `INSERT OR REPLACE INTO bowls (${WRITTEN_NAMES.map(columnOf
 
 // The one way in which a bowl's content is written. Each bowl is a whole record with a syncState.
 export const writeBowls = async (tx, bowls) => {
-  const replaced = await tx.query(`SELECT id, row_id AS rowId FROM bowls ${AMONG_IDS}`, [
+  const replaced = await tx.query(`SELECT id, row_id AS rowId FROM bowls WHERE ${AMONG_IDS}`, [
     JSON.stringify(bowls.map(({ id }) => id)),
   ]);
   const rowIds = await chooseRowIds(tx, bowls, replaced);
@@ -88,7 +87,7 @@ export const writeBowls = async (tx, bowls) => {
 
 // The one way in which bowls leave the journal for good.
 export const eraseBowls = async (tx, ids) => {
-  const erased = await tx.query(`DELETE FROM bowls ${AMONG_IDS} RETURNING row_id AS rowId`, [
+  const erased = await tx.query(`DELETE FROM bowls WHERE ${AMONG_IDS} RETURNING row_id AS rowId`, [
     JSON.stringify(ids),
   ]);
   await removeFromIndex(tx, erased);

@@ -3,6 +3,7 @@ import { deletionMarker, later } from "@ramen-log/domain/records/versions";
 import { v5 } from "uuid";
 
 import { selectBowlsById } from "@/database/bowlRows";
+import { AMONG_IDS } from "@/database/jsonRows";
 
 // Never change this: every device must derive the same id.
 const NAMESPACE = "5c0e4b0e-7d0b-4a53-9b7e-3f6f1d2a8c41";
@@ -18,10 +19,9 @@ export const keepDeletions = (tx, markers) =>
 
 // Maps each of these ids that was deleted to the time.
 export const findDeletions = async (db, ids) => {
-  const rows = await db.query(
-    "SELECT id, deleted_at FROM deleted_bowls WHERE id IN (SELECT value FROM json_each(?))",
-    [JSON.stringify(ids)],
-  );
+  const rows = await db.query(`SELECT id, deleted_at FROM deleted_bowls WHERE ${AMONG_IDS}`, [
+    JSON.stringify(ids),
+  ]);
   return new Map(rows.map((row) => [row.id, row.deleted_at]));
 };
 

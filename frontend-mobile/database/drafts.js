@@ -7,6 +7,7 @@ import { eatenNow } from "@ramen-log/domain/records/localTime";
 import isEqual from "lodash/isEqual";
 import pick from "lodash/pick";
 
+import { AMONG_IDS } from "@/database/jsonRows";
 import { TOPICS } from "@/database/topics";
 import { NO_EVIDENCE, reviseDraft } from "@/utils/draftEvidence";
 
@@ -157,8 +158,7 @@ const takeWhere = async (tx, condition, param) => {
 };
 
 // These remove drafts and give them.
-export const takeDrafts = (tx, ids) =>
-  takeWhere(tx, "id IN (SELECT value FROM json_each(?))", JSON.stringify(ids));
+export const takeDrafts = (tx, ids) => takeWhere(tx, AMONG_IDS, JSON.stringify(ids));
 
 export const takeDraftsOfBowl = (tx, bowlId) => takeWhere(tx, "bowl_id = ?", bowlId);
 

@@ -6,6 +6,9 @@ import snakeCase from "lodash/snakeCase";
 
 export const columnOf = memoize(snakeCase);
 
+// A condition whose parameter is a JSON list of ids.
+export const AMONG_IDS = "id IN (SELECT value FROM json_each(?))";
+
 const DECODERS = { boolean: (cell) => cell === 1, list: (cell) => JSON.parse(cell) };
 
 // JSON would keep only 15 digits of a real number.

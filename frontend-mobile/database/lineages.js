@@ -1,6 +1,6 @@
 // Each bowl's `replaced`; see domain/records/lineage.js. Few bowls have one and only sync reads
 // it, so it is kept apart from the bowls.
-const AMONG_IDS = "id IN (SELECT value FROM json_each(?))";
+import { AMONG_IDS } from "@/database/jsonRows";
 
 // Gives the bowls, each with its `replaced` if it has one.
 export const addLineages = async (db, bowls) => {

@@ -13,12 +13,11 @@ import difference from "lodash/difference";
 import intersection from "lodash/intersection";
 import omit from "lodash/omit";
 
-import { readRows, selectJsonRows } from "@/database/jsonRows";
+import { AMONG_IDS, readRows, selectJsonRows } from "@/database/jsonRows";
 import { addLineages, writeLineages } from "@/database/lineages";
 import { TOPICS } from "@/database/topics";
 
 const TRIES_BEFORE_FAILED = 3;
-const AMONG_IDS = "id IN (SELECT value FROM json_each(?))";
 const NOTE_COLUMNS = "id, made_at, made_after, photo_key, bases, imported_at";
 const NO_NOTE = { madeAt: null, madeAfter: null, photoKey: null, bases: null, importedAt: null };
 
@@ -68,8 +67,12 @@ const basesAfterEdit = (note, before, edited) => {
 };
 
 const extendLineages = async (tx, changes, noteOf) => {
-  const fieldsOf = (change) => mayHaveBeenSent(noteOf(change.bowl.id), restampedFields(change));
-  const edits = changes.filter((change) => change.before && fieldsOf(change).length > 0);
+  const edits = changes
+    .map((change) => ({
+      before: change.before,
+      fields: mayHaveBeenSent(noteOf(change.bowl.id), restampedFields(change)),
+    }))
+    .filter(({ fields }) => fields.length > 0);
   const befores = await addLineages(
     tx,
     edits.map(({ before }) => before),
@@ -78,7 +81,7 @@ const extendLineages = async (tx, changes, noteOf) => {
     id: before.id,
     replaced: {
       ...before.replaced,
-      ...mapFields(fieldsOf(edits[at]), (field) => replacedByEdit(before, field)),
+      ...mapFields(edits[at].fields, (field) => replacedByEdit(before, field)),
     },
   }));
   await writeLineages(tx, extended);

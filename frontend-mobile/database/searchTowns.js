@@ -4,7 +4,7 @@ import { areasOfTown } from "@ramen-log/domain/search/kinds/places";
 import memoize from "lodash/memoize";
 import uniqueId from "lodash/uniqueId";
 
-import { readRows } from "@/database/jsonRows";
+import { AMONG_IDS, readRows } from "@/database/jsonRows";
 import { areaMark } from "@/database/searchTokens";
 
 // Announced when a bowl was written before its town could be looked up.
@@ -48,7 +48,7 @@ const recall = async (tx, bowls) => {
   const rows = await readRows(
     tx,
     ["id", "lat", "lng", "town", "areaMarks"],
-    "SELECT * FROM bowls WHERE town IS NOT NULL AND id IN (SELECT value FROM json_each(?))",
+    `SELECT * FROM bowls WHERE town IS NOT NULL AND ${AMONG_IDS}`,
     [JSON.stringify(bowls.map(({ id }) => id))],
   );
   const stored = new Map(rows.map((row) => [row.id, row]));

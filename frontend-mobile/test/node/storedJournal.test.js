@@ -16,6 +16,13 @@ import { findCriteria } from "@/search/criteria";
 import { listBowls } from "./memoryJournal.js";
 import { idOf, openStoredJournal } from "./syncSupport/releases.js";
 
+const ADDED_IN_1_1 = {
+  dish: "特製醤油",
+  shopReading: "つきかげ",
+  atHome: true,
+  placeIsApproximate: true,
+};
+
 // The journals that test/fixtures/writeFixture.js wrote, which prints the entry to add here.
 // `firstBowl` has what that release added to the first bowl.
 const RELEASES = {
@@ -33,12 +40,7 @@ const RELEASES = {
     },
   },
   1.1: {
-    firstBowl: {
-      dish: "特製醤油",
-      shopReading: "つきかげ",
-      atHome: true,
-      placeIsApproximate: true,
-    },
+    firstBowl: ADDED_IN_1_1,
     times: {
       created: {
         1: "2027-01-09T14:49:27.341Z",
@@ -51,12 +53,7 @@ const RELEASES = {
     },
   },
   "1.1-journal-14": {
-    firstBowl: {
-      dish: "特製醤油",
-      shopReading: "つきかげ",
-      atHome: true,
-      placeIsApproximate: true,
-    },
+    firstBowl: ADDED_IN_1_1,
     times: {
       created: {
         1: "2027-01-09T17:30:39.731Z",
